@@ -1,0 +1,16 @@
+import { createBrowserAdapters } from '../src/adapters/browser';
+import { location } from './standIns/location';
+import { photos } from './standIns/photos';
+import { PreviewDatePicker } from './standIns/PreviewDatePicker';
+import { PreviewMap } from './standIns/PreviewMap';
+
+/** Returns the portal's browser adapters plus stand-ins for the features that only a phone has. */
+export function createPreviewAdapters({ baseUrl }) {
+  return {
+    ...createBrowserAdapters({ baseUrl }),
+    photos,
+    location,
+    Map: PreviewMap,
+    DatePicker: PreviewDatePicker,
+  };
+}

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { StyleSheet, useColorScheme, View } from 'react-native';
+import { calculateMapRegion } from '../../src/adapters/mapRegion';
+import { StreetPattern } from './StreetPattern';
+
+const PIN_PATH = 'M0 0C-4-9-14-15-14-25a14 14 0 1 1 28 0C14-15 4-9 0 0Z';
+
+/** Returns an equirectangular projection between coordinates and pixels that fits `region`. */
+function createProjection(region, { width, height }) {
+  const longitudeRatio = Math.cos((region.latitude * Math.PI) / 180);
+  const yScale = Math.min(
+    height / region.latitudeDelta,
+    width / (region.longitudeDelta * longitudeRatio),
+  );
+  const xScale = yScale * longitudeRatio;
+  return {
+    toPoint: ({ lat, lng }) => ({
+      x: width / 2 + (lng - region.longitude) * xScale,
+      y: height / 2 - (lat - region.latitude) * yScale,
+    }),
+    toCoordinate: ({ x, y }) => ({
+      lat: region.latitude - (y - height / 2) / yScale,
+      lng: region.longitude + (x - width / 2) / xScale,
+    }),
+  };
+}
+
+function Pin({ x, y, label }) {
+  return (
+    <g transform={`translate(${x} ${y})`}>
+      {label ? <title>{label}</title> : null}
+      <ellipse rx="7" ry="3" fill="#000000" opacity="0.25" />
+      <path d={PIN_PATH} fill="#6D29D9" stroke="#FFFFFF" strokeWidth="2" />
+      <circle cy="-25" r="5" fill="#FFFFFF" />
+    </g>
+  );
+}
+
+/** Stands in for the phone's map. The streets are invented; pins and taps use real coordinates. */
+export function PreviewMap({ pins = [], center, onPressCoordinate, interactive = false, style }) {
+  const isDark = useColorScheme() === 'dark';
+  const [size, setSize] = useState(null);
+  const projection = size && createProjection(calculateMapRegion({ center, pins }), size);
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    setSize(layout.width > 0 && layout.height > 0 ? layout : null);
+  }
+
+  function handleClick({ currentTarget, clientX, clientY }) {
+    const bounds = currentTarget.getBoundingClientRect();
+    onPressCoordinate?.(
+      projection.toCoordinate({ x: clientX - bounds.left, y: clientY - bounds.top }),
+    );
+  }
+
+  return (
+    <View style={[styles.container, style]} onLayout={handleLayout}>
+      {size ? (
+        <svg
+          role="img"
+          aria-label="Map"
+          width={size.width}
+          height={size.height}
+          style={{ position: 'absolute', cursor: interactive ? 'crosshair' : 'inherit' }}
+          onClick={interactive ? handleClick : undefined}
+        >
+          <StreetPattern isDark={isDark} originX={size.width / 2} originY={size.height / 2} />
+          {pins.map((pin) => (
+            <Pin key={pin.id} label={pin.label} {...projection.toPoint(pin)} />
+          ))}
+        </svg>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { overflow: 'hidden' } });

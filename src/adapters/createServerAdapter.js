@@ -1,0 +1,3 @@
+export function createServerAdapter(baseUrl) {
+  return { baseUrl: baseUrl.replace(/\/+$/, ''), createSocket: (url) => new WebSocket(url) };
+}

@@ -1,0 +1,23 @@
+import BootSplash from 'react-native-bootsplash';
+import { createServerAdapter } from '../createServerAdapter';
+import { haptics } from './haptics';
+import { location } from './location';
+import { NativeDatePicker } from './NativeDatePicker';
+import { NativeMap } from './NativeMap';
+import { photos } from './photos';
+import { secureStorage } from './secureStorage';
+import { resolveServerUrl } from './serverUrl';
+import { share } from './share';
+
+export const nativeAdapters = {
+  // babel.config.js replaces this variable with its value at build time.
+  server: createServerAdapter(resolveServerUrl(process.env.EAVELIGHT_API_URL)),
+  secureStorage,
+  photos,
+  location,
+  share,
+  haptics,
+  splash: { hide: () => BootSplash.hide({ fade: true }) },
+  Map: NativeMap,
+  DatePicker: NativeDatePicker,
+};
