@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#B794F6</color>
+</resources>

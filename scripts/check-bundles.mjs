@@ -1,0 +1,65 @@
+// Builds each production bundle, fails if one contains a dev/ module, and prints the sizes.
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { build } from 'vite';
+
+const OUTPUT_DIRECTORY = 'build/bundles';
+const DEV_DIRECTORY = path.resolve('dev') + path.sep;
+const HERMES_PLATFORM = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
+const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_PLATFORM}/hermesc`;
+
+function assertProductionModules(bundleName, modulePaths, entryPath) {
+  // Without this, a change in the format of modulePaths would pass the next check unnoticed.
+  if (!modulePaths.includes(path.resolve(entryPath))) {
+    throw new Error(`The modules of the ${bundleName} bundle do not include ${entryPath}`);
+  }
+  const devModulePaths = modulePaths.filter((modulePath) => modulePath.startsWith(DEV_DIRECTORY));
+  if (devModulePaths.length > 0) {
+    throw new Error(`The ${bundleName} bundle contains dev modules:\n${devModulePaths.join('\n')}`);
+  }
+}
+
+function formatSize(byteCount) {
+  return `${(byteCount / 1e6).toFixed(2)} MB`;
+}
+
+function checkPhoneBundle(platform) {
+  const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.js`;
+  const sourceMapPath = `${bundlePath}.map`;
+  const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
+  const bundleOptions = [
+    `--platform=${platform}`,
+    '--entry-file=index.js',
+    '--dev=false',
+    '--minify=false',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${sourceMapPath}`,
+  ];
+  execFileSync('react-native', ['bundle', ...bundleOptions], {
+    env: { EAVELIGHT_API_URL: 'https://eavelight.invalid', ...process.env },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  assertProductionModules(platform, sources, 'index.js');
+
+  // These are the flags of a release build, which keeps debug information in a source map.
+  const hermesOptions = ['-O', '-w', '-emit-binary', '-output-source-map', '-out', bytecodePath];
+  execFileSync(HERMES_COMPILER, [...hermesOptions, bundlePath], { stdio: 'inherit' });
+  console.log(`${platform}: ${formatSize(statSync(bytecodePath).size)} of Hermes bytecode`);
+}
+
+async function checkPortalBundle() {
+  const { output } = await build({ root: 'web', logLevel: 'warn', build: { write: false } });
+  const chunks = output.filter(({ type }) => type === 'chunk');
+  const modulePaths = chunks.flatMap(({ moduleIds }) => moduleIds);
+  assertProductionModules('portal', modulePaths, 'web/main.jsx');
+
+  const byteCount = chunks.reduce((total, { code }) => total + Buffer.byteLength(code), 0);
+  console.log(`portal: ${formatSize(byteCount)} of JavaScript`);
+}
+
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+checkPhoneBundle('android');
+checkPhoneBundle('ios');
+await checkPortalBundle();

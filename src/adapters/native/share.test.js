@@ -1,0 +1,22 @@
+import { NativeModules } from 'react-native';
+import { share } from './share';
+
+// Runs the library's JavaScript on a mock of its native module.
+jest.mock('react-native-share', () => {
+  require('react-native').NativeModules.RNShare = { getConstants: () => ({}), open: jest.fn() };
+  return jest.requireActual('react-native-share');
+});
+
+const link = { title: 'Proposal', message: 'Your proposal', url: 'https://app.example/p/abc' };
+
+describe('shareLink', () => {
+  it.each([
+    ['shared', { success: true, message: 'com.apple.UIKit.activity.Message' }],
+    ['copied', { success: true, message: 'com.apple.UIKit.activity.CopyToPasteboard' }],
+    ['cancelled', { success: false, message: '' }],
+  ])('returns %s for the share sheet result %j', async (expectedOutcome, nativeResult) => {
+    NativeModules.RNShare.open.mockResolvedValue(nativeResult);
+
+    expect(await share.shareLink(link)).toBe(expectedOutcome);
+  });
+});
