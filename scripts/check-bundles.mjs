@@ -43,6 +43,12 @@ function checkPhoneBundle(platform) {
   const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
   assertProductionModules(platform, sources, 'index.js');
 
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    console.warn(
+      `${platform}: bundled but not compiled; hermesc has no Linux ${process.arch} build`,
+    );
+    return;
+  }
   // These are the flags of a release build, which keeps debug information in a source map.
   const hermesOptions = ['-O', '-w', '-emit-binary', '-output-source-map', '-out', bytecodePath];
   execFileSync(HERMES_COMPILER, [...hermesOptions, bundlePath], { stdio: 'inherit' });

@@ -4,6 +4,7 @@ import { ApiClient } from './ApiClient';
 import { Mailbox } from './Mailbox';
 import { settings } from './settings.cjs';
 
+// The key and the value's shape match src/app/persistence.js.
 const SESSION_STORAGE_KEY = 'session';
 
 export function createUniqueEmail(prefix = 'user') {
@@ -11,13 +12,13 @@ export function createUniqueEmail(prefix = 'user') {
 }
 
 /** Stores the session once per browser context, so that a sign-out survives a reload. */
-async function storeSession(page, token) {
+async function storeSession(page, session) {
   const setupUrl = `${settings.previewUrl}/session-setup`;
   await page.route(setupUrl, (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto(setupUrl);
   await page.evaluate(
     ([key, value]) => localStorage.setItem(key, value),
-    [SESSION_STORAGE_KEY, token],
+    [SESSION_STORAGE_KEY, JSON.stringify(session)],
   );
   await page.unroute(setupUrl);
 }
@@ -88,8 +89,8 @@ export const test = base.extend({
 
   /** `openApp(api, targetPage?)` opens the app, signed in to the account of an ApiClient. */
   openApp: async ({ page }, use) => {
-    await use(async ({ token }, targetPage = page) => {
-      await storeSession(targetPage, token);
+    await use(async (api, targetPage = page) => {
+      await storeSession(targetPage, { token: api.token, profile: await api.get('/auth/me') });
       await targetPage.goto(settings.previewUrl);
       return targetPage;
     });

@@ -2,7 +2,10 @@ import { calculateMapRegion } from './mapRegion';
 
 describe('calculateMapRegion', () => {
   it('prefers center to the pins', () => {
-    const region = calculateMapRegion({ center: { lat: 41, lng: -88 }, pins: [{ lat: 1, lng: 2 }] });
+    const region = calculateMapRegion({
+      center: { lat: 41, lng: -88 },
+      pins: [{ lat: 1, lng: 2 }],
+    });
 
     expect(region).toMatchObject({ latitude: 41, longitude: -88 });
   });
