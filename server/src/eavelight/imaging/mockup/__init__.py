@@ -1,0 +1,1 @@
+"""The stages of the mockup renderer; render.py runs them in order."""

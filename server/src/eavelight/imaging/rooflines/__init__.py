@@ -1,0 +1,1 @@
+"""Roofline suggestions and edge snapping."""
