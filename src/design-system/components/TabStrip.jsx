@@ -1,0 +1,100 @@
+import { useEffect, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useHaptics } from '../hooks/useHaptics';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { Badge } from './Badge';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+// Leaves part of the previous tab visible, which shows that the strip scrolls.
+const SCROLL_MARGIN = 72;
+
+/** `tabs` is `[{ value, label, count? }]`. The background is opaque, so it can be sticky. */
+export function TabStrip({ tabs, value, onChange, style }) {
+  const styles = useStyles();
+  const haptics = useHaptics();
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef(null);
+  const tabOffsetsRef = useRef(new Map());
+
+  useEffect(() => {
+    const offset = tabOffsetsRef.current.get(value) ?? 0;
+    scrollRef.current.scrollTo({
+      x: Math.max(0, offset - SCROLL_MARGIN),
+      animated: !isMotionReduced,
+    });
+  }, [value, isMotionReduced]);
+
+  function selectTab(tab) {
+    haptics.trigger('selection');
+    onChange(tab.value);
+  }
+
+  return (
+    <View style={[styles.strip, style]}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.scrollContent}
+      >
+        <View role="tablist" style={styles.tabs}>
+          {tabs.map((tab) => {
+            const isSelected = tab.value === value;
+            return (
+              <Touchable
+                key={tab.value}
+                role="tab"
+                aria-selected={isSelected}
+                pressScale={1}
+                onPress={() => selectTab(tab)}
+                onLayout={(event) =>
+                  tabOffsetsRef.current.set(tab.value, event.nativeEvent.layout.x)
+                }
+                style={styles.tab}
+              >
+                <Text variant="bodyStrong" color={isSelected ? 'primary' : 'textSecondary'}>
+                  {tab.label}
+                </Text>
+                {tab.count > 0 && (
+                  <Badge label={tab.count} tone={isSelected ? 'primary' : 'neutral'} />
+                )}
+                {isSelected && <View style={styles.underline} />}
+              </Touchable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
+  strip: {
+    backgroundColor: colors.background,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.track,
+  },
+  scrollContent: { flexGrow: 1 },
+  tabs: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: spacing.xs },
+  tab: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: sizes.field,
+    paddingHorizontal: spacing.md,
+  },
+  underline: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    bottom: 0,
+    height: 3,
+    borderTopLeftRadius: 3,
+    borderTopRightRadius: 3,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,80 @@
+import { View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { Card } from '../components/Card';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { useTheme } from '../theme/ThemeContext';
+
+const pulseAnimation = {
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
+  animationDuration: '800ms',
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+  animationTimingFunction: 'ease-in-out',
+};
+
+export function Skeleton({ width = '100%', height = 14, radius, style }) {
+  const { colors, radii } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const blockStyle = {
+    width,
+    height,
+    borderRadius: radius ?? radii.small,
+    backgroundColor: colors.track,
+  };
+  return <Animated.View style={[blockStyle, !isMotionReduced && pulseAnimation, style]} />;
+}
+
+function LoadingRegion({ children, style }) {
+  return (
+    <View accessible role="progressbar" aria-label="Loading" style={style}>
+      {children}
+    </View>
+  );
+}
+
+function SkeletonCards({ count }) {
+  const styles = useStyles();
+  return Array.from({ length: count }, (_, index) => (
+    <Card key={index} style={styles.card}>
+      <Skeleton width={44} height={44} radius={22} />
+      <View style={styles.lines}>
+        <Skeleton width={index % 2 === 0 ? '70%' : '55%'} />
+        <Skeleton width="40%" height={12} />
+      </View>
+      <Skeleton width={56} height={22} radius={11} />
+    </Card>
+  ));
+}
+
+/** Has no padding of its own, so it can replace a list inside padded content. */
+export function ListSkeleton({ rowCount = 6, style }) {
+  const styles = useStyles();
+  return (
+    <LoadingRegion style={[styles.list, style]}>
+      <SkeletonCards count={rowCount} />
+    </LoadingRegion>
+  );
+}
+
+/** Replaces a screen's whole ScrollContent. */
+export function DetailSkeleton({ style }) {
+  const styles = useStyles();
+  return (
+    <LoadingRegion style={[styles.list, styles.detail, style]}>
+      <View style={styles.hero}>
+        <Skeleton width={72} height={72} radius={36} />
+        <Skeleton width="55%" height={22} />
+        <Skeleton width="35%" />
+      </View>
+      <SkeletonCards count={3} />
+    </LoadingRegion>
+  );
+}
+
+const useStyles = createThemedStyles(({ contentColumn, spacing }) => ({
+  list: { gap: spacing.md },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  lines: { flex: 1, gap: spacing.sm },
+  detail: { ...contentColumn, padding: spacing.lg },
+  hero: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.lg },
+}));

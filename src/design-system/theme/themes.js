@@ -1,0 +1,45 @@
+import { darkColors, lightColors } from '../tokens/colors';
+import { motion, radii, sizes, spacing } from '../tokens/metrics';
+import { fonts, typography } from '../tokens/typography';
+
+const TONE_NAMES = ['neutral', 'primary', 'success', 'warning', 'danger', 'info'];
+
+function createTheme({ isDark, colors, shadows }) {
+  const tones = Object.fromEntries(
+    TONE_NAMES.map((name) => [name, { text: colors[name], tint: colors[`${name}Tint`] }]),
+  );
+  const contentColumn = { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' };
+  return {
+    isDark,
+    colors,
+    tones,
+    shadows,
+    fonts,
+    typography,
+    spacing,
+    radii,
+    sizes,
+    motion,
+    contentColumn,
+  };
+}
+
+export const lightTheme = createTheme({
+  isDark: false,
+  colors: lightColors,
+  shadows: {
+    card: '0 2px 8px rgba(44, 20, 92, 0.05)',
+    raised: '0 8px 24px rgba(44, 20, 92, 0.16)',
+    primary: '0 6px 16px rgba(109, 41, 217, 0.36)',
+  },
+});
+
+export const darkTheme = createTheme({
+  isDark: true,
+  colors: darkColors,
+  shadows: {
+    card: '0 2px 8px rgba(0, 0, 0, 0.24)',
+    raised: '0 8px 24px rgba(0, 0, 0, 0.5)',
+    primary: '0 6px 16px rgba(0, 0, 0, 0.5)',
+  },
+});
