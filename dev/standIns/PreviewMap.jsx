@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { calculateMapRegion } from '../../src/adapters/mapRegion';
+import { useTheme } from '../../src/design-system';
 import { StreetPattern } from './StreetPattern';
 
 const PIN_PATH = 'M0 0C-4-9-14-15-14-25a14 14 0 1 1 28 0C14-15 4-9 0 0Z';
@@ -26,11 +27,12 @@ function createProjection(region, { width, height }) {
 }
 
 function Pin({ x, y, label }) {
+  const { colors } = useTheme();
   return (
     <g transform={`translate(${x} ${y})`}>
       {label ? <title>{label}</title> : null}
       <ellipse rx="7" ry="3" fill="#000000" opacity="0.25" />
-      <path d={PIN_PATH} fill="#6D29D9" stroke="#FFFFFF" strokeWidth="2" />
+      <path d={PIN_PATH} fill={colors.primaryFill} stroke="#FFFFFF" strokeWidth="2" />
       <circle cy="-25" r="5" fill="#FFFFFF" />
     </g>
   );
@@ -38,7 +40,7 @@ function Pin({ x, y, label }) {
 
 /** Stands in for the phone's map. The streets are invented; pins and taps use real coordinates. */
 export function PreviewMap({ pins = [], center, onPressCoordinate, interactive = false, style }) {
-  const isDark = useColorScheme() === 'dark';
+  const { isDark } = useTheme();
   const [size, setSize] = useState(null);
   const projection = size && createProjection(calculateMapRegion({ center, pins }), size);
 

@@ -1,10 +1,15 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
+import { useTheme } from '../../design-system';
 import { calculateMapRegion } from '../mapRegion';
+
+// About 10 m, which allows for a caller that rounds the pressed coordinate.
+const SAME_POINT_DEGREES = 0.0001;
 
 /** Apple Maps on iOS and Google Maps on Android. */
 export function NativeMap({ pins = [], center, onPressCoordinate, interactive = false, style }) {
+  const { colors, isDark } = useTheme();
   const mapRef = useRef(null);
   const pressedCoordinateRef = useRef(null);
   const region = calculateMapRegion({ center, pins });
@@ -15,8 +20,8 @@ export function NativeMap({ pins = [], center, onPressCoordinate, interactive = 
     const pressed = pressedCoordinateRef.current;
     const followsPress =
       pressed &&
-      Math.abs(pressed.latitude - latitude) < 1e-4 &&
-      Math.abs(pressed.longitude - longitude) < 1e-4;
+      Math.abs(pressed.latitude - latitude) < SAME_POINT_DEGREES &&
+      Math.abs(pressed.longitude - longitude) < SAME_POINT_DEGREES;
     if (!followsPress) {
       mapRef.current?.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
     }
@@ -34,6 +39,7 @@ export function NativeMap({ pins = [], center, onPressCoordinate, interactive = 
         style={StyleSheet.absoluteFill}
         accessibilityLabel="Map"
         initialRegion={region}
+        userInterfaceStyle={isDark ? 'dark' : 'light'}
         scrollEnabled={interactive}
         zoomEnabled={interactive}
         rotateEnabled={false}
@@ -47,7 +53,7 @@ export function NativeMap({ pins = [], center, onPressCoordinate, interactive = 
             key={id}
             coordinate={{ latitude: lat, longitude: lng }}
             title={label}
-            pinColor="#6D29D9"
+            pinColor={colors.primaryFill}
           />
         ))}
       </MapView>
