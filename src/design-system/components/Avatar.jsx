@@ -33,7 +33,13 @@ export function Avatar({ name = '', uri, size = 44, style }) {
       aria-hidden
       style={[
         styles.circle,
-        { width: size, height: size, borderRadius: size / 2, backgroundColor: tones[tone].tint },
+        {
+          width: size,
+          height: size,
+          borderRadius: size / 2,
+          backgroundColor: tones[tone].tint,
+          borderColor: tones[tone].border,
+        },
         style,
       ]}
     >
@@ -54,5 +60,5 @@ export function Avatar({ name = '', uri, size = 44, style }) {
 }
 
 const styles = StyleSheet.create({
-  circle: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  circle: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderWidth: 1 },
 });

@@ -5,12 +5,12 @@ import { Text } from './Text';
 
 export function Badge({ label, tone = 'neutral', icon: Icon, style }) {
   const styles = useStyles();
-  const { text, tint } = useTheme().tones[tone];
+  const { text, tint, border } = useTheme().tones[tone];
   // The outer row keeps the pill at its content width in a column without overriding the
   // parent's alignItems, as alignSelf would.
   return (
     <View style={[styles.row, style]}>
-      <View style={[styles.pill, { backgroundColor: tint }]}>
+      <View style={[styles.pill, { backgroundColor: tint, borderColor: border }]}>
         {Icon && <Icon size={12} color={text} strokeWidth={2.5} />}
         <Text variant="captionStrong" color={tone} numberOfLines={1}>
           {label}
@@ -27,8 +27,9 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
     alignItems: 'center',
     flexShrink: 1,
     gap: spacing.xs,
-    paddingHorizontal: 10,
-    paddingVertical: 3,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderWidth: 1,
     borderRadius: radii.pill,
   },
 }));

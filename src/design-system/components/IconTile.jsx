@@ -3,7 +3,7 @@ import { useTheme } from '../theme/ThemeContext';
 
 /** Decorative icon on a tinted rounded square. */
 export function IconTile({ icon: Icon, tone = 'primary', size = 36 }) {
-  const { text, tint } = useTheme().tones[tone];
+  const { text, tint, border } = useTheme().tones[tone];
   return (
     <View
       aria-hidden
@@ -12,6 +12,8 @@ export function IconTile({ icon: Icon, tone = 'primary', size = 36 }) {
         height: size,
         borderRadius: size * 0.3,
         backgroundColor: tint,
+        borderWidth: 1,
+        borderColor: border,
         alignItems: 'center',
         justifyContent: 'center',
       }}

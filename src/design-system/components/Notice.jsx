@@ -5,8 +5,6 @@ import { Text } from './Text';
 import { toneIcons } from './toneIcons';
 import { Touchable } from './Touchable';
 
-const BORDER_ALPHA_HEX = '33';
-
 /** Inline message. `action` is `{ label, onPress }`. */
 export function Notice({
   tone = 'info',
@@ -17,16 +15,12 @@ export function Notice({
   style,
 }) {
   const styles = useStyles();
-  const { text, tint } = useTheme().tones[tone];
+  const { text, tint, border } = useTheme().tones[tone];
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[
-        styles.notice,
-        { backgroundColor: tint, borderColor: text + BORDER_ALPHA_HEX },
-        style,
-      ]}
+      style={[styles.notice, { backgroundColor: tint, borderColor: border }, style]}
     >
       <Icon size={20} color={text} />
       <View style={styles.body}>

@@ -32,7 +32,10 @@ export function SwipeActions({ actions, children }) {
               swipeable.close();
               onPress();
             }}
-            style={[styles.action, { backgroundColor: tones[tone].tint }]}
+            style={[
+              styles.action,
+              { backgroundColor: tones[tone].tint, borderColor: tones[tone].border },
+            ]}
           >
             <Icon size={20} color={tones[tone].text} />
             <Text variant="captionStrong" color={tone} numberOfLines={1}>
@@ -63,6 +66,7 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
   actions: { flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.sm },
   action: {
     minWidth: 72,
+    borderWidth: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

@@ -37,6 +37,7 @@ export function TabStrip({ tabs, value, onChange, style }) {
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
+        style={styles.scroll}
         contentContainerStyle={styles.scrollContent}
       >
         <View role="tablist" style={styles.tabs}>
@@ -70,12 +71,13 @@ export function TabStrip({ tabs, value, onChange, style }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, contentColumn, sizes, spacing }) => ({
   strip: {
     backgroundColor: colors.background,
     borderBottomWidth: 1,
     borderBottomColor: colors.track,
   },
+  scroll: contentColumn,
   scrollContent: { flexGrow: 1 },
   tabs: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: spacing.xs },
   tab: {

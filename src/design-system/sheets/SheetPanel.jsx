@@ -1,12 +1,12 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { memo, useContext, useEffect, useEffectEvent, useId, useRef, useState } from 'react';
-import { BackHandler, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles } from '../theme/createThemedStyles';
-import { motion, sizes, spacing } from '../tokens/metrics';
+import { motion, sizes } from '../tokens/metrics';
 import { SheetContext, SheetStackContext } from './contexts';
+import { SheetBody } from './SheetBody';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 
 const ANIMATION_CONFIG = { duration: motion.standardMs, easing: Easing.out(Easing.cubic) };
@@ -52,7 +52,6 @@ export function SheetPanel({
   fullHeight = false,
   children,
 }) {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
@@ -111,6 +110,9 @@ export function SheetPanel({
             accessibilityLabel={null}
             animationConfigs={ANIMATION_CONFIG}
             enablePanDownToClose
+            // Over-drag adds hidden padding, which a browser scrolls into view on input focus.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             // Only the handle drags, so maps, pickers and signature pads keep their gestures.
             enableContentPanningGesture={false}
             keyboardBlurBehavior="restore"
@@ -122,16 +124,9 @@ export function SheetPanel({
             style={{ marginHorizontal: Math.max(0, (hostSize.width - sizes.sheetMaxWidth) / 2) }}
           >
             <BottomSheetView>
-              <View style={bodyStyle}>
-                {header && <View style={styles.header}>{header}</View>}
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={padded ? styles.paddedContent : styles.content}
-                >
-                  {children}
-                </ScrollView>
-                {footer && <View style={styles.footer}>{footer}</View>}
-              </View>
+              <SheetBody header={header} footer={footer} padded={padded} style={bodyStyle}>
+                {children}
+              </SheetBody>
             </BottomSheetView>
           </BottomSheet>
         </SheetContext>
@@ -140,16 +135,7 @@ export function SheetPanel({
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   host: { position: 'absolute', inset: 0, overflow: 'hidden' },
   exiting: { pointerEvents: 'none' },
-  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  content: { paddingBottom: spacing.md },
-  paddedContent: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-  },
-}));
+});

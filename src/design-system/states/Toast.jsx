@@ -41,12 +41,13 @@ export function ToastHost() {
   return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
 }
 
-const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
+const useStyles = createThemedStyles(({ colors, radii, shadows, sizes }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    maxWidth: '90%',
+    width: '92%',
+    maxWidth: sizes.sheetMaxWidth,
     padding: 10,
     paddingRight: spacing.lg,
     borderRadius: radii.card,
@@ -54,6 +55,8 @@ const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
     boxShadow: shadows.raised,
+    // The toast overlaps the screen header, whose buttons must stay pressable.
+    pointerEvents: 'none',
   },
   message: { flexShrink: 1 },
 }));

@@ -3,10 +3,19 @@ import { motion, radii, sizes, spacing } from '../tokens/metrics';
 import { fonts, typography } from '../tokens/typography';
 
 const TONE_NAMES = ['neutral', 'primary', 'success', 'warning', 'danger', 'info'];
+// The light tints are close to the background color, so tinted shapes get a faint outline.
+const TONE_BORDER_ALPHA_HEX = '24';
 
 function createTheme({ isDark, colors, shadows }) {
   const tones = Object.fromEntries(
-    TONE_NAMES.map((name) => [name, { text: colors[name], tint: colors[`${name}Tint`] }]),
+    TONE_NAMES.map((name) => [
+      name,
+      {
+        text: colors[name],
+        tint: colors[`${name}Tint`],
+        border: colors[name] + TONE_BORDER_ALPHA_HEX,
+      },
+    ]),
   );
   const contentColumn = { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' };
   return {
