@@ -34,6 +34,7 @@ function checkPhoneBundle(platform) {
     '--dev=false',
     '--minify=false',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
     `--sourcemap-output=${sourceMapPath}`,
   ];
   execFileSync('react-native', ['bundle', ...bundleOptions], {

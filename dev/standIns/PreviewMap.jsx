@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { calculateMapRegion } from '../../src/adapters/mapRegion';
+import { calculateMapRegion, isCenteredOn } from '../../src/adapters/mapRegion';
 import { useTheme } from '../../src/design-system';
 import { StreetPattern } from './StreetPattern';
 
@@ -42,7 +42,12 @@ function Pin({ x, y, label }) {
 export function PreviewMap({ pins = [], center, onPressCoordinate, interactive = false, style }) {
   const { isDark } = useTheme();
   const [size, setSize] = useState(null);
-  const projection = size && createProjection(calculateMapRegion({ center, pins }), size);
+  const [lastPress, setLastPress] = useState(null);
+  const fittedRegion = calculateMapRegion({ center, pins });
+  // As on the phone, the map stays still when the user places a pin.
+  const region =
+    lastPress && isCenteredOn(fittedRegion, lastPress.coordinate) ? lastPress.region : fittedRegion;
+  const projection = size && createProjection(region, size);
 
   function handleLayout({ nativeEvent: { layout } }) {
     setSize(layout.width > 0 && layout.height > 0 ? layout : null);
@@ -50,9 +55,12 @@ export function PreviewMap({ pins = [], center, onPressCoordinate, interactive =
 
   function handleClick({ currentTarget, clientX, clientY }) {
     const bounds = currentTarget.getBoundingClientRect();
-    onPressCoordinate?.(
-      projection.toCoordinate({ x: clientX - bounds.left, y: clientY - bounds.top }),
-    );
+    const coordinate = projection.toCoordinate({
+      x: clientX - bounds.left,
+      y: clientY - bounds.top,
+    });
+    setLastPress({ coordinate, region });
+    onPressCoordinate?.(coordinate);
   }
 
   return (

@@ -1,5 +1,7 @@
 // About 300 m from north to south: a house and its neighbours.
 const STREET_SPAN_DEGREES = 0.003;
+// About 10 m, which allows for a caller that rounds the pressed coordinate.
+const SAME_POINT_DEGREES = 0.0001;
 const PIN_MARGIN_FACTOR = 1.5;
 const UNITED_STATES_REGION = {
   latitude: 39.5,
@@ -31,4 +33,8 @@ export function calculateMapRegion({ center, pins }) {
     latitudeDelta: latitudeAxis.span,
     longitudeDelta: longitudeAxis.span,
   };
+}
+
+export function isCenteredOn({ latitude, longitude }, { lat, lng }) {
+  return Math.max(Math.abs(latitude - lat), Math.abs(longitude - lng)) < SAME_POINT_DEGREES;
 }

@@ -2,10 +2,7 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { useTheme } from '../../design-system';
-import { calculateMapRegion } from '../mapRegion';
-
-// About 10 m, which allows for a caller that rounds the pressed coordinate.
-const SAME_POINT_DEGREES = 0.0001;
+import { calculateMapRegion, isCenteredOn } from '../mapRegion';
 
 /** Apple Maps on iOS and Google Maps on Android. */
 export function NativeMap({ pins = [], center, onPressCoordinate, interactive = false, style }) {
@@ -18,18 +15,14 @@ export function NativeMap({ pins = [], center, onPressCoordinate, interactive = 
   useEffect(() => {
     // Keep the user's pan and zoom when the region moved only because they placed a pin.
     const pressed = pressedCoordinateRef.current;
-    const followsPress =
-      pressed &&
-      Math.abs(pressed.latitude - latitude) < SAME_POINT_DEGREES &&
-      Math.abs(pressed.longitude - longitude) < SAME_POINT_DEGREES;
-    if (!followsPress) {
+    if (!pressed || !isCenteredOn({ latitude, longitude }, pressed)) {
       mapRef.current?.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
     }
   }, [latitude, longitude, latitudeDelta, longitudeDelta]);
 
   function handlePress({ nativeEvent: { coordinate } }) {
-    pressedCoordinateRef.current = coordinate;
-    onPressCoordinate?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+    pressedCoordinateRef.current = { lat: coordinate.latitude, lng: coordinate.longitude };
+    onPressCoordinate?.(pressedCoordinateRef.current);
   }
 
   return (
