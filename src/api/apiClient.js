@@ -1,0 +1,75 @@
+import axios from 'axios';
+import { v4 as generateUuid } from 'uuid';
+import { isTransientError, toApiError } from './ApiError';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+/**
+ * Creates the HTTP client behind RTK Query. `sendRequest` resolves to `{ data }` or `{ error }`.
+ *
+ * @param {object} options
+ * @param {object} options.server The `server` adapter.
+ * @param {() => string | null} options.getToken Returns the current bearer token.
+ * @param {(token: string) => void} [options.onUnauthorized] Called when the server rejects that token.
+ */
+export function createApiClient({ server, getToken, onUnauthorized }) {
+  const httpClient = axios.create({
+    baseURL: server.baseUrl,
+    adapter: server.httpAdapter,
+    // FastAPI reads arrays as `status=a&status=b`.
+    paramsSerializer: { indexes: null },
+  });
+
+  // Idempotency keys of the POSTs whose outcome is unknown, by request fingerprint. An identical
+  // retry reuses its key, so the server applies it at most once.
+  const unsettledKeys = new Map();
+
+  async function sendHttpRequest(
+    { url, method = 'GET', params, body },
+    { token, headers, signal },
+  ) {
+    try {
+      const response = await httpClient.request({
+        url,
+        method,
+        params,
+        data: body,
+        headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+        timeout: body instanceof FormData ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+        signal,
+      });
+      return { data: response.data };
+    } catch (error) {
+      if (!axios.isAxiosError(error)) throw error;
+      return { error: toApiError(error) };
+    }
+  }
+
+  async function sendPost(request, options) {
+    // FormData cannot be compared, so every upload has a new key.
+    if (request.body instanceof FormData) {
+      const headers = { 'Idempotency-Key': generateUuid(), 'Content-Type': 'multipart/form-data' };
+      return sendHttpRequest(request, { ...options, headers });
+    }
+
+    const fingerprint = JSON.stringify([options.token, request]);
+    if (!unsettledKeys.has(fingerprint)) unsettledKeys.set(fingerprint, generateUuid());
+    const headers = { 'Idempotency-Key': unsettledKeys.get(fingerprint) };
+
+    const result = await sendHttpRequest(request, { ...options, headers });
+    if (!result.error || !isTransientError(result.error)) unsettledKeys.delete(fingerprint);
+    return result;
+  }
+
+  async function sendRequest(request, signal) {
+    const token = getToken();
+    const send = request.method === 'POST' ? sendPost : sendHttpRequest;
+    const result = await send(request, { token, signal });
+
+    if (result.error?.status === 401 && token) onUnauthorized?.(token);
+    return result;
+  }
+
+  return { sendRequest };
+}

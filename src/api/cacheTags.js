@@ -1,0 +1,67 @@
+/**
+ * For each entity type: the tag of its own endpoints, and the tags of the other endpoints whose
+ * responses contain or depend on it. Live events and the user's own mutations both use this table.
+ */
+const ENTITY_TAGS = {
+  company: { tag: 'company', dependents: ['auth', 'estimates', 'invoices', 'dashboard', 'portal'] },
+  user: { tag: 'users', dependents: ['auth', 'jobs'] },
+  client: {
+    tag: 'clients',
+    dependents: [
+      'properties',
+      'projects',
+      'opportunities',
+      'estimates',
+      'invoices',
+      'jobs',
+      'dashboard',
+      'portal',
+    ],
+  },
+  property: {
+    tag: 'properties',
+    dependents: [
+      'clients',
+      'measurements',
+      'opportunities',
+      'estimates',
+      'invoices',
+      'jobs',
+      'dashboard',
+      'portal',
+    ],
+  },
+  measurement: { tag: 'measurements', dependents: ['properties'] },
+  product: { tag: 'products', dependents: ['dashboard'] },
+  projectType: { tag: 'projectTypes', dependents: ['projects', 'estimates', 'invoices'] },
+  project: { tag: 'projects', dependents: ['estimates', 'invoices', 'jobs'] },
+  opportunity: { tag: 'opportunities', dependents: ['clients', 'dashboard'] },
+  estimate: {
+    tag: 'estimates',
+    dependents: ['clients', 'projects', 'opportunities', 'invoices', 'jobs', 'dashboard', 'portal'],
+  },
+  invoice: {
+    tag: 'invoices',
+    dependents: ['clients', 'estimates', 'payments', 'jobs', 'dashboard', 'portal'],
+  },
+  payment: {
+    tag: 'payments',
+    dependents: ['clients', 'estimates', 'invoices', 'jobs', 'dashboard', 'portal'],
+  },
+  job: { tag: 'jobs', dependents: ['estimates', 'invoices', 'dashboard', 'portal'] },
+};
+
+/** Returns the tags that a change to `entityType` makes stale; none for an unknown type. */
+export function getTagsForEntity(entityType) {
+  const entry = ENTITY_TAGS[entityType];
+  return entry ? [entry.tag, ...entry.dependents] : [];
+}
+
+/** Returns the tags that a mutation with `mutationTag` makes stale. */
+export function getTagsForMutation(mutationTag) {
+  // These mutations lead to a new token, and a new token clears the whole cache.
+  if (mutationTag === 'auth') return [];
+
+  const entityType = Object.keys(ENTITY_TAGS).find((type) => ENTITY_TAGS[type].tag === mutationTag);
+  return entityType ? getTagsForEntity(entityType) : [mutationTag];
+}

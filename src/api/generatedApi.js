@@ -1,0 +1,701 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+import { baseApi as api } from './baseApi';
+export const addTagTypes = [
+  'auth',
+  'company',
+  'users',
+  'media',
+  'clients',
+  'properties',
+  'measurements',
+  'products',
+  'projectTypes',
+  'projects',
+  'opportunities',
+  'jobs',
+  'estimates',
+  'invoices',
+  'payments',
+  'portal',
+  'dashboard',
+];
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getHealth: build.query({
+        query: () => ({ url: `/health` }),
+        providesTags: [],
+      }),
+      requestCode: build.mutation({
+        query: (queryArg) => ({
+          url: `/auth/request`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      verifyCode: build.mutation({
+        query: (queryArg) => ({
+          url: `/auth/verify`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      getProfile: build.query({
+        query: () => ({ url: `/auth/me` }),
+        providesTags: ['auth'],
+      }),
+      switchAccount: build.mutation({
+        query: (queryArg) => ({
+          url: `/auth/switch`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      signOut: build.mutation({
+        query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
+        invalidatesTags: ['auth'],
+      }),
+      getCompany: build.query({
+        query: () => ({ url: `/company` }),
+        providesTags: ['company'],
+      }),
+      updateCompany: build.mutation({
+        query: (queryArg) => ({
+          url: `/company`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['company'],
+      }),
+      listUsers: build.query({
+        query: (queryArg) => ({
+          url: `/users`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['users'],
+      }),
+      createUser: build.mutation({
+        query: (queryArg) => ({
+          url: `/users`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['users'],
+      }),
+      uploadMedia: build.mutation({
+        query: (queryArg) => ({
+          url: `/media`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['media'],
+      }),
+      getMediaFile: build.query({
+        query: (queryArg) => ({
+          url: `/media/${encodeURIComponent(String(queryArg.key))}`,
+          params: {
+            size: queryArg.size,
+            expires: queryArg.expires,
+            signature: queryArg.signature,
+          },
+        }),
+        providesTags: ['media'],
+      }),
+      listClients: build.query({
+        query: (queryArg) => ({
+          url: `/clients`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            status: queryArg.status,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ['clients'],
+      }),
+      createClient: build.mutation({
+        query: (queryArg) => ({
+          url: `/clients`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['clients'],
+      }),
+      getClientCounts: build.query({
+        query: () => ({ url: `/clients/counts` }),
+        providesTags: ['clients'],
+      }),
+      getClient: build.query({
+        query: (queryArg) => ({
+          url: `/clients/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['clients'],
+      }),
+      updateClient: build.mutation({
+        query: (queryArg) => ({
+          url: `/clients/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['clients'],
+      }),
+      deleteClient: build.mutation({
+        query: (queryArg) => ({
+          url: `/clients/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['clients'],
+      }),
+      listProperties: build.query({
+        query: (queryArg) => ({
+          url: `/properties`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            clientId: queryArg.clientId,
+          },
+        }),
+        providesTags: ['properties'],
+      }),
+      createProperty: build.mutation({
+        query: (queryArg) => ({
+          url: `/properties`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['properties'],
+      }),
+      getProperty: build.query({
+        query: (queryArg) => ({
+          url: `/properties/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['properties'],
+      }),
+      updateProperty: build.mutation({
+        query: (queryArg) => ({
+          url: `/properties/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['properties'],
+      }),
+      deleteProperty: build.mutation({
+        query: (queryArg) => ({
+          url: `/properties/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['properties'],
+      }),
+      addPropertyPhoto: build.mutation({
+        query: (queryArg) => ({
+          url: `/properties/${encodeURIComponent(String(queryArg.id))}/photos`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['properties'],
+      }),
+      listMeasurements: build.query({
+        query: (queryArg) => ({
+          url: `/measurements`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            propertyId: queryArg.propertyId,
+          },
+        }),
+        providesTags: ['measurements'],
+      }),
+      createMeasurement: build.mutation({
+        query: (queryArg) => ({
+          url: `/measurements`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['measurements'],
+      }),
+      getMeasurement: build.query({
+        query: (queryArg) => ({
+          url: `/measurements/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['measurements'],
+      }),
+      updateMeasurement: build.mutation({
+        query: (queryArg) => ({
+          url: `/measurements/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['measurements'],
+      }),
+      deleteMeasurement: build.mutation({
+        query: (queryArg) => ({
+          url: `/measurements/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['measurements'],
+      }),
+      listProducts: build.query({
+        query: (queryArg) => ({
+          url: `/products`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['products'],
+      }),
+      createProduct: build.mutation({
+        query: (queryArg) => ({
+          url: `/products`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['products'],
+      }),
+      updateProduct: build.mutation({
+        query: (queryArg) => ({
+          url: `/products/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['products'],
+      }),
+      deleteProduct: build.mutation({
+        query: (queryArg) => ({
+          url: `/products/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['products'],
+      }),
+      listProjectTypes: build.query({
+        query: (queryArg) => ({
+          url: `/project-types`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['projectTypes'],
+      }),
+      createProjectType: build.mutation({
+        query: (queryArg) => ({
+          url: `/project-types`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['projectTypes'],
+      }),
+      updateProjectType: build.mutation({
+        query: (queryArg) => ({
+          url: `/project-types/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['projectTypes'],
+      }),
+      deleteProjectType: build.mutation({
+        query: (queryArg) => ({
+          url: `/project-types/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['projectTypes'],
+      }),
+      listProjects: build.query({
+        query: (queryArg) => ({
+          url: `/projects`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            clientId: queryArg.clientId,
+          },
+        }),
+        providesTags: ['projects'],
+      }),
+      createProject: build.mutation({
+        query: (queryArg) => ({
+          url: `/projects`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['projects'],
+      }),
+      listOpportunities: build.query({
+        query: (queryArg) => ({
+          url: `/opportunities`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            clientId: queryArg.clientId,
+            propertyId: queryArg.propertyId,
+            stage: queryArg.stage,
+          },
+        }),
+        providesTags: ['opportunities'],
+      }),
+      getOpportunity: build.query({
+        query: (queryArg) => ({
+          url: `/opportunities/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['opportunities'],
+      }),
+      listJobs: build.query({
+        query: (queryArg) => ({
+          url: `/jobs`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            clientId: queryArg.clientId,
+            opportunityId: queryArg.opportunityId,
+            date: queryArg.date,
+            unscheduled: queryArg.unscheduled,
+          },
+        }),
+        providesTags: ['jobs'],
+      }),
+      getJob: build.query({
+        query: (queryArg) => ({
+          url: `/jobs/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['jobs'],
+      }),
+      listEstimates: build.query({
+        query: (queryArg) => ({
+          url: `/estimates`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            clientId: queryArg.clientId,
+            opportunityId: queryArg.opportunityId,
+            search: queryArg.search,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ['estimates'],
+      }),
+      createEstimate: build.mutation({
+        query: (queryArg) => ({
+          url: `/estimates`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['estimates'],
+      }),
+      getEstimateCounts: build.query({
+        query: () => ({ url: `/estimates/counts` }),
+        providesTags: ['estimates'],
+      }),
+      getEstimate: build.query({
+        query: (queryArg) => ({
+          url: `/estimates/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['estimates'],
+      }),
+      updateEstimate: build.mutation({
+        query: (queryArg) => ({
+          url: `/estimates/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['estimates'],
+      }),
+      deleteEstimate: build.mutation({
+        query: (queryArg) => ({
+          url: `/estimates/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['estimates'],
+      }),
+      previewProposal: build.query({
+        query: (queryArg) => ({
+          url: `/estimates/${encodeURIComponent(String(queryArg.id))}/proposal`,
+        }),
+        providesTags: ['estimates'],
+      }),
+      sendProposal: build.mutation({
+        query: (queryArg) => ({
+          url: `/estimates/${encodeURIComponent(String(queryArg.id))}/send`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['estimates'],
+      }),
+      revokeProposalLinks: build.mutation({
+        query: (queryArg) => ({
+          url: `/estimates/${encodeURIComponent(String(queryArg.id))}/links`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['estimates'],
+      }),
+      listInvoices: build.query({
+        query: (queryArg) => ({
+          url: `/invoices`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            clientId: queryArg.clientId,
+            opportunityId: queryArg.opportunityId,
+            search: queryArg.search,
+            estimateId: queryArg.estimateId,
+            jobId: queryArg.jobId,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ['invoices'],
+      }),
+      createInvoice: build.mutation({
+        query: (queryArg) => ({
+          url: `/invoices`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['invoices'],
+      }),
+      getInvoiceCounts: build.query({
+        query: (queryArg) => ({
+          url: `/invoices/counts`,
+          params: {
+            clientId: queryArg.clientId,
+          },
+        }),
+        providesTags: ['invoices'],
+      }),
+      createEstimateInvoice: build.mutation({
+        query: (queryArg) => ({
+          url: `/estimates/${encodeURIComponent(String(queryArg.id))}/invoice`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['invoices'],
+      }),
+      getInvoice: build.query({
+        query: (queryArg) => ({
+          url: `/invoices/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['invoices'],
+      }),
+      updateInvoice: build.mutation({
+        query: (queryArg) => ({
+          url: `/invoices/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['invoices'],
+      }),
+      sendInvoice: build.mutation({
+        query: (queryArg) => ({
+          url: `/invoices/${encodeURIComponent(String(queryArg.id))}/send`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['invoices'],
+      }),
+      voidInvoice: build.mutation({
+        query: (queryArg) => ({
+          url: `/invoices/${encodeURIComponent(String(queryArg.id))}/void`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['invoices'],
+      }),
+      revokeInvoiceLinks: build.mutation({
+        query: (queryArg) => ({
+          url: `/invoices/${encodeURIComponent(String(queryArg.id))}/links`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['invoices'],
+      }),
+      listPayments: build.query({
+        query: (queryArg) => ({
+          url: `/payments`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            clientId: queryArg.clientId,
+          },
+        }),
+        providesTags: ['payments'],
+      }),
+      listInvoicePayments: build.query({
+        query: (queryArg) => ({
+          url: `/invoices/${encodeURIComponent(String(queryArg.id))}/payments`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['payments'],
+      }),
+      recordPayment: build.mutation({
+        query: (queryArg) => ({
+          url: `/invoices/${encodeURIComponent(String(queryArg.id))}/payments`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['payments'],
+      }),
+      reversePayment: build.mutation({
+        query: (queryArg) => ({
+          url: `/payments/${encodeURIComponent(String(queryArg.id))}/reverse`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['payments'],
+      }),
+      getPortalLink: build.query({
+        query: () => ({ url: `/portal/link` }),
+        providesTags: ['portal'],
+      }),
+      listPortalEstimates: build.query({
+        query: (queryArg) => ({
+          url: `/portal/estimates`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['portal'],
+      }),
+      getPortalEstimate: build.query({
+        query: (queryArg) => ({
+          url: `/portal/estimates/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['portal'],
+      }),
+      viewPortalEstimate: build.mutation({
+        query: (queryArg) => ({
+          url: `/portal/estimates/${encodeURIComponent(String(queryArg.id))}/view`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['portal'],
+      }),
+      approvePortalEstimate: build.mutation({
+        query: (queryArg) => ({
+          url: `/portal/estimates/${encodeURIComponent(String(queryArg.id))}/approve`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['portal'],
+      }),
+      declinePortalEstimate: build.mutation({
+        query: (queryArg) => ({
+          url: `/portal/estimates/${encodeURIComponent(String(queryArg.id))}/decline`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['portal'],
+      }),
+      createPortalInvoice: build.mutation({
+        query: (queryArg) => ({
+          url: `/portal/estimates/${encodeURIComponent(String(queryArg.id))}/invoice`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['portal'],
+      }),
+      listPortalInvoices: build.query({
+        query: (queryArg) => ({
+          url: `/portal/invoices`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['portal'],
+      }),
+      getPortalInvoice: build.query({
+        query: (queryArg) => ({
+          url: `/portal/invoices/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['portal'],
+      }),
+      getDashboard: build.query({
+        query: () => ({ url: `/dashboard` }),
+        providesTags: ['dashboard'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export const {
+  useGetHealthQuery,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useGetProfileQuery,
+  useSwitchAccountMutation,
+  useSignOutMutation,
+  useGetCompanyQuery,
+  useUpdateCompanyMutation,
+  useListUsersQuery,
+  useCreateUserMutation,
+  useUploadMediaMutation,
+  useGetMediaFileQuery,
+  useListClientsQuery,
+  useCreateClientMutation,
+  useGetClientCountsQuery,
+  useGetClientQuery,
+  useUpdateClientMutation,
+  useDeleteClientMutation,
+  useListPropertiesQuery,
+  useCreatePropertyMutation,
+  useGetPropertyQuery,
+  useUpdatePropertyMutation,
+  useDeletePropertyMutation,
+  useAddPropertyPhotoMutation,
+  useListMeasurementsQuery,
+  useCreateMeasurementMutation,
+  useGetMeasurementQuery,
+  useUpdateMeasurementMutation,
+  useDeleteMeasurementMutation,
+  useListProductsQuery,
+  useCreateProductMutation,
+  useUpdateProductMutation,
+  useDeleteProductMutation,
+  useListProjectTypesQuery,
+  useCreateProjectTypeMutation,
+  useUpdateProjectTypeMutation,
+  useDeleteProjectTypeMutation,
+  useListProjectsQuery,
+  useCreateProjectMutation,
+  useListOpportunitiesQuery,
+  useGetOpportunityQuery,
+  useListJobsQuery,
+  useGetJobQuery,
+  useListEstimatesQuery,
+  useCreateEstimateMutation,
+  useGetEstimateCountsQuery,
+  useGetEstimateQuery,
+  useUpdateEstimateMutation,
+  useDeleteEstimateMutation,
+  usePreviewProposalQuery,
+  useSendProposalMutation,
+  useRevokeProposalLinksMutation,
+  useListInvoicesQuery,
+  useCreateInvoiceMutation,
+  useGetInvoiceCountsQuery,
+  useCreateEstimateInvoiceMutation,
+  useGetInvoiceQuery,
+  useUpdateInvoiceMutation,
+  useSendInvoiceMutation,
+  useVoidInvoiceMutation,
+  useRevokeInvoiceLinksMutation,
+  useListPaymentsQuery,
+  useListInvoicePaymentsQuery,
+  useRecordPaymentMutation,
+  useReversePaymentMutation,
+  useGetPortalLinkQuery,
+  useListPortalEstimatesQuery,
+  useGetPortalEstimateQuery,
+  useViewPortalEstimateMutation,
+  useApprovePortalEstimateMutation,
+  useDeclinePortalEstimateMutation,
+  useCreatePortalInvoiceMutation,
+  useListPortalInvoicesQuery,
+  useGetPortalInvoiceQuery,
+  useGetDashboardQuery,
+} = injectedRtkApi;

@@ -1,0 +1,5159 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+export interface paths {
+  '/health': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Health */
+    get: operations['get_health'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/request': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Request Code */
+    post: operations['request_code'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/verify': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Verify Code */
+    post: operations['verify_code'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/me': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Profile */
+    get: operations['get_profile'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/switch': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Switch Account
+     * @description Start a session for another account of the same address.
+     *
+     *     The current session stays valid until it is signed out, so a lost response signs nobody out.
+     */
+    post: operations['switch_account'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/sign-out': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Sign Out */
+    post: operations['sign_out'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/company': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Company */
+    get: operations['get_company'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    /** Update Company */
+    patch: operations['update_company'];
+    trace?: never;
+  };
+  '/users': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Users */
+    get: operations['list_users'];
+    put?: never;
+    /** Create User */
+    post: operations['create_user'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/media': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Upload Media
+     * @description Store a photo without its metadata. `gps` holds the position that its GPS tag named.
+     */
+    post: operations['upload_media'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/media/{key}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * Get Media File
+     * @description Serve a file to the holder of a session token or of a signed URL.
+     */
+    get: operations['get_media_file'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clients': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Clients */
+    get: operations['list_clients'];
+    put?: never;
+    /** Create Client */
+    post: operations['create_client'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clients/counts': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Client Counts */
+    get: operations['get_client_counts'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clients/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Client */
+    get: operations['get_client'];
+    put?: never;
+    post?: never;
+    /** Delete Client */
+    delete: operations['delete_client'];
+    options?: never;
+    head?: never;
+    /** Update Client */
+    patch: operations['update_client'];
+    trace?: never;
+  };
+  '/properties': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Properties */
+    get: operations['list_properties'];
+    put?: never;
+    /** Create Property */
+    post: operations['create_property'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/properties/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Property */
+    get: operations['get_property'];
+    put?: never;
+    post?: never;
+    /** Delete Property */
+    delete: operations['delete_property'];
+    options?: never;
+    head?: never;
+    /** Update Property */
+    patch: operations['update_property'];
+    trace?: never;
+  };
+  '/properties/{id}/photos': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Add Property Photo */
+    post: operations['add_property_photo'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/measurements': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Measurements */
+    get: operations['list_measurements'];
+    put?: never;
+    /**
+     * Create Measurement
+     * @description Save a measurement, and add its photo to the property if it is not there yet.
+     */
+    post: operations['create_measurement'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/measurements/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Measurement */
+    get: operations['get_measurement'];
+    put?: never;
+    post?: never;
+    /** Delete Measurement */
+    delete: operations['delete_measurement'];
+    options?: never;
+    head?: never;
+    /** Update Measurement */
+    patch: operations['update_measurement'];
+    trace?: never;
+  };
+  '/products': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Products */
+    get: operations['list_products'];
+    put?: never;
+    /** Create Product */
+    post: operations['create_product'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/products/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /** Delete Product */
+    delete: operations['delete_product'];
+    options?: never;
+    head?: never;
+    /** Update Product */
+    patch: operations['update_product'];
+    trace?: never;
+  };
+  '/project-types': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Project Types */
+    get: operations['list_project_types'];
+    put?: never;
+    /** Create Project Type */
+    post: operations['create_project_type'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/project-types/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /** Delete Project Type */
+    delete: operations['delete_project_type'];
+    options?: never;
+    head?: never;
+    /** Update Project Type */
+    patch: operations['update_project_type'];
+    trace?: never;
+  };
+  '/projects': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Projects */
+    get: operations['list_projects'];
+    put?: never;
+    /** Create Project */
+    post: operations['create_project'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/opportunities': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Opportunities */
+    get: operations['list_opportunities'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/opportunities/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Opportunity */
+    get: operations['get_opportunity'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/jobs': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * List Jobs
+     * @description List jobs by start time, unscheduled ones last. Crew members get their assigned jobs.
+     */
+    get: operations['list_jobs'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/jobs/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Job */
+    get: operations['get_job'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/estimates': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Estimates */
+    get: operations['list_estimates'];
+    put?: never;
+    /** Create Estimate */
+    post: operations['create_estimate'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/estimates/counts': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Estimate Counts */
+    get: operations['get_estimate_counts'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/estimates/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Estimate */
+    get: operations['get_estimate'];
+    put?: never;
+    post?: never;
+    /**
+     * Delete Estimate
+     * @description Delete a draft.
+     */
+    delete: operations['delete_estimate'];
+    options?: never;
+    head?: never;
+    /** Update Estimate */
+    patch: operations['update_estimate'];
+    trace?: never;
+  };
+  '/estimates/{id}/proposal': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * Preview Proposal
+     * @description Return the estimate as its client would see it.
+     */
+    get: operations['preview_proposal'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/estimates/{id}/send': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Send Proposal */
+    post: operations['send_proposal'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/estimates/{id}/links': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /** Revoke Proposal Links */
+    delete: operations['revoke_proposal_links'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/invoices': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Invoices */
+    get: operations['list_invoices'];
+    put?: never;
+    /** Create Invoice */
+    post: operations['create_invoice'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/invoices/counts': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Invoice Counts */
+    get: operations['get_invoice_counts'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/estimates/{id}/invoice': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Create Estimate Invoice
+     * @description Return the approved estimate's one invoice, issuing it on the first call.
+     */
+    post: operations['create_estimate_invoice'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/invoices/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Invoice */
+    get: operations['get_invoice'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    /** Update Invoice */
+    patch: operations['update_invoice'];
+    trace?: never;
+  };
+  '/invoices/{id}/send': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Send Invoice */
+    post: operations['send_invoice'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/invoices/{id}/void': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Void Invoice */
+    post: operations['void_invoice'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/invoices/{id}/links': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /** Revoke Invoice Links */
+    delete: operations['revoke_invoice_links'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/payments': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Payments */
+    get: operations['list_payments'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/invoices/{id}/payments': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Invoice Payments */
+    get: operations['list_invoice_payments'];
+    put?: never;
+    /** Record Payment */
+    post: operations['record_payment'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/payments/{id}/reverse': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Reverse Payment
+     * @description Append a reversal, such as for a bounced check, which reopens the balance.
+     */
+    post: operations['reverse_payment'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/portal/link': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * Get Portal Link
+     * @description Return the document that the bearer's link token opens.
+     */
+    get: operations['get_portal_link'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/portal/estimates': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Portal Estimates */
+    get: operations['list_portal_estimates'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/portal/estimates/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Portal Estimate */
+    get: operations['get_portal_estimate'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/portal/estimates/{id}/view': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * View Portal Estimate
+     * @description Report that a person saw the proposal. GET cannot tell, since mail scanners follow links.
+     */
+    post: operations['view_portal_estimate'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/portal/estimates/{id}/approve': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Approve Portal Estimate */
+    post: operations['approve_portal_estimate'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/portal/estimates/{id}/decline': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Decline Portal Estimate */
+    post: operations['decline_portal_estimate'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/portal/estimates/{id}/invoice': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Create Portal Invoice
+     * @description Return the approved proposal's one invoice, issuing it on the first call.
+     */
+    post: operations['create_portal_invoice'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/portal/invoices': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Portal Invoices */
+    get: operations['list_portal_invoices'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/portal/invoices/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Portal Invoice */
+    get: operations['get_portal_invoice'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/dashboard': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Dashboard */
+    get: operations['get_dashboard'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+  schemas: {
+    /** AccountOut */
+    AccountOut: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      role: components['schemas']['Role'];
+      /** Name */
+      name: string;
+      /** Companyname */
+      companyName: string;
+    };
+    /** AccountSwitch */
+    AccountSwitch: {
+      /**
+       * Userid
+       * Format: uuid
+       */
+      userId: string;
+    };
+    /** Body_upload_media */
+    Body_upload_media: {
+      /**
+       * File
+       * Format: binary
+       */
+      file: string;
+    };
+    /** ClientCountsOut */
+    ClientCountsOut: {
+      /** Active */
+      active: number;
+      /** Inactive */
+      inactive: number;
+    };
+    /** ClientCreate */
+    ClientCreate: {
+      /** Name */
+      name: string;
+      /** Email */
+      email?: string | null;
+      /** Phone */
+      phone?: string | null;
+      /**
+       * Notes
+       * @default
+       */
+      notes: string;
+      /** @default active */
+      status: components['schemas']['ClientStatus'];
+      /**
+       * Address
+       * @description Creates the first property.
+       */
+      address?: string | null;
+    };
+    /** ClientNameOut */
+    ClientNameOut: {
+      /** Name */
+      name: string;
+    };
+    /** ClientOut */
+    ClientOut: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Name */
+      name: string;
+      /** Email */
+      email: string | null;
+      /** Phone */
+      phone: string | null;
+      /** Version */
+      version: number;
+      status: components['schemas']['ClientStatus'];
+      /** Notes */
+      notes: string;
+      /**
+       * Createdat
+       * Format: date-time
+       */
+      createdAt: string;
+      /** Properties */
+      properties: components['schemas']['PropertySummaryOut'][];
+    };
+    /**
+     * ClientStatus
+     * @enum {string}
+     */
+    ClientStatus: 'active' | 'inactive';
+    /** ClientSummaryOut */
+    ClientSummaryOut: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Name */
+      name: string;
+      /** Email */
+      email: string | null;
+      /** Phone */
+      phone: string | null;
+    };
+    /** ClientUpdate */
+    ClientUpdate: {
+      /**
+       * Version
+       * @description The version that was loaded. A stale one gets 409.
+       */
+      version?: number | null;
+      /** Name */
+      name?: string | null;
+      /** Email */
+      email?: string | null;
+      /** Phone */
+      phone?: string | null;
+      /** Notes */
+      notes?: string | null;
+      status?: components['schemas']['ClientStatus'] | null;
+    };
+    /** CodeRequest */
+    CodeRequest: {
+      /** Email */
+      email: string;
+    };
+    /** CodeRequestOut */
+    CodeRequestOut: {
+      /** Expiresinseconds */
+      expiresInSeconds: number;
+    };
+    /** CodeVerification */
+    CodeVerification: {
+      /** Email */
+      email: string;
+      /** Code */
+      code: string;
+    };
+    /** CompanyOut */
+    CompanyOut: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Name */
+      name: string;
+      /** Timezone */
+      timeZone: string;
+      /** Email */
+      email: string | null;
+      /** Phone */
+      phone: string | null;
+      /** Address */
+      address: string;
+      logo: components['schemas']['MediaOut'] | null;
+      /** Projectnumbersbeta */
+      projectNumbersBeta: boolean;
+      /** Version */
+      version: number;
+      /** Currency */
+      currency: string;
+      /** Reviewurl */
+      reviewUrl: string | null;
+      /** Defaulttaxrate */
+      defaultTaxRate: number;
+      /** Defaultdepositpct */
+      defaultDepositPct: number;
+      /** Invoiceduedays */
+      invoiceDueDays: number;
+      /** Terms */
+      terms: string;
+      /** Paymentinstructions */
+      paymentInstructions: string;
+    };
+    /**
+     * CompanyProfileOut
+     * @description The part of a company that crews and clients see.
+     */
+    CompanyProfileOut: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Name */
+      name: string;
+      /** Timezone */
+      timeZone: string;
+      /** Email */
+      email: string | null;
+      /** Phone */
+      phone: string | null;
+      /** Address */
+      address: string;
+      logo: components['schemas']['MediaOut'] | null;
+      /** Projectnumbersbeta */
+      projectNumbersBeta: boolean;
+    };
+    /** CompanyUpdate */
+    CompanyUpdate: {
+      /**
+       * Version
+       * @description The version that was loaded. A stale one gets 409.
+       */
+      version?: number | null;
+      /** Name */
+      name?: string | null;
+      /** Timezone */
+      timeZone?: string | null;
+      /** Email */
+      email?: string | null;
+      /** Phone */
+      phone?: string | null;
+      /** Address */
+      address?: string | null;
+      /** Logokey */
+      logoKey?: string | null;
+      /** Reviewurl */
+      reviewUrl?: string | null;
+      /** Defaulttaxrate */
+      defaultTaxRate?: number | null;
+      /** Defaultdepositpct */
+      defaultDepositPct?: number | null;
+      /** Invoiceduedays */
+      invoiceDueDays?: number | null;
+      /** Terms */
+      terms?: string | null;
+      /** Paymentinstructions */
+      paymentInstructions?: string | null;
+      /** Projectnumbersbeta */
+      projectNumbersBeta?: boolean | null;
+    };
+    /** DashboardOut */
+    DashboardOut: {
+      /** Pipelinecounts */
+      pipelineCounts: {
+        [key: string]: number;
+      };
+      /** Outstandingbalance */
+      outstandingBalance: number;
+      /** Unpaidinvoicecount */
+      unpaidInvoiceCount: number;
+      /** Overdueinvoicecount */
+      overdueInvoiceCount: number;
+      /** Awaitingestimatecount */
+      awaitingEstimateCount: number;
+    };
+    /** DocumentNumberOut */
+    DocumentNumberOut: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Number */
+      number: number;
+    };
+    /** DocumentSend */
+    DocumentSend: {
+      /**
+       * Email
+       * @description False returns the link without emailing it.
+       * @default true
+       */
+      email: boolean;
+    };
+    /** DocumentUpdate */
+    DocumentUpdate: {
+      /**
+       * Version
+       * @description The version that was loaded. A stale one gets 409.
+       */
+      version?: number | null;
+      /** Propertyid */
+      propertyId?: string | null;
+      /** Projectid */
+      projectId?: string | null;
+      /**
+       * Projecttypeid
+       * @description Without projectId, starts a new project of this type.
+       */
+      projectTypeId?: string | null;
+      /** Items */
+      items?: components['schemas']['LineItem'][] | null;
+      /** Taxrate */
+      taxRate?: number | null;
+      /** Depositpct */
+      depositPct?: number | null;
+      /** Discountpct */
+      discountPct?: number | null;
+      /** Discountamount */
+      discountAmount?: number | null;
+      /** Notes */
+      notes?: string | null;
+    };
+    /** ErrorBody */
+    ErrorBody: {
+      /** Code */
+      code: string;
+      /** Message */
+      message: string;
+      /** Fields */
+      fields: {
+        [key: string]: string;
+      };
+    };
+    /** EstimateCountsOut */
+    EstimateCountsOut: {
+      /** All */
+      all: number;
+      /** Draft */
+      draft: number;
+      /** Awaiting */
+      awaiting: number;
+      /** Approved */
+      approved: number;
+      /** Declined */
+      declined: number;
+    };
+    /** EstimateCreate */
+    EstimateCreate: {
+      /**
+       * Clientid
+       * Format: uuid
+       */
+      clientId: string;
+      /** Propertyid */
+      propertyId?: string | null;
+      /** Projectid */
+      projectId?: string | null;
+      /**
+       * Projecttypeid
+       * @description Without projectId, starts a new project of this type.
+       */
+      projectTypeId?: string | null;
+      /** Items */
+      items?: components['schemas']['LineItem'][];
+      /**
+       * Taxrate
+       * @description Defaults to the project type's rate, or else the company's.
+       */
+      taxRate?: number | null;
+      /** Depositpct */
+      depositPct?: number | null;
+      /** Discountpct */
+      discountPct?: number | null;
+      /**
+       * Discountamount
+       * @description A fixed discount, in place of discountPct.
+       * @default 0
+       */
+      discountAmount: number;
+      /**
+       * Notes
+       * @description Shown to the client.
+       * @default
+       */
+      notes: string;
+      /**
+       * Opportunityid
+       * @description Defaults to a new opportunity.
+       */
+      opportunityId?: string | null;
+      /**
+       * Supersedesestimateid
+       * @description The approved estimate that this one changes.
+       */
+      supersedesEstimateId?: string | null;
+    };
+    /** EstimateOut */
+    EstimateOut: {
+      /** Items */
+      items: components['schemas']['PricedLineItem'][];
+      /** Taxrate */
+      taxRate: number;
+      /** Depositpct */
+      depositPct: number;
+      /** Discountpct */
+      discountPct: number;
+      /** Discountamount */
+      discountAmount: number;
+      /** Subtotal */
+      subtotal: number;
+      /** Discount */
+      discount: number;
+      /** Tax */
+      tax: number;
+      /** Total */
+      total: number;
+      /** Deposit */
+      deposit: number;
+      /** Notes */
+      notes: string;
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Number */
+      number: number;
+      /**
+       * Clientid
+       * Format: uuid
+       */
+      clientId: string;
+      /** Propertyid */
+      propertyId: string | null;
+      /** Projectid */
+      projectId: string | null;
+      client: components['schemas']['ClientSummaryOut'];
+      property: components['schemas']['PropertySummaryOut'] | null;
+      project: components['schemas']['ProjectOut'] | null;
+      /**
+       * Createdat
+       * Format: date-time
+       */
+      createdAt: string;
+      /** Sentat */
+      sentAt: string | null;
+      status: components['schemas']['EstimateStatus'];
+      /**
+       * Opportunityid
+       * Format: uuid
+       */
+      opportunityId: string;
+      /** Supersedesestimateid */
+      supersedesEstimateId: string | null;
+      /** Supersededbyestimateid */
+      supersededByEstimateId: string | null;
+      /** Version */
+      version: number;
+      /** Revision */
+      revision: number;
+      /** Taxnote */
+      taxNote: string | null;
+      /** Terms */
+      terms: string;
+      /** Viewedat */
+      viewedAt: string | null;
+      /** Declinedat */
+      declinedAt: string | null;
+      /** Declinereason */
+      declineReason: string;
+      signature: components['schemas']['SignatureOut'] | null;
+      /** Jobs */
+      jobs: components['schemas']['JobSummaryOut'][];
+    };
+    /**
+     * EstimateStatus
+     * @enum {string}
+     */
+    EstimateStatus: 'draft' | 'sent' | 'viewed' | 'approved' | 'declined';
+    /** EstimateSummaryOut */
+    EstimateSummaryOut: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Number */
+      number: number;
+      /**
+       * Clientid
+       * Format: uuid
+       */
+      clientId: string;
+      /** Propertyid */
+      propertyId: string | null;
+      /** Projectid */
+      projectId: string | null;
+      client: components['schemas']['ClientSummaryOut'];
+      property: components['schemas']['PropertySummaryOut'] | null;
+      project: components['schemas']['ProjectOut'] | null;
+      /** Total */
+      total: number;
+      /**
+       * Createdat
+       * Format: date-time
+       */
+      createdAt: string;
+      /** Sentat */
+      sentAt: string | null;
+      status: components['schemas']['EstimateStatus'];
+      /**
+       * Opportunityid
+       * Format: uuid
+       */
+      opportunityId: string;
+      /** Supersedesestimateid */
+      supersedesEstimateId: string | null;
+      /** Supersededbyestimateid */
+      supersededByEstimateId: string | null;
+    };
+    /** GpsPositionOut */
+    GpsPositionOut: {
+      /** Lat */
+      lat: number;
+      /** Lng */
+      lng: number;
+    };
+    /** InvoiceCountsOut */
+    InvoiceCountsOut: {
+      /** All */
+      all: number;
+      /** Draft */
+      draft: number;
+      /** Unpaid */
+      unpaid: number;
+      /** Overdue */
+      overdue: number;
+      /** Paid */
+      paid: number;
+      /** Void */
+      void: number;
+      /** Outstandingbalance */
+      outstandingBalance: number;
+    };
+    /** InvoiceCreate */
+    InvoiceCreate: {
+      /**
+       * Clientid
+       * Format: uuid
+       */
+      clientId: string;
+      /** Propertyid */
+      propertyId?: string | null;
+      /** Projectid */
+      projectId?: string | null;
+      /**
+       * Projecttypeid
+       * @description Without projectId, starts a new project of this type.
+       */
+      projectTypeId?: string | null;
+      /** Items */
+      items?: components['schemas']['LineItem'][];
+      /**
+       * Taxrate
+       * @description Defaults to the project type's rate, or else the company's.
+       */
+      taxRate?: number | null;
+      /** Depositpct */
+      depositPct?: number | null;
+      /** Discountpct */
+      discountPct?: number | null;
+      /**
+       * Discountamount
+       * @description A fixed discount, in place of discountPct.
+       * @default 0
+       */
+      discountAmount: number;
+      /**
+       * Notes
+       * @description Shown to the client.
+       * @default
+       */
+      notes: string;
+      /** Jobid */
+      jobId?: string | null;
+      /**
+       * Duedate
+       * @description Defaults to invoiceDueDays after the invoice is sent.
+       */
+      dueDate?: string | null;
+    };
+    /** InvoiceOut */
+    InvoiceOut: {
+      /** Items */
+      items: components['schemas']['PricedLineItem'][];
+      /** Taxrate */
+      taxRate: number;
+      /** Depositpct */
+      depositPct: number;
+      /** Discountpct */
+      discountPct: number;
+      /** Discountamount */
+      discountAmount: number;
+      /** Subtotal */
+      subtotal: number;
+      /** Discount */
+      discount: number;
+      /** Tax */
+      tax: number;
+      /** Total */
+      total: number;
+      /** Deposit */
+      deposit: number;
+      /** Notes */
+      notes: string;
+      status: components['schemas']['InvoiceStatus'];
+      /** Paid */
+      paid: number;
+      /** Balance */
+      balance: number;
+      /**
+       * Depositdue
+       * @description The whole deposit, paid or not.
+       */
+      depositDue: number;
+      /** Duenow */
+      dueNow: number;
+      /** Isdepositoutstanding */
+      isDepositOutstanding: boolean;
+      /** Duedate */
+      dueDate: string | null;
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Number */
+      number: number;
+      /**
+       * Clientid
+       * Format: uuid
+       */
+      clientId: string;
+      /** Propertyid */
+      propertyId: string | null;
+      /** Projectid */
+      projectId: string | null;
+      client: components['schemas']['ClientSummaryOut'];
+      property: components['schemas']['PropertySummaryOut'] | null;
+      project: components['schemas']['ProjectOut'] | null;
+      /**
+       * Createdat
+       * Format: date-time
+       */
+      createdAt: string;
+      /** Sentat */
+      sentAt: string | null;
+      /** Estimateid */
+      estimateId: string | null;
+      /** Version */
+      version: number;
+      /** Taxnote */
+      taxNote: string | null;
+      /** Jobid */
+      jobId: string | null;
+      /** Opportunityid */
+      opportunityId: string | null;
+      /** Voidedat */
+      voidedAt: string | null;
+      estimate: components['schemas']['DocumentNumberOut'] | null;
+      /** Jobs */
+      jobs: components['schemas']['JobSummaryOut'][];
+    };
+    /** InvoiceSentOut */
+    InvoiceSentOut: {
+      /** Paymenturl */
+      paymentUrl: string;
+      /** Emailedto */
+      emailedTo: string | null;
+    };
+    /**
+     * InvoiceStatus
+     * @enum {string}
+     */
+    InvoiceStatus: 'draft' | 'sent' | 'partial' | 'paid' | 'void';
+    /** InvoiceSummaryOut */
+    InvoiceSummaryOut: {
+      status: components['schemas']['InvoiceStatus'];
+      /** Total */
+      total: number;
+      /** Paid */
+      paid: number;
+      /** Balance */
+      balance: number;
+      /**
+       * Depositdue
+       * @description The whole deposit, paid or not.
+       */
+      depositDue: number;
+      /** Duenow */
+      dueNow: number;
+      /** Isdepositoutstanding */
+      isDepositOutstanding: boolean;
+      /** Duedate */
+      dueDate: string | null;
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Number */
+      number: number;
+      /**
+       * Clientid
+       * Format: uuid
+       */
+      clientId: string;
+      /** Propertyid */
+      propertyId: string | null;
+      /** Projectid */
+      projectId: string | null;
+      client: components['schemas']['ClientSummaryOut'];
+      property: components['schemas']['PropertySummaryOut'] | null;
+      project: components['schemas']['ProjectOut'] | null;
+      /**
+       * Createdat
+       * Format: date-time
+       */
+      createdAt: string;
+      /** Sentat */
+      sentAt: string | null;
+      /** Estimateid */
+      estimateId: string | null;
+    };
+    /** InvoiceUpdate */
+    InvoiceUpdate: {
+      /**
+       * Version
+       * @description The version that was loaded. A stale one gets 409.
+       */
+      version?: number | null;
+      /** Propertyid */
+      propertyId?: string | null;
+      /** Projectid */
+      projectId?: string | null;
+      /**
+       * Projecttypeid
+       * @description Without projectId, starts a new project of this type.
+       */
+      projectTypeId?: string | null;
+      /** Items */
+      items?: components['schemas']['LineItem'][] | null;
+      /** Taxrate */
+      taxRate?: number | null;
+      /** Depositpct */
+      depositPct?: number | null;
+      /** Discountpct */
+      discountPct?: number | null;
+      /** Discountamount */
+      discountAmount?: number | null;
+      /** Notes */
+      notes?: string | null;
+      /** Jobid */
+      jobId?: string | null;
+      /** Duedate */
+      dueDate?: string | null;
+    };
+    /**
+     * JobOut
+     * @description Holds no prices, since crews read it.
+     */
+    JobOut: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      type: components['schemas']['JobType'];
+      status: components['schemas']['JobStatus'];
+      /** Start */
+      start: string | null;
+      /** End */
+      end: string | null;
+      /**
+       * Clientid
+       * Format: uuid
+       */
+      clientId: string;
+      /** Propertyid */
+      propertyId: string | null;
+      /** Projectid */
+      projectId: string | null;
+      /** Opportunityid */
+      opportunityId: string | null;
+      /** Crewids */
+      crewIds: string[];
+      client: components['schemas']['ClientSummaryOut'];
+      property: components['schemas']['PropertySummaryOut'] | null;
+      project: components['schemas']['ProjectNumberOut'] | null;
+    };
+    /**
+     * JobStatus
+     * @enum {string}
+     */
+    JobStatus: 'scheduled' | 'in_progress' | 'done' | 'cancelled';
+    /** JobSummaryOut */
+    JobSummaryOut: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      type: components['schemas']['JobType'];
+      status: components['schemas']['JobStatus'];
+      /** Start */
+      start: string | null;
+      /** End */
+      end: string | null;
+    };
+    /**
+     * JobType
+     * @enum {string}
+     */
+    JobType: 'install' | 'takedown' | 'service';
+    /**
+     * LightType
+     * @enum {string}
+     */
+    LightType: 'c9' | 'c7' | 'mini' | 'icicle' | 'permanent';
+    /** LineItem */
+    LineItem: {
+      /** Description */
+      description: string;
+      /** Qty */
+      qty: number;
+      /** Unitprice */
+      unitPrice: number;
+      /**
+       * Unit
+       * @default
+       */
+      unit: string;
+      /**
+       * Taxable
+       * @default true
+       */
+      taxable: boolean;
+      /**
+       * Optional
+       * @default false
+       */
+      optional: boolean;
+      /**
+       * Selected
+       * @description Whether an optional line is included.
+       * @default false
+       */
+      selected: boolean;
+      lightType?: components['schemas']['LightType'] | null;
+    };
+    /** LinkTargetOut */
+    LinkTargetOut: {
+      /** Estimateid */
+      estimateId: string | null;
+      /** Invoiceid */
+      invoiceId: string | null;
+    };
+    /** MeasuredLine */
+    MeasuredLine: {
+      /**
+       * Name
+       * @default
+       */
+      name: string;
+      /** Points */
+      points: [number, number][];
+      /**
+       * Overridefeet
+       * @description A typed true length.
+       */
+      overrideFeet: number | null;
+      /** Feet */
+      feet: number;
+    };
+    /** MeasurementCreate */
+    MeasurementCreate: {
+      /**
+       * Propertyid
+       * Format: uuid
+       */
+      propertyId: string;
+      /**
+       * Photokey
+       * Format: uuid
+       */
+      photoKey: string;
+      reference: components['schemas']['ScaleReference'];
+      /** Lines */
+      lines: components['schemas']['TracedLine'][];
+    };
+    /** MeasurementOut */
+    MeasurementOut: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Version */
+      version: number;
+      /**
+       * Propertyid
+       * Format: uuid
+       */
+      propertyId: string;
+      photo: components['schemas']['MediaOut'];
+      reference: components['schemas']['ScaleReference'];
+      /** Lines */
+      lines: components['schemas']['MeasuredLine'][];
+      /** Scalefeetperpx */
+      scaleFeetPerPx: number;
+      /** Totalfeet */
+      totalFeet: number;
+      /**
+       * Createdat
+       * Format: date-time
+       */
+      createdAt: string;
+    };
+    /** MeasurementUpdate */
+    MeasurementUpdate: {
+      /**
+       * Version
+       * @description The version that was loaded. A stale one gets 409.
+       */
+      version?: number | null;
+      reference?: components['schemas']['ScaleReference'] | null;
+      /** Lines */
+      lines?: components['schemas']['TracedLine'][] | null;
+    };
+    /** MediaOut */
+    MediaOut: {
+      /**
+       * Key
+       * Format: uuid
+       */
+      key: string;
+      /** Url */
+      url: string;
+      /** Thumbnailurl */
+      thumbnailUrl: string;
+      /** Width */
+      width: number;
+      /** Height */
+      height: number;
+    };
+    /**
+     * MediaSize
+     * @enum {string}
+     */
+    MediaSize: 'full' | 'thumbnail';
+    /** OpportunityOut */
+    OpportunityOut: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /**
+       * Clientid
+       * Format: uuid
+       */
+      clientId: string;
+      /** Propertyid */
+      propertyId: string | null;
+      client: components['schemas']['ClientSummaryOut'];
+      property: components['schemas']['PropertySummaryOut'] | null;
+      stage: components['schemas']['Stage'];
+      /** Value */
+      value: number;
+      /**
+       * Stagechangedat
+       * Format: date-time
+       */
+      stageChangedAt: string;
+      /**
+       * Updatedat
+       * Format: date-time
+       */
+      updatedAt: string;
+    };
+    /** Page[ClientOut] */
+    Page_ClientOut_: {
+      /** Items */
+      items: components['schemas']['ClientOut'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** Page[EstimateSummaryOut] */
+    Page_EstimateSummaryOut_: {
+      /** Items */
+      items: components['schemas']['EstimateSummaryOut'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** Page[InvoiceSummaryOut] */
+    Page_InvoiceSummaryOut_: {
+      /** Items */
+      items: components['schemas']['InvoiceSummaryOut'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** Page[JobOut] */
+    Page_JobOut_: {
+      /** Items */
+      items: components['schemas']['JobOut'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** Page[MeasurementOut] */
+    Page_MeasurementOut_: {
+      /** Items */
+      items: components['schemas']['MeasurementOut'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** Page[OpportunityOut] */
+    Page_OpportunityOut_: {
+      /** Items */
+      items: components['schemas']['OpportunityOut'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** Page[PaymentOut] */
+    Page_PaymentOut_: {
+      /** Items */
+      items: components['schemas']['PaymentOut'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** Page[PortalInvoiceSummaryOut] */
+    Page_PortalInvoiceSummaryOut_: {
+      /** Items */
+      items: components['schemas']['PortalInvoiceSummaryOut'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** Page[ProductOut] */
+    Page_ProductOut_: {
+      /** Items */
+      items: components['schemas']['ProductOut'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** Page[ProjectOut] */
+    Page_ProjectOut_: {
+      /** Items */
+      items: components['schemas']['ProjectOut'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** Page[ProjectTypeOut] */
+    Page_ProjectTypeOut_: {
+      /** Items */
+      items: components['schemas']['ProjectTypeOut'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** Page[PropertyOut] */
+    Page_PropertyOut_: {
+      /** Items */
+      items: components['schemas']['PropertyOut'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** Page[ProposalSummaryOut] */
+    Page_ProposalSummaryOut_: {
+      /** Items */
+      items: components['schemas']['ProposalSummaryOut'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** Page[UserOut] */
+    Page_UserOut_: {
+      /** Items */
+      items: components['schemas']['UserOut'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** PaymentCreate */
+    PaymentCreate: {
+      /** Amount */
+      amount: number;
+      /**
+       * Method
+       * @enum {string}
+       */
+      method: 'cash' | 'check';
+      /** Checkno */
+      checkNo?: string | null;
+      /**
+       * Note
+       * @default
+       */
+      note: string;
+    };
+    /**
+     * PaymentEntryOut
+     * @description The part of a payment that its client sees.
+     */
+    PaymentEntryOut: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      kind: components['schemas']['PaymentKind'];
+      /** Amount */
+      amount: number;
+      method: components['schemas']['PaymentMethod'];
+      status: components['schemas']['PaymentStatus'];
+      /** Isdeposit */
+      isDeposit: boolean;
+      /** Isreversed */
+      isReversed: boolean;
+      /** Checkno */
+      checkNo: string | null;
+      /**
+       * At
+       * Format: date-time
+       */
+      at: string;
+    };
+    /**
+     * PaymentKind
+     * @enum {string}
+     */
+    PaymentKind: 'payment' | 'reversal';
+    /**
+     * PaymentMethod
+     * @enum {string}
+     */
+    PaymentMethod: 'card' | 'cash' | 'check';
+    /** PaymentOut */
+    PaymentOut: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      kind: components['schemas']['PaymentKind'];
+      /** Amount */
+      amount: number;
+      method: components['schemas']['PaymentMethod'];
+      status: components['schemas']['PaymentStatus'];
+      /** Isdeposit */
+      isDeposit: boolean;
+      /** Isreversed */
+      isReversed: boolean;
+      /** Checkno */
+      checkNo: string | null;
+      /**
+       * At
+       * Format: date-time
+       */
+      at: string;
+      /**
+       * Invoiceid
+       * Format: uuid
+       */
+      invoiceId: string;
+      /**
+       * Clientid
+       * Format: uuid
+       */
+      clientId: string;
+      invoice: components['schemas']['DocumentNumberOut'];
+      /** Note */
+      note: string;
+      /** Reversespaymentid */
+      reversesPaymentId: string | null;
+    };
+    /**
+     * PaymentStatus
+     * @enum {string}
+     */
+    PaymentStatus: 'pending' | 'succeeded' | 'failed' | 'refunded';
+    /** PortalInvoiceOut */
+    PortalInvoiceOut: {
+      /** Items */
+      items: components['schemas']['PricedLineItem'][];
+      /** Taxrate */
+      taxRate: number;
+      /** Depositpct */
+      depositPct: number;
+      /** Discountpct */
+      discountPct: number;
+      /** Discountamount */
+      discountAmount: number;
+      /** Subtotal */
+      subtotal: number;
+      /** Discount */
+      discount: number;
+      /** Tax */
+      tax: number;
+      /** Total */
+      total: number;
+      /** Deposit */
+      deposit: number;
+      /** Notes */
+      notes: string;
+      status: components['schemas']['InvoiceStatus'];
+      /** Paid */
+      paid: number;
+      /** Balance */
+      balance: number;
+      /**
+       * Depositdue
+       * @description The whole deposit, paid or not.
+       */
+      depositDue: number;
+      /** Duenow */
+      dueNow: number;
+      /** Isdepositoutstanding */
+      isDepositOutstanding: boolean;
+      /** Duedate */
+      dueDate: string | null;
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Number */
+      number: number;
+      client: components['schemas']['ClientNameOut'];
+      property: components['schemas']['PropertyPictureOut'] | null;
+      project: components['schemas']['ProjectNumberOut'] | null;
+      /** Sentat */
+      sentAt: string | null;
+      /** Estimateid */
+      estimateId: string | null;
+      /** Jobs */
+      jobs: components['schemas']['JobSummaryOut'][];
+      company: components['schemas']['CompanyProfileOut'];
+      /** Paymentinstructions */
+      paymentInstructions: string;
+      /** Payments */
+      payments: components['schemas']['PaymentEntryOut'][];
+    };
+    /** PortalInvoiceSummaryOut */
+    PortalInvoiceSummaryOut: {
+      status: components['schemas']['InvoiceStatus'];
+      /** Total */
+      total: number;
+      /** Paid */
+      paid: number;
+      /** Balance */
+      balance: number;
+      /**
+       * Depositdue
+       * @description The whole deposit, paid or not.
+       */
+      depositDue: number;
+      /** Duenow */
+      dueNow: number;
+      /** Isdepositoutstanding */
+      isDepositOutstanding: boolean;
+      /** Duedate */
+      dueDate: string | null;
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Number */
+      number: number;
+      client: components['schemas']['ClientNameOut'];
+      property: components['schemas']['PropertyPictureOut'] | null;
+      project: components['schemas']['ProjectNumberOut'] | null;
+      /** Sentat */
+      sentAt: string | null;
+      /** Estimateid */
+      estimateId: string | null;
+    };
+    /** PricedLineItem */
+    PricedLineItem: {
+      /** Description */
+      description: string;
+      /** Qty */
+      qty: number;
+      /** Unitprice */
+      unitPrice: number;
+      /**
+       * Unit
+       * @default
+       */
+      unit: string;
+      /**
+       * Taxable
+       * @default true
+       */
+      taxable: boolean;
+      /**
+       * Optional
+       * @default false
+       */
+      optional: boolean;
+      /**
+       * Selected
+       * @description Whether an optional line is included.
+       * @default false
+       */
+      selected: boolean;
+      lightType: components['schemas']['LightType'] | null;
+      /** Linetotal */
+      lineTotal: number;
+    };
+    /** ProductCreate */
+    ProductCreate: {
+      /** Name */
+      name: string;
+      /**
+       * Unit
+       * @default each
+       */
+      unit: string;
+      /** Unitprice */
+      unitPrice: number;
+      /**
+       * Taxable
+       * @default true
+       */
+      taxable: boolean;
+      lightType?: components['schemas']['LightType'] | null;
+    };
+    /** ProductOut */
+    ProductOut: {
+      /** Name */
+      name: string;
+      /**
+       * Unit
+       * @default each
+       */
+      unit: string;
+      /** Unitprice */
+      unitPrice: number;
+      /**
+       * Taxable
+       * @default true
+       */
+      taxable: boolean;
+      lightType: components['schemas']['LightType'] | null;
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Version */
+      version: number;
+    };
+    /** ProductUpdate */
+    ProductUpdate: {
+      /**
+       * Version
+       * @description The version that was loaded. A stale one gets 409.
+       */
+      version?: number | null;
+      /** Name */
+      name?: string | null;
+      /** Unit */
+      unit?: string | null;
+      /** Unitprice */
+      unitPrice?: number | null;
+      /** Taxable */
+      taxable?: boolean | null;
+      lightType?: components['schemas']['LightType'] | null;
+    };
+    /** ProfileOut */
+    ProfileOut: {
+      user: components['schemas']['UserOut'];
+      company: components['schemas']['CompanyProfileOut'];
+      /** Accounts */
+      accounts: components['schemas']['AccountOut'][];
+    };
+    /** ProjectCreate */
+    ProjectCreate: {
+      /**
+       * Clientid
+       * Format: uuid
+       */
+      clientId: string;
+      /** Projecttypeid */
+      projectTypeId?: string | null;
+    };
+    /** ProjectNumberOut */
+    ProjectNumberOut: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Number */
+      number: number;
+    };
+    /** ProjectOut */
+    ProjectOut: {
+      /**
+       * Clientid
+       * Format: uuid
+       */
+      clientId: string;
+      /** Projecttypeid */
+      projectTypeId: string | null;
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Number */
+      number: number;
+      projectType: components['schemas']['ProjectTypeOut'] | null;
+    };
+    /** ProjectTypeCreate */
+    ProjectTypeCreate: {
+      /** Name */
+      name: string;
+      /** Taxrate */
+      taxRate?: number | null;
+    };
+    /** ProjectTypeOut */
+    ProjectTypeOut: {
+      /** Name */
+      name: string;
+      /** Taxrate */
+      taxRate: number | null;
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Version */
+      version: number;
+    };
+    /** ProjectTypeUpdate */
+    ProjectTypeUpdate: {
+      /**
+       * Version
+       * @description The version that was loaded. A stale one gets 409.
+       */
+      version?: number | null;
+      /** Name */
+      name?: string | null;
+      /** Taxrate */
+      taxRate?: number | null;
+    };
+    /** PropertyCreate */
+    PropertyCreate: {
+      /**
+       * Clientid
+       * Format: uuid
+       */
+      clientId: string;
+      /** Address */
+      address: string;
+      /** Lat */
+      lat?: number | null;
+      /** Lng */
+      lng?: number | null;
+      /** Photokeys */
+      photoKeys?: string[];
+    };
+    /** PropertyOut */
+    PropertyOut: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Address */
+      address: string;
+      /** Lat */
+      lat: number | null;
+      /** Lng */
+      lng: number | null;
+      coverPhoto: components['schemas']['MediaOut'] | null;
+      /** Version */
+      version: number;
+      /**
+       * Clientid
+       * Format: uuid
+       */
+      clientId: string;
+      client: components['schemas']['ClientSummaryOut'];
+      /** Photos */
+      photos: components['schemas']['MediaOut'][];
+    };
+    /** PropertyPhotoCreate */
+    PropertyPhotoCreate: {
+      /**
+       * Key
+       * Format: uuid
+       */
+      key: string;
+    };
+    /** PropertyPictureOut */
+    PropertyPictureOut: {
+      /** Address */
+      address: string;
+      coverPhoto: components['schemas']['MediaOut'] | null;
+    };
+    /** PropertySummaryOut */
+    PropertySummaryOut: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Address */
+      address: string;
+      /** Lat */
+      lat: number | null;
+      /** Lng */
+      lng: number | null;
+      coverPhoto: components['schemas']['MediaOut'] | null;
+    };
+    /** PropertyUpdate */
+    PropertyUpdate: {
+      /**
+       * Version
+       * @description The version that was loaded. A stale one gets 409.
+       */
+      version?: number | null;
+      /** Address */
+      address?: string | null;
+      /** Lat */
+      lat?: number | null;
+      /** Lng */
+      lng?: number | null;
+      /**
+       * Photokeys
+       * @description Replaces the photos. The first one is the cover.
+       */
+      photoKeys?: string[] | null;
+    };
+    /** ProposalApproval */
+    ProposalApproval: {
+      /** Revision */
+      revision: number;
+      signature: components['schemas']['SignatureIn'];
+      /**
+       * Selecteditemindexes
+       * @description The optional items to include. Defaults to those already selected.
+       */
+      selectedItemIndexes?: number[] | null;
+    };
+    /** ProposalDecline */
+    ProposalDecline: {
+      /**
+       * Reason
+       * @default
+       */
+      reason: string;
+    };
+    /** ProposalInvoiceOut */
+    ProposalInvoiceOut: {
+      status: components['schemas']['InvoiceStatus'];
+      /** Total */
+      total: number;
+      /** Paid */
+      paid: number;
+      /** Balance */
+      balance: number;
+      /**
+       * Depositdue
+       * @description The whole deposit, paid or not.
+       */
+      depositDue: number;
+      /** Duenow */
+      dueNow: number;
+      /** Isdepositoutstanding */
+      isDepositOutstanding: boolean;
+      /** Duedate */
+      dueDate: string | null;
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Number */
+      number: number;
+    };
+    /** ProposalOut */
+    ProposalOut: {
+      /** Items */
+      items: components['schemas']['PricedLineItem'][];
+      /** Taxrate */
+      taxRate: number;
+      /** Depositpct */
+      depositPct: number;
+      /** Discountpct */
+      discountPct: number;
+      /** Discountamount */
+      discountAmount: number;
+      /** Subtotal */
+      subtotal: number;
+      /** Discount */
+      discount: number;
+      /** Tax */
+      tax: number;
+      /** Total */
+      total: number;
+      /** Deposit */
+      deposit: number;
+      /** Notes */
+      notes: string;
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Number */
+      number: number;
+      client: components['schemas']['ClientNameOut'];
+      property: components['schemas']['PropertyPictureOut'] | null;
+      project: components['schemas']['ProjectNumberOut'] | null;
+      /** Sentat */
+      sentAt: string | null;
+      status: components['schemas']['EstimateStatus'];
+      /** Supersedesestimateid */
+      supersedesEstimateId: string | null;
+      /** Supersededbyestimateid */
+      supersededByEstimateId: string | null;
+      /** Revision */
+      revision: number;
+      /** Terms */
+      terms: string;
+      signature: components['schemas']['SignatureOut'] | null;
+      /** Jobs */
+      jobs: components['schemas']['JobSummaryOut'][];
+      company: components['schemas']['CompanyProfileOut'];
+      invoice: components['schemas']['ProposalInvoiceOut'] | null;
+    };
+    /** ProposalSentOut */
+    ProposalSentOut: {
+      /** Proposalurl */
+      proposalUrl: string;
+      /** Emailedto */
+      emailedTo: string | null;
+    };
+    /** ProposalSummaryOut */
+    ProposalSummaryOut: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Number */
+      number: number;
+      client: components['schemas']['ClientNameOut'];
+      property: components['schemas']['PropertyPictureOut'] | null;
+      project: components['schemas']['ProjectNumberOut'] | null;
+      /** Total */
+      total: number;
+      /** Sentat */
+      sentAt: string | null;
+      status: components['schemas']['EstimateStatus'];
+      /** Supersedesestimateid */
+      supersedesEstimateId: string | null;
+      /** Supersededbyestimateid */
+      supersededByEstimateId: string | null;
+    };
+    /** ReversalCreate */
+    ReversalCreate: {
+      /** Reason */
+      reason: string;
+    };
+    /**
+     * Role
+     * @enum {string}
+     */
+    Role: 'admin' | 'staff' | 'crew' | 'client';
+    /**
+     * ScaleReference
+     * @description An edge of known length, in pixels of the stored photo.
+     */
+    ScaleReference: {
+      /** Points */
+      points: [[number, number], [number, number]];
+      /** Feet */
+      feet: number;
+    };
+    /** SessionOut */
+    SessionOut: {
+      /** Token */
+      token: string;
+      role: components['schemas']['Role'];
+    };
+    /** SignatureIn */
+    SignatureIn: {
+      /** Name */
+      name: string;
+      /**
+       * Strokes
+       * @description In any coordinate space. Empty for a typed signature.
+       */
+      strokes?: [number, number][][];
+    };
+    /** SignatureOut */
+    SignatureOut: {
+      /** Name */
+      name: string;
+      image: components['schemas']['MediaOut'];
+      /**
+       * At
+       * Format: date-time
+       */
+      at: string;
+    };
+    /**
+     * Stage
+     * @enum {string}
+     */
+    Stage: 'new' | 'contacted' | 'estimate_sent' | 'won' | 'lost';
+    /** TracedLine */
+    TracedLine: {
+      /**
+       * Name
+       * @default
+       */
+      name: string;
+      /** Points */
+      points: [number, number][];
+      /**
+       * Overridefeet
+       * @description A typed true length.
+       */
+      overrideFeet?: number | null;
+    };
+    /** UploadedMediaOut */
+    UploadedMediaOut: {
+      /**
+       * Key
+       * Format: uuid
+       */
+      key: string;
+      /** Url */
+      url: string;
+      /** Thumbnailurl */
+      thumbnailUrl: string;
+      /** Width */
+      width: number;
+      /** Height */
+      height: number;
+      gps: components['schemas']['GpsPositionOut'] | null;
+    };
+    /** UserCreate */
+    UserCreate: {
+      /** Email */
+      email: string;
+      /** Name */
+      name: string;
+      /**
+       * Role
+       * @enum {string}
+       */
+      role: 'admin' | 'staff' | 'crew';
+    };
+    /** UserOut */
+    UserOut: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Email */
+      email: string;
+      /** Name */
+      name: string;
+      role: components['schemas']['Role'];
+      /** Clientid */
+      clientId: string | null;
+      /** Active */
+      active: boolean;
+    };
+  };
+  responses: never;
+  parameters: never;
+  requestBodies: never;
+  headers: never;
+  pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+  get_health: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            [key: string]: string;
+          };
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  request_code: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['CodeRequest'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['CodeRequestOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  verify_code: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['CodeVerification'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['SessionOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_profile: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ProfileOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  switch_account: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['AccountSwitch'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['SessionOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  sign_out: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_company: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['CompanyOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  update_company: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['CompanyUpdate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['CompanyOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  list_users: {
+    parameters: {
+      query?: {
+        limit?: number;
+        cursor?: string | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_UserOut_'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  create_user: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['UserCreate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['UserOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  upload_media: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'multipart/form-data': components['schemas']['Body_upload_media'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['UploadedMediaOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_media_file: {
+    parameters: {
+      query?: {
+        size?: components['schemas']['MediaSize'];
+        expires?: number;
+        signature?: string | null;
+      };
+      header?: never;
+      path: {
+        key: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  list_clients: {
+    parameters: {
+      query?: {
+        limit?: number;
+        cursor?: string | null;
+        status?: 'active' | 'inactive' | 'all';
+        search?: string;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_ClientOut_'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  create_client: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ClientCreate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ClientOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_client_counts: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ClientCountsOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_client: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ClientOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  delete_client: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  update_client: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ClientUpdate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ClientOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  list_properties: {
+    parameters: {
+      query?: {
+        limit?: number;
+        cursor?: string | null;
+        clientId?: string | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_PropertyOut_'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  create_property: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['PropertyCreate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PropertyOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_property: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PropertyOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  delete_property: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  update_property: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['PropertyUpdate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PropertyOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  add_property_photo: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['PropertyPhotoCreate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PropertyOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  list_measurements: {
+    parameters: {
+      query?: {
+        limit?: number;
+        cursor?: string | null;
+        propertyId?: string | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_MeasurementOut_'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  create_measurement: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['MeasurementCreate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['MeasurementOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_measurement: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['MeasurementOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  delete_measurement: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  update_measurement: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['MeasurementUpdate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['MeasurementOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  list_products: {
+    parameters: {
+      query?: {
+        limit?: number;
+        cursor?: string | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_ProductOut_'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  create_product: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ProductCreate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ProductOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  delete_product: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  update_product: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ProductUpdate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ProductOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  list_project_types: {
+    parameters: {
+      query?: {
+        limit?: number;
+        cursor?: string | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_ProjectTypeOut_'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  create_project_type: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ProjectTypeCreate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ProjectTypeOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  delete_project_type: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  update_project_type: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ProjectTypeUpdate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ProjectTypeOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  list_projects: {
+    parameters: {
+      query?: {
+        limit?: number;
+        cursor?: string | null;
+        clientId?: string | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_ProjectOut_'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  create_project: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ProjectCreate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ProjectOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  list_opportunities: {
+    parameters: {
+      query?: {
+        limit?: number;
+        cursor?: string | null;
+        clientId?: string | null;
+        propertyId?: string | null;
+        stage?: components['schemas']['Stage'] | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_OpportunityOut_'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_opportunity: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['OpportunityOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  list_jobs: {
+    parameters: {
+      query?: {
+        limit?: number;
+        cursor?: string | null;
+        clientId?: string | null;
+        opportunityId?: string | null;
+        /** @description A day in the company's time zone. */
+        date?: string | null;
+        unscheduled?: boolean;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_JobOut_'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_job: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['JobOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  list_estimates: {
+    parameters: {
+      query?: {
+        limit?: number;
+        cursor?: string | null;
+        clientId?: string | null;
+        opportunityId?: string | null;
+        /** @description A client's details or a document number. */
+        search?: string;
+        /** @description awaiting means sent or viewed. */
+        status?: ('draft' | 'awaiting' | 'sent' | 'viewed' | 'approved' | 'declined') | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_EstimateSummaryOut_'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  create_estimate: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['EstimateCreate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['EstimateOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_estimate_counts: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['EstimateCountsOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_estimate: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['EstimateOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  delete_estimate: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  update_estimate: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['DocumentUpdate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['EstimateOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  preview_proposal: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ProposalOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  send_proposal: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: {
+      content: {
+        'application/json': components['schemas']['DocumentSend'] | null;
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ProposalSentOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  revoke_proposal_links: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  list_invoices: {
+    parameters: {
+      query?: {
+        limit?: number;
+        cursor?: string | null;
+        clientId?: string | null;
+        opportunityId?: string | null;
+        /** @description A client's details or a document number. */
+        search?: string;
+        estimateId?: string | null;
+        jobId?: string | null;
+        /** @description unpaid means sent or partial; overdue, unpaid past its due date. */
+        status?: ('draft' | 'unpaid' | 'overdue' | 'sent' | 'partial' | 'paid' | 'void') | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_InvoiceSummaryOut_'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  create_invoice: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['InvoiceCreate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['InvoiceOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_invoice_counts: {
+    parameters: {
+      query?: {
+        clientId?: string | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['InvoiceCountsOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  create_estimate_invoice: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['InvoiceOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_invoice: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['InvoiceOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  update_invoice: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['InvoiceUpdate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['InvoiceOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  send_invoice: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: {
+      content: {
+        'application/json': components['schemas']['DocumentSend'] | null;
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['InvoiceSentOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  void_invoice: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['InvoiceOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  revoke_invoice_links: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  list_payments: {
+    parameters: {
+      query?: {
+        limit?: number;
+        cursor?: string | null;
+        clientId?: string | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_PaymentOut_'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  list_invoice_payments: {
+    parameters: {
+      query?: {
+        limit?: number;
+        cursor?: string | null;
+      };
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_PaymentOut_'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  record_payment: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['PaymentCreate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PaymentOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  reverse_payment: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ReversalCreate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PaymentOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_portal_link: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['LinkTargetOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  list_portal_estimates: {
+    parameters: {
+      query?: {
+        limit?: number;
+        cursor?: string | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_ProposalSummaryOut_'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_portal_estimate: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ProposalOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  view_portal_estimate: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  approve_portal_estimate: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ProposalApproval'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ProposalOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  decline_portal_estimate: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ProposalDecline'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ProposalOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  create_portal_invoice: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PortalInvoiceOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  list_portal_invoices: {
+    parameters: {
+      query?: {
+        limit?: number;
+        cursor?: string | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_PortalInvoiceSummaryOut_'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_portal_invoice: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PortalInvoiceOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  get_dashboard: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['DashboardOut'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+}

@@ -1,0 +1,6 @@
+export const ROLE_LABELS = {
+  admin: 'Admin',
+  staff: 'Office',
+  crew: 'Crew',
+  client: 'Client',
+};
