@@ -1,0 +1,27 @@
+/**
+ * The More tab's links. A row is `{ title, subtitle?, icon, route, roles? }`, and is shown to the
+ * roles that it lists, or else to its group's. A group with no visible row is hidden.
+ */
+const MENU_GROUPS = [
+  {
+    title: 'Sales',
+    roles: ['admin', 'staff'],
+    rows: [
+      // Tools and documents, in the order of a job.
+    ],
+  },
+  {
+    title: 'Company',
+    roles: ['admin', 'staff'],
+    rows: [
+      // Set-up and administration.
+    ],
+  },
+];
+
+export function getMenuGroups(role) {
+  return MENU_GROUPS.map((group) => ({
+    title: group.title,
+    rows: group.rows.filter((row) => (row.roles ?? group.roles).includes(role)),
+  })).filter((group) => group.rows.length > 0);
+}

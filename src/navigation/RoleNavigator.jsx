@@ -1,0 +1,40 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { TabBar } from '../design-system';
+import { ROUTES } from './routeNames';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+function TabNavigator({ tabs }) {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {tabs.map(({ name, component, title, icon: Icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ title, tabBarIcon: ({ color, size }) => <Icon color={color} size={size} /> }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+/**
+ * A role's tabs, with its other screens stacked above them. Screens draw their own headers.
+ *
+ * @param {object} props
+ * @param {{ name, component, title, icon }[]} props.tabs The first tab opens after sign-in.
+ * @param {{ name, component, options? }[]} props.routes
+ */
+export function RoleNavigator({ tabs, routes }) {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name={ROUTES.Tabs}>{() => <TabNavigator tabs={tabs} />}</Stack.Screen>
+      {routes.map(({ name, component, options }) => (
+        <Stack.Screen key={name} name={name} component={component} options={options} />
+      ))}
+    </Stack.Navigator>
+  );
+}

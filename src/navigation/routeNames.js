@@ -1,0 +1,43 @@
+/** Every route, with its params. A `?` marks an optional param. */
+export const ROUTES = Object.freeze({
+  // Containers
+  Main: 'Main',
+  Tabs: 'Tabs',
+
+  // Signed out
+  SignIn: 'SignIn',
+  SignInCode: 'SignInCode', // { email }
+
+  // Tabs
+  Dashboard: 'Dashboard',
+  Clients: 'Clients',
+  Today: 'Today',
+  More: 'More',
+  PortalHome: 'PortalHome',
+  PortalProposals: 'PortalProposals',
+  PortalInvoices: 'PortalInvoices',
+
+  // Company screens
+  ClientDetail: 'ClientDetail', // { clientId }
+  ClientForm: 'ClientForm', // { clientId? }
+  PropertyDetail: 'PropertyDetail', // { propertyId }
+  PropertyForm: 'PropertyForm', // { clientId, propertyId? }
+  QuickMeasure: 'QuickMeasure', // { propertyId?, measurementId?, photoKey? }
+  Opportunities: 'Opportunities', // { stage }
+  Estimates: 'Estimates', // { status? }
+  EstimateDetail: 'EstimateDetail', // { estimateId }
+  // { estimateId?, clientId?, propertyId?, opportunityId?, supersedesEstimateId?,
+  //   measuredItem?: { description, qty } }
+  EstimateEditor: 'EstimateEditor',
+  ProposalPreview: 'ProposalPreview', // { estimateId }
+  Invoices: 'Invoices', // { status? }
+  InvoiceDetail: 'InvoiceDetail', // { invoiceId }
+  InvoiceEditor: 'InvoiceEditor', // { invoiceId?, clientId? }
+  JobDetail: 'JobDetail', // { jobId }
+  Settings: 'Settings',
+
+  // Client screens
+  PortalProposal: 'PortalProposal', // { estimateId }
+  PortalInvoice: 'PortalInvoice', // { invoiceId }
+  PortalLink: 'PortalLink', // { token }
+});
