@@ -1,0 +1,69 @@
+import json
+import math
+from pathlib import Path
+
+from PIL import Image
+from sqlalchemy.orm import Session
+
+from dev.demo.households import Household
+from eavelight.clients.models import Property
+from eavelight.clients.property_service import create_property
+from eavelight.clients.schemas import ClientCreate, PropertyCreate
+from eavelight.clients.service import create_client
+from eavelight.core.ports import MediaStorage
+from eavelight.measurements.schemas import MeasurementCreate
+from eavelight.measurements.service import create_measurement
+from eavelight.media.service import store_image
+
+HOUSES_DIRECTORY = Path(__file__).parent.parent / "houses"
+TOWN_CENTER = (41.7508, -88.1535)
+UNMEASURED_FEET = 140.0
+
+
+def get_house_file_name(household: Household) -> str:
+    return f"demo_house_{household.house_number}.jpg"
+
+
+def create_demo_property(
+    session: Session, storage: MediaStorage, household: Household, index: int
+) -> Property:
+    client = create_client(
+        session,
+        ClientCreate(
+            name=household.name,
+            email=household.email or f"client{index + 1}@demo.example",
+            phone=f"(630) 555-01{index + 10}",
+            status="active" if household.is_active else "inactive",
+        ),
+    )
+    photo_keys = []
+    if household.house_number:
+        image = Image.open(HOUSES_DIRECTORY / get_house_file_name(household))
+        photo_keys.append(store_image(session, storage, image).key)
+    # Houses lie on a spiral, up to about 5 km from the centre.
+    radius_degrees, angle = 0.01 * math.sqrt(index + 1), 2.4 * index
+    return create_property(
+        session,
+        PropertyCreate(
+            client_id=client.id,
+            address=f"{household.street}, Demoville, IL",
+            lat=round(TOWN_CENTER[0] + radius_degrees * math.sin(angle), 5),
+            lng=round(TOWN_CENTER[1] + radius_degrees * math.cos(angle), 5),
+            photo_keys=photo_keys,
+        ),
+    )
+
+
+def measure_roof(session: Session, household: Household, property_: Property) -> float:
+    """Save the house's true rooflines as a measurement, and return their footage."""
+    if household.house_number is None:
+        return UNMEASURED_FEET
+    houses = json.loads((HOUSES_DIRECTORY / "geometry.json").read_text())
+    geometry = houses[get_house_file_name(household)]
+    body = MeasurementCreate(
+        property_id=property_.id,
+        photo_key=property_.cover_photo_id,
+        reference=geometry["reference"],
+        lines=geometry["lines"],
+    )
+    return create_measurement(session, body).total_feet

@@ -1,0 +1,13 @@
+"""Development worker entry point: `celery -A dev.worker worker --beat --pool threads`."""
+
+from dev.adapters import create_dev_adapters
+from dev.settings import load_dev_settings
+from eavelight.tasks import create_worker
+
+settings = load_dev_settings()
+settings.media_directory.mkdir(parents=True, exist_ok=True)
+celery = create_worker(settings, create_dev_adapters(settings))
+celery.conf.update(
+    beat_schedule_filename=str(settings.media_directory / "celerybeat-schedule"),
+    worker_redirect_stdouts=False,
+)

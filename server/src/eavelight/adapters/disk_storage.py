@@ -1,0 +1,28 @@
+from contextlib import suppress
+from pathlib import Path
+
+import aiofiles
+import aiofiles.os
+
+
+class DiskMediaStorage:
+    def __init__(self, directory: Path) -> None:
+        self.directory = directory
+
+    def get_path(self, name: str) -> Path:
+        # Names start with a random id, so its first two digits spread files over 256 directories.
+        return self.directory / name[:2] / name
+
+    async def write(self, name: str, content: bytes) -> None:
+        path = self.get_path(name)
+        await aiofiles.os.makedirs(path.parent, exist_ok=True)
+        async with aiofiles.open(path, "wb") as file:
+            await file.write(content)
+
+    async def read(self, name: str) -> bytes:
+        async with aiofiles.open(self.get_path(name), "rb") as file:
+            return await file.read()
+
+    async def delete(self, name: str) -> None:
+        with suppress(FileNotFoundError):
+            await aiofiles.os.remove(self.get_path(name))

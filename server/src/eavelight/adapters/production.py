@@ -1,0 +1,13 @@
+from eavelight.adapters.celery_queue import CeleryTaskQueue
+from eavelight.adapters.disk_storage import DiskMediaStorage
+from eavelight.adapters.smtp_mailer import SmtpMailer
+from eavelight.core.ports import Adapters
+from eavelight.core.settings import Settings, SmtpSettings
+
+
+def create_production_adapters(settings: Settings) -> Adapters:
+    return Adapters(
+        mailer=SmtpMailer(SmtpSettings()),
+        media_storage=DiskMediaStorage(settings.media_directory),
+        task_queue=CeleryTaskQueue(settings),
+    )

@@ -1,0 +1,45 @@
+import asyncio
+from email.message import EmailMessage
+from email.utils import formataddr, formatdate, make_msgid
+
+import aiosmtplib
+
+from eavelight.core.ports import Mail
+from eavelight.core.settings import SmtpSettings
+
+SMTP_TIMEOUT_SECONDS = 20
+
+
+class SmtpMailer:
+    def __init__(self, settings: SmtpSettings) -> None:
+        self.settings = settings
+
+    def send(self, mail: Mail) -> None:
+        password = self.settings.password
+        asyncio.run(
+            aiosmtplib.send(
+                self.build_message(mail),
+                sender=self.settings.sender,
+                recipients=[mail.to],
+                hostname=self.settings.host,
+                port=self.settings.port,
+                username=self.settings.username,
+                password=password.get_secret_value() if password else None,
+                use_tls=self.settings.security == "tls",
+                start_tls=self.settings.security == "starttls",
+                timeout=SMTP_TIMEOUT_SECONDS,
+            )
+        )
+
+    def build_message(self, mail: Mail) -> EmailMessage:
+        message = EmailMessage()
+        message["From"] = formataddr((mail.sender_name, self.settings.sender))
+        message["To"] = mail.to
+        message["Subject"] = mail.subject
+        message["Date"] = formatdate()
+        message["Message-ID"] = make_msgid(domain=self.settings.sender.rpartition("@")[2])
+        if mail.reply_to:
+            message["Reply-To"] = mail.reply_to
+        message.set_content(mail.text)
+        message.add_alternative(mail.html, subtype="html")
+        return message

@@ -1,0 +1,99 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import APIRouter, FastAPI
+
+from eavelight.accounts.router import router as users_router
+from eavelight.auth.router import router as auth_router
+from eavelight.catalog.router import router as products_router
+from eavelight.clients.property_router import router as properties_router
+from eavelight.clients.router import router as clients_router
+from eavelight.companies.router import router as company_router
+from eavelight.core.body_limit import BodyLimitMiddleware
+from eavelight.core.error_handlers import ErrorBody, register_error_handlers
+from eavelight.core.ports import Adapters
+from eavelight.core.runtime import Runtime
+from eavelight.core.settings import Settings
+from eavelight.dashboard.router import router as dashboard_router
+from eavelight.estimates.router import router as estimates_router
+from eavelight.invoices.router import router as invoices_router
+from eavelight.jobs.router import router as jobs_router
+from eavelight.measurements.router import router as measurements_router
+from eavelight.media.router import MAX_PHOTO_MEGABYTES
+from eavelight.media.router import router as media_router
+from eavelight.opportunities.router import router as opportunities_router
+from eavelight.payments.router import router as payments_router
+from eavelight.portal.pages import mount_portal
+from eavelight.portal.router import router as portal_router
+from eavelight.projects.router import router as projects_router
+from eavelight.projects.router import type_router as project_types_router
+from eavelight.proposals.router import router as proposals_router
+from eavelight.realtime.hub import EventHub
+from eavelight.realtime.router import router as events_router
+
+health_router = APIRouter()
+
+
+@health_router.get("/health")
+async def get_health() -> dict[str, str]:
+    return {"status": "ok"}
+
+
+ROUTERS = [
+    health_router,
+    auth_router,
+    company_router,
+    users_router,
+    media_router,
+    clients_router,
+    properties_router,
+    measurements_router,
+    products_router,
+    project_types_router,
+    projects_router,
+    opportunities_router,
+    jobs_router,
+    estimates_router,
+    proposals_router,
+    invoices_router,
+    payments_router,
+    portal_router,
+    dashboard_router,
+    events_router,
+]
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    hub_task = asyncio.create_task(app.state.hub.run())
+    yield
+    hub_task.cancel()
+    await asyncio.wait([hub_task])
+    app.state.runtime.close()
+
+
+def create_api() -> FastAPI:
+    """Return the routes alone, which is enough to write the OpenAPI file."""
+    app = FastAPI(
+        title="Eavelight",
+        version=version("eavelight"),
+        lifespan=run_lifespan,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorBody, "description": "The request was refused."}},
+        docs=None,
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = create_api()
+    app.state.runtime = runtime = Runtime(settings, adapters)
+    app.state.hub = EventHub(settings.redis_url, runtime.events_channel)
+    app.add_middleware(BodyLimitMiddleware, megabytes_by_path={"/media": MAX_PHOTO_MEGABYTES})
+    register_error_handlers(app)
+    mount_portal(app, settings.portal_directory)
+    return app

@@ -1,0 +1,42 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from eavelight.catalog.models import LightType, Product
+from eavelight.catalog.schemas import ProductCreate, ProductUpdate
+from eavelight.core.pagination import PageQuery, RecordPage, paginate
+from eavelight.core.records import add_record, apply_changes, lock_record
+
+# name, unit, unit_price, light_type
+STARTER_PRODUCTS = [
+    ("C9 roofline lights", "ft", 800, LightType.C9),
+    ("C7 roofline lights", "ft", 700, LightType.C7),
+    ("Mini lights", "ft", 200, LightType.MINI),
+    ("Icicle lights", "ft", 900, LightType.ICICLE),
+    ("Permanent lighting", "ft", 2800, LightType.PERMANENT),
+    ("Lit wreath, 36 in", "each", 14500, None),
+    ("Lit garland", "ft", 1400, None),
+    ("Timer and extension cords", "each", 4500, None),
+    ("Off-season storage", "season", 7500, None),
+]
+
+
+def list_products(session: Session, query: PageQuery) -> RecordPage[Product]:
+    return paginate(session, select(Product), query, [Product.created_at, Product.id])
+
+
+def create_product(session: Session, body: ProductCreate) -> Product:
+    return add_record(session, Product(**body.model_dump()))
+
+
+def create_starter_products(session: Session) -> None:
+    for name, unit, unit_price, light_type in STARTER_PRODUCTS:
+        body = ProductCreate(name=name, unit=unit, unit_price=unit_price, light_type=light_type)
+        create_product(session, body)
+
+
+def update_product(session: Session, product_id: UUID, body: ProductUpdate) -> Product:
+    product = lock_record(session, Product, product_id)
+    apply_changes(product, body.get_changes(), body.version)
+    return product

@@ -1,0 +1,72 @@
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from eavelight.core.events import Event
+from eavelight.core.models import (
+    CompanyRecord,
+    Versioned,
+    create_company_key,
+    create_enum_check,
+    create_reference,
+)
+from eavelight.media.models import Media
+
+
+class ClientStatus(StrEnum):
+    ACTIVE = "active"
+    INACTIVE = "inactive"
+
+
+class Client(Versioned, CompanyRecord):
+    __tablename__ = "clients"
+    __table_args__ = (
+        create_company_key(),
+        create_enum_check("status", ClientStatus),
+        Index(None, "company_id", "sort_name", "id"),
+    )
+
+    name: Mapped[str]
+    email: Mapped[str | None]
+    phone: Mapped[str | None]
+    notes: Mapped[str] = mapped_column(default="")
+    status: Mapped[ClientStatus] = mapped_column(default=ClientStatus.ACTIVE)
+    # Both are derived by update_search_columns.
+    sort_name: Mapped[str]
+    search_text: Mapped[str]
+
+    properties: Mapped[list["Property"]] = relationship(
+        viewonly=True, order_by="Property.created_at"
+    )
+
+    def describe_change(self) -> Event:
+        return Event(type="client", id=self.id)
+
+
+class Property(Versioned, CompanyRecord):
+    __tablename__ = "properties"
+    __table_args__ = (
+        create_company_key(),
+        create_reference("client_id", "clients", "CASCADE"),
+        create_reference("cover_photo_id", "media"),
+        CheckConstraint("(lat IS NULL) = (lng IS NULL)", name="coordinates"),
+    )
+
+    client_id: Mapped[UUID] = mapped_column(index=True)
+    address: Mapped[str]
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    cover_photo_id: Mapped[UUID | None]
+
+    client: Mapped[Client] = relationship(viewonly=True)
+    cover_photo: Mapped[Media | None] = relationship(viewonly=True, lazy="joined")
+    photos: Mapped[list[Media]] = relationship(
+        primaryjoin="foreign(Media.owner_id) == Property.id",
+        order_by=Media.position,
+        viewonly=True,
+    )
+
+    def describe_change(self) -> Event:
+        return Event(type="property", id=self.id)

@@ -1,0 +1,52 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from eavelight.accounts.access import Office
+from eavelight.clients import service
+from eavelight.clients.models import Client
+from eavelight.clients.schemas import (
+    ClientCountsOut,
+    ClientCreate,
+    ClientOut,
+    ClientQuery,
+    ClientUpdate,
+)
+from eavelight.core.idempotency import Idempotency
+from eavelight.core.pagination import Page
+from eavelight.core.records import get_record
+
+router = APIRouter(prefix="/clients", tags=["clients"])
+
+
+@router.get("")
+def list_clients(context: Office, query: Annotated[ClientQuery, Query()]) -> Page[ClientOut]:
+    return Page[ClientOut].model_validate(service.list_clients(context.session, query))
+
+
+@router.get("/counts")
+def get_client_counts(context: Office) -> ClientCountsOut:
+    return service.count_clients(context.session)
+
+
+@router.post("", status_code=201)
+def create_client(context: Office, body: ClientCreate, idempotency: Idempotency) -> ClientOut:
+    session = context.session
+    client = idempotency.create_once(session, Client, lambda: service.create_client(session, body))
+    return ClientOut.model_validate(client)
+
+
+@router.get("/{id}")
+def get_client(context: Office, id: UUID) -> ClientOut:
+    return ClientOut.model_validate(get_record(context.session, Client, id))
+
+
+@router.patch("/{id}")
+def update_client(context: Office, id: UUID, body: ClientUpdate) -> ClientOut:
+    return ClientOut.model_validate(service.update_client(context.session, id, body))
+
+
+@router.delete("/{id}", status_code=204)
+def delete_client(context: Office, id: UUID) -> None:
+    service.delete_client(context.session, id)

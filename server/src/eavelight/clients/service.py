@@ -1,0 +1,91 @@
+from uuid import UUID
+
+from psycopg.errors import ForeignKeyViolation
+from sqlalchemy import func, select
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import Session, selectinload
+
+from eavelight.accounts.service import revoke_client_access, sync_client_user
+from eavelight.clients.models import Client, ClientStatus, Property
+from eavelight.clients.schemas import ClientCountsOut, ClientCreate, ClientQuery, ClientUpdate
+from eavelight.core.errors import ConflictError
+from eavelight.core.pagination import RecordPage, paginate
+from eavelight.core.records import add_record, apply_changes, lock_record
+from eavelight.core.search import match_search, normalize_phone, normalize_text
+from eavelight.media.service import delete_client_media
+
+# Tables whose foreign keys keep a client from being deleted, with their names for users.
+HISTORY_LABELS = {
+    "invoices": "invoices",
+    "payments": "payments",
+    "signatures": "signed estimates",
+}
+
+
+def list_clients(session: Session, query: ClientQuery) -> RecordPage[Client]:
+    statement = (
+        select(Client)
+        .where(match_search(Client.search_text, query.search))
+        .options(selectinload(Client.properties))
+    )
+    if query.status != "all":
+        statement = statement.filter_by(status=query.status)
+    return paginate(session, statement, query, [Client.sort_name, Client.id])
+
+
+def count_clients(session: Session) -> ClientCountsOut:
+    statement = select(
+        func.count().filter(Client.status == ClientStatus.ACTIVE).label("active"),
+        func.count().filter(Client.status == ClientStatus.INACTIVE).label("inactive"),
+    )
+    return ClientCountsOut.model_validate(session.execute(statement).one())
+
+
+def update_search_columns(client: Client, addresses: list[str]) -> None:
+    client.sort_name = normalize_text(client.name)[:200]
+    terms = [client.name, client.email or "", normalize_phone(client.phone or ""), *addresses]
+    client.search_text = normalize_text(" ".join(terms))
+
+
+def refresh_search_columns(session: Session, client: Client) -> None:
+    addresses = session.scalars(select(Property.address).filter_by(client_id=client.id))
+    update_search_columns(client, list(addresses))
+
+
+def create_client(session: Session, body: ClientCreate) -> Client:
+    client = Client(**body.model_dump(exclude={"address"}))
+    update_search_columns(client, [body.address] if body.address else [])
+    add_record(session, client)
+    sync_client_user(session, client.id, client.name, client.email)
+    if body.address:
+        add_record(session, Property(client_id=client.id, address=body.address))
+    return client
+
+
+def update_client(session: Session, client_id: UUID, body: ClientUpdate) -> Client:
+    client = lock_record(session, Client, client_id)
+    previous_email = client.email
+    apply_changes(client, body.get_changes(), body.version)
+    if previous_email is not None and client.email != previous_email:
+        revoke_client_access(session, client.id)
+    sync_client_user(session, client.id, client.name, client.email)
+    refresh_search_columns(session, client)
+    return client
+
+
+def delete_client(session: Session, client_id: UUID) -> None:
+    client = lock_record(session, Client, client_id)
+    client_name = client.name
+    revoke_client_access(session, client_id)
+    session.delete(client)
+    try:
+        session.flush()
+    except IntegrityError as error:
+        if not isinstance(error.orig, ForeignKeyViolation):
+            raise
+        history = HISTORY_LABELS[str(error.orig.diag.table_name)]
+        raise ConflictError(
+            f"{client_name} has {history} and can't be deleted. Mark them Inactive instead.",
+            code="client_has_history",
+        ) from error
+    delete_client_media(session, client_id)

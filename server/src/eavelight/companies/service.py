@@ -1,0 +1,26 @@
+from sqlalchemy.orm import Session
+
+from eavelight.companies.models import Company
+from eavelight.companies.schemas import CompanyUpdate
+from eavelight.core.database import get_company_id
+from eavelight.core.records import apply_changes, get_record, lock_record, reload_record
+from eavelight.media.models import Media
+from eavelight.media.service import attach_media
+
+
+def get_company(session: Session) -> Company:
+    # The identity map holds weak references; session.info keeps the row for the transaction.
+    company = session.info["company"] = get_record(session, Company, get_company_id(session))
+    return company
+
+
+def update_company(session: Session, body: CompanyUpdate) -> Company:
+    company = lock_record(session, Company, get_company_id(session))
+    changes = body.get_changes("logo_key")
+    if "logo_key" in body.model_fields_set:
+        changes["logo_id"] = body.logo_key
+    if body.logo_key is not None:
+        logo = get_record(session, Media, body.logo_key)
+        attach_media(logo, "company", company.id, client_id=None, field="logoKey")
+    apply_changes(company, changes, body.version)
+    return reload_record(session, company)

@@ -1,0 +1,35 @@
+"""Live events. They are collected during a transaction and published after its commit."""
+
+from uuid import UUID
+
+from pydantic import BaseModel, ConfigDict
+from sqlalchemy.orm import Session
+
+EVENTS_CHANNEL = "events"
+SESSION_ENDED = "sessionEnded"
+
+
+class Event(BaseModel):
+    """A changed record. Admins and staff always receive it; the other fields widen its audience."""
+
+    model_config = ConfigDict(frozen=True)
+
+    type: str
+    id: UUID
+    client_id: UUID | None = None
+    user_ids: tuple[UUID, ...] = ()
+    is_company_wide: bool = False
+
+
+class EventBatch(BaseModel):
+    company_id: UUID
+    events: list[Event]
+
+
+def get_queued_events(session: Session) -> set[Event]:
+    events: set[Event] = session.info.setdefault("events", set())
+    return events
+
+
+def queue_event(session: Session, event: Event) -> None:
+    get_queued_events(session).add(event)

@@ -1,0 +1,28 @@
+"""Text search on stored, normalized columns. It ignores case, accents and phone punctuation."""
+
+import re
+
+from anyascii import anyascii
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, or_, true
+
+PHONE_PATTERN = re.compile(r"[\d\s()+.-]+")
+
+
+def normalize_text(text: str) -> str:
+    return anyascii(text).lower().replace("'", "")
+
+
+def normalize_phone(text: str) -> str:
+    """Return the digits of `text`, without the North American country code."""
+    digits = re.sub(r"\D", "", text)
+    has_country_code = len(digits) == 11 or text.startswith("+")
+    return digits.removeprefix("1") if has_country_code else digits
+
+
+def match_search(column: SQLColumnExpression[str], search: str) -> ColumnElement[bool]:
+    """Match rows whose `column` holds every word of `search`, or its digits as a phone number."""
+    words = normalize_text(search).split()
+    has_all_words = and_(true(), *(column.contains(word, autoescape=True) for word in words))
+    if PHONE_PATTERN.fullmatch(search) and (digits := normalize_phone(search)):
+        return or_(has_all_words, column.contains(digits))
+    return has_all_words

@@ -1,0 +1,49 @@
+from pathlib import Path
+from typing import Literal
+
+from pydantic import Field, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+
+
+class DatabaseSettings(BaseSettings):
+    """The settings that migrations and operator commands need."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str
+
+
+class Settings(DatabaseSettings):
+    """Server settings, read from the environment variables of the same names."""
+
+    redis_url: str
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: str = Field(pattern=r"^https?://")
+    media_directory: Path
+    portal_directory: Path = Path("../build/portal")
+    database_pool_size: int = Field(default=10, ge=1, le=30)
+    sign_in_requests_per_ip: int = Field(default=60, ge=1)
+
+    @field_validator("public_url")
+    @classmethod
+    def strip_trailing_slash(cls, public_url: str) -> str:
+        return public_url.rstrip("/")
+
+    @property
+    def redis_prefix(self) -> str:
+        """Prefix of every Redis key and channel, so that databases can share one Redis."""
+        return f"{make_url(self.database_url).database}:"
+
+
+class SmtpSettings(BaseSettings):
+    model_config = SettingsConfigDict(
+        env_prefix="SMTP_", env_ignore_empty=True, hide_input_in_errors=True
+    )
+
+    host: str
+    sender: str
+    port: int = 587
+    security: Literal["starttls", "tls", "none"] = "starttls"
+    username: str | None = None
+    password: SecretStr | None = None

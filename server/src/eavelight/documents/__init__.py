@@ -1,0 +1,1 @@
+"""What estimates and invoices have in common: line items, totals, tax and their references."""

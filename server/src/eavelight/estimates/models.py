@@ -1,0 +1,87 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from eavelight.core.events import Event
+from eavelight.core.models import (
+    CompanyRecord,
+    create_company_key,
+    create_enum_check,
+    create_reference,
+)
+from eavelight.documents.models import Document
+from eavelight.jobs.models import Job
+from eavelight.media.models import Media
+
+
+class EstimateStatus(StrEnum):
+    DRAFT = "draft"
+    SENT = "sent"
+    VIEWED = "viewed"
+    APPROVED = "approved"
+    DECLINED = "declined"
+
+
+AWAITING_STATUSES = (EstimateStatus.SENT, EstimateStatus.VIEWED)
+
+
+class Signature(CompanyRecord):
+    """The signing record. Its foreign key keeps a signed estimate from being deleted."""
+
+    __tablename__ = "signatures"
+    __table_args__ = (
+        create_reference("estimate_id", "estimates"),
+        create_reference("image_id", "media"),
+    )
+
+    estimate_id: Mapped[UUID] = mapped_column(unique=True)
+    name: Mapped[str]
+    image_id: Mapped[UUID]
+    ip_address: Mapped[str | None]
+
+    image: Mapped[Media] = relationship(viewonly=True, lazy="joined", innerjoin=True)
+
+    @property
+    def at(self) -> datetime:
+        return self.created_at
+
+
+class Estimate(Document):
+    __tablename__ = "estimates"
+    __table_args__ = (
+        create_company_key(),
+        create_reference("client_id", "clients", "CASCADE"),
+        create_reference("property_id", "properties"),
+        create_reference("project_id", "projects"),
+        create_reference("opportunity_id", "opportunities"),
+        create_reference("supersedes_estimate_id", "estimates"),
+        create_reference("superseded_by_estimate_id", "estimates"),
+        create_enum_check("status", EstimateStatus),
+        UniqueConstraint("company_id", "number"),
+    )
+
+    opportunity_id: Mapped[UUID] = mapped_column(index=True)
+    status: Mapped[EstimateStatus] = mapped_column(default=EstimateStatus.DRAFT)
+    revision: Mapped[int] = mapped_column(default=1)
+    # The company's terms when the estimate was last sent.
+    terms: Mapped[str] = mapped_column(default="")
+    supersedes_estimate_id: Mapped[UUID | None]
+    # Set when the change that supersedes this estimate is approved.
+    superseded_by_estimate_id: Mapped[UUID | None]
+    viewed_at: Mapped[datetime | None]
+    declined_at: Mapped[datetime | None]
+    decline_reason: Mapped[str] = mapped_column(default="")
+
+    signature: Mapped[Signature | None] = relationship(viewonly=True)
+    jobs: Mapped[list[Job]] = relationship(
+        primaryjoin="foreign(Job.opportunity_id) == Estimate.opportunity_id",
+        order_by=Job.created_at,
+        viewonly=True,
+    )
+
+    def describe_change(self) -> Event:
+        is_draft = self.status == EstimateStatus.DRAFT
+        return Event(type="estimate", id=self.id, client_id=None if is_draft else self.client_id)

@@ -1,0 +1,62 @@
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from eavelight.core.schemas import Schema
+from eavelight.documents.schemas import (
+    DocumentCreate,
+    DocumentPricingOut,
+    DocumentQuery,
+    DocumentSummaryOut,
+)
+from eavelight.estimates.models import EstimateStatus
+from eavelight.jobs.schemas import JobSummaryOut
+from eavelight.media.schemas import MediaOut
+
+
+class EstimateCreate(DocumentCreate):
+    opportunity_id: UUID | None = Field(default=None, description="Defaults to a new opportunity.")
+    supersedes_estimate_id: UUID | None = Field(
+        default=None, description="The approved estimate that this one changes."
+    )
+
+
+class EstimateQuery(DocumentQuery):
+    status: Literal["draft", "awaiting", "sent", "viewed", "approved", "declined"] | None = Field(
+        default=None, description="awaiting means sent or viewed."
+    )
+
+
+class EstimateCountsOut(Schema):
+    all: int
+    draft: int
+    awaiting: int
+    approved: int
+    declined: int
+
+
+class SignatureOut(Schema):
+    name: str
+    image: MediaOut
+    at: datetime
+
+
+class EstimateSummaryOut(DocumentSummaryOut):
+    status: EstimateStatus
+    opportunity_id: UUID
+    supersedes_estimate_id: UUID | None
+    superseded_by_estimate_id: UUID | None
+
+
+class EstimateOut(EstimateSummaryOut, DocumentPricingOut):
+    version: int
+    revision: int
+    tax_note: str | None
+    terms: str
+    viewed_at: datetime | None
+    declined_at: datetime | None
+    decline_reason: str
+    signature: SignatureOut | None
+    jobs: list[JobSummaryOut]

@@ -1,0 +1,100 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.orm import Session
+
+from eavelight.companies.service import get_company
+from eavelight.core.counters import allocate_number
+from eavelight.core.errors import ConflictError, InvalidFieldError
+from eavelight.core.pagination import RecordPage, paginate
+from eavelight.core.records import add_record, get_record, lock_record, reload_record
+from eavelight.documents.schemas import DocumentUpdate
+from eavelight.documents.service import build_document, edit_document, select_documents
+from eavelight.estimates.models import AWAITING_STATUSES, Estimate, EstimateStatus
+from eavelight.estimates.schemas import EstimateCountsOut, EstimateCreate, EstimateQuery
+from eavelight.opportunities.models import Opportunity, Stage
+from eavelight.opportunities.service import create_opportunity, follow_estimate
+
+
+def match_status(status: str) -> ColumnElement[bool]:
+    return Estimate.status.in_(AWAITING_STATUSES if status == "awaiting" else [status])
+
+
+def list_estimates(session: Session, query: EstimateQuery) -> RecordPage[Estimate]:
+    statement = select_documents(Estimate, query)
+    if query.status:
+        statement = statement.where(match_status(query.status))
+    return paginate(session, statement, query, [Estimate.number], descending=True)
+
+
+def count_estimates(session: Session) -> EstimateCountsOut:
+    statuses = ("draft", "awaiting", "approved", "declined")
+    counts = [func.count().filter(match_status(status)).label(status) for status in statuses]
+    row = session.execute(select(func.count().label("all"), *counts)).one()
+    return EstimateCountsOut.model_validate(row)
+
+
+def sync_opportunity(session: Session, estimate: Estimate, stage: Stage | None = None) -> None:
+    follow_estimate(session, estimate.opportunity_id, estimate.property_id, estimate.total, stage)
+
+
+def check_not_superseded(session: Session, estimate: Estimate) -> None:
+    if estimate.superseded_by_estimate_id:
+        replacement = get_record(session, Estimate, estimate.superseded_by_estimate_id)
+        raise ConflictError(
+            f"Estimate #{estimate.number} was replaced by estimate #{replacement.number}.",
+            code="estimate_superseded",
+        )
+
+
+def check_not_approved(estimate: Estimate) -> None:
+    if estimate.status == EstimateStatus.APPROVED:
+        message = "This estimate is signed and can't be changed."
+        raise ConflictError(message, code="estimate_approved")
+
+
+def check_has_items(estimate: Estimate) -> None:
+    if not estimate.items:
+        raise InvalidFieldError("items", "Add at least one item")
+
+
+def resolve_opportunity_id(session: Session, body: EstimateCreate) -> UUID:
+    if body.supersedes_estimate_id:
+        original = get_record(session, Estimate, body.supersedes_estimate_id)
+        if original.client_id != body.client_id or original.status != EstimateStatus.APPROVED:
+            message = "Only this client's approved estimates can be superseded"
+            raise InvalidFieldError("supersedesEstimateId", message)
+        check_not_superseded(session, original)
+        return original.opportunity_id
+    if body.opportunity_id:
+        if get_record(session, Opportunity, body.opportunity_id).client_id != body.client_id:
+            raise InvalidFieldError("opportunityId", "This lead belongs to another client")
+        return body.opportunity_id
+    return create_opportunity(session, body.client_id, body.property_id).id
+
+
+def create_estimate(session: Session, body: EstimateCreate) -> Estimate:
+    estimate = build_document(session, Estimate, body, get_company(session).default_deposit_pct)
+    estimate.opportunity_id = resolve_opportunity_id(session, body)
+    estimate.supersedes_estimate_id = body.supersedes_estimate_id
+    sync_opportunity(session, estimate)
+    estimate.number = allocate_number(session, "estimate")
+    return add_record(session, estimate)
+
+
+def update_estimate(session: Session, estimate_id: UUID, body: DocumentUpdate) -> Estimate:
+    estimate = lock_record(session, Estimate, estimate_id)
+    check_not_approved(estimate)
+    edit_document(session, estimate, body)
+    if estimate.status != EstimateStatus.DRAFT:
+        check_has_items(estimate)
+        estimate.revision += 1
+    sync_opportunity(session, estimate)
+    return reload_record(session, estimate)
+
+
+def delete_draft(session: Session, estimate_id: UUID) -> None:
+    estimate = lock_record(session, Estimate, estimate_id)
+    if estimate.status != EstimateStatus.DRAFT:
+        raise ConflictError("This estimate has been sent and can't be deleted.")
+    session.delete(estimate)

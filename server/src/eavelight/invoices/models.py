@@ -1,0 +1,84 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from eavelight.core.events import Event
+from eavelight.core.models import (
+    CentsColumn,
+    create_company_key,
+    create_enum_check,
+    create_reference,
+)
+from eavelight.documents.models import Document
+from eavelight.estimates.models import Estimate
+from eavelight.jobs.models import Job
+
+
+class InvoiceStatus(StrEnum):
+    DRAFT = "draft"
+    SENT = "sent"
+    PARTIAL = "partial"
+    PAID = "paid"
+    VOID = "void"
+
+
+UNPAID_STATUSES = (InvoiceStatus.SENT, InvoiceStatus.PARTIAL)
+
+
+class Invoice(Document):
+    __tablename__ = "invoices"
+    __table_args__ = (
+        create_company_key(),
+        create_reference("client_id", "clients"),
+        create_reference("property_id", "properties"),
+        create_reference("project_id", "projects"),
+        create_reference("estimate_id", "estimates"),
+        create_reference("opportunity_id", "opportunities"),
+        create_reference("job_id", "jobs"),
+        create_enum_check("status", InvoiceStatus),
+        CheckConstraint("paid >= 0", name="paid"),
+        UniqueConstraint("company_id", "number"),
+        Index(None, "estimate_id", unique=True, postgresql_where=text("status <> 'void'")),
+        Index(None, "company_id", "status", "number"),
+    )
+
+    # An invoice made from an estimate covers that opportunity's jobs; any other can name one job.
+    estimate_id: Mapped[UUID | None]
+    opportunity_id: Mapped[UUID | None] = mapped_column(index=True)
+    job_id: Mapped[UUID | None] = mapped_column(index=True)
+    status: Mapped[InvoiceStatus] = mapped_column(default=InvoiceStatus.DRAFT)
+    paid: Mapped[CentsColumn] = mapped_column(default=0)
+    due_date: Mapped[date | None]
+    voided_at: Mapped[datetime | None]
+
+    estimate: Mapped[Estimate | None] = relationship(viewonly=True)
+    jobs: Mapped[list[Job]] = relationship(
+        primaryjoin="or_(foreign(Job.opportunity_id) == Invoice.opportunity_id,"
+        " foreign(Job.id) == Invoice.job_id)",
+        order_by=Job.created_at,
+        viewonly=True,
+        uselist=True,
+    )
+
+    @property
+    def balance(self) -> int:
+        return 0 if self.status == InvoiceStatus.VOID else self.total - self.paid
+
+    @property
+    def deposit_due(self) -> int:
+        return self.deposit
+
+    @property
+    def is_deposit_outstanding(self) -> bool:
+        return self.status != InvoiceStatus.VOID and self.paid < self.deposit
+
+    @property
+    def due_now(self) -> int:
+        """The rest of the deposit until that is paid, and then the balance."""
+        return self.deposit - self.paid if self.is_deposit_outstanding else self.balance
+
+    def describe_change(self) -> Event:
+        return Event(type="invoice", id=self.id, client_id=self.client_id if self.sent_at else None)

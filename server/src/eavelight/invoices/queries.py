@@ -1,0 +1,56 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy.orm import Session
+
+from eavelight.companies.service import get_company
+from eavelight.core.clock import get_today
+from eavelight.core.pagination import RecordPage, paginate
+from eavelight.documents.service import select_documents
+from eavelight.invoices.models import UNPAID_STATUSES, Invoice, InvoiceStatus
+from eavelight.invoices.schemas import InvoiceCountsOut, InvoiceQuery
+
+IS_UNPAID = Invoice.status.in_(UNPAID_STATUSES)
+
+
+def match_status(status: str, today: date) -> ColumnElement[bool]:
+    if status == "unpaid":
+        return IS_UNPAID
+    if status == "overdue":
+        return and_(IS_UNPAID, Invoice.due_date < today)
+    return Invoice.status == status
+
+
+def list_invoices(session: Session, query: InvoiceQuery) -> RecordPage[Invoice]:
+    statement = select_documents(Invoice, query)
+    if query.estimate_id:
+        statement = statement.where(Invoice.estimate_id == query.estimate_id)
+    if query.job_id:
+        statement = statement.where(Invoice.job_id == query.job_id)
+    if query.status:
+        today = get_today(get_company(session).time_zone)
+        statement = statement.where(match_status(query.status, today))
+    return paginate(session, statement, query, [Invoice.number], descending=True)
+
+
+def count_invoices(session: Session, client_id: UUID | None = None) -> InvoiceCountsOut:
+    today = get_today(get_company(session).time_zone)
+    statuses = ("draft", "unpaid", "overdue", "paid", "void")
+    outstanding_balance = func.coalesce(func.sum(Invoice.total - Invoice.paid).filter(IS_UNPAID), 0)
+    statement = select(
+        func.count().label("all"),
+        outstanding_balance.label("outstanding_balance"),
+        *(func.count().filter(match_status(status, today)).label(status) for status in statuses),
+    )
+    if client_id:
+        statement = statement.where(Invoice.client_id == client_id)
+    return InvoiceCountsOut.model_validate(session.execute(statement).one())
+
+
+def find_estimate_invoice(session: Session, estimate_id: UUID) -> Invoice | None:
+    return session.scalar(
+        select(Invoice).where(
+            Invoice.estimate_id == estimate_id, Invoice.status != InvoiceStatus.VOID
+        )
+    )

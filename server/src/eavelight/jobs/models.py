@@ -1,0 +1,69 @@
+from datetime import UTC, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index, Uuid, func
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
+
+from eavelight.clients.models import Client, Property
+from eavelight.core.events import Event
+from eavelight.core.models import (
+    CompanyRecord,
+    create_company_key,
+    create_enum_check,
+    create_reference,
+)
+from eavelight.projects.models import Project
+
+UNSCHEDULED_SORT_TIME = datetime(9999, 1, 1, tzinfo=UTC)
+
+
+class JobType(StrEnum):
+    INSTALL = "install"
+    TAKEDOWN = "takedown"
+    SERVICE = "service"
+
+
+class JobStatus(StrEnum):
+    SCHEDULED = "scheduled"
+    IN_PROGRESS = "in_progress"
+    DONE = "done"
+    CANCELLED = "cancelled"
+
+
+class Job(CompanyRecord):
+    """A visit to a property. It is unscheduled while `start` and `end` are null."""
+
+    __tablename__ = "jobs"
+    __table_args__ = (
+        create_company_key(),
+        create_reference("client_id", "clients", "CASCADE"),
+        create_reference("property_id", "properties"),
+        create_reference("project_id", "projects"),
+        create_reference("opportunity_id", "opportunities"),
+        create_enum_check("type", JobType),
+        create_enum_check("status", JobStatus),
+        CheckConstraint('(start IS NULL) = ("end" IS NULL) AND start < "end"', name="window"),
+        Index(None, "company_id", "start"),
+    )
+
+    client_id: Mapped[UUID] = mapped_column(index=True)
+    property_id: Mapped[UUID | None] = mapped_column(index=True)
+    project_id: Mapped[UUID | None]
+    opportunity_id: Mapped[UUID | None] = mapped_column(index=True)
+    type: Mapped[JobType]
+    status: Mapped[JobStatus] = mapped_column(default=JobStatus.SCHEDULED)
+    start: Mapped[datetime | None] = mapped_column()
+    end: Mapped[datetime | None]
+    crew_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+    sort_time: Mapped[datetime] = column_property(func.coalesce(start, UNSCHEDULED_SORT_TIME))
+
+    client: Mapped[Client] = relationship(viewonly=True)
+    property: Mapped[Property | None] = relationship(viewonly=True)
+    project: Mapped[Project | None] = relationship(viewonly=True)
+
+    def describe_change(self) -> Event:
+        return Event(
+            type="job", id=self.id, client_id=self.client_id, user_ids=tuple(self.crew_ids)
+        )

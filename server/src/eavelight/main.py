@@ -1,0 +1,8 @@
+"""Production API entry point: `uvicorn eavelight.main:app`."""
+
+from eavelight.adapters.production import create_production_adapters
+from eavelight.app import create_app
+from eavelight.core.settings import Settings
+
+settings = Settings()
+app = create_app(settings, create_production_adapters(settings))

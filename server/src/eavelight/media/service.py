@@ -1,0 +1,79 @@
+import asyncio
+from uuid import UUID
+
+from PIL import Image
+from sqlalchemy import delete
+from sqlalchemy.orm import Session
+
+from eavelight.accounts.models import Role, User
+from eavelight.core.errors import InvalidFieldError
+from eavelight.core.outbox import Queue, enqueue_task
+from eavelight.core.ports import MediaStorage
+from eavelight.core.records import add_record
+from eavelight.core.runtime import Runtime
+from eavelight.media.models import Media, MediaKind
+from eavelight.media.photos import encode_image
+from eavelight.media.urls import MediaSize
+
+DELETE_MEDIA_FILES = "delete_media_files"
+
+
+def get_file_name(key: UUID, size: MediaSize) -> str:
+    return f"{key}-{size}"
+
+
+def store_image(
+    session: Session, storage: MediaStorage, image: Image.Image, uploaded_by: UUID | None = None
+) -> Media:
+    encoded = encode_image(image)
+    media = add_record(
+        session,
+        Media(
+            kind=MediaKind.PHOTO,
+            content_type=encoded.content_type,
+            width=encoded.width,
+            height=encoded.height,
+            uploaded_by=uploaded_by,
+        ),
+    )
+    asyncio.run(storage.write(get_file_name(media.id, MediaSize.FULL), encoded.full))
+    asyncio.run(storage.write(get_file_name(media.id, MediaSize.THUMBNAIL), encoded.thumbnail))
+    return media
+
+
+def read_media_file(storage: MediaStorage, key: UUID, size: MediaSize) -> bytes:
+    return asyncio.run(storage.read(get_file_name(key, size)))
+
+
+def attach_media(
+    media: Media, owner_type: str, owner_id: UUID, client_id: UUID | None, field: str
+) -> None:
+    """Give `media` an owner. `field` names the request field for the error."""
+    belongs_elsewhere = media.owner_id not in (None, owner_id)
+    if belongs_elsewhere or media.client_id not in (None, client_id):
+        raise InvalidFieldError(field, "This photo already belongs to another record")
+    media.owner_type = owner_type
+    media.owner_id = owner_id
+    media.client_id = client_id
+
+
+def detach_media(media: Media) -> None:
+    """Remove the owner but keep the file, which measurements may still show."""
+    media.owner_type = None
+    media.owner_id = None
+
+
+def can_read_media(user: User, media: Media) -> bool:
+    if user.role in (Role.ADMIN, Role.STAFF) or media.uploaded_by == user.id:
+        return True
+    return user.client_id is not None and media.client_id == user.client_id
+
+
+def delete_client_media(session: Session, client_id: UUID) -> None:
+    for key in session.scalars(delete(Media).filter_by(client_id=client_id).returning(Media.id)):
+        enqueue_task(session, DELETE_MEDIA_FILES, key, Queue.DEFAULT)
+
+
+def delete_media_files(runtime: Runtime, session: Session, key: UUID) -> None:
+    for size in MediaSize:
+        asyncio.run(runtime.adapters.media_storage.delete(get_file_name(key, size)))

@@ -1,0 +1,79 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from eavelight.core.clock import get_now
+from eavelight.core.events import Event
+from eavelight.core.models import (
+    CentsColumn,
+    CompanyRecord,
+    create_company_key,
+    create_enum_check,
+    create_reference,
+)
+from eavelight.invoices.models import Invoice
+
+
+class PaymentKind(StrEnum):
+    PAYMENT = "payment"
+    REVERSAL = "reversal"
+
+
+class PaymentMethod(StrEnum):
+    CARD = "card"
+    CASH = "cash"
+    CHECK = "check"
+
+
+class PaymentStatus(StrEnum):
+    PENDING = "pending"
+    SUCCEEDED = "succeeded"
+    FAILED = "failed"
+    REFUNDED = "refunded"
+
+
+class Payment(CompanyRecord):
+    """An entry of an invoice's append-only history. A reversal has a negative amount."""
+
+    __tablename__ = "payments"
+    __table_args__ = (
+        create_company_key(),
+        create_reference("invoice_id", "invoices"),
+        create_reference("client_id", "clients"),
+        create_reference("recorded_by", "users"),
+        create_reference("reverses_payment_id", "payments"),
+        create_enum_check("kind", PaymentKind),
+        create_enum_check("method", PaymentMethod),
+        create_enum_check("status", PaymentStatus),
+        CheckConstraint("amount <> 0 AND (amount > 0) = (kind = 'payment')", name="amount"),
+        Index(None, "company_id", "at", "id"),
+    )
+
+    invoice_id: Mapped[UUID] = mapped_column(index=True)
+    client_id: Mapped[UUID] = mapped_column(index=True)
+    kind: Mapped[PaymentKind] = mapped_column(default=PaymentKind.PAYMENT)
+    amount: Mapped[CentsColumn]
+    method: Mapped[PaymentMethod]
+    status: Mapped[PaymentStatus] = mapped_column(default=PaymentStatus.SUCCEEDED)
+    is_deposit: Mapped[bool]
+    check_no: Mapped[str | None]
+    # Internal; for a reversal, its reason.
+    note: Mapped[str]
+    reverses_payment_id: Mapped[UUID | None] = mapped_column(unique=True)
+    recorded_by: Mapped[UUID | None]
+    at: Mapped[datetime] = mapped_column(default=get_now)
+
+    invoice: Mapped[Invoice] = relationship(viewonly=True)
+    reversal: Mapped["Payment | None"] = relationship(
+        primaryjoin="remote(foreign(Payment.reverses_payment_id)) == Payment.id", viewonly=True
+    )
+
+    @property
+    def is_reversed(self) -> bool:
+        return self.reversal is not None
+
+    def describe_change(self) -> Event:
+        return Event(type="payment", id=self.id, client_id=self.client_id)

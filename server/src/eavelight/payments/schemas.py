@@ -1,0 +1,48 @@
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from eavelight.core.money import MAX_CENTS
+from eavelight.core.pagination import PageQuery
+from eavelight.core.schemas import Blankable, Line, Name, Schema
+from eavelight.documents.schemas import DocumentNumberOut
+from eavelight.payments.models import PaymentKind, PaymentMethod, PaymentStatus
+
+
+class PaymentCreate(Schema):
+    amount: Annotated[int, Field(strict=True, gt=0, le=MAX_CENTS)]
+    method: Literal[PaymentMethod.CASH, PaymentMethod.CHECK]
+    check_no: Blankable[Name] = None
+    note: Line = ""
+
+
+class ReversalCreate(Schema):
+    reason: Name
+
+
+class PaymentQuery(PageQuery):
+    client_id: UUID | None = None
+
+
+class PaymentEntryOut(Schema):
+    """The part of a payment that its client sees."""
+
+    id: UUID
+    kind: PaymentKind
+    amount: int
+    method: PaymentMethod
+    status: PaymentStatus
+    is_deposit: bool
+    is_reversed: bool
+    check_no: str | None
+    at: datetime
+
+
+class PaymentOut(PaymentEntryOut):
+    invoice_id: UUID
+    client_id: UUID
+    invoice: DocumentNumberOut
+    note: str
+    reverses_payment_id: UUID | None

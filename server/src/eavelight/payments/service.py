@@ -1,0 +1,80 @@
+from uuid import UUID
+
+from sqlalchemy import Select, func, select
+from sqlalchemy.orm import Session, joinedload
+
+from eavelight.core.errors import ConflictError, InvalidFieldError
+from eavelight.core.pagination import PageQuery, RecordPage, paginate
+from eavelight.core.records import add_record, get_record, lock_record
+from eavelight.invoices.models import Invoice
+from eavelight.invoices.service import check_not_void, set_paid
+from eavelight.payments.models import Payment, PaymentKind, PaymentMethod, PaymentStatus
+from eavelight.payments.schemas import PaymentCreate
+
+
+def select_payments(**columns: UUID) -> Select[Payment]:
+    return (
+        select(Payment)
+        .filter_by(**columns)
+        .options(
+            joinedload(Payment.invoice).load_only(Invoice.number), joinedload(Payment.reversal)
+        )
+    )
+
+
+def list_payments(session: Session, query: PageQuery, **columns: UUID) -> RecordPage[Payment]:
+    sort_key = [Payment.at, Payment.id]
+    return paginate(session, select_payments(**columns), query, sort_key, descending=True)
+
+
+def append_payment(session: Session, invoice: Invoice, payment: Payment) -> Payment:
+    """Add `payment` to a locked `invoice` and derive its paid amount from the whole history."""
+    payment.invoice_id = invoice.id
+    payment.client_id = invoice.client_id
+    add_record(session, payment)
+    paid = session.scalars(
+        select(func.sum(Payment.amount)).where(
+            Payment.invoice_id == invoice.id, Payment.status == PaymentStatus.SUCCEEDED
+        )
+    ).one()
+    set_paid(session, invoice, int(paid))
+    return payment
+
+
+def record_payment(
+    session: Session, invoice_id: UUID, body: PaymentCreate, user_id: UUID
+) -> Payment:
+    # Lock the invoice row so that concurrent payments cannot exceed its balance.
+    invoice = lock_record(session, Invoice, invoice_id)
+    check_not_void(invoice)
+    if body.amount > invoice.balance:
+        raise InvalidFieldError("amount", "Amount exceeds balance", code="amount_exceeds_balance")
+    payment = Payment(
+        amount=body.amount,
+        method=body.method,
+        check_no=body.check_no if body.method == PaymentMethod.CHECK else None,
+        note=body.note,
+        is_deposit=invoice.is_deposit_outstanding,
+        recorded_by=user_id,
+    )
+    return append_payment(session, invoice, payment)
+
+
+def reverse_payment(session: Session, payment_id: UUID, reason: str, user_id: UUID) -> Payment:
+    payment = get_record(session, Payment, payment_id)
+    invoice = lock_record(session, Invoice, payment.invoice_id)
+    if payment.kind != PaymentKind.PAYMENT:
+        raise ConflictError("Only a payment can be reversed.")
+    if payment.is_reversed:
+        raise ConflictError("This payment has already been reversed.")
+    reversal = Payment(
+        kind=PaymentKind.REVERSAL,
+        amount=-payment.amount,
+        method=payment.method,
+        check_no=payment.check_no,
+        note=reason,
+        is_deposit=payment.is_deposit,
+        reverses_payment_id=payment.id,
+        recorded_by=user_id,
+    )
+    return append_payment(session, invoice, reversal)

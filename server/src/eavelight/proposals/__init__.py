@@ -1,0 +1,1 @@
+"""A proposal is an estimate as its client meets it: sent, viewed, then approved or declined."""

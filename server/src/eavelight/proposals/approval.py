@@ -1,0 +1,87 @@
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from eavelight.catalog.models import LightType
+from eavelight.core.errors import ConflictError, InvalidFieldError
+from eavelight.core.ports import MediaStorage
+from eavelight.core.records import lock_record, reload_record
+from eavelight.documents.service import set_items
+from eavelight.estimates.models import Estimate, EstimateStatus, Signature
+from eavelight.estimates.service import check_not_superseded, sync_opportunity
+from eavelight.invoices.from_estimate import revise_invoice
+from eavelight.jobs.models import JobType
+from eavelight.jobs.service import create_missing_jobs
+from eavelight.media.service import attach_media, store_image
+from eavelight.opportunities.models import Stage
+from eavelight.proposals.schemas import ProposalApproval, SignatureIn
+from eavelight.proposals.signature import draw_signature
+
+
+def select_extras(estimate: Estimate, selected_indexes: list[int]) -> None:
+    items = estimate.get_line_items()
+    optional_indexes = {index for index, item in enumerate(items) if item.optional}
+    if not optional_indexes.issuperset(selected_indexes):
+        raise InvalidFieldError("selectedItemIndexes", "Only optional items can be chosen")
+    for index in optional_indexes:
+        items[index].selected = index in selected_indexes
+    set_items(estimate, items)
+
+
+def get_job_types(estimate: Estimate) -> list[JobType]:
+    light_types = {item.light_type for item in estimate.get_line_items() if item.is_included}
+    is_permanent = light_types - {None} == {LightType.PERMANENT}
+    return [JobType.INSTALL] if is_permanent else [JobType.INSTALL, JobType.TAKEDOWN]
+
+
+def add_signature(
+    session: Session,
+    storage: MediaStorage,
+    estimate: Estimate,
+    signature: SignatureIn,
+    ip_address: str | None,
+) -> None:
+    image = store_image(session, storage, draw_signature(signature))
+    attach_media(image, "estimate", estimate.id, estimate.client_id, field="signature")
+    session.add(
+        Signature(
+            estimate_id=estimate.id, name=signature.name, image_id=image.id, ip_address=ip_address
+        )
+    )
+
+
+def approve_proposal(
+    session: Session,
+    storage: MediaStorage,
+    estimate_id: UUID,
+    approval: ProposalApproval,
+    ip_address: str | None = None,
+) -> Estimate:
+    estimate = lock_record(session, Estimate, estimate_id)
+    if approval.revision != estimate.revision:
+        message = "This proposal was just updated. Review the changes, then sign again."
+        raise ConflictError(message, code="stale_revision")
+    if estimate.status == EstimateStatus.APPROVED:
+        return estimate
+    if estimate.status == EstimateStatus.DECLINED:
+        raise ConflictError("This proposal was declined. Ask for it to be sent again.")
+
+    if approval.selected_item_indexes is not None:
+        select_extras(estimate, approval.selected_item_indexes)
+    if estimate.supersedes_estimate_id:
+        original = lock_record(session, Estimate, estimate.supersedes_estimate_id)
+        check_not_superseded(session, original)
+        original.superseded_by_estimate_id = estimate.id
+    estimate.status = EstimateStatus.APPROVED
+    sync_opportunity(session, estimate, Stage.WON)
+    revise_invoice(session, estimate)
+    create_missing_jobs(
+        session,
+        get_job_types(estimate),
+        opportunity_id=estimate.opportunity_id,
+        client_id=estimate.client_id,
+        property_id=estimate.property_id,
+        project_id=estimate.project_id,
+    )
+    add_signature(session, storage, estimate, approval.signature, ip_address)
+    return reload_record(session, estimate)

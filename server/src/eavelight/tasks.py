@@ -1,0 +1,117 @@
+"""Runs outbox tasks in the Celery worker. A handler may run twice, so each is idempotent."""
+
+import logging
+from collections.abc import Callable
+from datetime import timedelta
+from uuid import UUID
+
+from celery import Celery
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+
+from eavelight.accounts.models import AccessLink, UserSession
+from eavelight.accounts.service import SEND_INVITATION
+from eavelight.adapters.celery_queue import RUN_OUTBOX_TASK, create_celery
+from eavelight.auth.mail import send_invitation, send_sign_in_code
+from eavelight.auth.models import SignInCode
+from eavelight.auth.service import SEND_SIGN_IN_CODE
+from eavelight.core.clock import get_now
+from eavelight.core.idempotency import KEY_LIFETIME, IdempotencyKey
+from eavelight.core.outbox import OutboxTask
+from eavelight.core.ports import Adapters
+from eavelight.core.runtime import Runtime
+from eavelight.core.settings import Settings
+from eavelight.invoices.mail import send_invoice_mail
+from eavelight.invoices.service import SEND_INVOICE_MAIL
+from eavelight.media.service import DELETE_MEDIA_FILES, delete_media_files
+from eavelight.proposals.mail import send_proposal_mail
+from eavelight.proposals.service import SEND_PROPOSAL_MAIL
+
+logger = logging.getLogger(__name__)
+
+TASK_HANDLERS: dict[str, Callable[[Runtime, Session, UUID], None]] = {
+    DELETE_MEDIA_FILES: delete_media_files,
+    SEND_INVITATION: send_invitation,
+    SEND_INVOICE_MAIL: send_invoice_mail,
+    SEND_PROPOSAL_MAIL: send_proposal_mail,
+    SEND_SIGN_IN_CODE: send_sign_in_code,
+}
+
+MAX_ATTEMPTS = 12
+FIRST_RETRY_DELAY = timedelta(seconds=15)
+SWEEP_INTERVAL = timedelta(seconds=15)
+SWEEP_BATCH_SIZE = 500
+PURGE_INTERVAL = timedelta(hours=1)
+
+
+def schedule_retry(task: OutboxTask, error: Exception) -> None:
+    delay = FIRST_RETRY_DELAY * 2**task.attempt_count
+    task.attempt_count += 1
+    task.last_error = repr(error)
+    task.run_at = get_now() + delay if task.attempt_count < MAX_ATTEMPTS else None
+
+
+def run_task(runtime: Runtime, task_id: UUID) -> None:
+    with runtime.begin(company_id=None) as outbox_session:
+        # The row lock makes a duplicate delivery skip a task that another worker is running.
+        task = outbox_session.scalar(
+            select(OutboxTask)
+            .where(OutboxTask.id == task_id, OutboxTask.run_at <= get_now())
+            .with_for_update(skip_locked=True)
+        )
+        if task is None:
+            return
+        try:
+            with runtime.begin(task.company_id) as session:
+                TASK_HANDLERS[task.name](runtime, session, task.subject_id)
+        except Exception as error:
+            logger.exception("Task name=%s failed for subject_id=%s", task.name, task.subject_id)
+            schedule_retry(task, error)
+        else:
+            outbox_session.delete(task)
+
+
+def sweep_outbox(runtime: Runtime) -> None:
+    """Publish the tasks that are due: retries, and those whose first publication was lost."""
+    with runtime.begin(company_id=None) as session:
+        tasks = session.scalars(
+            select(OutboxTask)
+            .where(OutboxTask.run_at <= get_now())
+            .order_by(OutboxTask.run_at)
+            .limit(SWEEP_BATCH_SIZE)
+        ).all()
+    for task in tasks:
+        runtime.adapters.task_queue.publish(task.id, task.queue)
+
+
+def purge_expired_rows(runtime: Runtime) -> None:
+    now = get_now()
+    with runtime.begin(company_id=None) as session:
+        for model in (SignInCode, UserSession, AccessLink):
+            session.execute(delete(model).where(model.expires_at < now))
+        session.execute(
+            delete(IdempotencyKey).where(IdempotencyKey.created_at < now - KEY_LIFETIME)
+        )
+
+
+def create_worker(settings: Settings, adapters: Adapters) -> Celery:
+    runtime = Runtime(settings, adapters)
+    celery = create_celery(settings)
+
+    @celery.task(name=RUN_OUTBOX_TASK, shared=False)
+    def run_outbox_task(task_id: str) -> None:
+        run_task(runtime, UUID(task_id))
+
+    @celery.task(name="sweep_outbox", shared=False)
+    def run_sweep() -> None:
+        sweep_outbox(runtime)
+
+    @celery.task(name="purge_expired_rows", shared=False)
+    def run_purge() -> None:
+        purge_expired_rows(runtime)
+
+    celery.conf.beat_schedule = {
+        task.name: {"task": task.name, "schedule": interval}
+        for task, interval in ((run_sweep, SWEEP_INTERVAL), (run_purge, PURGE_INTERVAL))
+    }
+    return celery
