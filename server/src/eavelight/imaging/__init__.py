@@ -11,6 +11,8 @@ from eavelight.imaging.photo import (
     decode_photo,
     encode_jpeg,
 )
+from eavelight.imaging.rooflines.snap import snap_segment
+from eavelight.imaging.rooflines.suggest import Polyline, suggest_rooflines
 from eavelight.imaging.scene import (
     Animation,
     LightArea,
@@ -36,6 +38,7 @@ __all__ = [
     "Pattern",
     "Photo",
     "Point",
+    "Polyline",
     "Scene",
     "UnusablePhotoError",
     "Wreath",
@@ -45,4 +48,6 @@ __all__ = [
     "prepare_dusk_base",
     "render_keyframes",
     "render_mockup",
+    "snap_segment",
+    "suggest_rooflines",
 ]

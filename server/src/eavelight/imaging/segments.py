@@ -3,7 +3,7 @@
 import cv2
 import numpy as np
 
-from eavelight.imaging.arrays import ByteArray, FloatArray
+from eavelight.imaging.arrays import EPSILON, ByteArray, FloatArray
 
 
 def detect_segments(plane: ByteArray) -> FloatArray:
@@ -15,3 +15,39 @@ def detect_segments(plane: ByteArray) -> FloatArray:
 
 def measure_lengths(segments: FloatArray) -> FloatArray:
     return np.asarray(np.linalg.norm(segments[:, 1] - segments[:, 0], axis=1))
+
+
+def calculate_directions(segments: FloatArray) -> FloatArray:
+    """Return unit vectors from the first endpoint to the second."""
+    lengths = measure_lengths(segments)[:, None] + EPSILON
+    return np.asarray((segments[:, 1] - segments[:, 0]) / lengths)
+
+
+def calculate_angles(segments: FloatArray) -> FloatArray:
+    """Return degrees from the x axis, positive when the segment descends in the image."""
+    directions = calculate_directions(segments)
+    return np.asarray(np.degrees(np.arctan2(directions[:, 1], directions[:, 0])))
+
+
+def orient_rightwards(segments: FloatArray) -> FloatArray:
+    is_reversed = segments[:, 0, 0] > segments[:, 1, 0]
+    return np.where(is_reversed[:, None, None], segments[:, ::-1], segments)
+
+
+def interpolate_points(segments: FloatArray, fractions: FloatArray) -> FloatArray:
+    """Return points of shape (count, len(fractions), 2) along the segments."""
+    return np.asarray(segments[:, :1] + fractions[:, None] * (segments[:, 1:] - segments[:, :1]))
+
+
+def project_points(points: FloatArray, segment: FloatArray) -> tuple[FloatArray, FloatArray]:
+    """Return the distances of points along segment and across it (positive below)."""
+    dx, dy = calculate_directions(segment[None])[0]
+    relative = points - segment[0]
+    return relative @ (dx, dy), relative @ (-dy, dx)
+
+
+def sample_image(image: FloatArray, points: FloatArray) -> FloatArray:
+    """Sample image bilinearly at points of shape (rows, columns, 2)."""
+    return cv2.remap(
+        image, points.astype(np.float32), None, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE
+    )

@@ -68,6 +68,11 @@ def segment_sky(pixels: ByteArray) -> BoolArray:
     return _fill_clouds(_add_horizon_clouds(sky, lab), lab)
 
 
+def find_skyline(sky: BoolArray) -> FloatArray:
+    """Return the lowest row of sky in each column, or 0 for a column without sky."""
+    return np.asarray(np.where(sky, np.arange(len(sky))[:, None], 0).max(axis=0), np.float64)
+
+
 def extrapolate_sky(image: FloatArray, sky: BoolArray) -> FloatArray:
     """Extend the colours of image inside sky over the whole frame, by pyramid push-pull."""
     weight = expand_channels(sky.astype(np.float32))
