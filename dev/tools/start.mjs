@@ -31,7 +31,7 @@ function listProcesses({ apiHost, apiPort, apiUrl, metroPort, previewPort, previ
       cwd: serverDirectory,
       port: apiPort,
       portVariable: 'API_PORT',
-      summary: `API reference  ${apiUrl}/docs`,
+      summary: `API            ${apiUrl}`,
     },
     {
       name: 'worker',
