@@ -1,0 +1,138 @@
+"""Who may call each route. A route that is missing from ALLOWED_CALLERS fails the suite."""
+
+import re
+from uuid import uuid4
+
+import pytest
+
+from eavelight.app import create_api
+from tests.support.api import Api
+from tests.support.company import SampleCompany
+from tests.support.records import create_estimate, send_estimate
+
+ADMIN = {"admin"}
+OFFICE = ADMIN | {"staff"}
+TEAM = OFFICE | {"crew"}
+SIGNED_IN = TEAM | {"client"}
+PORTAL = {"client", "link"}
+PUBLIC = SIGNED_IN | {"link", "anonymous"}
+
+ALLOWED_CALLERS = {
+    "GET /health": PUBLIC,
+    "POST /auth/request": PUBLIC,
+    "POST /auth/verify": PUBLIC,
+    "GET /auth/me": SIGNED_IN,
+    "POST /auth/switch": SIGNED_IN,
+    "POST /auth/sign-out": SIGNED_IN,
+    "GET /company": OFFICE,
+    "PATCH /company": ADMIN,
+    "GET /users": OFFICE,
+    "POST /users": ADMIN,
+    "POST /media": TEAM,
+    "GET /media/{key}": SIGNED_IN,
+    "GET /clients": OFFICE,
+    "POST /clients": OFFICE,
+    "GET /clients/counts": OFFICE,
+    "GET /clients/{id}": OFFICE,
+    "PATCH /clients/{id}": OFFICE,
+    "DELETE /clients/{id}": OFFICE,
+    "GET /properties": OFFICE,
+    "POST /properties": OFFICE,
+    "GET /properties/{id}": OFFICE,
+    "PATCH /properties/{id}": OFFICE,
+    "DELETE /properties/{id}": OFFICE,
+    "POST /properties/{id}/photos": OFFICE,
+    "GET /measurements": OFFICE,
+    "POST /measurements": OFFICE,
+    "GET /measurements/{id}": OFFICE,
+    "PATCH /measurements/{id}": OFFICE,
+    "DELETE /measurements/{id}": OFFICE,
+    "GET /products": OFFICE,
+    "POST /products": ADMIN,
+    "PATCH /products/{id}": ADMIN,
+    "DELETE /products/{id}": ADMIN,
+    "GET /project-types": OFFICE,
+    "POST /project-types": ADMIN,
+    "PATCH /project-types/{id}": ADMIN,
+    "DELETE /project-types/{id}": ADMIN,
+    "GET /projects": OFFICE,
+    "POST /projects": OFFICE,
+    "GET /opportunities": OFFICE,
+    "GET /opportunities/{id}": OFFICE,
+    "GET /jobs": TEAM,
+    "GET /jobs/{id}": TEAM,
+    "GET /estimates": OFFICE,
+    "POST /estimates": OFFICE,
+    "GET /estimates/counts": OFFICE,
+    "GET /estimates/{id}": OFFICE,
+    "PATCH /estimates/{id}": OFFICE,
+    "DELETE /estimates/{id}": OFFICE,
+    "GET /estimates/{id}/proposal": OFFICE,
+    "POST /estimates/{id}/send": OFFICE,
+    "DELETE /estimates/{id}/links": OFFICE,
+    "GET /invoices": OFFICE,
+    "POST /invoices": OFFICE,
+    "GET /invoices/counts": OFFICE,
+    "POST /estimates/{id}/invoice": OFFICE,
+    "GET /invoices/{id}": OFFICE,
+    "PATCH /invoices/{id}": OFFICE,
+    "POST /invoices/{id}/send": OFFICE,
+    "POST /invoices/{id}/void": OFFICE,
+    "DELETE /invoices/{id}/links": OFFICE,
+    "GET /payments": OFFICE,
+    "GET /invoices/{id}/payments": OFFICE,
+    "POST /invoices/{id}/payments": OFFICE,
+    "POST /payments/{id}/reverse": OFFICE,
+    "GET /portal/link": PORTAL,
+    "GET /portal/estimates": PORTAL,
+    "GET /portal/estimates/{id}": PORTAL,
+    "POST /portal/estimates/{id}/view": PORTAL,
+    "POST /portal/estimates/{id}/approve": PORTAL,
+    "POST /portal/estimates/{id}/decline": PORTAL,
+    "POST /portal/estimates/{id}/invoice": PORTAL,
+    "GET /portal/invoices": PORTAL,
+    "GET /portal/invoices/{id}": PORTAL,
+    "GET /dashboard": OFFICE,
+}
+
+
+@pytest.fixture(scope="module")
+def sample_company(http, runtime):
+    return SampleCompany(http, runtime)
+
+
+@pytest.fixture(scope="module")
+def sample_estimate(sample_company):
+    return create_estimate(sample_company.admin)
+
+
+@pytest.fixture
+def callers(http, sample_company, sample_estimate):
+    """New sessions for each route, since one route signs out."""
+    return {
+        "admin": sample_company.sign_in(id=sample_company.admin.user_id),
+        "staff": sample_company.sign_in(id=sample_company.staff.user_id),
+        "crew": sample_company.sign_in(id=sample_company.crew.user_id),
+        "client": sample_company.sign_in_client(sample_estimate["clientId"]),
+        "link": send_estimate(sample_company, sample_estimate),
+        "anonymous": Api(http),
+    }
+
+
+def test_every_route_is_in_the_table():
+    paths = create_api().openapi()["paths"]
+
+    routes = {f"{method.upper()} {path}" for path, methods in paths.items() for method in methods}
+
+    assert routes == set(ALLOWED_CALLERS)
+
+
+@pytest.mark.parametrize("route", ALLOWED_CALLERS)
+def test_route_admits_only_its_callers(route, callers):
+    method, path_template = route.split()
+    path = re.sub(r"\{\w+\}", str(uuid4()), path_template)
+
+    statuses = {name: api.send(method, path).status_code for name, api in callers.items()}
+
+    admitted = {name for name, status in statuses.items() if status not in (401, 403)}
+    assert admitted == ALLOWED_CALLERS[route]
