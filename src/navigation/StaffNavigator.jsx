@@ -1,8 +1,10 @@
+import { dashboardTab } from '../features/dashboard/routes';
 import { moreTab } from '../features/more/routes';
 import { RoleNavigator } from './RoleNavigator';
 
 const TABS = [
   // In tab bar order.
+  dashboardTab,
   moreTab,
 ];
 

@@ -11,6 +11,7 @@ export const ROUTES = Object.freeze({
   // Tabs
   Dashboard: 'Dashboard',
   Clients: 'Clients',
+  Pipeline: 'Pipeline', // { stage? }
   Today: 'Today',
   More: 'More',
   PortalHome: 'PortalHome',
@@ -23,7 +24,12 @@ export const ROUTES = Object.freeze({
   PropertyDetail: 'PropertyDetail', // { propertyId }
   PropertyForm: 'PropertyForm', // { clientId, propertyId? }
   QuickMeasure: 'QuickMeasure', // { propertyId?, measurementId?, photoKey? }
-  Opportunities: 'Opportunities', // { stage }
+  OpportunityDetail: 'OpportunityDetail', // { opportunityId }
+  OpportunityForm: 'OpportunityForm', // { opportunityId }
+  NewLead: 'NewLead',
+  FollowUps: 'FollowUps',
+  JobList: 'JobList', // { filter: 'today' | 'unscheduled' }
+  MonthlyPayments: 'MonthlyPayments', // { month }, the month's first day
   Estimates: 'Estimates', // { status? }
   EstimateDetail: 'EstimateDetail', // { estimateId }
   // { estimateId?, clientId?, propertyId?, opportunityId?, supersedesEstimateId?,

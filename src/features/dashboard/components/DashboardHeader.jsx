@@ -1,0 +1,19 @@
+import { useProfile } from '../../../app/useProfile';
+import { ScreenHeader } from '../../../design-system';
+import { getHour } from '../../../lib/dates';
+
+function getGreeting(hour) {
+  if (hour < 12) return 'Good morning';
+  return hour < 17 ? 'Good afternoon' : 'Good evening';
+}
+
+export function DashboardHeader() {
+  const { user, company } = useProfile();
+  const [firstName] = user.name.split(' ');
+  return (
+    <ScreenHeader
+      title={`${getGreeting(getHour(new Date(), company.timeZone))}, ${firstName}`}
+      subtitle={company.name}
+    />
+  );
+}
