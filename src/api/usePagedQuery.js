@@ -29,6 +29,7 @@ export function usePagedQuery(endpoint, args = {}) {
     error: query.isFetching ? undefined : query.error,
     isLoading: query.isFetching && items.length === 0 && !query.currentData,
     isLoadingMore: query.isFetchingNextPage,
+    hasMore: query.hasNextPage,
     onEndReached: loadNextPage,
     onRefresh: query.refetch,
     onRetry: query.isFetchNextPageError ? loadNextPage : query.refetch,

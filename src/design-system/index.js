@@ -40,6 +40,7 @@ export { SelectField } from './fields/SelectField';
 export { Switch } from './fields/Switch';
 export { TextField } from './fields/TextField';
 
+export { InlineList } from './layout/InlineList';
 export { PagedList } from './layout/PagedList';
 export { Screen } from './layout/Screen';
 export { ScreenHeader } from './layout/ScreenHeader';

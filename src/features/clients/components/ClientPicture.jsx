@@ -1,0 +1,11 @@
+import { useMediaUrl } from '../../../api/useMediaUrl';
+import { Avatar, Photo } from '../../../design-system';
+import { findHousePhoto } from '../clientSummary';
+
+/** The client's house, or their initials when no property has a photo. */
+export function ClientPicture({ client, size }) {
+  const getMediaUrl = useMediaUrl();
+  const photo = findHousePhoto(client);
+  if (!photo) return <Avatar name={client.name} size={size} />;
+  return <Photo uri={getMediaUrl(photo.thumbnailUrl)} style={{ width: size, height: size }} />;
+}
