@@ -29,7 +29,6 @@ const webServers = [
     command: 'poetry run celery -A dev.worker worker --pool threads',
     cwd: serverDirectory,
     wait: { stdout: /\[queues\]/ },
-    stderr: 'ignore',
   },
 ];
 

@@ -1,0 +1,26 @@
+import { expect, test } from './support/fixtures';
+import { settings } from './support/settings.cjs';
+
+test('the API serves the portal build', async ({ page }) => {
+  await page.goto(settings.publicUrl);
+
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+  await expect(page.locator('#splash')).toHaveCount(0);
+});
+
+test('a wide window shows the preview at phone width', async ({ openSecondBrowser }) => {
+  const page = await openSecondBrowser({ viewport: { width: 1280, height: 900 } });
+
+  await page.goto('/');
+
+  const sendCodeButton = page.frameLocator('iframe').getByRole('button', { name: 'Send code' });
+  expect(await sendCodeButton.evaluate(() => window.innerWidth)).toBe(390);
+});
+
+for (const role of ['admin', 'staff', 'crew', 'client']) {
+  test(`the app starts from a stored ${role} session`, async ({ page, signInAs, openApp }) => {
+    await openApp(await signInAs(role));
+
+    await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
+  });
+}
