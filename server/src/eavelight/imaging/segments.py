@@ -1,5 +1,7 @@
 """Line segments, as arrays of shape (count, 2 endpoints, 2 coordinates)."""
 
+import math
+
 import cv2
 import numpy as np
 
@@ -41,9 +43,11 @@ def interpolate_points(segments: FloatArray, fractions: FloatArray) -> FloatArra
 
 def project_points(points: FloatArray, segment: FloatArray) -> tuple[FloatArray, FloatArray]:
     """Return the distances of points along segment and across it (positive below)."""
-    dx, dy = calculate_directions(segment[None])[0]
-    relative = points - segment[0]
-    return relative @ (dx, dy), relative @ (-dy, dx)
+    (x0, y0), (x1, y1) = segment.tolist()
+    length = math.hypot(x1 - x0, y1 - y0) + EPSILON
+    dx, dy = (x1 - x0) / length, (y1 - y0) / length
+    x, y = points[..., 0] - x0, points[..., 1] - y0
+    return x * dx + y * dy, y * dx - x * dy
 
 
 def sample_image(image: FloatArray, points: FloatArray) -> FloatArray:

@@ -32,9 +32,9 @@ class BulbSpec:
 BULB_SPECS = {
     LightType.C9: BulbSpec(12, 0.07, 1.3, 1.0, 1.0),
     LightType.C7: BulbSpec(12, 0.056, 1.25, 1.0, 0.72),
-    LightType.MINI: BulbSpec(4, 0.03, 1.1, 0.8, 0.2),
+    LightType.MINI: BulbSpec(4, 0.03, 1.1, 0.9, 0.24),
     LightType.ICICLE: BulbSpec(6, 0.023, 1.2, 0.62, 0.075),
-    LightType.PERMANENT: BulbSpec(9, 0.036, 0.9, 1.0, 1.0),
+    LightType.PERMANENT: BulbSpec(9, 0.038, 0.9, 1.3, 1.0),
 }
 
 

@@ -23,10 +23,10 @@ from eavelight.imaging.sky import calculate_sky_alpha, extrapolate_sky
 
 # Linear RGB at fractions of the distance from the top edge to the horizon.
 SKY_GRADIENT = {
-    0.0: (0.004, 0.012, 0.052),
-    0.45: (0.011, 0.032, 0.115),
-    0.78: (0.036, 0.066, 0.175),
-    1.0: (0.105, 0.105, 0.205),
+    0.0: (0.004, 0.011, 0.046),
+    0.45: (0.009, 0.026, 0.096),
+    0.78: (0.028, 0.053, 0.15),
+    1.0: (0.082, 0.085, 0.178),
 }
 MIN_HORIZON_FRACTION = 0.35
 CLOUD_CONTRAST = 0.55

@@ -19,6 +19,7 @@ from eavelight.imaging.mockup.surfaces import Surfaces, prepare_surfaces
 from eavelight.imaging.photo import encode_jpeg
 from eavelight.imaging.scene import Animation, Scene
 
+SPILL_WHITENING = 0.012  # lets a wall lit in one pure colour keep its texture
 KEYFRAME_LONG_EDGE_PX = 1200
 KEYFRAME_BYTE_BUDGET = 600_000
 KEYFRAME_JPEG_QUALITIES = (84, 76, 66, 50, 30)
@@ -63,7 +64,9 @@ def _render_frame(
     lights_by_spill: defaultdict[Spill, list[FloatArray]] = defaultdict(list)
     for group, group_levels in zip(groups, levels, strict=True):
         power = BULB_SPECS[group.light_type].power * group_levels[:, None]
-        lights = np.column_stack([group.bulbs.positions, group.bulbs.colours * power])
+        colours = group.bulbs.colours * power
+        colours += SPILL_WHITENING * colours.max(axis=1, keepdims=True)
+        lights = np.column_stack([group.bulbs.positions, colours])
         for spill in (*select_spills(group), BLOOM):
             lights_by_spill[spill].append(lights)
 

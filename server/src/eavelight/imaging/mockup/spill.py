@@ -14,9 +14,9 @@ from eavelight.imaging.scene import LightType
 CELLS_PER_RADIUS = 2.5
 CONE_CELLS_PER_FOOT = 12
 CONE_REACH_FEET = 6.0
-CONE_APEX_WIDTH_FEET = 0.035
-CONE_SPREAD = 0.21
-CONE_FALLOFF_FEET = 1.5
+CONE_APEX_WIDTH_FEET = 0.05
+CONE_SPREAD = 0.24
+CONE_FALLOFF_FEET = 1.35
 
 
 @dataclass(frozen=True)
@@ -53,7 +53,7 @@ class ConeSpill:
     def evaluate_kernel(self, x_feet: FloatArray, y_feet: FloatArray) -> FloatArray:
         depth = np.maximum(y_feet, 0)
         width = CONE_APEX_WIDTH_FEET + CONE_SPREAD * np.sqrt(depth)
-        kernel: FloatArray = self.gain * np.exp(-0.5 * (x_feet / width) ** 4)
+        kernel: FloatArray = self.gain * np.exp(-0.5 * np.abs(x_feet / width) ** 3)
         kernel /= (1 + depth / CONE_FALLOFF_FEET) ** 2.4
         onset = apply_smoothstep(y_feet, 0, 0.3)
         kernel *= onset
@@ -65,8 +65,8 @@ Spill = RadialSpill | ConeSpill
 FASCIA = RadialSpill(1.25, 0.27, 2.0)
 WALL = RadialSpill(0.24, 1.8, 14, drop_feet=0.8, surface=Surface.WALL)
 YARD = RadialSpill(0.0055, 8, 44, drop_feet=10)
-SCALLOP = ConeSpill(3.6)
-SCALLOP_BOUNCE = RadialSpill(0.06, 2.6, 16, drop_feet=3, surface=Surface.WALL)
+SCALLOP = ConeSpill(8.5)
+SCALLOP_BOUNCE = RadialSpill(0.07, 2.6, 16, drop_feet=3, surface=Surface.WALL)
 GROUND_POOL = RadialSpill(0.9, 0.9, 6, drop_feet=0.6, flattening=2.2)
 LEAVES = RadialSpill(3.0, 0.3, 2.0, surface=Surface.FOLIAGE)
 SURROUNDINGS = RadialSpill(0.022, 2.4, 14, drop_feet=1.2)

@@ -7,11 +7,13 @@ import cv2
 import numpy as np
 
 from eavelight.imaging.arrays import (
+    EPSILON,
     FloatArray,
     apply_smoothstep,
     blur_image,
     calculate_luminance,
     convert_to_linear,
+    create_disc,
     expand_channels,
     resize_image,
     tint_image,
@@ -23,14 +25,18 @@ from eavelight.imaging.mockup.layout import (
     draw_polygon_mask,
     draw_wall_mask,
 )
-from eavelight.imaging.mockup.windows import find_window_sashes, light_window
+from eavelight.imaging.mockup.window_search import find_window_sashes
+from eavelight.imaging.mockup.windows import light_window
 from eavelight.imaging.mockup.wreaths import paint_wreath
 from eavelight.imaging.scene import Scene
 
 OVERHANG_FEET = 2.2  # sky shows under this much of each end of a roofline
-FACADE_PERCENTILE = 70
-FACADE_ALBEDO = 0.36
-ALBEDO_GAIN_RANGE = (0.5, 6.0)
+OPEN_SKY_MARGIN_PX = 4
+EXPOSURE_PERCENTILE = 70
+FACADE_ALBEDO = 0.38
+MAX_YARD_ALBEDO = 0.42
+YARD_TOP_FRACTION = 0.55
+ALBEDO_GAIN_RANGE = (0.5, 2.6)
 MAX_ALBEDO = 0.85
 AMBIENT_COLOUR = (0.04, 0.06, 0.115)
 FOREGROUND_AMBIENT = 0.5
@@ -62,7 +68,7 @@ def prepare_surfaces(base: DuskBase, scene: Scene, layout: Layout) -> Surfaces:
     wall = draw_wall_mask(layout)
     facade = draw_wall_mask(layout, OVERHANG_FEET)
     facade[round(layout.ground_y * LIGHT_MAP_SCALE) :] = 0
-    sky_alpha = _exclude_house_from_sky(base.sky_alpha, facade, layout)
+    sky_alpha = _exclude_house_from_sky(base, wall, facade, layout)
     albedo = _normalize_albedo(base.albedo, facade, layout)
     albedo *= expand_channels(1 - sky_alpha)
 
@@ -86,21 +92,32 @@ def _convert_to_map_px(feet: float, layout: Layout) -> float:
 
 
 def _exclude_house_from_sky(
-    sky_alpha: FloatArray, facade: FloatArray, layout: Layout
+    base: DuskBase, wall: FloatArray, facade: FloatArray, layout: Layout
 ) -> FloatArray:
-    """Undo leaks of the sky matte into pale walls and paving."""
-    house = blur_image(facade, 2)
+    """Undo leaks of the matte into pale walls and paving. Only certain sky shows under an eave."""
+    open_sky = cv2.dilate(base.photo.sky.astype(np.float32), create_disc(OPEN_SKY_MARGIN_PX))
+    open_sky = resize_image(open_sky, layout.light_map_size)
+    house = blur_image(np.maximum(facade, wall * (1 - open_sky)), 1.5)
     house[round(layout.ground_y * LIGHT_MAP_SCALE) :] = 1
-    return cv2.multiply(sky_alpha, resize_image(1 - house, layout.size))
+    return cv2.multiply(base.sky_alpha, resize_image(1 - house, layout.size))
 
 
 def _normalize_albedo(albedo: FloatArray, facade: FloatArray, layout: Layout) -> FloatArray:
-    """Expose for the facade, so that dark brick and white siding both read well."""
+    """Expose for the facade, but not so far that the yard of a dark house looks sunlit."""
     luminance = calculate_luminance(resize_image(albedo, layout.light_map_size))
-    samples = luminance[facade > 0] if facade.any() else luminance
-    level = max(float(np.percentile(samples[::5], FACADE_PERCENTILE)), 1e-3)
-    scaled = albedo * float(np.clip(FACADE_ALBEDO / level, *ALBEDO_GAIN_RANGE))
+    yard = luminance[round(len(luminance) * YARD_TOP_FRACTION) :]
+    gain = MAX_YARD_ALBEDO / _measure_level(yard.ravel())
+    gain = min(
+        gain,
+        FACADE_ALBEDO
+        / _measure_level(luminance[facade > 0] if facade.any() else luminance.ravel()),
+    )
+    scaled = albedo * float(np.clip(gain, *ALBEDO_GAIN_RANGE))
     return np.minimum(scaled, MAX_ALBEDO, out=scaled)
+
+
+def _measure_level(luminances: FloatArray) -> float:
+    return float(np.percentile(luminances[::5], EXPOSURE_PERCENTILE)) + EPSILON
 
 
 def _calculate_ambient(layout: Layout) -> FloatArray:
@@ -133,7 +150,7 @@ def _light_windows(base: DuskBase, scene: Scene, facade: FloatArray, layout: Lay
     taps = layout.convert_points(scene.windows[:MAX_WINDOW_COUNT])
     for tap in taps[layout.contains_points(taps)]:
         for box in find_window_sashes(pixels, tap, layout.px_per_foot):
-            light_window(pixels, box, emission)
+            light_window(pixels, box, layout.px_per_foot, emission)
     return emission
 
 

@@ -1,223 +1,73 @@
-"""Windows lit from a tapped point: find the glass around the point, then make it glow."""
+"""Lamplight behind the glass of a window."""
 
-from dataclasses import dataclass
-
-import cv2
 import numpy as np
 
 from eavelight.imaging.arrays import (
     ByteArray,
     FloatArray,
-    IntArray,
     apply_smoothstep,
-    blur_image,
     calculate_magnitude,
     convert_to_lab,
 )
+from eavelight.imaging.mockup.window_search import WindowBox
 
-# The search runs on a crop of fixed scale, centred on the tap.
-SEARCH_PX_PER_FOOT = 14
-SEARCH_RADIUS_PX = 7 * SEARCH_PX_PER_FOOT
-SHEARS = (0.0, -0.08, 0.08, -0.18, 0.18)  # slope of the sill in an oblique photo
-SHEAR_PENALTY = 0.6
-MUNTIN_FILTER_PX = 7
-EDGE_CANDIDATE_COUNT = 7
-MIN_EDGE_OFFSET_PX = 3
-EDGE_SATURATION = 9.0
-TYPICAL_SIZE_FEET = (3.0, 4.2)
-SIZE_PRIOR_WEIGHT = 0.22
-CENTERING_WEIGHT = 0.25
-DIVIDER_WEIGHT = 0.5
-FALLBACK_HALF_SIZE_PX = (16, 24)
-MIN_SCORE = 0.05
-EDGE_WIDTH_PX = 4
-MULLION_RANGE_FEET = (0.05, 0.75)
-MULLION_STEP_COUNT = 12
-MIN_SASH_CORRELATION = 0.5
-MAX_ADJACENT_SASH_COUNT = 2  # on each side
-
-FRAME_DISTANCE_RANGE = (
-    0.25,
-    0.7,
-)  # relative to the typical distance of glass from the frame colour
-LAMP_COLOUR = (1.0, 0.44, 0.1)
-CURTAIN_COLOUR = (0.26, 0.08, 0.012)
-GLOW_STRENGTH = 0.8
-INTERIOR_CONTRAST = 0.22
+SURROUND_PX = 4
+FRAME_WIDTH_FEET = 0.28
+MAX_FRAME_DEVIATION = 4.0  # CIELAB; paint is uniform, glass is not
+MIN_FRAME_CONTRAST = 5.0
+FRAME_DISTANCE_RANGE = (0.3, 0.75)  # relative to the typical distance of glass from the paint
+LAMP_COLOUR = (1.0, 0.46, 0.11)
+CURTAIN_COLOUR = (0.24, 0.075, 0.012)
+LAMP_HEIGHT = 0.15  # above the center, as a fraction of the window's height
+LAMP_RADIUS = 0.55
+GLOW_STRENGTH = 0.9
+INTERIOR_CONTRAST = 0.2
 
 
-@dataclass(frozen=True)
-class WindowBox:
-    """Edges in working pixels; at x the top edge is at top + shear * (x - center of the box)."""
-
-    left: float
-    top: float
-    right: float
-    bottom: float
-    shear: float
-
-
-def find_window_sashes(pixels: ByteArray, tap: FloatArray, px_per_foot: float) -> list[WindowBox]:
-    """Return the sash at tap, followed by the identical ones that share its frame."""
-    sashes = [_find_sash(pixels, tap, px_per_foot)]
-    for direction in (-1, 1):
-        current = sashes[0]
-        for _ in range(MAX_ADJACENT_SASH_COUNT):
-            adjacent = _find_adjacent_sash(pixels, current, direction, px_per_foot)
-            if adjacent is None:
-                break
-            sashes.append(adjacent)
-            current = adjacent
-    return sashes
-
-
-def _find_sash(pixels: ByteArray, tap: FloatArray, px_per_foot: float) -> WindowBox:
-    """Return the window-sized parallelogram around tap with the strongest four edges."""
-    step = px_per_foot / SEARCH_PX_PER_FOOT
-    best_score, best_shear = MIN_SCORE, 0.0
-    best_edges = np.array([*np.negative(FALLBACK_HALF_SIZE_PX), *FALLBACK_HALF_SIZE_PX])
-    for shear in SHEARS:
-        score, edges = _search_rectangles(_sample_crop(pixels, tap, step, shear))
-        score *= 1 - SHEAR_PENALTY * abs(shear)
-        if score > best_score:
-            best_score, best_shear, best_edges = score, shear, edges
-    left, top, right, bottom = best_edges * step
-    y = tap[1] + best_shear * (left + right) / 2
-    return WindowBox(tap[0] + left, y + top, tap[0] + right, y + bottom, best_shear)
-
-
-def light_window(pixels: ByteArray, box: WindowBox, emission: FloatArray) -> None:
+def light_window(
+    pixels: ByteArray, box: WindowBox, px_per_foot: float, emission: FloatArray
+) -> None:
     """Add lamplight to emission, in place, leaving the frame and the muntins dark."""
     width, height = box.right - box.left, box.bottom - box.top
-    margin = 4 + abs(box.shear) * width / 2
-    left, top = max(0, int(box.left - 4)), max(0, int(box.top - margin))
-    region = np.s_[top : int(box.bottom + margin) + 1, left : int(box.right + 4) + 1]
-    lab = convert_to_lab(pixels[region])
-    y, x = np.indices(lab.shape[:2], np.float32)
+    margins = np.array([SURROUND_PX, SURROUND_PX + abs(box.shear) * width / 2])
+    left, top = np.maximum((box.left, box.top) - margins, 0).astype(int)
+    right, bottom = np.maximum(margins + np.array([box.right, box.bottom]), 0).astype(int)
+    region = np.s_[top:bottom, left:right]
+    y, x = np.indices(pixels[region].shape[:2], np.float32)
     dx = x + left - (box.left + box.right) / 2
     dy = y + top - (box.top + box.bottom) / 2 - box.shear * dx
     inset_px = np.minimum(width / 2 - np.abs(dx), height / 2 - np.abs(dy))
-    is_inside, is_frame = inset_px > 0, (inset_px < -1) & (inset_px > -4)
-    if not is_inside.any() or not is_frame.any():
+    if not (inset_px > 1).any() or not (inset_px < -1).any():
         return
 
-    frame_distance = calculate_magnitude(lab - np.median(lab[is_frame], axis=0)) + 1
-    glass = apply_smoothstep(
-        frame_distance / np.median(frame_distance[is_inside]), *FRAME_DISTANCE_RANGE
-    )
-    glass *= apply_smoothstep(inset_px, -0.5, 1.5)
+    lab = convert_to_lab(pixels[region])
+    glass = _segment_glass(lab, inset_px, FRAME_WIDTH_FEET * px_per_foot)
     # The photo's own detail survives as curtains and furniture against a ceiling lamp.
-    lightness = lab[..., 0]
-    detail = (lightness - lightness[is_inside].mean()) / (lightness[is_inside].std() + 8)
-    lamp = np.exp(-((dx / width / 0.6) ** 2) - ((dy / height + 0.15) / 0.55) ** 2)[..., None]
-    colour = lamp * LAMP_COLOUR + (1 - lamp) * np.array(CURTAIN_COLOUR)
-    strength = GLOW_STRENGTH * glass * (1 + INTERIOR_CONTRAST * detail.clip(-2, 1))
+    interior = lab[inset_px > 0, 0]
+    detail = ((lab[..., 0] - interior.mean()) / (interior.std() + 8)).clip(-2, 1)
+    lamp_distance = np.hypot(dx / width, dy / height + LAMP_HEIGHT) / LAMP_RADIUS
+    lamp = np.exp(-(lamp_distance**2))[..., None]
+    colour = lamp * LAMP_COLOUR + (1 - lamp) * CURTAIN_COLOUR
+    strength = GLOW_STRENGTH * glass * (1 + INTERIOR_CONTRAST * detail)
     emission[region] = np.maximum(emission[region], colour * strength[..., None])
 
 
-def _sample_crop(pixels: ByteArray, tap: FloatArray, step: float, shear: float) -> FloatArray:
-    """Return a CIELAB crop in which a median filter has removed the muntins."""
-    linear_part = np.array([[step, 0], [step * shear, step]])
-    matrix = np.column_stack([linear_part, tap - linear_part @ np.full(2, SEARCH_RADIUS_PX)])
-    crop = cv2.warpAffine(
-        pixels,
-        matrix,
-        (2 * SEARCH_RADIUS_PX + 1, 2 * SEARCH_RADIUS_PX + 1),
-        flags=cv2.INTER_LINEAR | cv2.WARP_INVERSE_MAP,
-        borderMode=cv2.BORDER_REPLICATE,
-    )
-    return blur_image(convert_to_lab(cv2.medianBlur(crop, MUNTIN_FILTER_PX)), 0.8)
-
-
-def _search_rectangles(lab: FloatArray) -> tuple[float, IntArray]:
-    """Return the best score and its (left, top, right, bottom) relative to the crop's center."""
-    vertical_edges = _measure_edges(lab, 1, 0)
-    horizontal_edges = _measure_edges(lab, 0, 1).T
-    lefts, rights = _find_edge_candidates(vertical_edges)
-    tops, bottoms = _find_edge_candidates(horizontal_edges)
-    left, top, right, bottom = (axis.ravel() for axis in np.meshgrid(lefts, tops, rights, bottoms))
-
-    left_strength, right_strength, divider = _score_sides(vertical_edges, left, right, top, bottom)
-    top_strength, bottom_strength, rail = _score_sides(horizontal_edges, top, bottom, left, right)
-    scores = (left_strength * right_strength * top_strength * bottom_strength) ** 0.25
-    # A strong edge across the inside means that the box includes a shutter or the wall.
-    scores *= (1 - DIVIDER_WEIGHT * divider**2) * (1 - DIVIDER_WEIGHT * rail**2 / 2)
-    for low, high, typical_feet in zip(
-        (left, top), (right, bottom), TYPICAL_SIZE_FEET, strict=True
-    ):
-        size_error = np.log((high - low) / SEARCH_PX_PER_FOOT / typical_feet)
-        offset = (low + high - 2 * SEARCH_RADIUS_PX) / (high - low)
-        scores *= np.exp(-SIZE_PRIOR_WEIGHT * size_error**2 - CENTERING_WEIGHT * offset**2)
-    best = scores.argmax()
-    edges = np.array([left[best], top[best], right[best], bottom[best]])
-    return float(scores[best]), edges - SEARCH_RADIUS_PX
-
-
-def _measure_edges(lab: FloatArray, order_x: int, order_y: int) -> FloatArray:
-    gradient = calculate_magnitude(cv2.Sobel(lab, cv2.CV_32F, order_x, order_y, scale=1 / 8))
-    strength: FloatArray = np.tanh(gradient / EDGE_SATURATION)
-    return strength
-
-
-def _find_edge_candidates(edges: FloatArray) -> tuple[IntArray, IntArray]:
-    """Return the columns of the strongest vertical edges on each side of the center."""
-    band = slice(SEARCH_RADIUS_PX - SEARCH_PX_PER_FOOT, SEARCH_RADIUS_PX + SEARCH_PX_PER_FOOT)
-    profile = edges[band].mean(axis=0)
-    peaks = profile * ((profile >= np.roll(profile, 1)) & (profile > np.roll(profile, -1)))
-    offsets = np.arange(MIN_EDGE_OFFSET_PX, SEARCH_RADIUS_PX)
-    before, after = (
-        columns[np.argsort(-peaks[columns] / (offsets + 40))[:EDGE_CANDIDATE_COUNT]]
-        for columns in (SEARCH_RADIUS_PX - offsets, SEARCH_RADIUS_PX + offsets)
-    )
-    return before, after
-
-
-def _score_sides(
-    edges: FloatArray, low: IntArray, high: IntArray, start: IntArray, end: IntArray
-) -> tuple[FloatArray, FloatArray, FloatArray]:
-    """Return the mean edge strength on columns low and high, and the highest between them."""
-    sums = np.cumsum(edges, axis=0)
-    _, first_indices, rows = np.unique(start * len(edges) + end, True, True)
-    start, end = start[first_indices], end[first_indices]
-    means = (sums[end] - sums[start]) / (end - start)[:, None]
-    # Running maxima outwards from the center give the strongest edge inside any box.
-    before = np.maximum.accumulate(means[:, SEARCH_RADIUS_PX::-1], axis=1)
-    after = np.maximum.accumulate(means[:, SEARCH_RADIUS_PX:], axis=1)
-    divider = np.maximum(
-        before[rows, np.maximum(SEARCH_RADIUS_PX - low - EDGE_WIDTH_PX, 0)],
-        after[rows, np.maximum(high - SEARCH_RADIUS_PX - EDGE_WIDTH_PX, 0)],
-    )
-    return means[rows, low], means[rows, high], divider
-
-
-def _find_adjacent_sash(
-    pixels: ByteArray, box: WindowBox, direction: int, px_per_foot: float
-) -> WindowBox | None:
-    """Return a copy of box just beyond a mullion, if the frame and muntins repeat there."""
-    width = box.right - box.left
-    template_size = (
-        round(width) + 2 * EDGE_WIDTH_PX,
-        round(box.bottom - box.top) + 2 * EDGE_WIDTH_PX,
-    )
-
-    def sample_detail(shift: float) -> FloatArray:
-        center = (
-            (box.left + box.right) / 2 + shift,
-            (box.top + box.bottom) / 2 + box.shear * shift,
+def _segment_glass(lab: FloatArray, inset_px: FloatArray, frame_width_px: float) -> FloatArray:
+    """Mark the pixels inside the box that differ from the paint around and along its edge."""
+    paints = [np.median(lab[inset_px < -1], axis=0)]
+    rim, center = lab[(inset_px > 1) & (inset_px < frame_width_px)], lab[inset_px > frame_width_px]
+    if len(rim) and len(center):
+        rim_colour = np.median(rim, axis=0)
+        deviation, contrast = (
+            np.median(np.linalg.norm(part - rim_colour, axis=1)) for part in (rim, center)
         )
-        grey = cv2.cvtColor(cv2.getRectSubPix(pixels, template_size, center), cv2.COLOR_RGB2GRAY)
-        return cv2.subtract(blur_image(grey, 1), blur_image(grey, 4), dtype=cv2.CV_32F)
+        if deviation < MAX_FRAME_DEVIATION and contrast > max(MIN_FRAME_CONTRAST, 2 * deviation):
+            paints.append(rim_colour)
 
-    template = sample_detail(0)
-    shifts = direction * (
-        width + np.linspace(*MULLION_RANGE_FEET, MULLION_STEP_COUNT) * px_per_foot
-    )
-    scores = [
-        cv2.matchTemplate(sample_detail(shift), template, cv2.TM_CCOEFF_NORMED).item()
-        for shift in shifts
-    ]
-    if max(scores) < MIN_SASH_CORRELATION:
-        return None
-    dx = float(shifts[np.argmax(scores)])
-    dy = box.shear * dx
-    return WindowBox(box.left + dx, box.top + dy, box.right + dx, box.bottom + dy, box.shear)
+    glass = apply_smoothstep(inset_px, -0.5, 1.5)
+    for paint in paints:
+        distance = calculate_magnitude(lab - paint) + 1
+        glass *= apply_smoothstep(
+            distance / np.median(distance[inset_px > 0]), *FRAME_DISTANCE_RANGE
+        )
+    return glass

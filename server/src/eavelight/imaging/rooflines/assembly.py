@@ -3,6 +3,7 @@
 import numpy as np
 
 from eavelight.imaging.arrays import FloatArray
+from eavelight.imaging.rooflines.neighbours import drop_neighbours
 from eavelight.imaging.segments import (
     calculate_angles,
     calculate_directions,
@@ -24,8 +25,6 @@ CORNER_EXTENSION_PX = 24
 CORNER_TRIM_PX = 12
 JOINT_GAP_PX = 10
 MIN_POLYLINE_LENGTH_PX = 30
-SKY_GAP_MARGIN_PX = 12
-CENTER_SIGMA_FRACTION = 0.2
 
 
 def assemble_polylines(
@@ -44,7 +43,7 @@ def assemble_polylines(
         if _measure_length(polyline) >= MIN_POLYLINE_LENGTH_PX
         and _passes_near(polyline, confident_points)
     ]
-    return _drop_neighbours(sorted(polylines, key=lambda polyline: float(polyline[0, 0])), skyline)
+    return drop_neighbours(sorted(polylines, key=lambda polyline: float(polyline[0, 0])), skyline)
 
 
 def _measure_length(polyline: FloatArray) -> float:
@@ -55,24 +54,6 @@ def _passes_near(polyline: FloatArray, points: FloatArray) -> bool:
     x, y = points.T
     offsets = y - np.interp(x, polyline[:, 0], polyline[:, 1], left=np.inf, right=np.inf)
     return bool((np.abs(offsets) < DUPLICATE_OFFSET_PX).any())
-
-
-def _drop_neighbours(polylines: list[FloatArray], skyline: FloatArray) -> list[FloatArray]:
-    """Split the polylines where sky reaches down between two roofs, and keep the central roof."""
-    roofs = [polylines[:1]]
-    for polyline in polylines[1:]:
-        previous_end = max((other[-1] for other in roofs[-1]), key=lambda point: float(point[0]))
-        gap = skyline[int(previous_end[0]) : max(int(polyline[0, 0]), 0)]
-        if gap.max(initial=-np.inf) > max(previous_end[1], polyline[0, 1]) - SKY_GAP_MARGIN_PX:
-            roofs.append([])
-        roofs[-1].append(polyline)
-
-    def measure_central_length(roof: list[FloatArray]) -> float:
-        offsets = np.array([polyline[:, 0].mean() for polyline in roof]) / len(skyline) - 0.5
-        weights = np.exp(-0.5 * (offsets / CENTER_SIGMA_FRACTION) ** 2)
-        return float(weights @ [_measure_length(polyline) for polyline in roof])
-
-    return max(roofs, key=measure_central_length)
 
 
 def _measure_turn(first: FloatArray, second: FloatArray) -> float:

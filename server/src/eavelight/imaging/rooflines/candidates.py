@@ -69,7 +69,7 @@ def _merge_collinear(fragments: FloatArray) -> FloatArray:
             along, across = project_points(fragments[others], segment)
             length = float(np.linalg.norm(segment[1] - segment[0]))
             is_reached = (along[:, 0] < length + MERGE_GAP_PX) & (along[:, 1] > -MERGE_GAP_PX)
-            is_reached &= np.abs(across).max(axis=1) < MERGE_OFFSET_PX
+            is_reached &= np.maximum(*np.abs(across).T) < MERGE_OFFSET_PX
             if not is_reached.any():
                 break
             is_free[others[is_reached]] = False
