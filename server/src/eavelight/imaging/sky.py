@@ -21,6 +21,8 @@ from eavelight.imaging.arrays import (
 from eavelight.imaging.segments import detect_segments, measure_lengths
 
 SEGMENTATION_LONG_EDGE_PX = 800
+MIN_HIGHLIGHT_LEVEL = 210
+MAX_EXPOSURE_GAIN = 2.5
 # Colour thresholds are CIELAB distances; gradients are per pixel at the segmentation resolution.
 MAX_SKY_GRADIENT = 2.4
 MIN_BLUE_LIGHTNESS = 22
@@ -33,7 +35,7 @@ MIN_SEED_AREA_FRACTION = 0.001
 MIN_DETACHED_AREA_PX = 30
 MAX_DETACHED_DISTANCE = 9
 MAX_DETACHED_GAP_PX = 14
-MAX_SKY_DEPTH_FRACTION = 0.78
+MAX_SKY_DEPTH_FRACTION = 0.88
 MIN_BRIGHT_CLOUD_LIGHTNESS = 68
 MAX_CLOUD_B = 5
 MAX_CLOUD_GRADIENT = 7.0
@@ -50,7 +52,7 @@ CANOPY_TEXTURE_RANGE = (3.0, 7.0)
 
 def segment_sky(pixels: ByteArray) -> BoolArray:
     """Return the certain sky, at the segmentation resolution and slightly inside its edges."""
-    lab = _reduce_to_lab(pixels)
+    lab = _reduce_to_lab(_correct_underexposure(pixels))
     is_smooth = _calculate_gradient(lab) < MAX_SKY_GRADIENT
     candidates = (is_smooth & _is_sky_coloured(lab)).astype(np.uint8)
     candidates[round(len(lab) * MAX_SKY_DEPTH_FRACTION) :] = 0
@@ -93,6 +95,7 @@ def calculate_sky_alpha(pixels: ByteArray, sky: BoolArray) -> FloatArray:
     size = get_size(pixels)
     if not sky.any():
         return np.zeros(pixels.shape[:2], np.float32)
+    pixels = _correct_underexposure(pixels)
     lab = _reduce_to_lab(pixels)
     sky_colour = resize_image(extrapolate_sky(lab, sky), size)
     full_lab = convert_to_lab(pixels)
@@ -113,6 +116,12 @@ def calculate_sky_alpha(pixels: ByteArray, sky: BoolArray) -> FloatArray:
             alpha[upper], apply_smoothstep(full_lab[upper][..., 2], *DEEP_BLUE_RANGE)
         )
     return alpha
+
+
+def _correct_underexposure(pixels: ByteArray) -> ByteArray:
+    highlight_level = max(float(np.percentile(pixels[::8, ::8], 99)), 1)
+    gain = float(np.clip(MIN_HIGHLIGHT_LEVEL / highlight_level, 1, MAX_EXPOSURE_GAIN))
+    return cv2.convertScaleAbs(pixels, alpha=gain)
 
 
 def _reduce_to_lab(pixels: ByteArray) -> FloatArray:

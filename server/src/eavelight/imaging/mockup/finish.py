@@ -20,6 +20,12 @@ def apply_tone_curve(linear: FloatArray) -> ByteArray:
     return cv2.LUT(indices, _build_tone_table())
 
 
+def invert_tone_curve(pixels: ByteArray) -> FloatArray:
+    """Return the linear light that apply_tone_curve maps to pixels."""
+    indices = np.searchsorted(_build_tone_table(), np.arange(256))
+    return cv2.LUT(pixels, (indices / TABLE_STEPS_PER_UNIT).astype(np.float32))
+
+
 def add_grain(pixels: ByteArray) -> ByteArray:
     return cv2.add(pixels, _create_grain(get_size(pixels)))
 

@@ -16,7 +16,12 @@ from eavelight.imaging.mockup.bulbs import (
     get_spacing_feet,
 )
 from eavelight.imaging.mockup.layout import LIGHT_MAP_SCALE, Layout, draw_polygon_mask
-from eavelight.imaging.mockup.wreaths import BOW_HALF_ANGLE, RING_RADIUS_RANGE, calculate_radius_px
+from eavelight.imaging.mockup.wreaths import (
+    BOW_HALF_ANGLE,
+    MAX_WREATH_COUNT,
+    RING_RADIUS_RANGE,
+    calculate_radius_px,
+)
 from eavelight.imaging.scene import LightArea, LightLine, LightType, Mount, Scene, Wreath
 
 RANDOM_SEED = 1225
@@ -35,7 +40,7 @@ GROUND_FORESHORTENING = 2.2  # a vertical pixel on the ground covers this many h
 WRAP_PITCH_RATIO = 1.15  # distance between turns, relative to the bulb spacing
 WRAP_SAG_RATIO = 0.1  # of the area's width
 WRAP_JITTER_RATIO = 0.36
-MAX_AREA_SOCKET_COUNT = 8_000
+MAX_AREA_SOCKET_COUNT = 24_000  # shared equally between the areas
 MAX_SKY_ALPHA = 0.75
 FOLIAGE_BRIGHTNESS_RANGE = (0.25, 1.15)
 
@@ -56,9 +61,11 @@ def place_bulbs(scene: Scene, layout: Layout, sky_alpha: FloatArray) -> list[Bul
         parts[line.style.light_type, placement].append(bulbs)
     for area in scene.areas:
         if len(area.outline) > 2:
-            bulbs = _place_in_area(area, layout, sky_alpha, random)
+            bulbs = _place_in_area(
+                area, layout, sky_alpha, MAX_AREA_SOCKET_COUNT / len(scene.areas), random
+            )
             parts[area.style.light_type, Placement.FOLIAGE].append(bulbs)
-    for wreath in scene.wreaths:
+    for wreath in scene.wreaths[:MAX_WREATH_COUNT]:
         parts[LightType.MINI, Placement.WREATH].append(_place_on_wreath(wreath, layout, random))
 
     groups = []
@@ -131,16 +138,20 @@ def _hang_icicles(
 
 
 def _place_in_area(
-    area: LightArea, layout: Layout, sky_alpha: FloatArray, random: np.random.Generator
+    area: LightArea,
+    layout: Layout,
+    sky_alpha: FloatArray,
+    max_socket_count: float,
+    random: np.random.Generator,
 ) -> Bulbs:
     """Wrap the outline in sagging turns, and drop the bulbs that would float in open sky."""
     outline = layout.convert_points(area.outline)
     left, top = outline.min(axis=0).clip(0, layout.size)
     right, bottom = outline.max(axis=0).clip(0, layout.size)
     px_per_foot = layout.px_per_foot * float(np.sqrt(layout.calculate_magnification(bottom)))
-    min_spacing_px = np.sqrt((right - left) * (bottom - top) / MAX_AREA_SOCKET_COUNT)
-    spacing_px = max(get_spacing_feet(area.style) * px_per_foot, min_spacing_px)
     sag_px = WRAP_SAG_RATIO * (right - left)
+    min_spacing_px = np.sqrt((right - left) * (bottom - top + sag_px) / max_socket_count)
+    spacing_px = max(get_spacing_feet(area.style) * px_per_foot, min_spacing_px)
     x, y = np.meshgrid(
         np.arange(left, right, spacing_px),
         np.arange(top - sag_px, bottom, spacing_px * WRAP_PITCH_RATIO),

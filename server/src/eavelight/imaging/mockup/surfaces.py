@@ -19,6 +19,7 @@ from eavelight.imaging.arrays import (
     tint_image,
 )
 from eavelight.imaging.mockup.dusk import DuskBase
+from eavelight.imaging.mockup.finish import invert_tone_curve
 from eavelight.imaging.mockup.layout import (
     LIGHT_MAP_SCALE,
     Layout,
@@ -27,21 +28,24 @@ from eavelight.imaging.mockup.layout import (
 )
 from eavelight.imaging.mockup.window_search import find_window_sashes
 from eavelight.imaging.mockup.windows import light_window
-from eavelight.imaging.mockup.wreaths import paint_wreath
+from eavelight.imaging.mockup.wreaths import MAX_WREATH_COUNT, paint_wreath
 from eavelight.imaging.scene import Scene
 
 OVERHANG_FEET = 2.2  # sky shows under this much of each end of a roofline
+HORIZON_RANGE_FEET = (-2, 4)  # below the estimated ground line, over which the sky fades out
 OPEN_SKY_MARGIN_PX = 4
 EXPOSURE_PERCENTILE = 70
 FACADE_ALBEDO = 0.38
 MAX_YARD_ALBEDO = 0.42
 YARD_TOP_FRACTION = 0.55
-ALBEDO_GAIN_RANGE = (0.5, 2.6)
+MIN_GAIN = 0.5
+MAX_DAY_GAIN = 2.6
+MAX_NIGHT_GAIN = 16.0
 MAX_ALBEDO = 0.85
 AMBIENT_COLOUR = (0.04, 0.06, 0.115)
 FOREGROUND_AMBIENT = 0.5
 VIGNETTE_STRENGTH = 0.3
-NIGHT_PHOTO_EXPOSURE = 0.7
+NIGHT_PHOTO_EXPOSURE = 0.85
 LAMP_STRENGTH = 0.75
 WINDOW_SPILL_SIGMA_FEET = 1.3
 WINDOW_SPILL_STRENGTH = 0.55
@@ -69,11 +73,11 @@ def prepare_surfaces(base: DuskBase, scene: Scene, layout: Layout) -> Surfaces:
     facade = draw_wall_mask(layout, OVERHANG_FEET)
     facade[round(layout.ground_y * LIGHT_MAP_SCALE) :] = 0
     sky_alpha = _exclude_house_from_sky(base, wall, facade, layout)
-    albedo = _normalize_albedo(base.albedo, facade, layout)
+    albedo = _normalize_albedo(base, facade, layout)
     albedo *= expand_channels(1 - sky_alpha)
 
     emission = _light_windows(base, scene, facade, layout)
-    for wreath in scene.wreaths:
+    for wreath in scene.wreaths[:MAX_WREATH_COUNT]:
         paint_wreath(wreath, layout, albedo, emission)
 
     ambient = _calculate_ambient(layout) * (1 - base.night_weight)
@@ -98,13 +102,16 @@ def _exclude_house_from_sky(
     open_sky = cv2.dilate(base.photo.sky.astype(np.float32), create_disc(OPEN_SKY_MARGIN_PX))
     open_sky = resize_image(open_sky, layout.light_map_size)
     house = blur_image(np.maximum(facade, wall * (1 - open_sky)), 1.5)
-    house[round(layout.ground_y * LIGHT_MAP_SCALE) :] = 1
+    feet_below_ground = (
+        np.arange(len(house)) / LIGHT_MAP_SCALE - layout.ground_y
+    ) / layout.px_per_foot
+    house = np.maximum(house, apply_smoothstep(feet_below_ground, *HORIZON_RANGE_FEET)[:, None])
     return cv2.multiply(base.sky_alpha, resize_image(1 - house, layout.size))
 
 
-def _normalize_albedo(albedo: FloatArray, facade: FloatArray, layout: Layout) -> FloatArray:
+def _normalize_albedo(base: DuskBase, facade: FloatArray, layout: Layout) -> FloatArray:
     """Expose for the facade, but not so far that the yard of a dark house looks sunlit."""
-    luminance = calculate_luminance(resize_image(albedo, layout.light_map_size))
+    luminance = calculate_luminance(resize_image(base.albedo, layout.light_map_size))
     yard = luminance[round(len(luminance) * YARD_TOP_FRACTION) :]
     gain = MAX_YARD_ALBEDO / _measure_level(yard.ravel())
     gain = min(
@@ -112,7 +119,8 @@ def _normalize_albedo(albedo: FloatArray, facade: FloatArray, layout: Layout) ->
         FACADE_ALBEDO
         / _measure_level(luminance[facade > 0] if facade.any() else luminance.ravel()),
     )
-    scaled = albedo * float(np.clip(gain, *ALBEDO_GAIN_RANGE))
+    max_gain = np.interp(base.night_weight, (0, 1), (MAX_DAY_GAIN, MAX_NIGHT_GAIN))
+    scaled = base.albedo * float(np.clip(gain, MIN_GAIN, max_gain))
     return np.minimum(scaled, MAX_ALBEDO, out=scaled)
 
 
@@ -135,7 +143,7 @@ def _draw_backdrop(base: DuskBase, sky_alpha: FloatArray) -> FloatArray:
     backdrop *= expand_channels(sky_alpha)
     if base.night_weight == 0:
         return backdrop
-    night = convert_to_linear(base.photo.pixels)
+    night = invert_tone_curve(base.photo.pixels)
     weight = base.night_weight
     return cv2.addWeighted(backdrop, 1 - weight, night, weight * NIGHT_PHOTO_EXPOSURE, 0)
 

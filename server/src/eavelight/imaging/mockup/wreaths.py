@@ -9,6 +9,7 @@ from eavelight.imaging.arrays import FloatArray, blur_image, resize_image
 from eavelight.imaging.mockup.layout import Layout
 from eavelight.imaging.scene import Wreath
 
+MAX_WREATH_COUNT = 60
 DIAMETER_RANGE_FEET = (1.0, 8.0)
 # Lengths below are fractions of the outer radius, with y pointing down.
 RING_RADIUS_RANGE = (0.56, 0.9)

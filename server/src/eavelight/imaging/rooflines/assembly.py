@@ -25,6 +25,7 @@ CORNER_EXTENSION_PX = 24
 CORNER_TRIM_PX = 12
 JOINT_GAP_PX = 10
 MIN_POLYLINE_LENGTH_PX = 30
+MIN_TOTAL_LENGTH_PX = 150  # anything shorter is a stray edge, not a house
 
 
 def assemble_polylines(
@@ -43,6 +44,8 @@ def assemble_polylines(
         if _measure_length(polyline) >= MIN_POLYLINE_LENGTH_PX
         and _passes_near(polyline, confident_points)
     ]
+    if sum(map(_measure_length, polylines)) < MIN_TOTAL_LENGTH_PX:
+        return []
     return drop_neighbours(sorted(polylines, key=lambda polyline: float(polyline[0, 0])), skyline)
 
 
