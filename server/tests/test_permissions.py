@@ -84,6 +84,7 @@ ALLOWED_CALLERS = {
     "POST /invoices/{id}/payments": OFFICE,
     "POST /payments/{id}/reverse": OFFICE,
     "GET /portal/link": PORTAL,
+    "GET /portal/home": {"client"},
     "GET /portal/estimates": PORTAL,
     "GET /portal/estimates/{id}": PORTAL,
     "POST /portal/estimates/{id}/view": PORTAL,

@@ -10,7 +10,13 @@ from eavelight.estimates.models import Estimate
 from eavelight.invoices.from_estimate import get_or_create_invoice
 from eavelight.invoices.models import Invoice
 from eavelight.portal import service
-from eavelight.portal.schemas import LinkTargetOut, PortalInvoiceOut, PortalInvoiceSummaryOut
+from eavelight.portal.home import get_home
+from eavelight.portal.schemas import (
+    LinkTargetOut,
+    PortalHomeOut,
+    PortalInvoiceOut,
+    PortalInvoiceSummaryOut,
+)
 from eavelight.proposals.approval import approve_proposal
 from eavelight.proposals.schemas import (
     ProposalApproval,
@@ -29,6 +35,12 @@ def get_portal_link(context: PortalClient) -> LinkTargetOut:
     if context.link is None:
         raise NotFoundError("Link not found")
     return LinkTargetOut.model_validate(context.link)
+
+
+@router.get("/home")
+def get_portal_home(context: PortalClient) -> PortalHomeOut:
+    """Return what awaits the signed-in client. A link token gets 403."""
+    return get_home(context)
 
 
 @router.get("/estimates")

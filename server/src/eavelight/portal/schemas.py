@@ -1,12 +1,14 @@
 from uuid import UUID
 
+from pydantic import Field
+
 from eavelight.companies.schemas import CompanyProfileOut
 from eavelight.core.schemas import Schema
 from eavelight.documents.schemas import DocumentPricingOut
 from eavelight.invoices.schemas import InvoiceBalanceOut
 from eavelight.jobs.schemas import JobSummaryOut
 from eavelight.payments.schemas import PaymentEntryOut
-from eavelight.proposals.schemas import ClientDocumentOut
+from eavelight.proposals.schemas import ClientDocumentOut, PropertyPictureOut, ProposalSummaryOut
 
 
 class LinkTargetOut(Schema):
@@ -26,3 +28,22 @@ class PortalInvoiceOut(PortalInvoiceContentOut):
     company: CompanyProfileOut
     payment_instructions: str
     payments: list[PaymentEntryOut]
+
+
+class PortalDepositOut(ProposalSummaryOut):
+    deposit: int
+
+
+class PortalVisitOut(JobSummaryOut):
+    property: PropertyPictureOut | None
+
+
+class PortalHomeOut(Schema):
+    company: CompanyProfileOut
+    property: PropertyPictureOut | None = Field(description="That of the newest proposal.")
+    unsigned_proposals: list[ProposalSummaryOut]
+    uninvoiced_deposits: list[PortalDepositOut] = Field(
+        description="Approved proposals that ask for a deposit and have no invoice yet."
+    )
+    unpaid_invoices: list[PortalInvoiceSummaryOut]
+    next_visit: PortalVisitOut | None

@@ -1,0 +1,57 @@
+"""The summary that a signed-in client sees first."""
+
+from sqlalchemy import exists, or_, select
+
+from eavelight.accounts.access import ClientContext
+from eavelight.companies.service import get_company
+from eavelight.core.clock import get_now
+from eavelight.core.errors import ForbiddenError
+from eavelight.estimates.models import AWAITING_STATUSES, Estimate, EstimateStatus
+from eavelight.invoices.models import Invoice
+from eavelight.invoices.queries import IS_UNPAID
+from eavelight.jobs.models import Job, JobStatus
+from eavelight.portal.schemas import PortalHomeOut
+from eavelight.portal.service import select_estimates, select_invoices
+
+
+def find_next_visit(context: ClientContext) -> Job | None:
+    """Return the job in progress, or else the first scheduled one that has not ended."""
+    is_upcoming = (Job.status == JobStatus.SCHEDULED) & (Job.end > get_now())
+    return context.session.scalar(
+        select(Job)
+        .where(
+            Job.client_id == context.client_id,
+            Job.start.is_not(None),
+            or_(Job.status == JobStatus.IN_PROGRESS, is_upcoming),
+        )
+        .order_by(Job.start)
+        .limit(1)
+    )
+
+
+def get_home(context: ClientContext) -> PortalHomeOut:
+    if context.link:
+        raise ForbiddenError("Sign in to see all your proposals and invoices.")
+    session = context.session
+    estimates = select_estimates(context).order_by(Estimate.number.desc())
+    newest_estimate = session.scalar(estimates.limit(1))
+    unsigned_proposals = estimates.where(Estimate.status.in_(AWAITING_STATUSES))
+    uninvoiced_deposits = estimates.where(
+        Estimate.status == EstimateStatus.APPROVED,
+        Estimate.superseded_by_estimate_id.is_(None),
+        Estimate.deposit > 0,
+        ~exists().where(Invoice.estimate_id == Estimate.id),
+    )
+    unpaid_invoices = (
+        select_invoices(context).where(IS_UNPAID).order_by(Invoice.due_date, Invoice.number)
+    )
+    return PortalHomeOut.model_validate(
+        {
+            "company": get_company(session),
+            "property": newest_estimate.property if newest_estimate else None,
+            "unsigned_proposals": session.scalars(unsigned_proposals).all(),
+            "uninvoiced_deposits": session.scalars(uninvoiced_deposits).all(),
+            "unpaid_invoices": session.scalars(unpaid_invoices).all(),
+            "next_visit": find_next_visit(context),
+        }
+    )
