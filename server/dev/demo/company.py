@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.demo.households import HOUSEHOLDS
+from dev.demo.pipeline import load_pipeline_details
 from dev.demo.sales import load_household
 from eavelight.accounts.models import Role, User
 from eavelight.accounts.schemas import UserCreate
@@ -80,3 +81,4 @@ def load_demo_company(runtime: Runtime) -> None:
         for index, household in enumerate(HOUSEHOLDS):
             load_household(runtime, session, household, index, office.id, crew.id)
     backdate_history(runtime, admin.company_id)
+    load_pipeline_details(runtime, admin.company_id)

@@ -102,9 +102,9 @@ def load_household(
     started_at = get_now() - timedelta(days=household.days_ago)
     property_ = create_demo_property(session, storage, household, index)
     property_.client.created_at = started_at
-    opportunity = create_opportunity(session, property_.client_id, property_.id)
+    opportunity = create_opportunity(session, property_.client_id, property_.id, office_id)
     if progress >= Progress.CONTACTED:
-        move_opportunity(opportunity, Stage.CONTACTED)
+        move_opportunity(session, opportunity, Stage.CONTACTED, user_id=office_id)
     if progress >= Progress.DRAFT:
         estimate = draft_estimate(session, household, property_, opportunity)
         estimate.created_at = started_at

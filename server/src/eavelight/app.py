@@ -25,6 +25,7 @@ from eavelight.media.router import MAX_PHOTO_MEGABYTES
 from eavelight.media.router import router as media_router
 from eavelight.opportunities.router import router as opportunities_router
 from eavelight.payments.router import router as payments_router
+from eavelight.pipeline.router import router as pipeline_router
 from eavelight.portal.pages import mount_portal
 from eavelight.portal.router import router as portal_router
 from eavelight.projects.router import router as projects_router
@@ -54,6 +55,7 @@ ROUTERS = [
     project_types_router,
     projects_router,
     opportunities_router,
+    pipeline_router,
     jobs_router,
     estimates_router,
     proposals_router,

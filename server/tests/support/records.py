@@ -64,3 +64,7 @@ def create_invoice(api, total=50_000, **fields):
 def record_payment(api, invoice, amount, **fields):
     body = {"amount": amount, "method": "cash"} | fields
     return api.post(f"/invoices/{invoice['id']}/payments", body)
+
+
+def create_lead(api, **fields):
+    return api.post("/leads", {"name": "Sample Lead", "email": create_email()} | fields)

@@ -1,17 +1,75 @@
+"""Each figure uses the condition of the list that it opens, so that the two always agree."""
+
+from datetime import date
+from typing import Any
+
+from sqlalchemy import ColumnElement, ScalarSelect, exists, func, or_, select
 from sqlalchemy.orm import Session
 
-from eavelight.dashboard.schemas import DashboardOut
-from eavelight.estimates.service import count_estimates
-from eavelight.invoices.queries import count_invoices
-from eavelight.opportunities.service import count_by_stage
+from eavelight.accounts.models import User
+from eavelight.companies.models import Company
+from eavelight.companies.service import get_company
+from eavelight.core.clock import get_today
+from eavelight.dashboard.schemas import DashboardOut, MonthlyRevenueOut, SetupOut
+from eavelight.estimates.models import Estimate
+from eavelight.estimates.service import match_status as match_estimate_status
+from eavelight.invoices.models import Invoice
+from eavelight.invoices.queries import IS_UNPAID
+from eavelight.invoices.queries import match_status as match_invoice_status
+from eavelight.jobs.service import IS_UNSCHEDULED, match_day
+from eavelight.opportunities.models import Opportunity
+from eavelight.opportunities.service import calculate_stage_totals, match_due_follow_up
+from eavelight.payments.revenue import add_months, calculate_revenue
+
+REVENUE_MONTH_COUNT = 6
+
+
+def select_count(condition: ColumnElement[bool]) -> ScalarSelect[int]:
+    return select(func.count()).where(condition).scalar_subquery()
+
+
+def calculate_figures(session: Session, today: date, time_zone: str) -> dict[str, Any]:
+    """Return DashboardOut's single figures from one statement, with an indexed subquery each."""
+    balance = select(func.coalesce(func.sum(Invoice.total - Invoice.paid), 0)).where(IS_UNPAID)
+    statement = select(
+        balance.label("outstanding_balance"),
+        select_count(IS_UNPAID).label("unpaid_invoice_count"),
+        select_count(match_invoice_status("overdue", today)).label("overdue_invoice_count"),
+        select_count(match_estimate_status("awaiting")).label("awaiting_estimate_count"),
+        select_count(match_day(today, time_zone)).label("today_job_count"),
+        select_count(IS_UNSCHEDULED).label("unscheduled_job_count"),
+        select_count(match_due_follow_up(today)).label("due_follow_up_count"),
+    )
+    return dict(session.execute(statement).mappings().one())
+
+
+def get_setup(session: Session, company: Company) -> SetupOut | None:
+    has_sent_document = or_(
+        exists().where(Estimate.sent_at.is_not(None)), exists().where(Invoice.sent_at.is_not(None))
+    )
+    if session.scalar(select(has_sent_document)):
+        return None
+    statement = select(select_count(User.client_id.is_(None)), select(Opportunity.id).exists())
+    member_count, has_lead = session.execute(statement).one()
+    return SetupOut(
+        has_contact_details=bool(company.phone or company.email),
+        has_tax_rate=company.default_tax_rate > 0,
+        has_team=member_count > 1,
+        has_lead=has_lead,
+    )
 
 
 def get_dashboard(session: Session) -> DashboardOut:
-    invoice_counts = count_invoices(session)
+    company = get_company(session)
+    today = get_today(company.time_zone)
+    stage_totals = calculate_stage_totals(session)
+    months = [add_months(today, offset) for offset in range(1 - REVENUE_MONTH_COUNT, 1)]
+    revenue = calculate_revenue(session, months, company.time_zone)
     return DashboardOut(
-        pipeline_counts=count_by_stage(session),
-        outstanding_balance=invoice_counts.outstanding_balance,
-        unpaid_invoice_count=invoice_counts.unpaid,
-        overdue_invoice_count=invoice_counts.overdue,
-        awaiting_estimate_count=count_estimates(session).awaiting,
+        today=today,
+        pipeline_counts={stage: total.count for stage, total in stage_totals.items()},
+        pipeline_values={stage: total.value for stage, total in stage_totals.items()},
+        revenue=[MonthlyRevenueOut(month=month, amount=revenue[month]) for month in months],
+        setup=get_setup(session, company),
+        **calculate_figures(session, today, company.time_zone),
     )

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from eavelight.core.events import Event
@@ -61,6 +61,7 @@ class Estimate(Document):
         create_reference("superseded_by_estimate_id", "estimates"),
         create_enum_check("status", EstimateStatus),
         UniqueConstraint("company_id", "number"),
+        Index(None, "company_id", "status", "number"),
     )
 
     opportunity_id: Mapped[UUID] = mapped_column(index=True)

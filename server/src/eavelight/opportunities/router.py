@@ -7,8 +7,13 @@ from eavelight.accounts.access import Office
 from eavelight.core.pagination import Page
 from eavelight.core.records import get_record
 from eavelight.opportunities import service
-from eavelight.opportunities.models import Opportunity
-from eavelight.opportunities.schemas import OpportunityOut, OpportunityQuery
+from eavelight.opportunities.models import Opportunity, Stage
+from eavelight.opportunities.schemas import (
+    OpportunityDetailOut,
+    OpportunityOut,
+    OpportunityQuery,
+    StageTotalOut,
+)
 
 router = APIRouter(prefix="/opportunities", tags=["opportunities"])
 
@@ -20,6 +25,11 @@ def list_opportunities(
     return Page[OpportunityOut].model_validate(service.list_opportunities(context.session, query))
 
 
+@router.get("/totals")
+def get_stage_totals(context: Office) -> dict[Stage, StageTotalOut]:
+    return service.calculate_stage_totals(context.session)
+
+
 @router.get("/{id}")
-def get_opportunity(context: Office, id: UUID) -> OpportunityOut:
-    return OpportunityOut.model_validate(get_record(context.session, Opportunity, id))
+def get_opportunity(context: Office, id: UUID) -> OpportunityDetailOut:
+    return OpportunityDetailOut.model_validate(get_record(context.session, Opportunity, id))

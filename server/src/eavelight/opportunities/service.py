@@ -1,13 +1,21 @@
+from datetime import date
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session, joinedload
 
-from eavelight.core.clock import get_now
+from eavelight.companies.service import get_company
+from eavelight.core.clock import get_now, get_today
 from eavelight.core.pagination import RecordPage, paginate
 from eavelight.core.records import add_record, lock_record
-from eavelight.opportunities.models import Opportunity, Stage
-from eavelight.opportunities.schemas import OpportunityQuery
+from eavelight.opportunities.models import CLOSED_STAGES, Opportunity, Stage, StageChange
+from eavelight.opportunities.schemas import OpportunityQuery, StageTotalOut
+
+DECLINED_REASON = "Declined the proposal"
+
+
+def match_due_follow_up(today: date) -> ColumnElement[bool]:
+    return Opportunity.follow_up_date <= today
 
 
 def list_opportunities(session: Session, query: OpportunityQuery) -> RecordPage[Opportunity]:
@@ -16,23 +24,60 @@ def list_opportunities(session: Session, query: OpportunityQuery) -> RecordPage[
         .filter_by(**query.get_filters("client_id", "property_id", "stage"))
         .options(joinedload(Opportunity.client), joinedload(Opportunity.property))
     )
+    if query.follow_up_due:
+        statement = statement.where(match_due_follow_up(get_today(get_company(session).time_zone)))
+        return paginate(session, statement, query, [Opportunity.follow_up_date, Opportunity.id])
     sort_key = [Opportunity.stage_changed_at, Opportunity.id]
     return paginate(session, statement, query, sort_key, descending=True)
 
 
-def count_by_stage(session: Session) -> dict[Stage, int]:
-    rows = session.execute(select(Opportunity.stage, func.count()).group_by(Opportunity.stage))
-    return dict.fromkeys(Stage, 0) | dict(rows.all())
+def calculate_stage_totals(session: Session) -> dict[Stage, StageTotalOut]:
+    totals = dict.fromkeys(Stage, StageTotalOut(count=0, value=0))
+    statement = select(Opportunity.stage, func.count(), func.sum(Opportunity.value))
+    for stage, count, value in session.execute(statement.group_by(Opportunity.stage)):
+        totals[stage] = StageTotalOut(count=count, value=value)
+    return totals
 
 
-def create_opportunity(session: Session, client_id: UUID, property_id: UUID | None) -> Opportunity:
-    return add_record(session, Opportunity(client_id=client_id, property_id=property_id))
+def record_stage_change(session: Session, opportunity: Opportunity, user_id: UUID | None) -> None:
+    session.add(
+        StageChange(
+            opportunity_id=opportunity.id,
+            stage=opportunity.stage,
+            lost_reason=opportunity.lost_reason,
+            user_id=user_id,
+            created_at=opportunity.stage_changed_at,
+        )
+    )
 
 
-def move_opportunity(opportunity: Opportunity, stage: Stage) -> None:
-    if opportunity.stage != stage:
-        opportunity.stage = stage
-        opportunity.stage_changed_at = get_now()
+def create_opportunity(
+    session: Session, client_id: UUID, property_id: UUID | None, user_id: UUID | None = None
+) -> Opportunity:
+    """Create a new lead. `user_id` is the member who added it, and becomes its owner."""
+    opportunity = Opportunity(client_id=client_id, property_id=property_id, owner_id=user_id)
+    add_record(session, opportunity)
+    record_stage_change(session, opportunity, user_id)
+    return opportunity
+
+
+def move_opportunity(
+    session: Session,
+    opportunity: Opportunity,
+    stage: Stage,
+    *,
+    user_id: UUID | None = None,
+    lost_reason: str = "",
+) -> None:
+    """Change the stage of a locked `opportunity` and append the change to its history."""
+    if opportunity.stage == stage:
+        return
+    opportunity.stage = stage
+    opportunity.stage_changed_at = get_now()
+    opportunity.lost_reason = lost_reason if stage == Stage.LOST else ""
+    if stage in CLOSED_STAGES:
+        opportunity.follow_up_date = None
+    record_stage_change(session, opportunity, user_id)
 
 
 def follow_estimate(
@@ -49,4 +94,4 @@ def follow_estimate(
     opportunity.value = value
     opportunity.property_id = property_id or opportunity.property_id
     if stage is not None:
-        move_opportunity(opportunity, stage)
+        move_opportunity(session, opportunity, stage, lost_reason=DECLINED_REASON)

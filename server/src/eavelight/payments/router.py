@@ -17,8 +17,7 @@ router = APIRouter(tags=["payments"])
 
 @router.get("/payments")
 def list_payments(context: Office, query: Annotated[PaymentQuery, Query()]) -> Page[PaymentOut]:
-    page = service.list_payments(context.session, query, **query.get_filters("client_id"))
-    return Page[PaymentOut].model_validate(page)
+    return Page[PaymentOut].model_validate(service.list_company_payments(context.session, query))
 
 
 @router.get("/invoices/{id}/payments")

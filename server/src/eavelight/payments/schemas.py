@@ -6,7 +6,7 @@ from pydantic import Field
 
 from eavelight.core.money import MAX_CENTS
 from eavelight.core.pagination import PageQuery
-from eavelight.core.schemas import Blankable, Line, Name, Schema
+from eavelight.core.schemas import Blankable, CalendarDate, Line, Name, Schema
 from eavelight.documents.schemas import DocumentNumberOut
 from eavelight.payments.models import PaymentKind, PaymentMethod, PaymentStatus
 
@@ -24,6 +24,9 @@ class ReversalCreate(Schema):
 
 class PaymentQuery(PageQuery):
     client_id: UUID | None = None
+    month: CalendarDate | None = Field(
+        default=None, description="Any day of a month. Lists the entries that make up its revenue."
+    )
 
 
 class PaymentEntryOut(Schema):

@@ -3,13 +3,17 @@ from uuid import UUID
 from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Session, joinedload
 
+from eavelight.companies.service import get_company
 from eavelight.core.errors import ConflictError, InvalidFieldError
 from eavelight.core.pagination import PageQuery, RecordPage, paginate
 from eavelight.core.records import add_record, get_record, lock_record
 from eavelight.invoices.models import Invoice
 from eavelight.invoices.service import check_not_void, set_paid
 from eavelight.payments.models import Payment, PaymentKind, PaymentMethod, PaymentStatus
-from eavelight.payments.schemas import PaymentCreate
+from eavelight.payments.revenue import match_revenue_month
+from eavelight.payments.schemas import PaymentCreate, PaymentQuery
+
+SORT_KEY = (Payment.at, Payment.id)
 
 
 def select_payments(**columns: UUID) -> Select[Payment]:
@@ -23,8 +27,15 @@ def select_payments(**columns: UUID) -> Select[Payment]:
 
 
 def list_payments(session: Session, query: PageQuery, **columns: UUID) -> RecordPage[Payment]:
-    sort_key = [Payment.at, Payment.id]
-    return paginate(session, select_payments(**columns), query, sort_key, descending=True)
+    return paginate(session, select_payments(**columns), query, SORT_KEY, descending=True)
+
+
+def list_company_payments(session: Session, query: PaymentQuery) -> RecordPage[Payment]:
+    statement = select_payments(**query.get_filters("client_id"))
+    if query.month:
+        time_zone = get_company(session).time_zone
+        statement = statement.where(match_revenue_month(query.month, time_zone))
+    return paginate(session, statement, query, SORT_KEY, descending=True)
 
 
 def append_payment(session: Session, invoice: Invoice, payment: Payment) -> Payment:
