@@ -26,6 +26,10 @@ class SessionClaims:
     company_id: UUID
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
 def start_session(session: Session, settings: Settings, user: User) -> str:
     """Create a session for `user` and return its token."""
     user.last_sign_in_at = get_now()
@@ -43,12 +47,12 @@ def start_session(session: Session, settings: Settings, user: User) -> str:
         "cid": str(user.company_id),
         "exp": user_session.expires_at,
     }
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), JWT_ALGORITHM)
 
 
 def decode_session_token(settings: Settings, token: str) -> SessionClaims:
     try:
-        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [JWT_ALGORITHM])
+        claims = jwt.decode(token, load_signing_key(settings), [JWT_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError(SESSION_ENDED_MESSAGE) from error
     return SessionClaims(session_id=UUID(claims["sid"]), company_id=UUID(claims["cid"]))

@@ -1,6 +1,7 @@
 import asyncio
+from email.headerregistry import Address
 from email.message import EmailMessage
-from email.utils import formataddr, formatdate, make_msgid
+from email.utils import formatdate, make_msgid
 
 import aiosmtplib
 
@@ -33,7 +34,7 @@ class SmtpMailer:
 
     def build_message(self, mail: Mail) -> EmailMessage:
         message = EmailMessage()
-        message["From"] = formataddr((mail.sender_name, self.settings.sender))
+        message["From"] = Address(mail.sender_name, addr_spec=self.settings.sender)
         message["To"] = mail.to
         message["Subject"] = mail.subject
         message["Date"] = formatdate()

@@ -65,7 +65,7 @@ def set_paid(session: Session, invoice: Invoice, paid: int) -> None:
 
 def add_invoice(session: Session, invoice: Invoice) -> Invoice:
     invoice.number = allocate_number(session, "invoice")
-    return add_record(session, invoice)
+    return reload_record(session, add_record(session, invoice))
 
 
 def create_invoice(session: Session, body: InvoiceCreate) -> Invoice:
