@@ -40,10 +40,10 @@ export const api = generatedApi
       }),
 
       uploadPhoto: build.mutation({
-        query: (formDataPart) => {
+        query: ({ formDataPart, onUploadProgress }) => {
           const body = new FormData();
           body.append('file', formDataPart);
-          return { url: '/media', method: 'POST', body };
+          return { url: '/media', method: 'POST', body, onUploadProgress };
         },
       }),
     }),

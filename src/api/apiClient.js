@@ -26,7 +26,7 @@ export function createApiClient({ server, getToken, onUnauthorized }) {
   const unsettledKeys = new Map();
 
   async function sendHttpRequest(
-    { url, method = 'GET', params, body },
+    { url, method = 'GET', params, body, onUploadProgress },
     { token, headers, signal },
   ) {
     try {
@@ -38,6 +38,7 @@ export function createApiClient({ server, getToken, onUnauthorized }) {
         headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
         timeout: body instanceof FormData ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
         signal,
+        onUploadProgress,
       });
       return { data: response.data };
     } catch (error) {
