@@ -1,15 +1,22 @@
+import { clientRoutes, clientsTab } from '../features/clients/routes';
 import { dashboardTab } from '../features/dashboard/routes';
+import { jobRoutes } from '../features/jobs/routes';
 import { moreTab } from '../features/more/routes';
+import { propertyRoutes } from '../features/properties/routes';
 import { RoleNavigator } from './RoleNavigator';
 
 const TABS = [
   // In tab bar order.
   dashboardTab,
+  clientsTab,
   moreTab,
 ];
 
 const STACK_ROUTES = [
   // One line per feature: the stack screens from its routes.js.
+  ...clientRoutes,
+  ...propertyRoutes,
+  ...jobRoutes,
 ];
 
 export function StaffNavigator() {
