@@ -63,7 +63,7 @@ def measure_roof(session: Session, household: Household, property_: Property) ->
     body = MeasurementCreate(
         property_id=property_.id,
         photo_key=property_.cover_photo_id,
-        reference=geometry["reference"],
+        references=[geometry["reference"]],
         lines=geometry["lines"],
     )
     return create_measurement(session, body).total_feet

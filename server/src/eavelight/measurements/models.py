@@ -18,7 +18,7 @@ class Measurement(Versioned, CompanyRecord):
 
     property_id: Mapped[UUID] = mapped_column(index=True)
     photo_id: Mapped[UUID]
-    reference: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    references: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     lines: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     scale_feet_per_px: Mapped[float]
     total_feet: Mapped[float]

@@ -24,7 +24,7 @@ def list_measurements(session: Session, query: MeasurementQuery) -> RecordPage[M
 
 
 def create_measurement(session: Session, body: MeasurementCreate) -> Measurement:
-    footage = calculate_footage(body.reference, body.lines)
+    footage = calculate_footage(body.references, body.lines)
     add_photo(session, body.property_id, body.photo_key)
     measurement = Measurement(property_id=body.property_id, photo_id=body.photo_key, **footage)
     return add_record(session, measurement)
@@ -34,7 +34,9 @@ def update_measurement(
     session: Session, measurement_id: UUID, body: MeasurementUpdate
 ) -> Measurement:
     measurement = lock_record(session, Measurement, measurement_id)
-    reference = body.reference or ScaleReference.model_validate(measurement.reference)
+    references = body.references or [
+        ScaleReference.model_validate(reference) for reference in measurement.references
+    ]
     lines = body.lines or [TracedLine.model_validate(line) for line in measurement.lines]
-    apply_changes(measurement, calculate_footage(reference, lines), body.version)
+    apply_changes(measurement, calculate_footage(references, lines), body.version)
     return measurement
