@@ -9,7 +9,7 @@ import { isValidPhone } from '../lib/phone';
 const MAX_TAX_RATE = 25;
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@.]{2,}$/;
 
-function createNumberSchema(parseText, invalidMessage) {
+export function createNumberSchema(parseText, invalidMessage) {
   return yup
     .number()
     .transform((value, input) => {

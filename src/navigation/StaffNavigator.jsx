@@ -1,6 +1,7 @@
 import { clientRoutes, clientsTab } from '../features/clients/routes';
 import { dashboardTab } from '../features/dashboard/routes';
 import { jobRoutes } from '../features/jobs/routes';
+import { measurementRoutes } from '../features/measurements/routes';
 import { moreTab } from '../features/more/routes';
 import { propertyRoutes } from '../features/properties/routes';
 import { RoleNavigator } from './RoleNavigator';
@@ -14,6 +15,7 @@ const TABS = [
 
 const STACK_ROUTES = [
   // One line per feature: the stack screens from its routes.js.
+  ...measurementRoutes,
   ...clientRoutes,
   ...propertyRoutes,
   ...jobRoutes,

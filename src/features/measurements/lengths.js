@@ -40,6 +40,11 @@ export function formatLength(feet) {
   return `${formatFeet(wholeFeet)} ${inches} in`;
 }
 
+/** "16 ft", or "16 ft × 7 ft" for a rectangle. */
+export function formatReferenceSize({ feet, heightFeet }) {
+  return [feet, heightFeet].filter(Boolean).map(formatLength).join(' × ');
+}
+
 export function formatLineCount(lineCount) {
   return lineCount === 1 ? '1 line' : `${lineCount} lines`;
 }

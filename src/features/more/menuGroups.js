@@ -1,3 +1,6 @@
+import Ruler from 'lucide-react-native/icons/ruler';
+import { ROUTES } from '../../navigation/routeNames';
+
 /**
  * The More tab's links. A row is `{ title, subtitle?, icon, route, roles? }`, and is shown to the
  * roles that it lists, or else to its group's. A group with no visible row is hidden.
@@ -8,6 +11,12 @@ const MENU_GROUPS = [
     roles: ['admin', 'staff'],
     rows: [
       // Tools and documents, in the order of a job.
+      {
+        title: 'QuickMeasure',
+        subtitle: 'Roofline footage from a photo',
+        icon: Ruler,
+        route: ROUTES.QuickMeasure,
+      },
     ],
   },
   {
