@@ -28,5 +28,5 @@ def house_rooflines() -> list:
 
 @pytest.fixture(scope="session")
 def wall_base() -> DuskBase:
-    """A uniform grey wall of 1600 x 600 pixels, too dark to pass for sky."""
+    """A uniform grey wall of 1600 x 600 pixels."""
     return prepare_dusk_base(create_photo(np.full((600, 1600, 3), 110, np.uint8)))

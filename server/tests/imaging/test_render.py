@@ -76,6 +76,10 @@ def test_white_garage_door_is_not_sky(house_base):
     assert house_base.sky_alpha[800:920, 900:1290].max() == 0
 
 
+def test_close_up_of_a_wall_has_no_sky(wall_base):
+    assert wall_base.sky_alpha.max() == 0
+
+
 def test_rendering_is_deterministic(house_base, house_scene_lines, house_mockup):
     repeated = render_mockup(house_base, Scene(house_scene_lines, feet_per_px=HOUSE_FEET_PER_PX))
 

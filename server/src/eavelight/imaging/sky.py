@@ -36,6 +36,7 @@ MIN_DETACHED_AREA_PX = 30
 MAX_DETACHED_DISTANCE = 9
 MAX_DETACHED_GAP_PX = 14
 MAX_SKY_DEPTH_FRACTION = 0.88
+MAX_SKY_AREA_FRACTION = 0.85
 MIN_BRIGHT_CLOUD_LIGHTNESS = 68
 MAX_CLOUD_B = 5
 MAX_CLOUD_GRADIENT = 7.0
@@ -64,8 +65,9 @@ def segment_sky(pixels: ByteArray) -> BoolArray:
     )
     is_seed[0] = False
     sky: BoolArray = is_seed[labels.astype(np.intp)]
-    if not sky.any():
-        return sky
+    # A smooth region that fills the frame is a close-up of a wall.
+    if not sky.any() or sky.mean() > MAX_SKY_AREA_FRACTION:
+        return np.zeros_like(sky)
     sky = _add_detached_regions(sky, labels, lab)
     return _fill_clouds(_add_horizon_clouds(sky, lab), lab)
 

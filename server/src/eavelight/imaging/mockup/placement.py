@@ -15,7 +15,7 @@ from eavelight.imaging.mockup.bulbs import (
     create_bulbs,
     get_spacing_feet,
 )
-from eavelight.imaging.mockup.layout import LIGHT_MAP_SCALE, Layout, draw_polygon_mask
+from eavelight.imaging.mockup.layout import Layout
 from eavelight.imaging.mockup.wreaths import (
     BOW_HALF_ANGLE,
     MAX_WREATH_COUNT,
@@ -160,11 +160,11 @@ def _place_in_area(
     positions = np.column_stack([x.ravel(), y.ravel()])
     positions += random.normal(0, WRAP_JITTER_RATIO * spacing_px, positions.shape)
 
-    mask = draw_polygon_mask(layout, [outline])
-    columns, rows = positions.clip(0, np.array(layout.size) - 2).astype(int).T
-    is_inside = (
-        mask[(rows * LIGHT_MAP_SCALE).astype(int), (columns * LIGHT_MAP_SCALE).astype(int)] > 0
+    contour = outline.astype(np.float32)
+    is_inside = np.array(
+        [cv2.pointPolygonTest(contour, point, False) >= 0 for point in positions.tolist()], bool
     )
+    columns, rows = positions.clip(0, np.array(layout.size) - 1).astype(int).T
     positions = positions[is_inside & (sky_alpha[rows, columns] < MAX_SKY_ALPHA)]
     # Leaves hide part of many bulbs, which gives the crown its depth.
     brightness = random.uniform(*FOLIAGE_BRIGHTNESS_RANGE, len(positions)) ** 2

@@ -31,6 +31,7 @@ WEAKEST_PART_WEIGHT = 0.7
 FALLBACK_HALF_SIZE_PX = (16, 24)
 MIN_SCORE = 0.05
 EDGE_WIDTH_PX = 4
+MAX_ARCH_COLOUR_DISTANCE = 7
 MULLION_RANGE_FEET = (0.05, 0.75)
 MAX_SASH_COLOUR_DISTANCE = 16
 MIN_SASH_DETAIL_RATIO = 0.65
@@ -69,10 +70,11 @@ def _find_sash(pixels: ByteArray, tap: FloatArray, px_per_foot: float) -> Window
     best_score, best_shear = MIN_SCORE, 0.0
     best_edges = np.array([*np.negative(FALLBACK_HALF_SIZE_PX), *FALLBACK_HALF_SIZE_PX])
     for shear in SHEARS:
-        score, edges = _search_rectangles(_sample_crop(pixels, tap, step, shear))
+        crop = _sample_crop(pixels, tap, step, shear)
+        score, edges = _search_rectangles(crop)
         score *= 1 - SHEAR_PENALTY * abs(shear)
         if score > best_score:
-            best_score, best_shear, best_edges = score, shear, edges
+            best_score, best_shear, best_edges = score, shear, _include_arch(crop, edges)
     left, top, right, bottom = best_edges * step
     y = tap[1] + best_shear * (left + right) / 2
     return WindowBox(tap[0] + left, y + top, tap[0] + right, y + bottom, best_shear)
@@ -115,6 +117,23 @@ def _search_rectangles(lab: FloatArray) -> tuple[float, IntArray]:
     best = scores.argmax()
     edges = np.array([left[best], top[best], right[best], bottom[best]])
     return float(scores[best]), edges - SEARCH_RADIUS_PX
+
+
+def _include_arch(lab: FloatArray, edges: IntArray) -> IntArray:
+    """Raise the top edge over glass of the same colour, which an arch leaves above a rectangle."""
+    left, top, right, _ = edges + SEARCH_RADIUS_PX
+    quarter_width = (right - left) // 4
+    row_colours = np.median(lab[:, left + quarter_width : right - quarter_width], axis=1)
+    glass_colour = np.median(row_colours[top : SEARCH_RADIUS_PX + 1], axis=0)
+    is_glass = np.linalg.norm(row_colours - glass_colour, axis=1) < MAX_ARCH_COLOUR_DISTANCE
+    arch_top = top
+    for row in range(top, max(top - 2 * quarter_width - EDGE_WIDTH_PX, 0), -1):
+        if is_glass[row] and arch_top - row <= EDGE_WIDTH_PX:
+            arch_top = row
+    # An arch closes within half the width; a colour that continues beyond that is the wall's.
+    if top - arch_top > 2 * quarter_width + 1:
+        return edges
+    return np.array([edges[0], arch_top - SEARCH_RADIUS_PX, *edges[2:]])
 
 
 def _measure_edges(lab: FloatArray, order_x: int, order_y: int) -> FloatArray:
