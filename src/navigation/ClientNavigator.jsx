@@ -1,13 +1,16 @@
 import { moreTab } from '../features/more/routes';
+import { portalDocumentRoutes, portalTabs } from '../features/portal/routes';
 import { RoleNavigator } from './RoleNavigator';
 
 const TABS = [
   // In tab bar order.
+  ...portalTabs,
   moreTab,
 ];
 
 const STACK_ROUTES = [
   // One line per feature: the stack screens from its routes.js.
+  ...portalDocumentRoutes,
 ];
 
 export function ClientNavigator() {

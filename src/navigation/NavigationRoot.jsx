@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useMemo } from 'react';
 import { OverlayProvider, useTheme } from '../design-system';
 
-const DOCUMENT_TITLE = { formatter: () => 'Eavelight' };
+const DOCUMENT_TITLE = { formatter: (options) => options?.documentTitle ?? 'Eavelight' };
 
 function createNavigationTheme({ isDark, colors }) {
   return {

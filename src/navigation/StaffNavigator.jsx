@@ -3,6 +3,7 @@ import { dashboardTab } from '../features/dashboard/routes';
 import { jobRoutes } from '../features/jobs/routes';
 import { measurementRoutes } from '../features/measurements/routes';
 import { moreTab } from '../features/more/routes';
+import { proposalPreviewRoute } from '../features/portal/routes';
 import { propertyRoutes } from '../features/properties/routes';
 import { RoleNavigator } from './RoleNavigator';
 
@@ -19,6 +20,7 @@ const STACK_ROUTES = [
   ...clientRoutes,
   ...propertyRoutes,
   ...jobRoutes,
+  proposalPreviewRoute,
 ];
 
 export function StaffNavigator() {

@@ -31,10 +31,18 @@ export function Touchable({
     pressProgress.set(withTiming(progress, { duration: motion.fastMs }));
   }
 
+  // In a browser, Pressable answers the space bar only for buttons, not for switches or radios.
+  function handleKeyDown(event) {
+    if (event.key !== ' ' || role === 'button' || disabled) return;
+    event.preventDefault();
+    if (!event.repeat) props.onPress?.(event);
+  }
+
   return (
     <AnimatedPressable
       role={role}
       disabled={disabled}
+      onKeyDown={handleKeyDown}
       onPressIn={() => animatePress(1)}
       onPressOut={() => animatePress(0)}
       style={[style, animatedStyle]}

@@ -35,11 +35,13 @@ export function ScrollContent({ padded = true, gap, onRefresh, contentStyle, ...
 }
 
 /** Like ScrollContent, and keeps the focused field above the keyboard and the StickyFooter. */
-export function FormContent({ padded = true, gap, contentStyle, ...props }) {
+export function FormContent({ padded = true, gap, onRefresh, contentStyle, ...props }) {
   const columnStyle = useContentStyle({ padded, gap });
+  const refreshControl = useRefreshControl(onRefresh);
   return (
     <KeyboardAwareScrollView
       bottomOffset={FOCUSED_FIELD_CLEARANCE}
+      refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[columnStyle, contentStyle]}
       {...props}

@@ -4,10 +4,11 @@ import { Badge, Card, createThemedStyles, Photo, Text } from '../../../design-sy
 import { formatCurrency } from '../../../lib/money';
 
 /** The list card of an estimate or invoice. `status` holds Badge props. */
-export function DocumentRow({ document, noun, status, caption, onPress }) {
+export function DocumentRow({ document, noun, status, caption, showsClient = true, onPress }) {
   const styles = useStyles();
   const getMediaUrl = useMediaUrl();
   const { client, property, number, total } = document;
+  const reference = `${noun} #${number}`;
 
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -15,14 +16,14 @@ export function DocumentRow({ document, noun, status, caption, onPress }) {
       <View style={styles.body}>
         <View style={styles.line}>
           <Text variant="bodyStrong" numberOfLines={1} style={styles.flexible}>
-            {client.name}
+            {showsClient ? client.name : reference}
           </Text>
           <Text variant="bodyStrong" tabular>
             {formatCurrency(total)}
           </Text>
         </View>
         <Text variant="footnote" color="textSecondary" numberOfLines={1}>
-          {[`${noun} #${number}`, property?.address].filter(Boolean).join(' · ')}
+          {[showsClient && reference, property?.address].filter(Boolean).join(' · ')}
         </Text>
         <View style={[styles.line, styles.statusLine]}>
           <Badge {...status} />

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { useMediaUrl } from '../../../api/useMediaUrl';
+import { NightGradient } from '../../../design-system';
+import { LitHouse } from '../../auth/components/LitHouse';
+
+// The share of a photo's overflow that is cropped from its top. Rooflines are in the upper half.
+const TOP_CROP_RATIO = 0.3;
+const DRAWING_HEIGHT_RATIO = 0.5;
+
+/** Fills its parent with `photo`, or with a drawn house at night when there is none to show. */
+export function HousePicture({ photo }) {
+  const getMediaUrl = useMediaUrl();
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const [failedUrl, setFailedUrl] = useState(null);
+  const hasPhoto = Boolean(photo) && photo.url !== failedUrl;
+  const photoHeight = hasPhoto
+    ? Math.max(frame.height, (frame.width * photo.height) / photo.width)
+    : 0;
+
+  return (
+    <NightGradient
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setFrame({ width: layout.width, height: layout.height })
+      }
+    >
+      {hasPhoto ? (
+        <View accessible role="img" aria-label="Photo of your property">
+          <Image
+            source={{ uri: getMediaUrl(photo.url) }}
+            onError={() => setFailedUrl(photo.url)}
+            style={{ height: photoHeight, top: (frame.height - photoHeight) * TOP_CROP_RATIO }}
+          />
+        </View>
+      ) : (
+        <View aria-hidden style={styles.drawing}>
+          <LitHouse height={frame.height * DRAWING_HEIGHT_RATIO} />
+          <View style={styles.ground} />
+        </View>
+      )}
+    </NightGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  ground: { alignSelf: 'stretch', height: '28%', backgroundColor: '#1F1149' },
+});

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import {
+  Badge,
+  Card,
+  createThemedStyles,
+  DetailRow,
+  Divider,
+  Notice,
+  Text,
+} from '../../../design-system';
+import { formatCurrency } from '../../../lib/money';
+import { getInvoiceStatus } from '../../documents/statuses';
+import { formatInvoiceDate } from '../formatting';
+
+/** What is due now, apart from the balance; or why nothing is. */
+export function InvoiceStatusCard({ invoice }) {
+  const styles = useStyles();
+  const { balance, company, dueNow, isDepositOutstanding, status } = invoice;
+
+  if (status === 'paid')
+    return <Notice tone="success" title="Paid in full" message="Thank you. Nothing more is due." />;
+  if (status === 'void')
+    return <Notice title="This invoice was canceled" message="You don't owe anything on it." />;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <Text variant="label" color="textSecondary">
+          {isDepositOutstanding ? 'Deposit due now' : 'Due now'}
+        </Text>
+        <Badge {...getInvoiceStatus(invoice, company.timeZone)} />
+      </View>
+      <Text variant="display" tabular>
+        {formatCurrency(dueNow)}
+      </Text>
+      <Text variant="footnote" color="textSecondary">
+        {formatInvoiceDate(invoice, company.timeZone)}
+      </Text>
+      {dueNow < balance && (
+        <>
+          <Divider style={styles.divider} />
+          <DetailRow label="Due later" value={formatCurrency(balance - dueNow)} />
+          <DetailRow label="Balance" value={formatCurrency(balance)} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  card: { gap: 2 },
+  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  divider: { marginTop: spacing.md, marginBottom: spacing.xs },
+}));

@@ -1,0 +1,38 @@
+import { useGetPortalHomeQuery } from '../../../api/api';
+import { useProfile } from '../../../app/useProfile';
+import { ContactSection } from '../components/ContactSection';
+import { HousePicture } from '../components/HousePicture';
+import { NextVisit } from '../components/NextVisit';
+import { PendingActions } from '../components/PendingActions';
+import { PortalHero } from '../components/PortalHero';
+import { PortalPage } from '../components/PortalPage';
+import { PortalQueryView } from '../components/PortalQueryView';
+import { useDocumentTitle } from '../hooks/useDocumentTitle';
+
+export function PortalHomeScreen() {
+  const { user, company } = useProfile();
+  const query = useGetPortalHomeQuery();
+  useDocumentTitle(company.name);
+
+  return (
+    <PortalQueryView query={query} title={company.name}>
+      {(home) => (
+        <PortalPage
+          onRefresh={query.refetch}
+          hero={
+            <PortalHero
+              company={home.company}
+              picture={<HousePicture photo={home.property?.coverPhoto} />}
+              title={`Welcome, ${user.name}`}
+              subtitle={home.property?.address}
+            />
+          }
+          aside={<ContactSection company={home.company} />}
+        >
+          <PendingActions home={home} />
+          <NextVisit visit={home.nextVisit} timeZone={home.company.timeZone} />
+        </PortalPage>
+      )}
+    </PortalQueryView>
+  );
+}

@@ -1,0 +1,40 @@
+import Receipt from 'lucide-react-native/icons/receipt';
+import { api } from '../../../api/api';
+import { useTimeZone } from '../../../app/useProfile';
+import { formatCurrency } from '../../../lib/money';
+import { ROUTES } from '../../../navigation/routeNames';
+import { DocumentRow } from '../../documents/components/DocumentRow';
+import { getInvoiceStatus, isInvoiceUnpaid } from '../../documents/statuses';
+import { DocumentList } from '../components/DocumentList';
+import { formatInvoiceDate } from '../formatting';
+
+const EMPTY = {
+  icon: Receipt,
+  title: 'No invoices yet',
+  message: 'Your invoices and payments will appear here.',
+};
+
+export function PortalInvoicesScreen({ navigation }) {
+  const timeZone = useTimeZone();
+  return (
+    <DocumentList
+      title="Invoices"
+      endpoint={api.endpoints.listPortalInvoices}
+      empty={EMPTY}
+      renderDocument={(invoice) => (
+        <DocumentRow
+          document={invoice}
+          noun="Invoice"
+          showsClient={false}
+          status={getInvoiceStatus(invoice, timeZone)}
+          caption={
+            isInvoiceUnpaid(invoice)
+              ? `${formatCurrency(invoice.dueNow)} due now`
+              : formatInvoiceDate(invoice, timeZone)
+          }
+          onPress={() => navigation.navigate(ROUTES.PortalInvoice, { invoiceId: invoice.id })}
+        />
+      )}
+    />
+  );
+}

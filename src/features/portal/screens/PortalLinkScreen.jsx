@@ -1,0 +1,61 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import Link2Off from 'lucide-react-native/icons/link-2-off';
+import { useContext } from 'react';
+import { useGetPortalLinkQuery } from '../../../api/api';
+import { LinkTokenProvider } from '../../../app/LinkTokenProvider';
+import { useProfile } from '../../../app/useProfile';
+import { EmptyView, Screen } from '../../../design-system';
+import { ROUTES } from '../../../navigation/routeNames';
+import { PortalQueryView } from '../components/PortalQueryView';
+import { LinkContext } from '../LinkContext';
+import { portalDocumentRoutes } from '../routes';
+
+const Stack = createNativeStackNavigator();
+
+function ExpiredLinkView() {
+  const { isSignedIn, openMain } = useContext(LinkContext);
+  return (
+    <Screen role="main">
+      <EmptyView
+        icon={Link2Off}
+        title="This link has expired"
+        message="Your proposals and invoices are still in your account. You can also ask your installer for a new link."
+        action={{ label: isSignedIn ? 'Go to your account' : 'Sign in', onPress: openMain }}
+      />
+    </Screen>
+  );
+}
+
+function LinkNavigator() {
+  const { isSignedIn, openMain } = useContext(LinkContext);
+  // Every portal mutation refetches this query, which also detects a link that expires while open.
+  const query = useGetPortalLinkQuery();
+
+  if (query.error?.status === 401) return <ExpiredLinkView />;
+  return (
+    <PortalQueryView query={query} onBack={isSignedIn ? openMain : undefined}>
+      {(target) => (
+        <Stack.Navigator
+          initialRouteName={target.estimateId ? ROUTES.PortalProposal : ROUTES.PortalInvoice}
+          screenOptions={{ headerShown: false }}
+        >
+          {portalDocumentRoutes.map(({ name, component }) => (
+            <Stack.Screen key={name} name={name} component={component} initialParams={target} />
+          ))}
+        </Stack.Navigator>
+      )}
+    </PortalQueryView>
+  );
+}
+
+/** Opens the document of a proposal or payment link, with or without a session. */
+export function PortalLinkScreen({ navigation, route }) {
+  const link = { isSignedIn: Boolean(useProfile()), openMain: () => navigation.popTo(ROUTES.Main) };
+  return (
+    <LinkContext value={link}>
+      <LinkTokenProvider token={route.params.token}>
+        <LinkNavigator />
+      </LinkTokenProvider>
+    </LinkContext>
+  );
+}
