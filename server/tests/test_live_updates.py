@@ -1,17 +1,8 @@
-from contextlib import contextmanager
-
 import pytest
 from starlette.websockets import WebSocketDisconnect
 
 from tests.support.records import create_client, create_estimate, create_invoice, send_estimate
-
-
-@contextmanager
-def open_socket(api):
-    with api.http.websocket_connect("/events") as socket:
-        socket.send_json({"token": api.token})
-        assert socket.receive_json() == {"type": "ready"}
-        yield socket
+from tests.support.sockets import open_socket
 
 
 def receive_events(socket, company):

@@ -26,8 +26,11 @@ ALLOWED_CALLERS = {
     "POST /auth/sign-out": SIGNED_IN,
     "GET /company": OFFICE,
     "PATCH /company": ADMIN,
+    "GET /company/time-zones": OFFICE,
     "GET /users": OFFICE,
     "POST /users": ADMIN,
+    "PATCH /users/{id}": ADMIN,
+    "DELETE /users/me": SIGNED_IN,
     "POST /media": TEAM,
     "GET /media/{key}": SIGNED_IN,
     "GET /clients": OFFICE,
@@ -113,8 +116,12 @@ def sample_estimate(sample_company):
 
 
 @pytest.fixture
-def callers(http, sample_company, sample_estimate):
+def callers(route, http, runtime, sample_company, sample_estimate):
     """New sessions for each route, since one route signs out."""
+    if route == "DELETE /users/me":
+        # This route deletes its callers, so it cannot use the shared accounts.
+        sample_company = SampleCompany(http, runtime)
+        sample_estimate = create_estimate(sample_company.admin)
     return {
         "admin": sample_company.sign_in(id=sample_company.admin.user_id),
         "staff": sample_company.sign_in(id=sample_company.staff.user_id),

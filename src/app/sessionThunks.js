@@ -14,6 +14,18 @@ export function signOut() {
   };
 }
 
+/**
+ * Rejects with an ApiError if the deletion is refused. It bypasses RTK Query because the socket may
+ * end the session, and so abort the request, before the response arrives.
+ */
+export function deleteSignIn() {
+  return async (dispatch, getState, { apiClient }) => {
+    const { error } = await apiClient.sendRequest({ url: '/users/me', method: 'DELETE' });
+    if (error) throw error;
+    dispatch(signedOut());
+  };
+}
+
 /** Rejects with an ApiError, leaving the current session as it is, if the switch fails. */
 export function switchAccount(userId) {
   return async (dispatch, getState, { apiClient }) => {

@@ -5,6 +5,7 @@ import { measurementRoutes } from '../features/measurements/routes';
 import { moreTab } from '../features/more/routes';
 import { proposalPreviewRoute } from '../features/portal/routes';
 import { propertyRoutes } from '../features/properties/routes';
+import { settingsRoutes } from '../features/settings/routes';
 import { RoleNavigator } from './RoleNavigator';
 
 const TABS = [
@@ -17,6 +18,7 @@ const TABS = [
 const STACK_ROUTES = [
   // One line per feature: the stack screens from its routes.js.
   ...measurementRoutes,
+  ...settingsRoutes,
   ...clientRoutes,
   ...propertyRoutes,
   ...jobRoutes,

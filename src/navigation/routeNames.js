@@ -40,7 +40,21 @@ export const ROUTES = Object.freeze({
   InvoiceDetail: 'InvoiceDetail', // { invoiceId }
   InvoiceEditor: 'InvoiceEditor', // { invoiceId?, clientId? }
   JobDetail: 'JobDetail', // { jobId }
+  Search: 'Search',
+
+  // Settings
   Settings: 'Settings',
+  CompanyProfile: 'CompanyProfile',
+  BillingSettings: 'BillingSettings',
+  TermsSettings: 'TermsSettings',
+  ReviewLinkSettings: 'ReviewLinkSettings',
+  BetaSettings: 'BetaSettings',
+  PriceBook: 'PriceBook',
+  ProductForm: 'ProductForm', // { product? }
+  ProjectTypes: 'ProjectTypes',
+  ProjectTypeForm: 'ProjectTypeForm', // { projectType? }
+  Staff: 'Staff',
+  MemberForm: 'MemberForm', // { member? }
 
   // Client screens
   PortalProposal: 'PortalProposal', // { estimateId }

@@ -1,4 +1,5 @@
 import Ruler from 'lucide-react-native/icons/ruler';
+import Settings from 'lucide-react-native/icons/settings';
 import { ROUTES } from '../../navigation/routeNames';
 
 /**
@@ -24,6 +25,12 @@ const MENU_GROUPS = [
     roles: ['admin', 'staff'],
     rows: [
       // Set-up and administration.
+      {
+        title: 'Settings',
+        subtitle: 'Company, prices, tax and staff',
+        icon: Settings,
+        route: ROUTES.Settings,
+      },
     ],
   },
 ];

@@ -39,6 +39,8 @@ class User(CompanyRecord):
     client_id: Mapped[UUID | None] = mapped_column(unique=True)
     active: Mapped[bool] = mapped_column(default=True)
     last_sign_in_at: Mapped[datetime | None]
+    # Set when the user deletes their sign-in. The row stays because business records refer to it.
+    deleted_at: Mapped[datetime | None]
 
     def describe_change(self) -> Event | None:
         return None if self.client_id else Event(type="user", id=self.id, user_ids=(self.id,))

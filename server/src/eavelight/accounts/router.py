@@ -1,11 +1,12 @@
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter, Query
 
 from eavelight.accounts import service
-from eavelight.accounts.access import Admin, Office
+from eavelight.accounts.access import Admin, Office, SignedIn
 from eavelight.accounts.models import User
-from eavelight.accounts.schemas import UserCreate, UserOut
+from eavelight.accounts.schemas import UserCreate, UserOut, UserUpdate
 from eavelight.core.idempotency import Idempotency
 from eavelight.core.pagination import Page, PageQuery
 
@@ -22,3 +23,14 @@ def create_user(context: Admin, body: UserCreate, idempotency: Idempotency) -> U
     session = context.session
     user = idempotency.create_once(session, User, lambda: service.invite_member(session, body))
     return UserOut.model_validate(user)
+
+
+@router.patch("/{id}")
+def update_user(context: Admin, id: UUID, body: UserUpdate) -> UserOut:
+    """Change a member. A new role or a deactivation ends their sessions and sockets."""
+    return UserOut.model_validate(service.update_member(context.session, id, body))
+
+
+@router.delete("/me", status_code=204)
+def delete_own_sign_in(context: SignedIn) -> None:
+    service.delete_sign_in(context.session, context.user.id)

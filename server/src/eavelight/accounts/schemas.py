@@ -1,14 +1,23 @@
+from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
 from eavelight.accounts.models import Role
-from eavelight.core.schemas import Email, Name, Schema
+from eavelight.core.schemas import Email, Name, Omittable, Schema
+
+MemberRole = Literal[Role.ADMIN, Role.STAFF, Role.CREW]
 
 
 class UserCreate(Schema):
     email: Email
     name: Name
-    role: Literal[Role.ADMIN, Role.STAFF, Role.CREW]
+    role: MemberRole
+
+
+class UserUpdate(Schema):
+    name: Omittable[Name] = None
+    role: Omittable[MemberRole] = None
+    active: Omittable[bool] = None
 
 
 class UserOut(Schema):
@@ -18,3 +27,4 @@ class UserOut(Schema):
     role: Role
     client_id: UUID | None
     active: bool
+    last_sign_in_at: datetime | None

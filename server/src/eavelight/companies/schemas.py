@@ -85,3 +85,7 @@ class CompanyOut(CompanyProfileOut):
     invoice_due_days: int
     terms: str
     payment_instructions: str
+
+
+class TimeZonesOut(Schema):
+    names: list[str]

@@ -1,11 +1,23 @@
 from sqlalchemy.orm import Session
 
 from eavelight.companies.models import Company
-from eavelight.companies.schemas import CompanyUpdate
+from eavelight.companies.schemas import CompanyUpdate, get_time_zone_names
 from eavelight.core.database import get_company_id
 from eavelight.core.records import apply_changes, get_record, lock_record, reload_record
 from eavelight.media.models import Media
 from eavelight.media.service import attach_media
+
+# The other areas of the time zone database, such as US and Etc, hold only aliases and offsets.
+GEOGRAPHIC_AREAS = (
+    "Africa/",
+    "America/",
+    "Asia/",
+    "Atlantic/",
+    "Australia/",
+    "Europe/",
+    "Indian/",
+    "Pacific/",
+)
 
 
 def get_company(session: Session) -> Company:
@@ -24,3 +36,7 @@ def update_company(session: Session, body: CompanyUpdate) -> Company:
         attach_media(logo, "company", company.id, client_id=None, field="logoKey")
     apply_changes(company, changes, body.version)
     return reload_record(session, company)
+
+
+def list_city_time_zones() -> list[str]:
+    return sorted(name for name in get_time_zone_names() if name.startswith(GEOGRAPHIC_AREAS))

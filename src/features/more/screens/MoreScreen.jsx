@@ -11,6 +11,7 @@ import {
   useConfirm,
 } from '../../../design-system';
 import { OtherAccountList } from '../../auth/components/OtherAccountList';
+import { DeleteSignInRow } from '../../settings/components/DeleteSignInRow';
 import { AppearanceRow } from '../components/AppearanceRow';
 import { ProfileCard } from '../components/ProfileCard';
 import { getMenuGroups } from '../menuGroups';
@@ -52,6 +53,7 @@ export function MoreScreen({ navigation }) {
         <MenuGroup title="Account">
           <AppearanceRow />
           <MenuRow title="Sign out" icon={LogOut} destructive onPress={confirmSignOut} />
+          <DeleteSignInRow />
         </MenuGroup>
       </ScrollContent>
     </Screen>

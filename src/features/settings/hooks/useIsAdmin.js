@@ -1,0 +1,5 @@
+import { useProfile } from '../../../app/useProfile';
+
+export function useIsAdmin() {
+  return useProfile().user.role === 'admin';
+}
