@@ -1,0 +1,28 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import {
+  useGetClientQuery,
+  useGetCompanyQuery,
+  useGetPropertyQuery,
+  useListProductsQuery,
+  useListProjectTypesQuery,
+} from '../../../api/api';
+import { combineQueries, MAX_PAGE_SIZE } from '../combineQueries';
+
+/**
+ * Loads everything that the editor's initial values depend on, as one query for `QueryView`.
+ * `sourceQuery` is the document to edit or copy, and is skipped for a blank one.
+ */
+export function useEditorData(sourceQuery, { clientId: initialClientId, propertyId }) {
+  const propertyQuery = useGetPropertyQuery(propertyId ? { id: propertyId } : skipToken);
+  const clientId =
+    sourceQuery.currentData?.clientId ?? initialClientId ?? propertyQuery.currentData?.clientId;
+
+  return combineQueries({
+    source: sourceQuery,
+    company: useGetCompanyQuery(),
+    products: useListProductsQuery({ limit: MAX_PAGE_SIZE }),
+    projectTypes: useListProjectTypesQuery({ limit: MAX_PAGE_SIZE }),
+    client: useGetClientQuery(clientId ? { id: clientId } : skipToken),
+    property: propertyQuery,
+  });
+}

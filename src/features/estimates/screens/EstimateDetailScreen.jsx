@@ -1,0 +1,33 @@
+import { useGetEstimateQuery, useListInvoicesQuery } from '../../../api/api';
+import { QueryView } from '../../../api/QueryView';
+import { Screen, ScreenHeader } from '../../../design-system';
+import { combineQueries } from '../../documents/combineQueries';
+import { EstimateDetail } from '../components/EstimateDetail';
+
+export function EstimateDetailScreen({ navigation, route }) {
+  const { estimateId } = route.params;
+  const query = combineQueries({
+    estimate: useGetEstimateQuery({ id: estimateId }),
+    invoices: useListInvoicesQuery({ estimateId }),
+  });
+  const loadedEstimate = query.currentData?.estimate;
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={loadedEstimate ? `Estimate #${loadedEstimate.number}` : 'Estimate'}
+        subtitle={loadedEstimate?.client.name}
+        onBack={navigation.goBack}
+      />
+      <QueryView query={query}>
+        {({ estimate, invoices }) => (
+          <EstimateDetail
+            estimate={estimate}
+            invoice={invoices.items.find(({ status }) => status !== 'void')}
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

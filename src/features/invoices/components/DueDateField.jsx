@@ -1,0 +1,53 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useAdapters } from '../../../adapters/AdaptersContext';
+import { useTimeZone } from '../../../app/useProfile';
+import { Button, PickerField, Sheet } from '../../../design-system';
+import { formatDate } from '../../../lib/dates';
+
+function formatDefaultTerms(dayCount) {
+  if (dayCount === 0) return 'On the day it is sent';
+  return `${dayCount} ${dayCount === 1 ? 'day' : 'days'} after it is sent`;
+}
+
+/** Without a date, the server sets one `defaultDayCount` days after the invoice is first sent. */
+export function DueDateField({ control, defaultDayCount, isRequired }) {
+  const { DatePicker } = useAdapters();
+  const timeZone = useTimeZone();
+  const { field, fieldState } = useController({ control, name: 'dueDate' });
+  const [isOpen, setIsOpen] = useState(false);
+  const defaultTerms = formatDefaultTerms(defaultDayCount);
+
+  function clearDate() {
+    field.onChange(null);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <PickerField
+        label="Due date"
+        icon={Calendar}
+        valueLabel={field.value ? formatDate(field.value, timeZone) : defaultTerms}
+        error={fieldState.error?.message}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        title="Due date"
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        footer={
+          <>
+            <Button label="Done" onPress={() => setIsOpen(false)} />
+            {!isRequired && field.value && (
+              <Button label={defaultTerms} variant="ghost" onPress={clearDate} />
+            )}
+          </>
+        }
+      >
+        <DatePicker value={field.value} onChange={field.onChange} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { useTimeZone } from '../../../app/useProfile';
+import { DetailRow, ProgressMeter, Text } from '../../../design-system';
+import { formatDate } from '../../../lib/dates';
+import { formatCurrency } from '../../../lib/money';
+import { DocumentHero } from '../../documents/components/DocumentHero';
+import { countOverdueDays, getInvoiceStatus, isInvoiceUnpaid } from '../../documents/statuses';
+
+function describeDueDate(invoice, timeZone) {
+  const overdueDayCount = countOverdueDays(invoice, timeZone);
+  const date = formatDate(invoice.dueDate, timeZone);
+  if (overdueDayCount === 0) return date;
+  return `${date} (${overdueDayCount} ${overdueDayCount === 1 ? 'day' : 'days'} late)`;
+}
+
+export function InvoiceBalance({ invoice }) {
+  const timeZone = useTimeZone();
+  const { total, paid, balance, dueNow, dueDate, voidedAt, isDepositOutstanding } = invoice;
+  const isUnpaid = isInvoiceUnpaid(invoice);
+  const status = getInvoiceStatus(invoice, timeZone);
+  const dueLabel = isDepositOutstanding ? 'Due now (deposit)' : 'Due now';
+
+  return (
+    <DocumentHero
+      document={invoice}
+      status={status}
+      amountLabel={isUnpaid ? dueLabel : 'Total'}
+      amount={isUnpaid ? dueNow : total}
+    >
+      {voidedAt ? (
+        <Text color="textSecondary">{`Voided on ${formatDate(voidedAt, timeZone)}. Nothing is owed.`}</Text>
+      ) : (
+        <>
+          {total > 0 && (
+            <ProgressMeter label="Amount paid" value={paid} max={total} tone="success" />
+          )}
+          <View>
+            {isUnpaid && <DetailRow label="Total" value={formatCurrency(total)} />}
+            <DetailRow label="Paid" value={formatCurrency(paid)} />
+            <DetailRow label="Balance" value={formatCurrency(balance)} />
+            {dueDate && balance > 0 && (
+              <DetailRow
+                label="Due date"
+                value={describeDueDate(invoice, timeZone)}
+                valueColor={countOverdueDays(invoice, timeZone) > 0 ? 'danger' : 'text'}
+              />
+            )}
+          </View>
+        </>
+      )}
+    </DocumentHero>
+  );
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import Banknote from 'lucide-react-native/icons/banknote';
+import FileText from 'lucide-react-native/icons/file-text';
+import { Button, MenuRow, ScrollContent, StickyFooter } from '../../../design-system';
+import { ROUTES } from '../../../navigation/routeNames';
+import { DocumentActions } from '../../documents/components/DocumentActions';
+import { DocumentPricing } from '../../documents/components/DocumentPricing';
+import { LinkSheet } from '../../documents/components/LinkSheet';
+import { RelatedRecords } from '../../documents/components/RelatedRecords';
+import { useSheetState } from '../../documents/hooks/useSheetState';
+import { useInvoiceActions } from '../hooks/useInvoiceActions';
+import { INVOICE_KIND } from '../invoiceKind';
+import { InvoiceBalance } from './InvoiceBalance';
+import { PaymentHistory } from './PaymentHistory';
+import { RecordPaymentSheet } from './RecordPaymentSheet';
+
+export function InvoiceDetail({ invoice, payments, onRefresh }) {
+  const navigation = useNavigation();
+  const { quickActions, moreActions, isPending, linkSheet } = useInvoiceActions(invoice);
+  const paymentSheet = useSheetState();
+  const { estimate } = invoice;
+  const isVoid = invoice.status === 'void';
+
+  return (
+    <>
+      <ScrollContent onRefresh={onRefresh}>
+        <InvoiceBalance invoice={invoice} />
+        {!isVoid && (
+          <DocumentActions
+            quickActions={quickActions}
+            moreActions={moreActions}
+            disabled={isPending}
+          />
+        )}
+        {(!isVoid || payments.length > 0) && <PaymentHistory payments={payments} />}
+        <DocumentPricing document={invoice} />
+        <RelatedRecords document={invoice}>
+          {estimate && (
+            <MenuRow
+              icon={FileText}
+              title={`Estimate #${estimate.number}`}
+              onPress={() =>
+                navigation.navigate(ROUTES.EstimateDetail, { estimateId: estimate.id })
+              }
+            />
+          )}
+        </RelatedRecords>
+      </ScrollContent>
+      {!isVoid && invoice.balance > 0 && (
+        <StickyFooter>
+          <Button
+            label="Record payment"
+            icon={Banknote}
+            onPress={() => paymentSheet.open(invoice)}
+          />
+        </StickyFooter>
+      )}
+      {paymentSheet.subject && (
+        <RecordPaymentSheet
+          key={paymentSheet.key}
+          invoice={invoice}
+          isOpen={paymentSheet.isOpen}
+          onClose={paymentSheet.close}
+        />
+      )}
+      <LinkSheet
+        kind={INVOICE_KIND}
+        link={linkSheet.subject}
+        isOpen={linkSheet.isOpen}
+        onClose={linkSheet.close}
+      />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useWatch } from 'react-hook-form';
+import { useListJobsQuery } from '../../../api/api';
+import { useTimeZone } from '../../../app/useProfile';
+import { FormSelectField } from '../../../design-system';
+import { MAX_PAGE_SIZE } from '../../documents/combineQueries';
+import { formatJobStart } from '../../jobs/jobTimes';
+import { JOB_TYPES } from '../../jobs/jobTypes';
+
+/** Hidden for a client who has no jobs. */
+export function JobField({ control }) {
+  const timeZone = useTimeZone();
+  const clientId = useWatch({ control, name: 'clientId' });
+  const { currentData } = useListJobsQuery(
+    clientId ? { clientId, limit: MAX_PAGE_SIZE } : skipToken,
+  );
+  if (!currentData?.items.length) return null;
+
+  const jobOptions = currentData.items.map((job) => ({
+    value: job.id,
+    label: `${JOB_TYPES[job.type].label} · ${job.start ? formatJobStart(job, timeZone) : 'Unscheduled'}`,
+    description: job.property?.address,
+    icon: JOB_TYPES[job.type].icon,
+  }));
+
+  return (
+    <FormSelectField
+      control={control}
+      name="jobId"
+      label="Job"
+      optional
+      options={[{ value: null, label: 'None' }, ...jobOptions]}
+    />
+  );
+}
