@@ -1,5 +1,7 @@
 import { clientRoutes, clientsTab } from '../features/clients/routes';
 import { dashboardTab } from '../features/dashboard/routes';
+import { estimateRoutes } from '../features/estimates/routes';
+import { invoiceRoutes } from '../features/invoices/routes';
 import { jobRoutes } from '../features/jobs/routes';
 import { measurementRoutes } from '../features/measurements/routes';
 import { moreTab } from '../features/more/routes';
@@ -23,6 +25,8 @@ const STACK_ROUTES = [
   ...propertyRoutes,
   ...jobRoutes,
   proposalPreviewRoute,
+  ...estimateRoutes,
+  ...invoiceRoutes,
 ];
 
 export function StaffNavigator() {

@@ -33,7 +33,7 @@ export const ROUTES = Object.freeze({
   Estimates: 'Estimates', // { status? }
   EstimateDetail: 'EstimateDetail', // { estimateId }
   // { estimateId?, clientId?, propertyId?, opportunityId?, supersedesEstimateId?,
-  //   measuredItem?: { description, qty } }
+  //   measuredItem?: { description, qty }, lineItems?: LineItem[] }
   EstimateEditor: 'EstimateEditor',
   ProposalPreview: 'ProposalPreview', // { estimateId }
   Invoices: 'Invoices', // { status? }

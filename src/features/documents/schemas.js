@@ -18,7 +18,7 @@ export const DISCOUNT_SCHEMAS = { percent: percentSchema, amount: moneySchema };
 
 export const documentSchema = yup.object({
   clientId: yup.string().required('Choose a client'),
-  discount: yup.lazy((_value, { parent }) => DISCOUNT_SCHEMAS[parent.discountType]),
+  discount: yup.mixed().when('discountType', ([discountType]) => DISCOUNT_SCHEMAS[discountType]),
   taxRate: taxRateSchema.required('Enter a rate, or 0'),
   depositPct: percentSchema,
   notes: yup.string().trim(),

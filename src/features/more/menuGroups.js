@@ -1,3 +1,5 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Receipt from 'lucide-react-native/icons/receipt';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Settings from 'lucide-react-native/icons/settings';
 import { ROUTES } from '../../navigation/routeNames';
@@ -17,6 +19,18 @@ const MENU_GROUPS = [
         subtitle: 'Roofline footage from a photo',
         icon: Ruler,
         route: ROUTES.QuickMeasure,
+      },
+      {
+        title: 'Estimates',
+        subtitle: 'Price jobs and send proposals',
+        icon: FileText,
+        route: ROUTES.Estimates,
+      },
+      {
+        title: 'Invoices',
+        subtitle: 'Bill clients and record payments',
+        icon: Receipt,
+        route: ROUTES.Invoices,
       },
     ],
   },
