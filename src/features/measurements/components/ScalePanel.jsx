@@ -35,6 +35,9 @@ function Instructions({ isRectangle, isFirst }) {
           {title}
         </Text>
         <Text color="textSecondary">{message}</Text>
+        <Text variant="caption" color="textTertiary" style={styles.tip}>
+          Pinch to zoom. Drag a point to adjust.
+        </Text>
       </View>
     </View>
   );
@@ -48,7 +51,7 @@ function PresetGrid({ isRectangle, onSelect }) {
         {isRectangle ? 'How big is it?' : 'How long is it?'}
       </Text>
       <View style={styles.presets}>
-        {(isRectangle ? RECTANGLE_PRESETS : EDGE_PRESETS).map(({ caption, ...size }) => (
+        {(isRectangle ? RECTANGLE_PRESETS : EDGE_PRESETS).map((size) => (
           <Touchable
             key={formatReferenceSize(size)}
             aria-label={`${size.name}, ${formatReferenceSize(size)}`}
@@ -59,7 +62,7 @@ function PresetGrid({ isRectangle, onSelect }) {
               {formatReferenceSize(size)}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {caption}
+              {size.name}
             </Text>
           </Touchable>
         ))}
@@ -124,6 +127,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   },
   instructions: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   flexible: { flex: 1 },
+  tip: { marginTop: spacing.sm },
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   preset: {
     flexBasis: '45%',

@@ -6,14 +6,26 @@ import { projectShape } from '../projection';
 
 const GAP = 9;
 
-/** Sits at the middle of `shape`: above it, or below a dashed one, which is often just under a line. */
+function findAnchor(points, kind, isBelow) {
+  'worklet';
+  if (kind !== 'area') return findPathMidpoint(points);
+  const xValues = points.map(([x]) => x);
+  const yValues = points.map(([, y]) => y);
+  return [
+    (Math.min(...xValues) + Math.max(...xValues)) / 2,
+    isBelow ? Math.max(...yValues) : Math.min(...yValues),
+  ];
+}
+
+/** Centered above `shape`, or below a dashed one so that it clears a line just above that. */
 export function ShapeLabel({ shape, label, color, isDashed, isSelected, size, transform, drag }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
 
   const animatedStyle = useAnimatedStyle(() => {
-    const [x, y] = findPathMidpoint(projectShape(shape, transform.get(), drag.get()));
+    const points = projectShape(shape, transform.get(), drag.get());
+    const [x, y] = findAnchor(points, shape.kind, isDashed);
     const isVisible = width > 0 && x >= 0 && x <= size.width;
     return {
       opacity: isVisible ? 1 : 0,
