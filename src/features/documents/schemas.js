@@ -17,7 +17,7 @@ export const lineItemSchema = yup.object({
 export const DISCOUNT_SCHEMAS = { percent: percentSchema, amount: moneySchema };
 
 export const documentSchema = yup.object({
-  clientId: yup.string().required('Choose a client'),
+  clientId: yup.string().required('A client is required'),
   discount: yup.mixed().when('discountType', ([discountType]) => DISCOUNT_SCHEMAS[discountType]),
   taxRate: taxRateSchema.required('Enter a rate, or 0'),
   depositPct: percentSchema,

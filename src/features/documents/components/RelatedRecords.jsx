@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Folder from 'lucide-react-native/icons/folder';
 import House from 'lucide-react-native/icons/house';
 import { useProfile } from '../../../app/useProfile';
 import { Avatar, MenuGroup, MenuRow, Section } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
 import { JobRow } from '../../jobs/components/JobRow';
+import { ProjectRow } from './ProjectRow';
 
 /** A document's client, property, project and jobs. `children` are further `MenuRow`s. */
 export function RelatedRecords({ document, children }) {
@@ -31,13 +31,7 @@ export function RelatedRecords({ document, children }) {
               }
             />
           )}
-          {company.projectNumbersBeta && project && (
-            <MenuRow
-              icon={Folder}
-              title={`Project #${project.number}`}
-              subtitle={project.projectType?.name}
-            />
-          )}
+          {company.projectNumbersBeta && project && <ProjectRow project={project} />}
           {children}
         </MenuGroup>
       </Section>

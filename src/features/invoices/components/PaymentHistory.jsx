@@ -36,7 +36,7 @@ export function PaymentHistory({ payments }) {
       </MenuGroup>
       {payments.some(canReverse) && (
         <Text variant="footnote" color="textTertiary">
-          Bounced check or a typo? Tap the payment to reverse it.
+          Bounced or mistyped? Tap it to reverse it.
         </Text>
       )}
       {reversalSheet.subject && (

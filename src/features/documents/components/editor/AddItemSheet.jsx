@@ -11,6 +11,7 @@ import { createThemedStyles, MenuGroup, MenuRow, Photo, Sheet } from '../../../.
 import { formatDate } from '../../../../lib/dates';
 import { formatQuantity } from '../../../../lib/numbers';
 import { ROUTES } from '../../../../navigation/routeNames';
+import { buildMeasuredItem } from '../../../measurements/measurementShapes';
 import {
   createLineItem,
   createMeasuredItem,
@@ -57,16 +58,16 @@ export function AddItemSheet({ isOpen, onClose, products, propertyId, canMeasure
       </MenuGroup>
       {measurements.length > 0 && (
         <MenuGroup title="Saved measurements">
-          {measurements.map(({ id, photo, totalFeet, createdAt }) => (
+          {measurements.map((measurement) => (
             <MenuRow
-              key={id}
-              leading={<Photo uri={getMediaUrl(photo.thumbnailUrl)} style={styles.photo} />}
-              title={`${formatQuantity(totalFeet)} ft`}
-              subtitle={`Measured ${formatDate(createdAt, timeZone)}`}
+              key={measurement.id}
+              leading={
+                <Photo uri={getMediaUrl(measurement.photo.thumbnailUrl)} style={styles.photo} />
+              }
+              title={`${formatQuantity(measurement.totalFeet)} ft`}
+              subtitle={`Measured ${formatDate(measurement.createdAt, timeZone)}`}
               onPress={() =>
-                selectItem(
-                  createMeasuredItem({ description: 'Roofline lights', qty: totalFeet }, products),
-                )
+                selectItem(createMeasuredItem(buildMeasuredItem(measurement), products))
               }
             />
           ))}
