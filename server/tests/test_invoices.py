@@ -69,6 +69,16 @@ def test_invoice_from_scratch_links_to_its_job(company, admin):
     assert create_invoice(admin, clientId=estimate["clientId"], jobId=job["id"])["jobs"] == [job]
 
 
+def test_job_filter_includes_the_invoice_of_the_jobs_estimate(company, admin):
+    estimate = create_approved_estimate(company)
+    invoice = admin.post(f"/estimates/{estimate['id']}/invoice")
+    create_invoice(admin, clientId=estimate["clientId"])
+
+    page = admin.get(f"/invoices?jobId={invoice['jobs'][0]['id']}")
+
+    assert [item["id"] for item in page["items"]] == [invoice["id"]]
+
+
 def test_unapproved_estimate_cannot_be_billed(admin):
     response = admin.send("POST", f"/estimates/{create_estimate(admin)['id']}/invoice")
 

@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, func, or_, select
 from sqlalchemy.orm import Session
 
 from eavelight.companies.service import get_company
@@ -10,6 +10,7 @@ from eavelight.core.pagination import RecordPage, paginate
 from eavelight.documents.service import select_documents
 from eavelight.invoices.models import UNPAID_STATUSES, Invoice, InvoiceStatus
 from eavelight.invoices.schemas import InvoiceCountsOut, InvoiceQuery
+from eavelight.jobs.models import Job
 
 IS_UNPAID = Invoice.status.in_(UNPAID_STATUSES)
 
@@ -27,7 +28,10 @@ def list_invoices(session: Session, query: InvoiceQuery) -> RecordPage[Invoice]:
     if query.estimate_id:
         statement = statement.where(Invoice.estimate_id == query.estimate_id)
     if query.job_id:
-        statement = statement.where(Invoice.job_id == query.job_id)
+        opportunity_id = select(Job.opportunity_id).filter_by(id=query.job_id).scalar_subquery()
+        statement = statement.where(
+            or_(Invoice.job_id == query.job_id, Invoice.opportunity_id == opportunity_id)
+        )
     if query.status:
         today = get_today(get_company(session).time_zone)
         statement = statement.where(match_status(query.status, today))
