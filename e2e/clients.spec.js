@@ -14,7 +14,9 @@ async function createInvoicedClient(api, name) {
 test('acceptance check 1: a new company adds its first client', async ({ api, openApp, page }) => {
   await openApp(api);
   await page.getByRole('tab', { name: 'Clients' }).click();
-  await expect(page.getByText('No clients yet. Add your first client.', { exact: true })).toBeVisible();
+  await expect(
+    page.getByText('No clients yet. Add your first client.', { exact: true }),
+  ).toBeVisible();
 
   await page.getByRole('button', { name: 'Add client', exact: true }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Sample Homeowner');
@@ -26,7 +28,11 @@ test('acceptance check 1: a new company adds its first client', async ({ api, op
   await expect(page.getByRole('button', { name: 'Sample Homeowner' })).toBeVisible();
 });
 
-test('acceptance check 9: an inactive client leaves the Active list and the picker', async ({ api, openApp, page }) => {
+test('acceptance check 9: an inactive client leaves the Active list and the picker', async ({
+  api,
+  openApp,
+  page,
+}) => {
   await createInvoicedClient(api, 'Walter Brandt');
   await api.post('/clients', { name: 'Dana Whitfield' });
   await openApp(api);

@@ -46,7 +46,9 @@ test('makes the second photo the cover', async ({ api, page }) => {
 
 test('saves a pin that was pasted as a link and moved on the map', async ({ api, page }) => {
   await page.getByRole('button', { name: 'Edit property' }).click();
-  await page.getByRole('textbox', { name: 'Coordinates or map link' }).fill('https://maps.apple.com/?ll=41.8781,-87.6298');
+  await page
+    .getByRole('textbox', { name: 'Coordinates or map link' })
+    .fill('https://maps.apple.com/?ll=41.8781,-87.6298');
   await page.getByRole('img', { name: 'Map' }).click({ position: { x: 40, y: 30 } });
   await page.getByRole('button', { name: 'Save property' }).click();
   await expect(page.getByText('Property saved')).toBeVisible();

@@ -131,7 +131,9 @@ describe('pickers', () => {
     const secondClient = { ...CLIENT, id: 'client-2', name: 'Theo Okafor' };
     const { onSelect } = await renderPicker(ClientPickerSheet, {
       'GET /clients': ({ query }) =>
-        query.cursor ? { items: [secondClient], nextCursor: null } : { items: [CLIENT], nextCursor: 'page-2' },
+        query.cursor
+          ? { items: [secondClient], nextCursor: null }
+          : { items: [CLIENT], nextCursor: 'page-2' },
     });
 
     await pressButton('Show more');
@@ -141,7 +143,10 @@ describe('pickers', () => {
   });
 
   it('selects a client that is created in the sheet', async () => {
-    const { onSelect } = await renderPicker(ClientPickerSheet, { 'GET /clients': EMPTY_PAGE, 'POST /clients': CLIENT });
+    const { onSelect } = await renderPicker(ClientPickerSheet, {
+      'GET /clients': EMPTY_PAGE,
+      'POST /clients': CLIENT,
+    });
 
     await pressButton('New client');
     await userEvent.paste(screen.getByLabelText(/^Name/), CLIENT.name);

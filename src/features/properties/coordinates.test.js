@@ -13,7 +13,10 @@ describe('parseCoordinates', () => {
     ['a Google Maps view', 'https://www.google.com/maps/@41.875,-87.625,19z'],
     ['a Google Maps query', 'https://www.google.com/maps/search/?api=1&query=41.875%2C-87.625'],
     ['a Google Maps search path', 'https://www.google.com/maps/search/41.875,+-87.625'],
-    ['an Apple Maps link', 'https://maps.apple.com/?address=12%20Elm%20St&ll=41.875,-87.625&q=Home'],
+    [
+      'an Apple Maps link',
+      'https://maps.apple.com/?address=12%20Elm%20St&ll=41.875,-87.625&q=Home',
+    ],
     ['an Apple Maps place', 'https://maps.apple.com/place?coordinate=41.875,-87.625&name=Home'],
     ['a geo URI', 'geo:0,0?q=41.875,-87.625(Home)'],
   ])('reads %s', (_description, text) => {

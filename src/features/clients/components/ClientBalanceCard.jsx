@@ -5,7 +5,7 @@ import { formatCurrency } from '../../../lib/money';
 
 function describeUnpaidInvoices({ unpaid, overdue }) {
   if (unpaid === 0) return 'All paid up';
-  return overdue > 0 ? `${unpaid} unpaid, ${overdue} overdue` : `${unpaid} unpaid`;
+  return overdue > 0 ? `${overdue} overdue` : `${unpaid} unpaid`;
 }
 
 function selectTone({ unpaid, overdue }) {

@@ -41,18 +41,22 @@ function ViewerContent({ photos, initialIndex, getActions, onClose }) {
         <Text variant="subheading" tabular style={styles.position}>
           {`${index + 1} of ${photos.length}`}
         </Text>
-        <IconButton
-          icon={ChevronLeft}
-          label="Previous photo"
-          disabled={index === 0}
-          onPress={() => showPhoto(index - 1)}
-        />
-        <IconButton
-          icon={ChevronRight}
-          label="Next photo"
-          disabled={index === photos.length - 1}
-          onPress={() => showPhoto(index + 1)}
-        />
+        {photos.length > 1 && (
+          <>
+            <IconButton
+              icon={ChevronLeft}
+              label="Previous photo"
+              disabled={index === 0}
+              onPress={() => showPhoto(index - 1)}
+            />
+            <IconButton
+              icon={ChevronRight}
+              label="Next photo"
+              disabled={index === photos.length - 1}
+              onPress={() => showPhoto(index + 1)}
+            />
+          </>
+        )}
       </View>
       <FlatList
         ref={listRef}

@@ -15,7 +15,7 @@ export function PropertyRow({ property }) {
   return (
     <Card padded={false}>
       <MenuRow
-        leading={<PropertyThumbnail property={property} size={64} />}
+        leading={<PropertyThumbnail property={property} size={56} />}
         title={property.address}
         subtitle={`${describePhotoCount(property.photos.length)} · ${pinStatus}`}
         onPress={() => navigation.navigate(ROUTES.PropertyDetail, { propertyId: property.id })}

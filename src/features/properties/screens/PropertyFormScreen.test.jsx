@@ -5,7 +5,13 @@ import { PropertyFormScreen } from './PropertyFormScreen';
 
 const PHOTO = { key: 'photo-1', url: '/media/1', thumbnailUrl: '/media/1/thumbnail' };
 const POSITION = { lat: 41.875, lng: -87.625 };
-const PROPERTY = { id: 'property-1', version: 3, address: '12 Elm St', photos: [PHOTO], ...POSITION };
+const PROPERTY = {
+  id: 'property-1',
+  version: 3,
+  address: '12 Elm St',
+  photos: [PHOTO],
+  ...POSITION,
+};
 
 function renderForm({ propertyId, adapters } = {}) {
   return renderScreen(PropertyFormScreen, {
@@ -77,7 +83,11 @@ it('clears both coordinates when the pin is removed', async () => {
   await pressButton('Remove pin');
   await pressButton('Save property');
 
-  expect(server.getRequests('PATCH /properties/:id')[0].body).toMatchObject({ lat: null, lng: null, version: 3 });
+  expect(server.getRequests('PATCH /properties/:id')[0].body).toMatchObject({
+    lat: null,
+    lng: null,
+    version: 3,
+  });
 });
 
 it('saves without a removed photo', async () => {

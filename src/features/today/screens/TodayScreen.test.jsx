@@ -12,7 +12,10 @@ function renderToday(statuses) {
     client: { name: `Client ${index}`, phone: null },
     property: null,
   }));
-  return renderScreen(TodayScreen, { role: 'crew', routes: { 'GET /jobs': { items, nextCursor: null } } });
+  return renderScreen(TodayScreen, {
+    role: 'crew',
+    routes: { 'GET /jobs': { items, nextCursor: null } },
+  });
 }
 
 it("requests the current day of the company's time zone", async () => {
