@@ -9,6 +9,7 @@ from sqlalchemy import make_url
 
 from dev.database import drop_database, prepare_database
 from dev.settings import load_dev_settings
+from dev.tint_renderer import TintRenderer
 from eavelight.adapters.disk_storage import DiskMediaStorage
 from eavelight.app import create_app
 from eavelight.core.ports import Adapters
@@ -42,6 +43,7 @@ def adapters(settings):
         mailer=RecordingMailer(),
         media_storage=DiskMediaStorage(settings.media_directory),
         task_queue=InlineTaskQueue(),
+        renderer=TintRenderer(),
     )
 
 

@@ -17,6 +17,9 @@ from eavelight.core.ports import Adapters
 from eavelight.core.runtime import Runtime
 from eavelight.core.settings import Settings
 from eavelight.dashboard.router import router as dashboard_router
+from eavelight.designs.render_router import router as renders_router
+from eavelight.designs.roofline_router import router as rooflines_router
+from eavelight.designs.router import router as designs_router
 from eavelight.estimates.router import router as estimates_router
 from eavelight.invoices.router import router as invoices_router
 from eavelight.jobs.router import router as jobs_router
@@ -51,6 +54,9 @@ ROUTERS = [
     clients_router,
     properties_router,
     measurements_router,
+    rooflines_router,
+    renders_router,
+    designs_router,
     products_router,
     project_types_router,
     projects_router,

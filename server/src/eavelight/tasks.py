@@ -21,6 +21,8 @@ from eavelight.core.outbox import OutboxTask
 from eavelight.core.ports import Adapters
 from eavelight.core.runtime import Runtime
 from eavelight.core.settings import Settings
+from eavelight.designs.photo_tasks import RUN_RENDER, RUN_ROOFLINE_SEARCH, purge_photo_tasks
+from eavelight.designs.rendering import run_render, run_roofline_search
 from eavelight.invoices.mail import send_invoice_mail
 from eavelight.invoices.service import SEND_INVOICE_MAIL
 from eavelight.media.service import DELETE_MEDIA_FILES, delete_media_files
@@ -31,6 +33,8 @@ logger = logging.getLogger(__name__)
 
 TASK_HANDLERS: dict[str, Callable[[Runtime, Session, UUID], None]] = {
     DELETE_MEDIA_FILES: delete_media_files,
+    RUN_RENDER: run_render,
+    RUN_ROOFLINE_SEARCH: run_roofline_search,
     SEND_INVITATION: send_invitation,
     SEND_INVOICE_MAIL: send_invoice_mail,
     SEND_PROPOSAL_MAIL: send_proposal_mail,
@@ -92,6 +96,7 @@ def purge_expired_rows(runtime: Runtime) -> None:
         session.execute(
             delete(IdempotencyKey).where(IdempotencyKey.created_at < now - KEY_LIFETIME)
         )
+        purge_photo_tasks(session)
 
 
 def create_worker(settings: Settings, adapters: Adapters) -> Celery:

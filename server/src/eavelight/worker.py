@@ -1,8 +1,12 @@
 """Production worker entry point: `celery -A eavelight.worker worker`."""
 
+from dataclasses import replace
+
+from eavelight.adapters.opencv_renderer import OpenCvRenderer
 from eavelight.adapters.production import create_production_adapters
 from eavelight.core.settings import Settings
 from eavelight.tasks import create_worker
 
 settings = Settings()
-celery = create_worker(settings, create_production_adapters(settings))
+adapters = replace(create_production_adapters(settings), renderer=OpenCvRenderer())
+celery = create_worker(settings, adapters)

@@ -51,6 +51,7 @@ class Property(Versioned, CompanyRecord):
         create_company_key(),
         create_reference("client_id", "clients", "CASCADE"),
         create_reference("cover_photo_id", "media"),
+        create_reference("mockup_id", "media"),
         CheckConstraint("(lat IS NULL) = (lng IS NULL)", name="coordinates"),
     )
 
@@ -59,14 +60,25 @@ class Property(Versioned, CompanyRecord):
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     cover_photo_id: Mapped[UUID | None]
+    # Set by the property's designs.
+    mockup_id: Mapped[UUID | None]
 
     client: Mapped[Client] = relationship(viewonly=True)
-    cover_photo: Mapped[Media | None] = relationship(viewonly=True, lazy="joined")
+    first_photo: Mapped[Media | None] = relationship(
+        primaryjoin="foreign(Property.cover_photo_id) == Media.id", viewonly=True, lazy="joined"
+    )
+    mockup: Mapped[Media | None] = relationship(
+        primaryjoin="foreign(Property.mockup_id) == Media.id", viewonly=True, lazy="joined"
+    )
     photos: Mapped[list[Media]] = relationship(
         primaryjoin="foreign(Media.owner_id) == Property.id",
         order_by=Media.position,
         viewonly=True,
     )
+
+    @property
+    def cover_photo(self) -> Media | None:
+        return self.mockup or self.first_photo
 
     def describe_change(self) -> Event:
         return Event(type="property", id=self.id)

@@ -87,7 +87,8 @@ class PropertyUpdate(PatchSchema):
     lat: Latitude | None = None
     lng: Longitude | None = None
     photo_keys: Omittable[PhotoKeys] = Field(
-        default=None, description="Replaces the photos. The first one is the cover."
+        default=None,
+        description="Replaces the photos. Without a design, the first is the cover.",
     )
 
 

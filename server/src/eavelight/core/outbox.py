@@ -13,6 +13,7 @@ from eavelight.core.models import Record
 
 class Queue(StrEnum):
     MAIL = "mail"
+    IMAGING = "imaging"
     DEFAULT = "default"
 
 

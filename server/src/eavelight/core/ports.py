@@ -1,10 +1,13 @@
 """Interfaces of outside services. Entry points pass their implementations in as `Adapters`."""
 
 from dataclasses import dataclass
-from typing import Protocol
+from typing import TYPE_CHECKING, Protocol
 from uuid import UUID
 
 from eavelight.core.outbox import Queue
+
+if TYPE_CHECKING:
+    from eavelight.imaging import Animation, Keyframes, Point, Polyline, Scene
 
 
 @dataclass(frozen=True)
@@ -33,8 +36,24 @@ class TaskQueue(Protocol):
     def publish(self, task_id: UUID, queue: Queue) -> None: ...
 
 
+class MockupRenderer(Protocol):
+    """`photo` is an image file, coordinates are its pixels, and every image returned is a JPEG."""
+
+    def suggest_rooflines(self, photo: bytes) -> "tuple[Polyline, ...]": ...
+
+    def snap_segment(self, photo: bytes, start: "Point", end: "Point") -> "tuple[Point, Point]": ...
+
+    def render_mockup(self, photo: bytes, scene: "Scene") -> bytes: ...
+
+    def render_keyframes(
+        self, photo: bytes, scene: "Scene", animation: "Animation"
+    ) -> "Keyframes": ...
+
+
 @dataclass(frozen=True)
 class Adapters:
     mailer: Mailer
     media_storage: MediaStorage
     task_queue: TaskQueue
+    # Only workers have one, which keeps OpenCV out of the API's processes.
+    renderer: MockupRenderer | None = None

@@ -108,7 +108,7 @@ def build_document(
 def edit_document(session: Session, document: Document, body: DocumentUpdate) -> None:
     """Apply `body` to a locked `document` and price it again."""
     check_property_owner(session, body.property_id, document.client_id)
-    changes = body.get_changes("items", "project_type_id")
+    changes = body.get_changes("items", "project_type_id", "design_ids")
     project = document.project
     if "project_id" in changes or body.project_type_id:
         project = resolve_project(

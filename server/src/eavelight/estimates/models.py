@@ -12,6 +12,7 @@ from eavelight.core.models import (
     create_enum_check,
     create_reference,
 )
+from eavelight.designs.models import Design
 from eavelight.documents.models import Document
 from eavelight.jobs.models import Job
 from eavelight.media.models import Media
@@ -49,6 +50,19 @@ class Signature(CompanyRecord):
         return self.created_at
 
 
+class EstimateDesign(CompanyRecord):
+    __tablename__ = "estimate_designs"
+    __table_args__ = (
+        create_reference("estimate_id", "estimates", "CASCADE"),
+        create_reference("design_id", "designs", "CASCADE"),
+        UniqueConstraint("estimate_id", "design_id"),
+    )
+
+    estimate_id: Mapped[UUID]
+    design_id: Mapped[UUID] = mapped_column(index=True)
+    position: Mapped[int]
+
+
 class Estimate(Document):
     __tablename__ = "estimates"
     __table_args__ = (
@@ -82,6 +96,13 @@ class Estimate(Document):
         order_by=Job.created_at,
         viewonly=True,
     )
+    designs: Mapped[list[Design]] = relationship(
+        secondary="estimate_designs", order_by=EstimateDesign.position, viewonly=True
+    )
+
+    @property
+    def design_ids(self) -> list[UUID]:
+        return [design.id for design in self.designs]
 
     def describe_change(self) -> Event:
         is_draft = self.status == EstimateStatus.DRAFT

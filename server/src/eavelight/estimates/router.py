@@ -7,7 +7,6 @@ from eavelight.accounts.access import Office
 from eavelight.core.idempotency import Idempotency
 from eavelight.core.pagination import Page
 from eavelight.core.records import get_record
-from eavelight.documents.schemas import DocumentUpdate
 from eavelight.estimates import service
 from eavelight.estimates.models import Estimate
 from eavelight.estimates.schemas import (
@@ -16,6 +15,7 @@ from eavelight.estimates.schemas import (
     EstimateOut,
     EstimateQuery,
     EstimateSummaryOut,
+    EstimateUpdate,
 )
 
 router = APIRouter(prefix="/estimates", tags=["estimates"])
@@ -47,7 +47,7 @@ def get_estimate(context: Office, id: UUID) -> EstimateOut:
 
 
 @router.patch("/{id}")
-def update_estimate(context: Office, id: UUID, body: DocumentUpdate) -> EstimateOut:
+def update_estimate(context: Office, id: UUID, body: EstimateUpdate) -> EstimateOut:
     return EstimateOut.model_validate(service.update_estimate(context.session, id, body))
 
 

@@ -4,12 +4,14 @@ from uuid import UUID
 
 from pydantic import Field
 
-from eavelight.core.schemas import Schema
+from eavelight.core.schemas import Omittable, Schema
+from eavelight.designs.schemas import DesignIds, DesignPictureOut
 from eavelight.documents.schemas import (
     DocumentCreate,
     DocumentPricingOut,
     DocumentQuery,
     DocumentSummaryOut,
+    DocumentUpdate,
 )
 from eavelight.estimates.models import EstimateStatus
 from eavelight.jobs.schemas import JobSummaryOut
@@ -21,6 +23,11 @@ class EstimateCreate(DocumentCreate):
     supersedes_estimate_id: UUID | None = Field(
         default=None, description="The approved estimate that this one changes."
     )
+    design_ids: DesignIds = Field(default_factory=list)
+
+
+class EstimateUpdate(DocumentUpdate):
+    design_ids: Omittable[DesignIds] = None
 
 
 class EstimateQuery(DocumentQuery):
@@ -60,3 +67,5 @@ class EstimateOut(EstimateSummaryOut, DocumentPricingOut):
     decline_reason: str
     signature: SignatureOut | None
     jobs: list[JobSummaryOut]
+    design_ids: list[UUID]
+    designs: list[DesignPictureOut]

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, delete, func, select
 from sqlalchemy.orm import Session
 
 from eavelight.companies.service import get_company
@@ -8,10 +8,15 @@ from eavelight.core.counters import allocate_number
 from eavelight.core.errors import ConflictError, InvalidFieldError
 from eavelight.core.pagination import RecordPage, paginate
 from eavelight.core.records import add_record, get_record, lock_record, reload_record
-from eavelight.documents.schemas import DocumentUpdate
+from eavelight.designs.service import check_design_owner
 from eavelight.documents.service import build_document, edit_document, select_documents
-from eavelight.estimates.models import AWAITING_STATUSES, Estimate, EstimateStatus
-from eavelight.estimates.schemas import EstimateCountsOut, EstimateCreate, EstimateQuery
+from eavelight.estimates.models import AWAITING_STATUSES, Estimate, EstimateDesign, EstimateStatus
+from eavelight.estimates.schemas import (
+    EstimateCountsOut,
+    EstimateCreate,
+    EstimateQuery,
+    EstimateUpdate,
+)
 from eavelight.opportunities.models import Opportunity, Stage
 from eavelight.opportunities.service import create_opportunity, follow_estimate
 
@@ -73,19 +78,32 @@ def resolve_opportunity_id(session: Session, body: EstimateCreate) -> UUID:
     return create_opportunity(session, body.client_id, body.property_id).id
 
 
+def set_designs(session: Session, estimate: Estimate, design_ids: list[UUID]) -> None:
+    session.execute(delete(EstimateDesign).filter_by(estimate_id=estimate.id))
+    for position, design_id in enumerate(dict.fromkeys(design_ids)):
+        check_design_owner(session, design_id, estimate.client_id)
+        add_record(
+            session, EstimateDesign(estimate_id=estimate.id, design_id=design_id, position=position)
+        )
+
+
 def create_estimate(session: Session, body: EstimateCreate) -> Estimate:
     estimate = build_document(session, Estimate, body, get_company(session).default_deposit_pct)
     estimate.opportunity_id = resolve_opportunity_id(session, body)
     estimate.supersedes_estimate_id = body.supersedes_estimate_id
     sync_opportunity(session, estimate)
     estimate.number = allocate_number(session, "estimate")
-    return add_record(session, estimate)
+    add_record(session, estimate)
+    set_designs(session, estimate, body.design_ids)
+    return estimate
 
 
-def update_estimate(session: Session, estimate_id: UUID, body: DocumentUpdate) -> Estimate:
+def update_estimate(session: Session, estimate_id: UUID, body: EstimateUpdate) -> Estimate:
     estimate = lock_record(session, Estimate, estimate_id)
     check_not_approved(estimate)
     edit_document(session, estimate, body)
+    if body.design_ids is not None:
+        set_designs(session, estimate, body.design_ids)
     if estimate.status != EstimateStatus.DRAFT:
         check_has_items(estimate)
         estimate.revision += 1

@@ -61,14 +61,17 @@ def calculate_line_feet(line: TracedLine, references: list[ScaleReference], fiel
     return round_feet(feet)
 
 
-def calculate_footage(references: list[ScaleReference], lines: list[TracedLine]) -> dict[str, Any]:
-    """Return the columns of a Measurement that follow from its trace."""
+def check_references(references: list[ScaleReference]) -> None:
     for index, reference in enumerate(references):
         if not is_usable(reference):
             raise InvalidFieldError(
                 f"references.{index}.points", "Put the scale's points on its ends or corners"
             )
 
+
+def calculate_footage(references: list[ScaleReference], lines: list[TracedLine]) -> dict[str, Any]:
+    """Return the columns of a Measurement that follow from its trace."""
+    check_references(references)
     line_feet = [
         calculate_line_feet(line, references, f"lines.{index}") for index, line in enumerate(lines)
     ]

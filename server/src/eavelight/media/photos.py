@@ -73,6 +73,15 @@ def encode_image(image: Image.Image) -> EncodedImage:
     return EncodedImage(Image.MIME[image_format], width, height, full, encode_current_size())
 
 
+def add_thumbnail(jpeg: bytes) -> EncodedImage:
+    """Pair a JPEG that the server drew with its thumbnail, without compressing it again."""
+    image, thumbnail = Image.open(io.BytesIO(jpeg)), io.BytesIO()
+    width, height = image.size
+    image.thumbnail((THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX), reducing_gap=1.0)
+    image.save(thumbnail, "JPEG", quality=JPEG_QUALITY, subsampling=0)
+    return EncodedImage(Image.MIME["JPEG"], width, height, jpeg, thumbnail.getvalue())
+
+
 def decode_photo(file: IO[bytes]) -> tuple[Image.Image, GpsPosition | None]:
     """Return the photo upright and within FULL_SIZE_PX, and the position in its GPS tag."""
     try:

@@ -2,7 +2,7 @@ import asyncio
 from uuid import UUID
 
 from PIL import Image
-from sqlalchemy import delete
+from sqlalchemy import ColumnElement, delete
 from sqlalchemy.orm import Session
 
 from eavelight.accounts.models import Role, User
@@ -12,7 +12,7 @@ from eavelight.core.ports import MediaStorage
 from eavelight.core.records import add_record
 from eavelight.core.runtime import Runtime
 from eavelight.media.models import Media, MediaKind
-from eavelight.media.photos import encode_image
+from eavelight.media.photos import EncodedImage, encode_image
 from eavelight.media.urls import MediaSize
 
 DELETE_MEDIA_FILES = "delete_media_files"
@@ -25,7 +25,12 @@ def get_file_name(key: UUID, size: MediaSize) -> str:
 def store_image(
     session: Session, storage: MediaStorage, image: Image.Image, uploaded_by: UUID | None = None
 ) -> Media:
-    encoded = encode_image(image)
+    return store_encoded_image(session, storage, encode_image(image), uploaded_by)
+
+
+def store_encoded_image(
+    session: Session, storage: MediaStorage, encoded: EncodedImage, uploaded_by: UUID | None = None
+) -> Media:
     media = add_record(
         session,
         Media(
@@ -69,9 +74,13 @@ def can_read_media(user: User, media: Media) -> bool:
     return user.client_id is not None and media.client_id == user.client_id
 
 
-def delete_client_media(session: Session, client_id: UUID) -> None:
-    for key in session.scalars(delete(Media).filter_by(client_id=client_id).returning(Media.id)):
+def delete_media(session: Session, *conditions: ColumnElement[bool]) -> None:
+    for key in session.scalars(delete(Media).where(*conditions).returning(Media.id)):
         enqueue_task(session, DELETE_MEDIA_FILES, key, Queue.DEFAULT)
+
+
+def delete_client_media(session: Session, client_id: UUID) -> None:
+    delete_media(session, Media.client_id == client_id)
 
 
 def delete_media_files(runtime: Runtime, session: Session, key: UUID) -> None:

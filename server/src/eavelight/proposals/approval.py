@@ -6,6 +6,7 @@ from eavelight.catalog.models import LightType
 from eavelight.core.errors import ConflictError, InvalidFieldError
 from eavelight.core.ports import MediaStorage
 from eavelight.core.records import lock_record, reload_record
+from eavelight.designs.service import approve_design
 from eavelight.documents.service import set_items
 from eavelight.estimates.models import Estimate, EstimateStatus, Signature
 from eavelight.estimates.service import check_not_superseded, sync_opportunity
@@ -83,5 +84,8 @@ def approve_proposal(
         property_id=estimate.property_id,
         project_id=estimate.project_id,
     )
+    # The designs are part of what was signed, so they must not change either.
+    for design_id in estimate.design_ids:
+        approve_design(session, design_id)
     add_signature(session, storage, estimate, approval.signature, ip_address)
     return reload_record(session, estimate)
