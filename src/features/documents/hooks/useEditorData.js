@@ -17,7 +17,7 @@ export function useEditorData(sourceQuery, { clientId: initialClientId, property
   const clientId =
     sourceQuery.currentData?.clientId ?? initialClientId ?? propertyQuery.currentData?.clientId;
 
-  return combineQueries({
+  const query = combineQueries({
     source: sourceQuery,
     company: useGetCompanyQuery(),
     products: useListProductsQuery({ limit: MAX_PAGE_SIZE }),
@@ -25,4 +25,6 @@ export function useEditorData(sourceQuery, { clientId: initialClientId, property
     client: useGetClientQuery(clientId ? { id: clientId } : skipToken),
     property: propertyQuery,
   });
+  // Once the form is shown, a failed refetch must not cover or unmount the user's input.
+  return query.currentData ? { ...query, error: undefined } : query;
 }
