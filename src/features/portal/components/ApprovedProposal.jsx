@@ -25,11 +25,7 @@ export function ApprovedProposal({ proposal, ...pageProps }) {
       proposal={proposal}
       intro={
         <>
-          <Notice
-            tone="success"
-            title="Proposal approved"
-            message={`Thank you for choosing ${proposal.company.name}`}
-          />
+          <Notice tone="success" title="Proposal approved" message="Thank you for your order." />
           <NextSteps proposal={proposal} />
         </>
       }

@@ -1,43 +1,44 @@
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
-import { Linking } from 'react-native';
-import { MenuGroup, MenuRow, Section, showToast } from '../../../design-system';
-import { formatPhone, normalizePhone } from '../../../lib/phone';
-
-function ContactRow({ url, ...props }) {
-  function openUrl() {
-    Linking.openURL(url).catch(() =>
-      showToast({ tone: 'danger', message: 'No app on this device can do that' }),
-    );
-  }
-  return <MenuRow onPress={openUrl} {...props} />;
-}
+import { MenuGroup, MenuRow, Section } from '../../../design-system';
+import { formatPhone } from '../../../lib/phone';
+import {
+  callClient as callCompany,
+  emailClient as emailCompany,
+  textClient as textCompany,
+} from '../../clients/contactActions';
 
 /** Renders nothing for a company with neither a phone number nor an email address. */
-export function ContactSection({ company: { phone, email }, title = 'Questions?' }) {
+export function ContactSection({ company }) {
+  const { phone, email } = company;
   if (!phone && !email) return null;
   return (
-    <Section title={title}>
+    <Section title="Questions?">
       <MenuGroup>
         {phone && (
-          <ContactRow
+          <MenuRow
             icon={Phone}
             title="Call us"
             subtitle={formatPhone(phone)}
-            url={`tel:${normalizePhone(phone)}`}
+            onPress={() => callCompany(company)}
           />
         )}
         {phone && (
-          <ContactRow
+          <MenuRow
             icon={MessageSquare}
             title="Text us"
             subtitle={formatPhone(phone)}
-            url={`sms:${normalizePhone(phone)}`}
+            onPress={() => textCompany(company)}
           />
         )}
         {email && (
-          <ContactRow icon={Mail} title="Email us" subtitle={email} url={`mailto:${email}`} />
+          <MenuRow
+            icon={Mail}
+            title="Email us"
+            subtitle={email}
+            onPress={() => emailCompany(company)}
+          />
         )}
       </MenuGroup>
     </Section>

@@ -20,7 +20,7 @@ export function DeclineSheet({ proposal, isOpen, onClose }) {
       isOpen={isOpen}
       onClose={onClose}
       title="Decline this proposal?"
-      subtitle={`We'll let ${proposal.company.name} know.`}
+      subtitle={`${proposal.company.name} will see your answer.`}
       footer={
         <>
           <SubmitErrorNotice error={submitError} onRetry={submit} />

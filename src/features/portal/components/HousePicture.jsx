@@ -4,9 +4,11 @@ import { useMediaUrl } from '../../../api/useMediaUrl';
 import { NightGradient } from '../../../design-system';
 import { LitHouse } from '../../auth/components/LitHouse';
 
-// The share of a photo's overflow that is cropped from its top. Rooflines are in the upper half.
-const TOP_CROP_RATIO = 0.3;
+// The share of a photo's overflow that is cropped from its top. Below half favors the roofline.
+const TOP_CROP_RATIO = 0.46;
 const DRAWING_HEIGHT_RATIO = 0.5;
+// The color of the drawn walls, so that the house stands on the ground without a seam.
+const GROUND_COLOR = '#1F1149';
 
 /** Fills its parent with `photo`, or with a drawn house at night when there is none to show. */
 export function HousePicture({ photo }) {
@@ -45,5 +47,5 @@ export function HousePicture({ photo }) {
 
 const styles = StyleSheet.create({
   drawing: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  ground: { alignSelf: 'stretch', height: '28%', backgroundColor: '#1F1149' },
+  ground: { alignSelf: 'stretch', height: '28%', backgroundColor: GROUND_COLOR },
 });

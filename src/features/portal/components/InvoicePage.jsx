@@ -18,7 +18,9 @@ function PaymentSections({ invoice }) {
   const instructions = paymentInstructions || `Contact ${company.name} to arrange payment.`;
   return (
     <>
-      <InvoiceStatusCard invoice={invoice} />
+      <Section title="Payment">
+        <InvoiceStatusCard invoice={invoice} />
+      </Section>
       {isInvoiceUnpaid(invoice) && (
         <TextSection title="How to pay" text={instructions} selectable />
       )}

@@ -8,14 +8,14 @@ import {
   Notice,
   Text,
 } from '../../../design-system';
+import { formatDate } from '../../../lib/dates';
 import { formatCurrency } from '../../../lib/money';
 import { getInvoiceStatus } from '../../documents/statuses';
-import { formatInvoiceDate } from '../formatting';
 
 /** What is due now, apart from the balance; or why nothing is. */
 export function InvoiceStatusCard({ invoice }) {
   const styles = useStyles();
-  const { balance, company, dueNow, isDepositOutstanding, status } = invoice;
+  const { balance, company, dueDate, dueNow, isDepositOutstanding, status } = invoice;
 
   if (status === 'paid')
     return <Notice tone="success" title="Paid in full" message="Thank you. Nothing more is due." />;
@@ -32,9 +32,12 @@ export function InvoiceStatusCard({ invoice }) {
       <Text variant="display" tabular>
         {formatCurrency(dueNow)}
       </Text>
-      <Text variant="footnote" color="textSecondary">
-        {formatInvoiceDate(invoice, company.timeZone)}
-      </Text>
+      {Boolean(dueDate) && (
+        <Text
+          variant="footnote"
+          color="textSecondary"
+        >{`Balance due by ${formatDate(dueDate, company.timeZone)}`}</Text>
+      )}
       {dueNow < balance && (
         <>
           <Divider style={styles.divider} />

@@ -15,15 +15,15 @@ import { useIsWide } from '../hooks/useIsWide';
 import { PAGE_COLUMN } from '../pageColumn';
 
 const MIN_PICTURE_HEIGHT = 320;
-const MAX_WINDOW_HEIGHT_RATIO = 0.62;
+const MAX_WINDOW_HEIGHT_RATIO = 0.66;
 
 // [offset, opacity]: dark behind the company's name and the title, and clear over the house.
 const SCRIM_STOPS = [
   [0, 0.85],
   [0.13, 0.6],
   [0.28, 0],
-  [0.56, 0],
-  [0.76, 0.7],
+  [0.6, 0],
+  [0.78, 0.7],
   [1, 0.95],
 ];
 

@@ -1,13 +1,21 @@
 import { isTransientError } from '../../../api/ApiError';
 import { QueryView } from '../../../api/QueryView';
+import { showErrorToast } from '../../../api/showErrorToast';
 import { Screen, ScreenHeader } from '../../../design-system';
 
-/** A QueryView whose `children` are a full-bleed page. Its other states get a plain header. */
+/**
+ * A QueryView for a full-bleed page, `children(data, refresh)`. Its other states get a plain header.
+ * `refresh` is for pull to refresh, and reports a failure in a toast.
+ */
 export function PortalQueryView({ query, title, onBack, children }) {
   const { currentData, error } = query;
   const isRefused = Boolean(error) && !isTransientError(error);
 
-  if (currentData && !isRefused) return children(currentData);
+  function refresh() {
+    return query.refetch().unwrap().catch(showErrorToast);
+  }
+
+  if (currentData && !isRefused) return children(currentData, refresh);
   return (
     <Screen>
       <ScreenHeader title={title} onBack={onBack} />

@@ -1,4 +1,4 @@
-import { formatDocumentReference } from '../formatting';
+import { formatDocumentReference, formatStreet } from '../formatting';
 import { HousePicture } from './HousePicture';
 import { PortalHero } from './PortalHero';
 
@@ -10,7 +10,7 @@ export function ProposalHero({ proposal, onBack }) {
       company={company}
       picture={<HousePicture photo={property?.coverPhoto} />}
       eyebrow={formatDocumentReference('Proposal', proposal)}
-      title={property?.address ?? 'Your lighting proposal'}
+      title={property ? formatStreet(property.address) : 'Your lighting proposal'}
       subtitle={`Prepared for ${client.name}`}
       onBack={onBack}
     />

@@ -1,6 +1,7 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Type from 'lucide-react-native/icons/type';
 import { useController } from 'react-hook-form';
+import { View } from 'react-native';
 import {
   Card,
   ChipGroup,
@@ -17,7 +18,7 @@ const METHOD_OPTIONS = [
   { value: 'type', label: 'Type', icon: Type },
 ];
 
-/** The fields of `approvalSchema`. `ref` is the card, for scrolling to it. */
+/** The fields of `approvalSchema`. `ref` is the section, for scrolling to it. */
 export function SignatureForm({ form, hasTerms, ref }) {
   const { control, getValues } = form;
   const styles = useStyles();
@@ -26,38 +27,40 @@ export function SignatureForm({ form, hasTerms, ref }) {
   const isDrawn = method.value === 'draw';
 
   return (
-    <Section title="Your signature">
-      <Card ref={ref} style={styles.card}>
-        <ChipGroup
-          label="How to sign"
-          options={METHOD_OPTIONS}
-          value={method.value}
-          onChange={method.onChange}
-        />
-        {isDrawn && (
-          <Field error={fieldState.error?.message}>
-            <SignaturePad
-              strokes={strokes.value}
-              hasError={fieldState.invalid}
-              onUpdate={(update) => strokes.onChange(update(getValues(strokes.name)))}
-            />
-          </Field>
-        )}
-        <FormTextField
-          control={control}
-          name="signature.name"
-          label="Full name"
-          hint={isDrawn ? undefined : 'Your typed name is your signature.'}
-          autoComplete="name"
-          autoCapitalize="words"
-          autoCorrect={false}
-          enterKeyHint="done"
-        />
-        <Text variant="caption" color="textSecondary">
-          {`By approving, you agree to this proposal${hasTerms ? ' and its terms' : ''} and to signing electronically.`}
-        </Text>
-      </Card>
-    </Section>
+    <View ref={ref} collapsable={false}>
+      <Section title="Your signature">
+        <Card style={styles.card}>
+          <ChipGroup
+            label="How to sign"
+            options={METHOD_OPTIONS}
+            value={method.value}
+            onChange={method.onChange}
+          />
+          {isDrawn && (
+            <Field error={fieldState.error?.message}>
+              <SignaturePad
+                strokes={strokes.value}
+                hasError={fieldState.invalid}
+                onUpdate={(update) => strokes.onChange(update(getValues(strokes.name)))}
+              />
+            </Field>
+          )}
+          <FormTextField
+            control={control}
+            name="signature.name"
+            label="Full name"
+            hint={isDrawn ? undefined : 'Your typed name is your signature.'}
+            autoComplete="name"
+            autoCapitalize="words"
+            autoCorrect={false}
+            enterKeyHint="done"
+          />
+          <Text variant="caption" color="textSecondary">
+            {`By approving, you agree to this proposal${hasTerms ? ' and its terms' : ''} and to signing electronically.`}
+          </Text>
+        </Card>
+      </Section>
+    </View>
   );
 }
 

@@ -16,9 +16,9 @@ export function PortalHomeScreen() {
 
   return (
     <PortalQueryView query={query} title={company.name}>
-      {(home) => (
+      {(home, refresh) => (
         <PortalPage
-          onRefresh={query.refetch}
+          onRefresh={refresh}
           hero={
             <PortalHero
               company={home.company}

@@ -10,7 +10,7 @@ export function PortalInvoiceScreen({ route }) {
   useDocumentTitle(query.data && `Invoice #${query.data.number} · ${query.data.company.name}`);
   return (
     <PortalQueryView query={query} title="Invoice" onBack={goBack}>
-      {(invoice) => <InvoicePage invoice={invoice} onBack={goBack} onRefresh={query.refetch} />}
+      {(invoice, refresh) => <InvoicePage invoice={invoice} onBack={goBack} onRefresh={refresh} />}
     </PortalQueryView>
   );
 }

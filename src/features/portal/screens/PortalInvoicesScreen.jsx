@@ -1,12 +1,12 @@
 import Receipt from 'lucide-react-native/icons/receipt';
 import { api } from '../../../api/api';
 import { useTimeZone } from '../../../app/useProfile';
+import { formatDate } from '../../../lib/dates';
 import { formatCurrency } from '../../../lib/money';
 import { ROUTES } from '../../../navigation/routeNames';
 import { DocumentRow } from '../../documents/components/DocumentRow';
 import { getInvoiceStatus, isInvoiceUnpaid } from '../../documents/statuses';
 import { DocumentList } from '../components/DocumentList';
-import { formatInvoiceDate } from '../formatting';
 
 const EMPTY = {
   icon: Receipt,
@@ -30,7 +30,7 @@ export function PortalInvoicesScreen({ navigation }) {
           caption={
             isInvoiceUnpaid(invoice)
               ? `${formatCurrency(invoice.dueNow)} due now`
-              : formatInvoiceDate(invoice, timeZone)
+              : formatDate(invoice.sentAt, timeZone)
           }
           onPress={() => navigation.navigate(ROUTES.PortalInvoice, { invoiceId: invoice.id })}
         />

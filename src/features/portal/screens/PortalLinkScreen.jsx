@@ -19,7 +19,7 @@ function ExpiredLinkView() {
       <EmptyView
         icon={Link2Off}
         title="This link has expired"
-        message="Your proposals and invoices are still in your account. You can also ask your installer for a new link."
+        message="Find your proposals and invoices in your account, or ask your installer for a new link."
         action={{ label: isSignedIn ? 'Go to your account' : 'Sign in', onPress: openMain }}
       />
     </Screen>

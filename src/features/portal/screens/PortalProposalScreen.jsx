@@ -22,8 +22,8 @@ export function PortalProposalScreen({ route }) {
   const goBack = useBackAction();
   return (
     <PortalQueryView query={query} title="Proposal" onBack={goBack}>
-      {(proposal) => (
-        <ProposalContent proposal={proposal} onBack={goBack} onRefresh={query.refetch} />
+      {(proposal, refresh) => (
+        <ProposalContent proposal={proposal} onBack={goBack} onRefresh={refresh} />
       )}
     </PortalQueryView>
   );

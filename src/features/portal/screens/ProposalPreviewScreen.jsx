@@ -53,8 +53,8 @@ export function ProposalPreviewScreen({ navigation, route }) {
   const query = usePreviewProposalQuery({ id: route.params.estimateId });
   return (
     <PortalQueryView query={query} title="Preview" onBack={navigation.goBack}>
-      {(proposal) => (
-        <ProposalPreview proposal={proposal} onBack={navigation.goBack} onRefresh={query.refetch} />
+      {(proposal, refresh) => (
+        <ProposalPreview proposal={proposal} onBack={navigation.goBack} onRefresh={refresh} />
       )}
     </PortalQueryView>
   );
