@@ -3,8 +3,11 @@
  * responses contain or depend on it. Live events and the user's own mutations both use this table.
  */
 const ENTITY_TAGS = {
-  company: { tag: 'company', dependents: ['auth', 'estimates', 'invoices', 'dashboard', 'portal'] },
-  user: { tag: 'users', dependents: ['auth', 'jobs'] },
+  company: {
+    tag: 'company',
+    dependents: ['auth', 'estimates', 'invoices', 'dashboard', 'portal', 'search'],
+  },
+  user: { tag: 'users', dependents: ['auth', 'jobs', 'timeline'] },
   client: {
     tag: 'clients',
     dependents: [
@@ -16,6 +19,8 @@ const ENTITY_TAGS = {
       'jobs',
       'dashboard',
       'portal',
+      'search',
+      'timeline',
     ],
   },
   property: {
@@ -30,6 +35,7 @@ const ENTITY_TAGS = {
       'jobs',
       'dashboard',
       'portal',
+      'search',
     ],
   },
   measurement: { tag: 'measurements', dependents: ['properties'] },
@@ -50,21 +56,50 @@ const ENTITY_TAGS = {
   rooflineSearch: { tag: 'rooflines', dependents: [] },
   product: { tag: 'products', dependents: ['dashboard'] },
   projectType: { tag: 'projectTypes', dependents: ['projects', 'estimates', 'invoices'] },
-  project: { tag: 'projects', dependents: ['estimates', 'invoices', 'jobs'] },
-  opportunity: { tag: 'opportunities', dependents: ['clients', 'dashboard'] },
+  project: { tag: 'projects', dependents: ['estimates', 'invoices', 'jobs', 'search'] },
+  opportunity: { tag: 'opportunities', dependents: ['clients', 'dashboard', 'timeline'] },
   estimate: {
     tag: 'estimates',
-    dependents: ['clients', 'projects', 'opportunities', 'invoices', 'jobs', 'dashboard', 'portal'],
+    dependents: [
+      'clients',
+      'projects',
+      'opportunities',
+      'invoices',
+      'jobs',
+      'dashboard',
+      'portal',
+      'search',
+      'timeline',
+    ],
   },
   invoice: {
     tag: 'invoices',
-    dependents: ['clients', 'estimates', 'payments', 'jobs', 'dashboard', 'portal'],
+    dependents: [
+      'clients',
+      'estimates',
+      'payments',
+      'jobs',
+      'dashboard',
+      'portal',
+      'search',
+      'timeline',
+    ],
   },
   payment: {
     tag: 'payments',
-    dependents: ['clients', 'estimates', 'invoices', 'jobs', 'dashboard', 'portal'],
+    dependents: [
+      'clients',
+      'estimates',
+      'invoices',
+      'jobs',
+      'dashboard',
+      'portal',
+      'search',
+      'timeline',
+    ],
   },
-  job: { tag: 'jobs', dependents: ['estimates', 'invoices', 'dashboard', 'portal'] },
+  note: { tag: 'timeline', dependents: [] },
+  job: { tag: 'jobs', dependents: ['estimates', 'invoices', 'dashboard', 'portal', 'timeline'] },
 };
 
 /** Returns the tags that a change to `entityType` makes stale; none for an unknown type. */

@@ -7,6 +7,7 @@ import { measurementRoutes } from '../features/measurements/routes';
 import { moreTab } from '../features/more/routes';
 import { proposalPreviewRoute } from '../features/portal/routes';
 import { propertyRoutes } from '../features/properties/routes';
+import { searchRoutes } from '../features/search/routes';
 import { settingsRoutes } from '../features/settings/routes';
 import { RoleNavigator } from './RoleNavigator';
 
@@ -21,6 +22,7 @@ const STACK_ROUTES = [
   // One line per feature: the stack screens from its routes.js.
   ...measurementRoutes,
   ...settingsRoutes,
+  ...searchRoutes,
   ...clientRoutes,
   ...propertyRoutes,
   ...jobRoutes,

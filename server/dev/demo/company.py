@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 from dev.demo.households import HOUSEHOLDS
 from dev.demo.pipeline import load_pipeline_details
 from dev.demo.sales import load_household
+from dev.demo.timeline import load_timeline
 from eavelight.accounts.models import Role, User
 from eavelight.accounts.schemas import UserCreate
 from eavelight.accounts.service import create_member
@@ -82,3 +83,4 @@ def load_demo_company(runtime: Runtime) -> None:
             load_household(runtime, session, household, index, office.id, crew.id)
     backdate_history(runtime, admin.company_id)
     load_pipeline_details(runtime, admin.company_id)
+    load_timeline(runtime, admin.company_id, office.id)

@@ -36,6 +36,8 @@ from eavelight.projects.router import type_router as project_types_router
 from eavelight.proposals.router import router as proposals_router
 from eavelight.realtime.hub import EventHub
 from eavelight.realtime.router import router as events_router
+from eavelight.search.router import router as search_router
+from eavelight.timeline.router import router as timeline_router
 
 health_router = APIRouter()
 
@@ -69,6 +71,8 @@ ROUTERS = [
     payments_router,
     portal_router,
     dashboard_router,
+    search_router,
+    timeline_router,
     events_router,
 ]
 

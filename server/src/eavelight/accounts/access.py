@@ -9,6 +9,7 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.orm import Session
 
+from eavelight.accounts.actor import Actor, set_actor
 from eavelight.accounts.links import get_valid_link
 from eavelight.accounts.models import AccessLink, Role, User, UserSession
 from eavelight.accounts.sessions import decode_session_token, get_active_session
@@ -50,7 +51,10 @@ def get_bearer_token(credentials: HTTPAuthorizationCredentials | None) -> str:
 def open_user_context(runtime: ReservedRuntime, credentials: Credentials) -> Iterator[UserContext]:
     claims = decode_session_token(runtime.settings, get_bearer_token(credentials))
     with runtime.begin(claims.company_id) as session:
-        yield UserContext(runtime, session, get_active_session(session, claims.session_id))
+        user_session = get_active_session(session, claims.session_id)
+        user = user_session.user
+        set_actor(session, Actor(is_client=True) if user.client_id else Actor(member_id=user.id))
+        yield UserContext(runtime, session, user_session)
 
 
 def open_client_context(
@@ -64,11 +68,13 @@ def open_client_context(
             client_id = get_active_session(session, claims.session_id).user.client_id
             if client_id is None:
                 raise ForbiddenError(FORBIDDEN_MESSAGE)
+            set_actor(session, Actor(is_client=True))
             yield ClientContext(runtime, session, client_id)
     else:
         with runtime.begin(company_id=None) as session:
             link = get_valid_link(session, token)
         with runtime.begin(link.company_id) as session:
+            set_actor(session, Actor(is_client=True))
             yield ClientContext(runtime, session, link.client_id, link)
 
 

@@ -26,6 +26,14 @@ class Client(Versioned, CompanyRecord):
         create_company_key(),
         create_enum_check("status", ClientStatus),
         Index(None, "company_id", "sort_name", "id"),
+        # Without fastupdate, searches never scan a list of pending entries.
+        Index(
+            None,
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+            postgresql_with={"fastupdate": "off"},
+        ),
     )
 
     name: Mapped[str]

@@ -8,11 +8,14 @@ from sqlalchemy.orm import Session, selectinload
 from eavelight.accounts.service import revoke_client_access, sync_client_user
 from eavelight.clients.models import Client, ClientStatus, Property
 from eavelight.clients.schemas import ClientCountsOut, ClientCreate, ClientQuery, ClientUpdate
+from eavelight.clients.search import SORT_KEY, match_search_page
 from eavelight.core.errors import ConflictError
 from eavelight.core.pagination import RecordPage, paginate
 from eavelight.core.records import add_record, apply_changes, lock_record
-from eavelight.core.search import match_search, normalize_phone, normalize_text
+from eavelight.core.search import normalize_phone, normalize_text
 from eavelight.media.service import delete_client_media
+from eavelight.timeline.models import ActivityKind
+from eavelight.timeline.recording import record_activity
 
 # Tables whose foreign keys keep a client from being deleted, with their names for users.
 HISTORY_LABELS = {
@@ -24,13 +27,11 @@ HISTORY_LABELS = {
 
 def list_clients(session: Session, query: ClientQuery) -> RecordPage[Client]:
     statement = (
-        select(Client)
-        .where(match_search(Client.search_text, query.search))
-        .options(selectinload(Client.properties))
+        select(Client).where(match_search_page(query)).options(selectinload(Client.properties))
     )
     if query.status != "all":
         statement = statement.filter_by(status=query.status)
-    return paginate(session, statement, query, [Client.sort_name, Client.id])
+    return paginate(session, statement, query, SORT_KEY)
 
 
 def count_clients(session: Session) -> ClientCountsOut:
@@ -56,6 +57,7 @@ def create_client(session: Session, body: ClientCreate) -> Client:
     client = Client(**body.model_dump(exclude={"address"}))
     update_search_columns(client, [body.address] if body.address else [])
     add_record(session, client)
+    record_activity(session, ActivityKind.CLIENT_ADDED, client.id)
     sync_client_user(session, client.id, client.name, client.email)
     if body.address:
         add_record(session, Property(client_id=client.id, address=body.address))

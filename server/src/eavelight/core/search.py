@@ -19,10 +19,14 @@ def normalize_phone(text: str) -> str:
     return digits.removeprefix("1") if has_country_code else digits
 
 
+def parse_search(search: str) -> tuple[list[str], str]:
+    """Return the normalized words of `search`, and its digits if it looks like a phone number."""
+    phone_digits = normalize_phone(search) if PHONE_PATTERN.fullmatch(search) else ""
+    return normalize_text(search).split(), phone_digits
+
+
 def match_search(column: SQLColumnExpression[str], search: str) -> ColumnElement[bool]:
     """Match rows whose `column` holds every word of `search`, or its digits as a phone number."""
-    words = normalize_text(search).split()
+    words, phone_digits = parse_search(search)
     has_all_words = and_(true(), *(column.contains(word, autoescape=True) for word in words))
-    if PHONE_PATTERN.fullmatch(search) and (digits := normalize_phone(search)):
-        return or_(has_all_words, column.contains(digits))
-    return has_all_words
+    return or_(has_all_words, column.contains(phone_digits)) if phone_digits else has_all_words

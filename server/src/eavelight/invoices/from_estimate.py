@@ -53,8 +53,9 @@ def get_or_create_invoice(session: Session, estimate_id: UUID) -> Invoice:
         return invoice
     invoice = Invoice(paid=0)
     copy_estimate(estimate, invoice)
+    add_invoice(session, invoice)
     issue_invoice(session, invoice)
-    return add_invoice(session, invoice)
+    return invoice
 
 
 def lock_revisable_invoice(session: Session, change: Estimate) -> Invoice | None:

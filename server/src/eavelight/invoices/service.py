@@ -18,6 +18,8 @@ from eavelight.documents.service import build_document, edit_document
 from eavelight.invoices.models import Invoice, InvoiceStatus
 from eavelight.invoices.schemas import InvoiceCreate, InvoiceUpdate
 from eavelight.jobs.models import Job
+from eavelight.timeline.models import ActivityKind
+from eavelight.timeline.recording import record_document_activity
 
 SEND_INVOICE_MAIL = "send_invoice_mail"
 
@@ -55,6 +57,7 @@ def issue_invoice(session: Session, invoice: Invoice) -> None:
         default_due_date = get_today(company.time_zone) + timedelta(days=company.invoice_due_days)
         invoice.due_date = invoice.due_date or default_due_date
         invoice.sent_at = get_now()
+        record_document_activity(session, ActivityKind.INVOICE_ISSUED, invoice)
     invoice.status = derive_status(invoice)
 
 
@@ -105,6 +108,8 @@ def void_invoice(session: Session, invoice_id: UUID) -> Invoice:
             f"{format_currency(invoice.paid)} has been paid. Reverse the payments first.",
             code="invoice_has_payments",
         )
-    invoice.voided_at = invoice.voided_at or get_now()
+    if invoice.voided_at is None:
+        invoice.voided_at = get_now()
+        record_document_activity(session, ActivityKind.INVOICE_VOIDED, invoice)
     invoice.status = derive_status(invoice)
     return invoice

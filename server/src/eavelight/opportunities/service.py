@@ -10,6 +10,8 @@ from eavelight.core.pagination import RecordPage, paginate
 from eavelight.core.records import add_record, lock_record
 from eavelight.opportunities.models import CLOSED_STAGES, Opportunity, Stage, StageChange
 from eavelight.opportunities.schemas import OpportunityQuery, StageTotalOut
+from eavelight.timeline.models import ActivityKind
+from eavelight.timeline.recording import record_activity
 
 DECLINED_REASON = "Declined the proposal"
 
@@ -58,6 +60,7 @@ def create_opportunity(
     opportunity = Opportunity(client_id=client_id, property_id=property_id, owner_id=user_id)
     add_record(session, opportunity)
     record_stage_change(session, opportunity, user_id)
+    record_activity(session, ActivityKind.LEAD_ADDED, client_id, opportunity.id)
     return opportunity
 
 
@@ -78,6 +81,14 @@ def move_opportunity(
     if stage in CLOSED_STAGES:
         opportunity.follow_up_date = None
     record_stage_change(session, opportunity, user_id)
+    record_activity(
+        session,
+        ActivityKind.STAGE_CHANGED,
+        opportunity.client_id,
+        opportunity.id,
+        opportunity.lost_reason,
+        stage=stage,
+    )
 
 
 def follow_estimate(

@@ -12,8 +12,14 @@ from eavelight.invoices.service import check_not_void, set_paid
 from eavelight.payments.models import Payment, PaymentKind, PaymentMethod, PaymentStatus
 from eavelight.payments.revenue import match_revenue_month
 from eavelight.payments.schemas import PaymentCreate, PaymentQuery
+from eavelight.timeline.models import ActivityKind
+from eavelight.timeline.recording import record_document_activity
 
 SORT_KEY = (Payment.at, Payment.id)
+ACTIVITY_KINDS = {
+    PaymentKind.PAYMENT: ActivityKind.PAYMENT_RECEIVED,
+    PaymentKind.REVERSAL: ActivityKind.PAYMENT_REVERSED,
+}
 
 
 def select_payments(**columns: UUID) -> Select[Payment]:
@@ -49,6 +55,15 @@ def append_payment(session: Session, invoice: Invoice, payment: Payment) -> Paym
         )
     ).one()
     set_paid(session, invoice, int(paid))
+    record_document_activity(
+        session,
+        ACTIVITY_KINDS[payment.kind],
+        invoice,
+        payment.note,
+        amount=abs(payment.amount),
+        method=payment.method,
+        balance=invoice.balance,
+    )
     return payment
 
 

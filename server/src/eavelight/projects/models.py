@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from eavelight.clients.models import Client
 from eavelight.core.events import Event
 from eavelight.core.models import CompanyRecord, Versioned, create_company_key, create_reference
 
@@ -33,6 +34,7 @@ class Project(CompanyRecord):
     client_id: Mapped[UUID] = mapped_column(index=True)
     project_type_id: Mapped[UUID | None]
 
+    client: Mapped[Client] = relationship(viewonly=True)
     project_type: Mapped[ProjectType | None] = relationship(viewonly=True, lazy="joined")
 
     def describe_change(self) -> Event:

@@ -17,6 +17,8 @@ from eavelight.media.service import attach_media, store_image
 from eavelight.opportunities.models import Stage
 from eavelight.proposals.schemas import ProposalApproval, SignatureIn
 from eavelight.proposals.signature import draw_signature
+from eavelight.timeline.models import ActivityKind
+from eavelight.timeline.recording import record_document_activity
 
 
 def select_extras(estimate: Estimate, selected_indexes: list[int]) -> None:
@@ -74,6 +76,9 @@ def approve_proposal(
         check_not_superseded(session, original)
         original.superseded_by_estimate_id = estimate.id
     estimate.status = EstimateStatus.APPROVED
+    record_document_activity(
+        session, ActivityKind.ESTIMATE_SIGNED, estimate, signer_name=approval.signature.name
+    )
     sync_opportunity(session, estimate, Stage.WON)
     revise_invoice(session, estimate)
     create_missing_jobs(

@@ -16,6 +16,8 @@ from eavelight.invoices.from_estimate import lock_revisable_invoice
 from eavelight.invoices.queries import find_estimate_invoice
 from eavelight.opportunities.models import Stage
 from eavelight.proposals.schemas import ProposalContentOut, ProposalOut
+from eavelight.timeline.models import ActivityKind
+from eavelight.timeline.recording import record_document_activity
 
 SEND_PROPOSAL_MAIL = "send_proposal_mail"
 
@@ -44,6 +46,7 @@ def open_proposal(session: Session, estimate: Estimate) -> None:
         estimate.sent_at = get_now()
         estimate.viewed_at = estimate.declined_at = None
         estimate.decline_reason = ""
+        record_document_activity(session, ActivityKind.ESTIMATE_SENT, estimate)
 
 
 def send_proposal(
@@ -65,6 +68,7 @@ def mark_viewed(session: Session, estimate_id: UUID) -> None:
     if estimate.status == EstimateStatus.SENT:
         estimate.status = EstimateStatus.VIEWED
         estimate.viewed_at = get_now()
+        record_document_activity(session, ActivityKind.ESTIMATE_VIEWED, estimate)
 
 
 def decline_proposal(session: Session, estimate_id: UUID, reason: str) -> Estimate:
@@ -75,6 +79,7 @@ def decline_proposal(session: Session, estimate_id: UUID, reason: str) -> Estima
     estimate.status = EstimateStatus.DECLINED
     estimate.declined_at = get_now()
     estimate.decline_reason = reason
+    record_document_activity(session, ActivityKind.ESTIMATE_DECLINED, estimate, reason)
     awaiting_alternative = session.scalar(
         select(Estimate).where(
             Estimate.opportunity_id == estimate.opportunity_id,

@@ -16,6 +16,7 @@ import { JobRow } from '../../jobs/components/JobRow';
 import { OpportunityRow } from '../../pipeline/components/OpportunityRow';
 import { PropertyPhotos } from '../../properties/components/PropertyPhotos';
 import { PropertyRow } from '../../properties/components/PropertyRow';
+import { ClientTimeline } from '../../timeline/components/ClientTimeline';
 import { useClientNavigation } from '../hooks/useClientNavigation';
 
 /** `addAction` is the empty state's action, and a button below the rows once there are some. */
@@ -155,6 +156,7 @@ function PhotosTab({ client }) {
 /** The tabs of the client screen. `Content` receives `{ client, onSelectTab }`. */
 export const CLIENT_TABS = [
   { value: 'properties', label: 'Properties', Content: PropertiesTab },
+  { value: 'timeline', label: 'Timeline', Content: ClientTimeline },
   { value: 'opportunities', label: 'Opportunities', Content: OpportunitiesTab },
   { value: 'estimates', label: 'Estimates', Content: EstimatesTab },
   { value: 'invoices', label: 'Invoices', Content: InvoicesTab },

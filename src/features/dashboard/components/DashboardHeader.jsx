@@ -1,6 +1,7 @@
 import { useProfile } from '../../../app/useProfile';
 import { ScreenHeader } from '../../../design-system';
 import { getHour } from '../../../lib/dates';
+import { SearchButton } from '../../search/components/SearchButton';
 
 function getGreeting(hour) {
   if (hour < 12) return 'Good morning';
@@ -14,6 +15,7 @@ export function DashboardHeader() {
     <ScreenHeader
       title={`${getGreeting(getHour(new Date(), company.timeZone))}, ${firstName}`}
       subtitle={company.name}
+      actions={<SearchButton />}
     />
   );
 }

@@ -1,0 +1,21 @@
+"""Who a transaction acts for. A background task or a webhook has no actor."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+
+@dataclass(frozen=True)
+class Actor:
+    member_id: UUID | None = None
+    is_client: bool = False
+
+
+def set_actor(session: Session, actor: Actor) -> None:
+    session.info["actor"] = actor
+
+
+def get_actor(session: Session) -> Actor:
+    actor: Actor = session.info.get("actor", Actor())
+    return actor
