@@ -1,21 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import Ruler from 'lucide-react-native/icons/ruler';
-import { useListMeasurementsQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
-import { useTimeZone } from '../../../app/useProfile';
-import { Card, EmptyView, ListSkeleton, MenuGroup, MenuRow } from '../../../design-system';
-import { formatDate } from '../../../lib/dates';
+import { Card, EmptyView, ListSkeleton } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
-import { formatFeet, formatLineCount } from '../lengths';
-import { MeasurementThumbnail } from './MeasurementThumbnail';
-
-const MAX_PAGE_SIZE = 200;
+import { usePropertyMeasurements } from '../hooks/usePropertyMeasurements';
+import { MeasurementRows } from './MeasurementRows';
 
 /** A property's saved measurements, newest first. Each opens in QuickMeasure. */
 export function MeasurementList({ propertyId }) {
   const navigation = useNavigation();
-  const timeZone = useTimeZone();
-  const query = useListMeasurementsQuery({ propertyId, limit: MAX_PAGE_SIZE });
+  const query = usePropertyMeasurements(propertyId);
 
   function openQuickMeasure(measurementId) {
     navigation.navigate(ROUTES.QuickMeasure, { propertyId, measurementId });
@@ -35,17 +29,7 @@ export function MeasurementList({ propertyId }) {
             />
           </Card>
         ) : (
-          <MenuGroup>
-            {items.map((measurement) => (
-              <MenuRow
-                key={measurement.id}
-                leading={<MeasurementThumbnail measurement={measurement} />}
-                title={formatFeet(measurement.totalFeet)}
-                subtitle={`${formatLineCount(measurement.lines.length)} · ${formatDate(measurement.createdAt, timeZone)}`}
-                onPress={() => openQuickMeasure(measurement.id)}
-              />
-            ))}
-          </MenuGroup>
+          <MeasurementRows measurements={items} onSelect={openQuickMeasure} />
         )
       }
     </QueryView>

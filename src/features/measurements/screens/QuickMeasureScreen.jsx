@@ -6,6 +6,7 @@ import { DarkThemeScope, Screen, ScreenHeader } from '../../../design-system';
 import { PhotoChooser } from '../../tracing/components/PhotoChooser';
 import { PropertyChooser } from '../../tracing/components/PropertyChooser';
 import { MeasurementEditor } from '../components/MeasurementEditor';
+import { SavedMeasurementsSection } from '../components/SavedMeasurementsSection';
 
 function QuickMeasureContent({ navigation, params: { measurementId, propertyId, photoKey } }) {
   // The editor keeps the records that it opened with, so a live update never replaces a trace.
@@ -42,7 +43,12 @@ function QuickMeasureContent({ navigation, params: { measurementId, propertyId, 
           <PhotoChooser
             property={property}
             onSelect={(selectedPhoto) => setSubject({ property, photo: selectedPhoto })}
-          />
+          >
+            <SavedMeasurementsSection
+              propertyId={propertyId}
+              onSelect={(id) => navigation.setParams({ measurementId: id })}
+            />
+          </PhotoChooser>
         )}
       </QueryView>
     );

@@ -22,6 +22,7 @@ const MEASUREMENT = {
   references: [{ name: 'Garage', points: DOOR_POINTS, feet: 16, heightFeet: null }],
   lines: [{ name: 'Eave', points: EAVE_POINTS, overrideFeet: null, referenceIndex: 0, feet: 40 }],
   totalFeet: 40,
+  createdAt: '2026-11-02T15:00:00Z',
 };
 const NEW_PARAMS = { propertyId: PROPERTY.id, photoKey: PHOTO.key };
 const SAVED_PARAMS = { measurementId: MEASUREMENT.id };
@@ -31,6 +32,7 @@ function renderQuickMeasure(params, routes) {
     params,
     routes: {
       'GET /properties/:id': PROPERTY,
+      'GET /measurements': { items: [MEASUREMENT], nextCursor: null },
       'GET /measurements/:id': MEASUREMENT,
       'POST /measurements': MEASUREMENT,
       'PATCH /measurements/:id': MEASUREMENT,
@@ -157,6 +159,14 @@ it("shows the server's message when the measurement is gone", async () => {
   });
 
   expect(screen.getByText('Measurement not found')).toBeOnTheScreen();
+});
+
+it("reopens one of the property's saved measurements", async () => {
+  await renderQuickMeasure({ propertyId: PROPERTY.id });
+
+  await pressButton(/1 line · Nov 2, 2026/);
+
+  expect(await screen.findByRole('button', { name: 'Eave, 40 ft' })).toBeOnTheScreen();
 });
 
 it('asks for a photo when the property has none', async () => {

@@ -20,8 +20,8 @@ import {
 } from '../../../design-system';
 import { PhotoSourceSheet } from '../../properties/components/PhotoSourceSheet';
 
-/** Picks one of the property's photos, or adds one to it. Calls `onSelect(media)`. */
-export function PhotoChooser({ property, onSelect }) {
+/** Picks or adds a photo of `property`, and calls `onSelect(media)`. `children` follow the photos. */
+export function PhotoChooser({ property, onSelect, children }) {
   const styles = useStyles();
   const getMediaUrl = useMediaUrl();
   const { pickAndUploadPhoto, isUploading } = usePhotoUpload();
@@ -67,6 +67,7 @@ export function PhotoChooser({ property, onSelect }) {
             </View>
           </Section>
         )}
+        {children}
         <Notice
           icon={Focus}
           title="Shoot straight on"

@@ -26,12 +26,12 @@ export function ShapeLabel({ shape, label, color, isDashed, isSelected, size, tr
   const animatedStyle = useAnimatedStyle(() => {
     const points = projectShape(shape, transform.get(), drag.get());
     const [x, y] = findAnchor(points, shape.kind, isDashed);
-    const isVisible = width > 0 && x >= 0 && x <= size.width;
+    const isVisible = width > 0 && x >= 0 && x <= size.width && y >= 0;
     return {
       opacity: isVisible ? 1 : 0,
       transform: [
         { translateX: clamp(x - width / 2, 0, size.width - width) },
-        { translateY: isDashed ? y + GAP : y - GAP - height },
+        { translateY: isDashed || y < GAP + height ? y + GAP : y - GAP - height },
       ],
     };
   });
