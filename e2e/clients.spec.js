@@ -5,6 +5,23 @@ async function openClient(page, name) {
   await page.getByRole('button', { name }).click();
 }
 
+/** Playwright's touchscreen can only tap, so this sends touch events through DevTools. */
+async function swipeLeft(locator) {
+  const page = locator.page();
+  const session = await page.context().newCDPSession(page);
+  await locator.click({ trial: true });
+  const box = await locator.boundingBox();
+  const y = box.y + box.height / 2;
+
+  for (let offset = 0; offset <= 200; offset += 20) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: offset === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: box.x + 250 - offset, y }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 async function createInvoicedClient(api, name) {
   const client = await api.post('/clients', { name });
   const items = [{ description: 'C9 roofline lights', qty: 100, unitPrice: 500 }];
@@ -71,4 +88,17 @@ test('offers Inactive when an invoice blocks deleting a client', async ({ api, o
   await page.getByRole('button', { name: 'Mark Inactive' }).click();
 
   await expect.poll(() => api.get('/clients/counts')).toEqual({ active: 0, inactive: 1 });
+});
+
+test('reveals Call and Text when a client is swiped', async ({ api, openApp, page }) => {
+  await api.post('/clients', { name: 'Dana Whitfield', phone: '(555) 010-0199' });
+  await openApp(api);
+  await page.getByRole('tab', { name: 'Clients' }).click();
+  const row = page.getByRole('button', { name: 'Dana Whitfield' });
+
+  await swipeLeft(row);
+
+  await expect(page.getByRole('button', { name: 'Call' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Text' })).toBeVisible();
+  await expect(row).toBeVisible();
 });

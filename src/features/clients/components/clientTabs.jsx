@@ -43,7 +43,7 @@ function PropertiesTab({ client }) {
       empty={{
         icon: House,
         title: 'No properties yet',
-        message: 'Add the address and a photo to measure the roof.',
+        message: 'Add the address to get started.',
       }}
     />
   );

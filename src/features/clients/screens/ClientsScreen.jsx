@@ -21,6 +21,9 @@ const STATUS_OPTIONS = [
   { value: 'all', label: 'All' },
 ];
 
+// Wraps the title into two lines of similar length.
+const BALANCED_TITLE_STYLE = { alignSelf: 'center', maxWidth: 250 };
+
 function renderClient({ item }) {
   return <ClientRow client={item} />;
 }
@@ -55,6 +58,7 @@ export function ClientsScreen({ navigation }) {
     return {
       icon: Users,
       title: 'No clients yet. Add your first client.',
+      style: BALANCED_TITLE_STYLE,
       action: { label: 'Add client', icon: Plus, onPress: openNewClient },
     };
   }
