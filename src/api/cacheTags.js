@@ -7,7 +7,7 @@ const ENTITY_TAGS = {
     tag: 'company',
     dependents: ['auth', 'estimates', 'invoices', 'dashboard', 'portal', 'search'],
   },
-  user: { tag: 'users', dependents: ['auth', 'jobs', 'timeline'] },
+  user: { tag: 'users', dependents: ['auth', 'opportunities', 'dashboard', 'jobs', 'timeline'] },
   client: {
     tag: 'clients',
     dependents: [

@@ -1,10 +1,11 @@
 import { clientRoutes, clientsTab } from '../features/clients/routes';
-import { dashboardTab } from '../features/dashboard/routes';
+import { dashboardRoutes, dashboardTab } from '../features/dashboard/routes';
 import { estimateRoutes } from '../features/estimates/routes';
 import { invoiceRoutes } from '../features/invoices/routes';
 import { jobRoutes } from '../features/jobs/routes';
 import { measurementRoutes } from '../features/measurements/routes';
 import { moreTab } from '../features/more/routes';
+import { pipelineRoutes, pipelineTab } from '../features/pipeline/routes';
 import { proposalPreviewRoute } from '../features/portal/routes';
 import { propertyRoutes } from '../features/properties/routes';
 import { searchRoutes } from '../features/search/routes';
@@ -15,11 +16,14 @@ const TABS = [
   // In tab bar order.
   dashboardTab,
   clientsTab,
+  pipelineTab,
   moreTab,
 ];
 
 const STACK_ROUTES = [
   // One line per feature: the stack screens from its routes.js.
+  ...dashboardRoutes,
+  ...pipelineRoutes,
   ...measurementRoutes,
   ...settingsRoutes,
   ...searchRoutes,

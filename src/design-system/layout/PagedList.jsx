@@ -35,6 +35,7 @@ export function PagedList({
   renderItem,
   keyExtractor = getItemId,
   header,
+  rowStyle,
   isLoading = false,
   isLoadingMore = false,
   isFiltered = false,
@@ -72,7 +73,7 @@ export function PagedList({
         data={items}
         keyExtractor={keyExtractor}
         renderItem={(info) => (
-          <StaggeredEntry index={info.index} style={styles.row}>
+          <StaggeredEntry index={info.index} style={[styles.row, rowStyle]}>
             {renderItem(info)}
           </StaggeredEntry>
         )}

@@ -1,6 +1,8 @@
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import { ROUTES } from '../../navigation/routeNames';
 import { DashboardScreen } from './screens/DashboardScreen';
+import { JobListScreen } from './screens/JobListScreen';
+import { MonthlyPaymentsScreen } from './screens/MonthlyPaymentsScreen';
 
 export const dashboardTab = {
   name: ROUTES.Dashboard,
@@ -8,3 +10,8 @@ export const dashboardTab = {
   title: 'Dashboard',
   icon: LayoutDashboard,
 };
+
+export const dashboardRoutes = [
+  { name: ROUTES.JobList, component: JobListScreen },
+  { name: ROUTES.MonthlyPayments, component: MonthlyPaymentsScreen },
+];

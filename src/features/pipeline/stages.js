@@ -1,26 +1,65 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import Send from 'lucide-react-native/icons/send';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trophy from 'lucide-react-native/icons/trophy';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { countDaysUntil } from '../../lib/dates';
 
 /** In board order. */
 export const STAGES = [
-  { value: 'new', label: 'New Lead', tone: 'primary', icon: Sparkles },
-  { value: 'contacted', label: 'Contacted', tone: 'info', icon: PhoneCall },
-  { value: 'estimate_sent', label: 'Estimate Sent', tone: 'warning', icon: Send },
-  { value: 'won', label: 'Won', tone: 'success', icon: Trophy },
-  { value: 'lost', label: 'Lost', tone: 'neutral', icon: CircleX },
+  {
+    value: 'new',
+    label: 'New Lead',
+    tone: 'primary',
+    icon: UserPlus,
+    isOpen: true,
+    emptyMessage: 'Add a lead when someone asks about lights.',
+  },
+  {
+    value: 'contacted',
+    label: 'Contacted',
+    tone: 'info',
+    icon: PhoneCall,
+    isOpen: true,
+    emptyMessage: "Hold a card and drag it here once you've spoken.",
+  },
+  {
+    value: 'estimate_sent',
+    label: 'Estimate Sent',
+    tone: 'warning',
+    icon: Send,
+    isOpen: true,
+    emptyMessage: 'Leads move here when you send their proposal.',
+  },
+  {
+    value: 'won',
+    label: 'Won',
+    tone: 'success',
+    icon: Trophy,
+    isOpen: false,
+    emptyMessage: 'Leads move here when the client signs.',
+  },
+  {
+    value: 'lost',
+    label: 'Lost',
+    tone: 'neutral',
+    icon: CircleX,
+    isOpen: false,
+    emptyMessage: "Leads that don't go ahead are kept here, with the reason.",
+  },
 ];
 
-export function getStage(value) {
-  return STAGES.find((stage) => stage.value === value);
+export function getStageIndex(value) {
+  return STAGES.findIndex((stage) => stage.value === value);
 }
 
-/** "Since today", "1 day" or "12 days". */
+export function getStage(value) {
+  return STAGES[getStageIndex(value)];
+}
+
+/** "Since today", "1 day in stage" or "12 days in stage". */
 export function formatDaysInStage(stageChangedAt, timeZone) {
   const dayCount = -countDaysUntil(stageChangedAt, timeZone);
   if (dayCount <= 0) return 'Since today';
-  return dayCount === 1 ? '1 day' : `${dayCount} days`;
+  return `${dayCount} ${dayCount === 1 ? 'day' : 'days'} in stage`;
 }

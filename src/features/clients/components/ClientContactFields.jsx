@@ -1,6 +1,7 @@
 import { FormTextField } from '../../../design-system';
 
-export function ClientContactFields({ form }) {
+/** With `isContactRequired`, the form needs a phone number or an email address. */
+export function ClientContactFields({ form, isContactRequired = false }) {
   return (
     <>
       <FormTextField
@@ -18,7 +19,8 @@ export function ClientContactFields({ form }) {
         control={form.control}
         name="phone"
         label="Phone"
-        optional
+        optional={!isContactRequired}
+        hint={isContactRequired ? 'A phone number or an email is enough.' : undefined}
         inputMode="tel"
         autoComplete="tel"
       />
@@ -26,7 +28,7 @@ export function ClientContactFields({ form }) {
         control={form.control}
         name="email"
         label="Email"
-        optional
+        optional={!isContactRequired}
         hint="Proposals and invoices are sent here."
         inputMode="email"
         autoComplete="email"

@@ -1,7 +1,4 @@
 import FilePlus from 'lucide-react-native/icons/file-plus';
-import Mail from 'lucide-react-native/icons/mail';
-import MessageSquare from 'lucide-react-native/icons/message-square';
-import Phone from 'lucide-react-native/icons/phone';
 import { View } from 'react-native';
 import { useMediaUrl } from '../../../api/useMediaUrl';
 import {
@@ -16,9 +13,9 @@ import {
 } from '../../../design-system';
 import { formatPhone } from '../../../lib/phone';
 import { findHousePhoto } from '../clientSummary';
-import { callClient, emailClient, textClient } from '../contactActions';
 import { useClientNavigation } from '../hooks/useClientNavigation';
 import { ClientBalanceCard } from './ClientBalanceCard';
+import { ContactActionRow } from './ContactActionRow';
 
 export function ClientHero({ client, onPressBalance }) {
   const styles = useStyles();
@@ -51,30 +48,9 @@ export function ClientHero({ client, onPressBalance }) {
         ))}
         {client.status === 'inactive' && <Badge label="Inactive" style={styles.badge} />}
       </View>
-      <View style={styles.actions}>
-        <QuickAction
-          icon={Phone}
-          label="Call"
-          tone="success"
-          disabled={!phone}
-          onPress={() => callClient(client)}
-        />
-        <QuickAction
-          icon={MessageSquare}
-          label="Text"
-          tone="info"
-          disabled={!phone}
-          onPress={() => textClient(client)}
-        />
-        <QuickAction
-          icon={Mail}
-          label="Email"
-          tone="warning"
-          disabled={!email}
-          onPress={() => emailClient(client)}
-        />
+      <ContactActionRow client={client}>
         <QuickAction icon={FilePlus} label="New estimate" onPress={openNewEstimate} />
-      </View>
+      </ContactActionRow>
       <ClientBalanceCard clientId={client.id} onPress={onPressBalance} />
       {Boolean(notes) && (
         <Card style={styles.notes}>
@@ -94,6 +70,5 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   avatar: { marginBottom: spacing.md },
   text: { maxWidth: '100%' },
   badge: { marginTop: spacing.sm },
-  actions: { flexDirection: 'row', marginVertical: spacing.xs },
   notes: { gap: 2, paddingVertical: spacing.md },
 }));

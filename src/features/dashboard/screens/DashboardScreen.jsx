@@ -1,40 +1,24 @@
-import Wallet from 'lucide-react-native/icons/wallet';
-import { View } from 'react-native';
-import { useGetDashboardQuery } from '../../../api/api';
+import { addTagTypes as allTags, useGetDashboardQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
-import { MenuGroup, MenuRow, MetricTile, Screen, ScrollContent } from '../../../design-system';
-import { formatCurrency } from '../../../lib/money';
-import { ROUTES } from '../../../navigation/routeNames';
-import { STAGES } from '../../pipeline/stages';
+import { useRefreshWithTags } from '../../../api/useRefreshWithTags';
+import { Screen, ScrollContent } from '../../../design-system';
 import { DashboardHeader } from '../components/DashboardHeader';
+import { DashboardSkeleton } from '../components/DashboardSkeleton';
+import { DASHBOARD_CARDS } from '../dashboardCards';
 
-export function DashboardScreen({ navigation }) {
+export function DashboardScreen() {
   const query = useGetDashboardQuery();
+  const refreshQueries = useRefreshWithTags(query, allTags);
+
   return (
     <Screen>
       <DashboardHeader />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<DashboardSkeleton />}>
         {(dashboard) => (
-          <ScrollContent onRefresh={query.refetch}>
-            <View style={{ flexDirection: 'row' }}>
-              <MetricTile
-                label="Outstanding balance"
-                value={formatCurrency(dashboard.outstandingBalance)}
-                icon={Wallet}
-                onPress={() => navigation.navigate(ROUTES.Invoices, { status: 'unpaid' })}
-              />
-            </View>
-            <MenuGroup title="Pipeline">
-              {STAGES.map(({ value, label, icon, tone }) => (
-                <MenuRow
-                  key={value}
-                  title={label}
-                  icon={icon}
-                  tone={tone}
-                  value={dashboard.pipelineCounts[value]}
-                />
-              ))}
-            </MenuGroup>
+          <ScrollContent onRefresh={refreshQueries}>
+            {DASHBOARD_CARDS.map(({ key, Card }) => (
+              <Card key={key} dashboard={dashboard} />
+            ))}
           </ScrollContent>
         )}
       </QueryView>

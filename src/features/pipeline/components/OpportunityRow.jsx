@@ -3,21 +3,22 @@ import { View } from 'react-native';
 import { Card, createThemedStyles, Text } from '../../../design-system';
 import { formatCurrency } from '../../../lib/money';
 import { ROUTES } from '../../../navigation/routeNames';
-import { HouseThumbnail } from './HouseThumbnail';
+import { PropertyThumbnail } from '../../properties/components/PropertyThumbnail';
+import { FollowUpBadge } from './FollowUpBadge';
 import { StageBadge } from './StageBadge';
 
 /** A list card that opens the opportunity. */
 export function OpportunityRow({ opportunity }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { id, client, property, stage, value } = opportunity;
+  const { id, client, property, stage, value, followUpDate } = opportunity;
 
   return (
     <Card
       onPress={() => navigation.navigate(ROUTES.OpportunityDetail, { opportunityId: id })}
       style={styles.card}
     >
-      <HouseThumbnail property={property} size={64} />
+      <PropertyThumbnail property={property} size={68} />
       <View style={styles.body}>
         <View style={styles.titleRow}>
           <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
@@ -34,6 +35,7 @@ export function OpportunityRow({ opportunity }) {
         </Text>
         <View style={styles.badges}>
           <StageBadge stage={stage} />
+          {followUpDate && <FollowUpBadge date={followUpDate} />}
         </View>
       </View>
     </Card>

@@ -1,0 +1,46 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Signature from 'lucide-react-native/icons/signature';
+import { ROUTES } from '../../navigation/routeNames';
+
+/** The "Needs attention" rows, most urgent first. `countField` is a field of the dashboard. */
+const ATTENTION_ITEMS = [
+  {
+    title: 'Overdue invoices',
+    countField: 'overdueInvoiceCount',
+    icon: CircleAlert,
+    tone: 'danger',
+    route: ROUTES.Invoices,
+    params: { status: 'overdue' },
+  },
+  {
+    title: 'Follow-ups due',
+    countField: 'dueFollowUpCount',
+    icon: Bell,
+    tone: 'warning',
+    route: ROUTES.FollowUps,
+  },
+  {
+    title: 'Unsigned proposals',
+    countField: 'awaitingEstimateCount',
+    icon: Signature,
+    tone: 'primary',
+    route: ROUTES.Estimates,
+    params: { status: 'awaiting' },
+  },
+  {
+    title: 'Unscheduled jobs',
+    countField: 'unscheduledJobCount',
+    icon: CalendarClock,
+    tone: 'info',
+    route: ROUTES.JobList,
+    params: { filter: 'unscheduled' },
+  },
+];
+
+export function getAttentionItems(dashboard) {
+  return ATTENTION_ITEMS.map((item) => ({ ...item, count: dashboard[item.countField] })).filter(
+    (item) => item.count > 0,
+  );
+}

@@ -1,0 +1,18 @@
+import { AttentionCard } from './components/AttentionCard';
+import { PipelineCard } from './components/PipelineCard';
+import { RevenueCard } from './components/RevenueCard';
+import { SetupCard } from './components/SetupCard';
+import { Shortcuts } from './components/Shortcuts';
+import { SummaryTiles } from './components/SummaryTiles';
+import { TodayJobsCard } from './components/TodayJobsCard';
+
+/** In screen order. Each card gets `{ dashboard }`, and may render nothing. */
+export const DASHBOARD_CARDS = [
+  { key: 'setup', Card: SetupCard },
+  { key: 'summary', Card: SummaryTiles },
+  { key: 'shortcuts', Card: Shortcuts },
+  { key: 'attention', Card: AttentionCard },
+  { key: 'pipeline', Card: PipelineCard },
+  { key: 'todayJobs', Card: TodayJobsCard },
+  { key: 'revenue', Card: RevenueCard },
+];
