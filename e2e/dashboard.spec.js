@@ -5,17 +5,13 @@ import {
   createSentEstimate,
 } from './support/sales';
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
-
 /** Opens the list behind a figure, checks its rows in order, and returns to the dashboard. */
 async function expectList(page, figureName, rowPattern, expectedRows) {
-  await pressButton(page, figureName);
+  await page.getByRole('button', { name: figureName }).click();
   await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
   await expect(page.getByRole('button', { name: rowPattern })).toContainText(expectedRows);
   await expect(page.getByRole('button', { name: rowPattern })).toHaveCount(expectedRows.length);
-  await pressButton(page, 'Back');
+  await page.getByRole('button', { name: 'Back' }).click();
 }
 
 test('agrees with the invoices and payments behind its amounts', async ({ api, openApp, page }) => {
@@ -70,7 +66,7 @@ test('opens the column behind each pipeline figure', async ({ api, openApp, page
     ['Contacted', '$0.00', 'Sam Nguyen'],
     ['Estimate Sent', '$400.00', 'Bea Kowalski'],
   ]) {
-    await pressButton(page, `${label}, 1, ${value}`);
+    await page.getByRole('button', { name: `${label}, 1, ${value}` }).click();
     const cards = page
       .getByRole('region', { name: label })
       .getByRole('button', { name: /Since today/ });

@@ -7,6 +7,7 @@ from eavelight.core.clock import get_day_bounds, get_today
 from eavelight.jobs.models import Job
 from eavelight.payments.models import Payment
 from eavelight.payments.revenue import add_months
+from tests.support.queries import count_queries
 from tests.support.records import (
     create_approved_estimate,
     create_estimate,
@@ -133,3 +134,15 @@ def test_dashboard_excludes_other_companies(admin, other_company):
     record_payment(other_company.admin, create_invoice(other_company.admin), 100)
 
     assert admin.get("/dashboard") == empty_dashboard
+
+
+@pytest.mark.parametrize("path", ["/dashboard", "/opportunities", "/opportunities/totals"])
+def test_query_count_does_not_grow_with_rows(company, path):
+    create_approved_estimate(company)
+    expected_count = count_queries(company, path)
+
+    for index in range(3):
+        create_lead(company.admin, address=f"{index} Elm St")
+        record_payment(company.admin, create_invoice(company.admin), 100)
+
+    assert count_queries(company, path) == expected_count

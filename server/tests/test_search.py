@@ -1,7 +1,8 @@
 import pytest
-from sqlalchemy import event, insert, text
+from sqlalchemy import insert, text
 
 from eavelight.clients.models import Client
+from tests.support.queries import count_queries
 from tests.support.records import create_client, create_estimate, create_invoice, create_property
 
 SEARCH_ALL_IDS = text("SELECT search_client_ids(:patterns, NULL, NULL, NULL, NULL, 100)")
@@ -27,18 +28,6 @@ def insert_clients(company, names):
     rows = [{"name": name, "sort_name": name, "search_text": name} for name in names]
     with company.runtime.begin(company.id) as session:
         session.execute(insert(Client), rows)
-
-
-def count_search_queries(company, search):
-    statements = []
-
-    def add_statement(connection, cursor, statement, *arguments):
-        statements.append(statement)
-
-    event.listen(company.runtime.engine, "before_cursor_execute", add_statement)
-    company.admin.get("/search", text=search)
-    event.remove(company.runtime.engine, "before_cursor_execute", add_statement)
-    return len(statements)
 
 
 @pytest.fixture
@@ -132,12 +121,12 @@ def test_client_search_applies_the_status_before_the_limit(admin):
 
 def test_query_count_does_not_grow_with_the_results(company, admin):
     create_client(admin, address="1 Elm St")
-    initial_count = count_search_queries(company, "1")
+    initial_count = count_queries(company, "/search", text="1")
 
     for _ in range(5):
         create_client(admin, address="1 Elm St")
 
-    assert count_search_queries(company, "1") == initial_count
+    assert count_queries(company, "/search", text="1") == initial_count
 
 
 @pytest.mark.parametrize("search", ["1", "sample"])

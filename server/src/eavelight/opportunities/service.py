@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session, joinedload
 
 from eavelight.companies.service import get_company
 from eavelight.core.clock import get_now, get_today
+from eavelight.core.database import get_company_id
 from eavelight.core.pagination import RecordPage, paginate
 from eavelight.core.records import add_record, lock_record
 from eavelight.opportunities.models import CLOSED_STAGES, Opportunity, Stage, StageChange
@@ -35,8 +36,13 @@ def list_opportunities(session: Session, query: OpportunityQuery) -> RecordPage[
 
 def calculate_stage_totals(session: Session) -> dict[Stage, StageTotalOut]:
     totals = dict.fromkeys(Stage, StageTotalOut(count=0, value=0))
-    statement = select(Opportunity.stage, func.count(), func.sum(Opportunity.value))
-    for stage, count, value in session.execute(statement.group_by(Opportunity.stage)):
+    statement = (
+        select(Opportunity.stage, func.count(), func.sum(Opportunity.value))
+        # With a literal company_id, PostgreSQL evaluates the row policy once instead of per row.
+        .where(Opportunity.company_id == get_company_id(session))
+        .group_by(Opportunity.stage)
+    )
+    for stage, count, value in session.execute(statement):
         totals[stage] = StageTotalOut(count=count, value=value)
     return totals
 
