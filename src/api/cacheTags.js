@@ -99,6 +99,7 @@ const ENTITY_TAGS = {
     ],
   },
   note: { tag: 'timeline', dependents: [] },
+  crew: { tag: 'crews', dependents: ['jobs', 'timeline'] },
   job: { tag: 'jobs', dependents: ['estimates', 'invoices', 'dashboard', 'portal', 'timeline'] },
 };
 

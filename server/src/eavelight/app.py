@@ -36,6 +36,7 @@ from eavelight.projects.router import type_router as project_types_router
 from eavelight.proposals.router import router as proposals_router
 from eavelight.realtime.hub import EventHub
 from eavelight.realtime.router import router as events_router
+from eavelight.scheduling.crew_router import router as crews_router
 from eavelight.search.router import router as search_router
 from eavelight.timeline.router import router as timeline_router
 
@@ -65,6 +66,7 @@ ROUTERS = [
     opportunities_router,
     pipeline_router,
     jobs_router,
+    crews_router,
     estimates_router,
     proposals_router,
     invoices_router,

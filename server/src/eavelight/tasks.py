@@ -25,6 +25,13 @@ from eavelight.designs.photo_tasks import RUN_RENDER, RUN_ROOFLINE_SEARCH, purge
 from eavelight.designs.rendering import run_render, run_roofline_search
 from eavelight.invoices.mail import send_invoice_mail
 from eavelight.invoices.service import SEND_INVOICE_MAIL
+from eavelight.jobs.booking import SEND_VISIT_UPDATE
+from eavelight.jobs.mail import (
+    SEND_VISIT_REMINDER,
+    queue_visit_reminders,
+    send_visit_reminder,
+    send_visit_update,
+)
 from eavelight.media.service import DELETE_MEDIA_FILES, delete_media_files
 from eavelight.proposals.mail import send_proposal_mail
 from eavelight.proposals.service import SEND_PROPOSAL_MAIL
@@ -39,6 +46,8 @@ TASK_HANDLERS: dict[str, Callable[[Runtime, Session, UUID], None]] = {
     SEND_INVOICE_MAIL: send_invoice_mail,
     SEND_PROPOSAL_MAIL: send_proposal_mail,
     SEND_SIGN_IN_CODE: send_sign_in_code,
+    SEND_VISIT_REMINDER: send_visit_reminder,
+    SEND_VISIT_UPDATE: send_visit_update,
 }
 
 MAX_ATTEMPTS = 12
@@ -46,6 +55,7 @@ FIRST_RETRY_DELAY = timedelta(seconds=15)
 SWEEP_INTERVAL = timedelta(seconds=15)
 SWEEP_BATCH_SIZE = 500
 PURGE_INTERVAL = timedelta(hours=1)
+REMINDER_INTERVAL = timedelta(minutes=15)
 
 
 def schedule_retry(task: OutboxTask, error: Exception) -> None:
@@ -115,8 +125,16 @@ def create_worker(settings: Settings, adapters: Adapters) -> Celery:
     def run_purge() -> None:
         purge_expired_rows(runtime)
 
+    @celery.task(name="queue_visit_reminders", shared=False)
+    def run_visit_reminders() -> None:
+        queue_visit_reminders(runtime, get_now())
+
     celery.conf.beat_schedule = {
         task.name: {"task": task.name, "schedule": interval}
-        for task, interval in ((run_sweep, SWEEP_INTERVAL), (run_purge, PURGE_INTERVAL))
+        for task, interval in (
+            (run_sweep, SWEEP_INTERVAL),
+            (run_purge, PURGE_INTERVAL),
+            (run_visit_reminders, REMINDER_INTERVAL),
+        )
     }
     return celery

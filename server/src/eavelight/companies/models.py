@@ -35,6 +35,10 @@ class Company(Versioned, Record):
     terms: Mapped[str] = mapped_column(default=DEFAULT_TERMS)
     payment_instructions: Mapped[str] = mapped_column(default="")
     project_numbers_beta: Mapped[bool] = mapped_column(default=False)
+    send_visit_emails: Mapped[bool] = mapped_column(default=True)
+    # Minutes of one installer's work.
+    install_minutes_per_foot: Mapped[Decimal] = mapped_column(default=Decimal(2))
+    takedown_labour_pct: Mapped[Decimal] = mapped_column(default=Decimal(25))
 
     logo: Mapped[Media | None] = relationship(
         primaryjoin="foreign(Company.logo_id) == Media.id", viewonly=True

@@ -1,3 +1,4 @@
+from decimal import Decimal
 from functools import cache
 from typing import Annotated
 from uuid import UUID
@@ -6,6 +7,8 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, Field, HttpUrl
 
 from eavelight.core.schemas import (
+    AS_JSON_NUMBER,
+    NUMBER_SCHEMA,
     Blankable,
     Email,
     Line,
@@ -36,6 +39,9 @@ def validate_web_address(text: str) -> str:
         raise ValueError("Enter a web address that starts with https://") from error
 
 
+MinutesPerFoot = Annotated[
+    Decimal, Field(gt=0, le=60, decimal_places=2), AS_JSON_NUMBER, NUMBER_SCHEMA
+]
 TimeZone = Annotated[Line, AfterValidator(validate_time_zone)]
 WebAddress = Annotated[Text, AfterValidator(validate_web_address)]
 
@@ -61,6 +67,9 @@ class CompanyUpdate(PatchSchema):
     terms: Omittable[Text] = None
     payment_instructions: Omittable[Text] = None
     project_numbers_beta: Omittable[bool] = None
+    send_visit_emails: Omittable[bool] = None
+    install_minutes_per_foot: Omittable[MinutesPerFoot] = None
+    takedown_labour_pct: Omittable[Percent] = None
 
 
 class CompanyProfileOut(Schema):
@@ -85,6 +94,9 @@ class CompanyOut(CompanyProfileOut):
     invoice_due_days: int
     terms: str
     payment_instructions: str
+    send_visit_emails: bool
+    install_minutes_per_foot: MinutesPerFoot
+    takedown_labour_pct: Percent
 
 
 class TimeZonesOut(Schema):

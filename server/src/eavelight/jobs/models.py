@@ -1,4 +1,4 @@
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -10,10 +10,12 @@ from eavelight.clients.models import Client, Property
 from eavelight.core.events import Event
 from eavelight.core.models import (
     CompanyRecord,
+    Versioned,
     create_company_key,
     create_enum_check,
     create_reference,
 )
+from eavelight.crews.models import Crew
 from eavelight.projects.models import Project
 
 UNSCHEDULED_SORT_TIME = datetime(9999, 1, 1, tzinfo=UTC)
@@ -32,8 +34,15 @@ class JobStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
-class Job(CompanyRecord):
-    """A visit to a property. It is unscheduled while `start` and `end` are null."""
+OPEN_STATUSES = (JobStatus.SCHEDULED, JobStatus.IN_PROGRESS)
+
+
+class Job(Versioned, CompanyRecord):
+    """A visit to a property. Write to it through `booking.change_job`.
+
+    The work takes `duration_minutes` within the window from `start` to `end`. A job without a
+    window is unscheduled.
+    """
 
     __tablename__ = "jobs"
     __table_args__ = (
@@ -42,6 +51,7 @@ class Job(CompanyRecord):
         create_reference("property_id", "properties"),
         create_reference("project_id", "projects"),
         create_reference("opportunity_id", "opportunities"),
+        create_reference("crew_id", "crews"),
         create_enum_check("type", JobType),
         create_enum_check("status", JobStatus),
         CheckConstraint('(start IS NULL) = ("end" IS NULL) AND start < "end"', name="window"),
@@ -56,12 +66,28 @@ class Job(CompanyRecord):
     status: Mapped[JobStatus] = mapped_column(default=JobStatus.SCHEDULED)
     start: Mapped[datetime | None] = mapped_column()
     end: Mapped[datetime | None]
+    duration_minutes: Mapped[int] = mapped_column(default=120)
+    # Feet of lights on the approved estimate.
+    footage: Mapped[int | None]
+    crew_id: Mapped[UUID | None] = mapped_column(index=True)
+    # The user ids of the crew's members.
     crew_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+    # The job's index in its crew's day. Null until that day's route is ordered.
+    route_position: Mapped[int | None]
+    # The range of days that the client asked for.
+    earliest_date: Mapped[date | None]
+    latest_date: Mapped[date | None]
+    notes: Mapped[str] = mapped_column(default="")
+    # The window and the reminder day that the client was last emailed; they prevent repeats.
+    emailed_start: Mapped[datetime | None]
+    emailed_end: Mapped[datetime | None]
+    reminded_date: Mapped[date | None]
     sort_time: Mapped[datetime] = column_property(func.coalesce(start, UNSCHEDULED_SORT_TIME))
 
     client: Mapped[Client] = relationship(viewonly=True)
     property: Mapped[Property | None] = relationship(viewonly=True)
     project: Mapped[Project | None] = relationship(viewonly=True)
+    crew: Mapped[Crew | None] = relationship(viewonly=True)
 
     def describe_change(self) -> Event:
         return Event(

@@ -9,21 +9,33 @@ from eavelight.accounts.models import Role, User
 from eavelight.companies.service import get_company
 from eavelight.core.clock import get_day_bounds
 from eavelight.core.pagination import RecordPage, paginate
-from eavelight.core.records import create_not_found_error
+from eavelight.core.records import create_not_found_error, get_record
+from eavelight.crews.service import get_active_crew
+from eavelight.jobs.durations import suggest_duration
 from eavelight.jobs.models import Job, JobStatus, JobType
-from eavelight.jobs.schemas import JobQuery
+from eavelight.jobs.schemas import DurationOut, DurationQuery, JobQuery
 
+FIRST_DAY = date(2000, 1, 1)
+LAST_DAY = date(2100, 1, 1)
 IS_UNSCHEDULED = and_(Job.start.is_(None), Job.status == JobStatus.SCHEDULED)
 
 
+def match_days(first_day: date, last_day: date, time_zone: str) -> ColumnElement[bool]:
+    range_start, _ = get_day_bounds(first_day, time_zone)
+    _, range_end = get_day_bounds(last_day, time_zone)
+    return and_(Job.start >= range_start, Job.start < range_end, Job.status != JobStatus.CANCELLED)
+
+
 def match_day(day: date, time_zone: str) -> ColumnElement[bool]:
-    day_start, day_end = get_day_bounds(day, time_zone)
-    return and_(Job.start >= day_start, Job.start < day_end, Job.status != JobStatus.CANCELLED)
+    return match_days(day, day, time_zone)
 
 
 def select_visible_jobs(user: User) -> Select[Job]:
     statement = select(Job).options(
-        joinedload(Job.client), joinedload(Job.property), joinedload(Job.project)
+        joinedload(Job.client),
+        joinedload(Job.property),
+        joinedload(Job.project),
+        joinedload(Job.crew),
     )
     if user.role == Role.CREW:
         return statement.where(Job.crew_ids.contains([user.id]))
@@ -31,10 +43,14 @@ def select_visible_jobs(user: User) -> Select[Job]:
 
 
 def list_jobs(session: Session, user: User, query: JobQuery) -> RecordPage[Job]:
-    filters = query.get_filters("client_id", "opportunity_id")
+    filters = query.get_filters("client_id", "opportunity_id", "crew_id")
     statement = select_visible_jobs(user).filter_by(**filters)
-    if query.date:
-        statement = statement.where(match_day(query.date, get_company(session).time_zone))
+    first_day, last_day = query.date or query.from_date, query.date or query.to_date
+    if first_day or last_day:
+        time_zone = get_company(session).time_zone
+        statement = statement.where(
+            match_days(first_day or FIRST_DAY, last_day or LAST_DAY, time_zone)
+        )
     if query.unscheduled:
         statement = statement.where(IS_UNSCHEDULED)
     return paginate(session, statement, query, [Job.sort_time, Job.created_at, Job.id])
@@ -47,6 +63,13 @@ def get_job(session: Session, user: User, job_id: UUID) -> Job:
     return job
 
 
+def suggest_job_duration(session: Session, query: DurationQuery) -> DurationOut:
+    footage = get_record(session, Job, query.job_id).footage if query.job_id else None
+    member_ids = get_active_crew(session, query.crew_id).member_ids if query.crew_id else []
+    minutes = suggest_duration(get_company(session), query.type, footage, len(member_ids))
+    return DurationOut(duration_minutes=minutes, footage=footage)
+
+
 def create_missing_jobs(
     session: Session,
     job_types: Sequence[JobType],
@@ -55,21 +78,34 @@ def create_missing_jobs(
     client_id: UUID,
     property_id: UUID | None,
     project_id: UUID | None,
+    footage: int | None,
 ) -> None:
-    """Give a locked opportunity one unscheduled job of each type that it does not have yet."""
-    existing_types = session.scalars(
-        select(Job.type).where(
-            Job.opportunity_id == opportunity_id, Job.status != JobStatus.CANCELLED
-        )
-    ).all()
-    for job_type in job_types:
-        if job_type not in existing_types:
-            session.add(
-                Job(
-                    type=job_type,
-                    opportunity_id=opportunity_id,
-                    client_id=client_id,
-                    property_id=property_id,
-                    project_id=project_id,
-                )
+    """Give a locked opportunity one unscheduled job of each type that it does not have yet.
+
+    Its existing jobs take the new `footage`, and a new duration while they are unscheduled.
+    """
+    jobs = list(
+        session.scalars(
+            select(Job).where(
+                Job.opportunity_id == opportunity_id, Job.status != JobStatus.CANCELLED
             )
+        )
+    )
+    existing_types = {job.type for job in jobs}
+    jobs.extend(
+        Job(
+            type=job_type,
+            opportunity_id=opportunity_id,
+            client_id=client_id,
+            property_id=property_id,
+            project_id=project_id,
+        )
+        for job_type in job_types
+        if job_type not in existing_types
+    )
+    company = get_company(session)
+    for job in jobs:
+        job.footage = footage
+        if job.start is None:
+            job.duration_minutes = suggest_duration(company, job.type, footage)
+    session.add_all(jobs)

@@ -1,3 +1,4 @@
+from math import ceil
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -20,6 +21,8 @@ from eavelight.proposals.signature import draw_signature
 from eavelight.timeline.models import ActivityKind
 from eavelight.timeline.recording import record_document_activity
 
+FOOT_UNITS = {"ft", "foot", "feet"}
+
 
 def select_extras(estimate: Estimate, selected_indexes: list[int]) -> None:
     items = estimate.get_line_items()
@@ -35,6 +38,12 @@ def get_job_types(estimate: Estimate) -> list[JobType]:
     light_types = {item.light_type for item in estimate.get_line_items() if item.is_included}
     is_permanent = light_types - {None} == {LightType.PERMANENT}
     return [JobType.INSTALL] if is_permanent else [JobType.INSTALL, JobType.TAKEDOWN]
+
+
+def calculate_footage(estimate: Estimate) -> int | None:
+    items = estimate.get_line_items()
+    feet = sum(item.qty for item in items if item.is_included and item.unit.lower() in FOOT_UNITS)
+    return ceil(feet) or None
 
 
 def add_signature(
@@ -88,6 +97,7 @@ def approve_proposal(
         client_id=estimate.client_id,
         property_id=estimate.property_id,
         project_id=estimate.project_id,
+        footage=calculate_footage(estimate),
     )
     # The designs are part of what was signed, so they must not change either.
     for design_id in estimate.design_ids:

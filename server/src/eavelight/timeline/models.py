@@ -25,6 +25,11 @@ class ActivityKind(StrEnum):
     INVOICE_VOIDED = "invoice_voided"
     PAYMENT_RECEIVED = "payment_received"
     PAYMENT_REVERSED = "payment_reversed"
+    JOB_SCHEDULED = "job_scheduled"
+    JOB_RESCHEDULED = "job_rescheduled"
+    JOB_REASSIGNED = "job_reassigned"
+    JOB_UNSCHEDULED = "job_unscheduled"
+    JOB_CANCELLED = "job_cancelled"
 
 
 class Activity(Versioned, CompanyRecord):
@@ -40,7 +45,7 @@ class Activity(Versioned, CompanyRecord):
     client_id: Mapped[UUID]
     # It has no CHECK constraint, so that a feature can add a kind without a migration.
     kind: Mapped[ActivityKind]
-    # The opportunity, estimate or invoice that the entry opens; `kind` determines its table.
+    # The opportunity, estimate, invoice or job that the entry opens; `kind` determines its table.
     record_id: Mapped[UUID | None]
     # A note's body, or the reason for an event.
     text: Mapped[str]

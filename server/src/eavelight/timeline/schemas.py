@@ -20,6 +20,8 @@ class ActivityDetails(Schema):
     method: str | None = None
     stage: str | None = None
     signer_name: str | None = None
+    job_type: str | None = None
+    start: str | None = None
 
 
 class ActivityQuery(PageQuery):
