@@ -136,7 +136,9 @@ def test_dashboard_excludes_other_companies(admin, other_company):
     assert admin.get("/dashboard") == empty_dashboard
 
 
-@pytest.mark.parametrize("path", ["/dashboard", "/opportunities", "/opportunities/totals"])
+@pytest.mark.parametrize(
+    "path", ["/dashboard", "/opportunities", "/opportunities/totals", "/payments"]
+)
 def test_query_count_does_not_grow_with_rows(company, path):
     create_approved_estimate(company)
     expected_count = count_queries(company, path)

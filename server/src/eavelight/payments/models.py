@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from eavelight.clients.models import Client
 from eavelight.core.clock import get_now
 from eavelight.core.events import Event
 from eavelight.core.models import (
@@ -66,6 +67,7 @@ class Payment(CompanyRecord):
     recorded_by: Mapped[UUID | None]
     at: Mapped[datetime] = mapped_column(default=get_now)
 
+    client: Mapped[Client] = relationship(viewonly=True)
     invoice: Mapped[Invoice] = relationship(viewonly=True)
     reversal: Mapped["Payment | None"] = relationship(
         primaryjoin="remote(foreign(Payment.reverses_payment_id)) == Payment.id", viewonly=True

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from eavelight.clients.schemas import ClientSummaryOut
 from eavelight.core.money import MAX_CENTS
 from eavelight.core.pagination import PageQuery
 from eavelight.core.schemas import Blankable, CalendarDate, Line, Name, Schema
@@ -46,6 +47,7 @@ class PaymentEntryOut(Schema):
 class PaymentOut(PaymentEntryOut):
     invoice_id: UUID
     client_id: UUID
+    client: ClientSummaryOut
     invoice: DocumentNumberOut
     note: str
     reverses_payment_id: UUID | None

@@ -27,7 +27,9 @@ def select_payments(**columns: UUID) -> Select[Payment]:
         select(Payment)
         .filter_by(**columns)
         .options(
-            joinedload(Payment.invoice).load_only(Invoice.number), joinedload(Payment.reversal)
+            joinedload(Payment.client),
+            joinedload(Payment.invoice).load_only(Invoice.number),
+            joinedload(Payment.reversal),
         )
     )
 

@@ -30,7 +30,7 @@ export function MonthlyPaymentsScreen({ navigation, route }) {
       <PagedList
         {...payments}
         empty={EMPTY}
-        renderItem={({ item }) => <PaymentRow payment={item} />}
+        renderItem={({ item }) => <PaymentRow payment={item} showClient />}
       />
     </Screen>
   );

@@ -5,9 +5,10 @@ import { ROUTES } from '../../../navigation/routeNames';
 import { PaymentEntry } from '../../documents/components/PaymentEntry';
 
 /** A card for a payment outside its invoice. Without `onPress` it opens that invoice. */
-export function PaymentRow({ payment, onPress }) {
+export function PaymentRow({ payment, showClient = false, onPress }) {
   const navigation = useNavigation();
   const timeZone = useTimeZone();
+  const details = [showClient && payment.client.name, `Invoice #${payment.invoice.number}`];
 
   function openInvoice() {
     navigation.navigate(ROUTES.InvoiceDetail, { invoiceId: payment.invoiceId });
@@ -18,7 +19,7 @@ export function PaymentRow({ payment, onPress }) {
       <PaymentEntry
         payment={payment}
         timeZone={timeZone}
-        detail={`Invoice #${payment.invoice.number}`}
+        detail={details.filter(Boolean).join(' · ')}
         onPress={onPress ?? openInvoice}
       />
     </Card>

@@ -12,6 +12,9 @@ export function BoardColumn({ stage, total, width, isTarget, drag, onPressMove, 
   const { tones } = useTheme();
   const opportunities = usePagedQuery(api.endpoints.listOpportunities, getColumnArgs(stage.value));
   const { label, tone, icon: Icon, emptyMessage } = stage;
+  // The screen already says that it is offline, so a column with cards does not repeat it.
+  const isErrorRedundant =
+    opportunities.error?.code === 'offline' && opportunities.items.length > 0;
 
   return (
     <View
@@ -37,6 +40,7 @@ export function BoardColumn({ stage, total, width, isTarget, drag, onPressMove, 
       </View>
       <PagedList
         {...opportunities}
+        error={isErrorRedundant ? undefined : opportunities.error}
         onRefresh={onRefresh}
         rowStyle={styles.row}
         empty={{ compact: true, icon: Icon, tone, message: emptyMessage }}

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { showErrorToast } from '../../../api/showErrorToast';
 import { showToast, useHaptics } from '../../../design-system';
 import { moveOpportunity } from '../moveOpportunity';
 import { getStage } from '../stages';
@@ -27,7 +26,8 @@ export function useStageMove() {
       await saveMove(opportunity, { stage });
     } catch (error) {
       haptics.trigger('error');
-      showErrorToast(error);
+      const message = `Couldn't move to ${getStage(stage).label}. ${error.message}`;
+      showToast({ tone: 'danger', message });
     }
   }
 
