@@ -1,6 +1,5 @@
 import { createBrowserAdapters } from '../src/adapters/browser';
 import { location } from './standIns/location';
-import { photos } from './standIns/photos';
 import { PreviewDatePicker } from './standIns/PreviewDatePicker';
 import { PreviewMap } from './standIns/PreviewMap';
 
@@ -8,7 +7,6 @@ import { PreviewMap } from './standIns/PreviewMap';
 export function createPreviewAdapters({ baseUrl }) {
   return {
     ...createBrowserAdapters({ baseUrl }),
-    photos,
     location,
     Map: PreviewMap,
     DatePicker: PreviewDatePicker,

@@ -29,13 +29,14 @@ function createTestAdapters(server, storedItems) {
       setItem: async (key, value) => items.set(key, value),
       removeItem: async (key) => items.delete(key),
     },
-    photos: { pickPhoto: jest.fn(async () => null) },
+    photos: { pickPhoto: jest.fn(async () => null), pickVideo: jest.fn(async () => null) },
     location: { getCurrentPosition: jest.fn(), openSettings: jest.fn() },
-    share: { shareLink: jest.fn(async () => 'shared') },
+    share: { shareLink: jest.fn(async () => 'shared'), shareFile: jest.fn(async () => 'shared') },
     haptics: { trigger: jest.fn() },
     splash: { hide: jest.fn() },
     Map: View,
     DatePicker: View,
+    VideoPlayer: View,
   };
 }
 

@@ -31,7 +31,7 @@ ALLOWED_CALLERS = {
     "POST /users": ADMIN,
     "PATCH /users/{id}": ADMIN,
     "DELETE /users/me": SIGNED_IN,
-    "POST /media": TEAM,
+    "POST /media": SIGNED_IN,
     "GET /media/{key}": SIGNED_IN,
     "GET /search": OFFICE,
     "GET /timeline": OFFICE,

@@ -3,6 +3,9 @@ import { api as generatedApi } from './generatedApi';
 
 export * from './generatedApi';
 
+// The largest video, 200 MB, at 2 Mbit/s.
+const VIDEO_UPLOAD_TIMEOUT_MS = 800_000;
+
 const definitionsByName = {};
 
 function enhanceDefinition(endpointName, definition) {
@@ -22,7 +25,13 @@ const enhancers = Object.keys(generatedApi.endpoints).map((endpointName) => [
   (definition) => enhanceDefinition(endpointName, definition),
 ]);
 
-/** The generated endpoints, plus the two that the generator cannot express. */
+function buildUploadRequest({ formDataPart, onUploadProgress }) {
+  const body = new FormData();
+  body.append('file', formDataPart);
+  return { url: '/media', method: 'POST', body, onUploadProgress };
+}
+
+/** The generated endpoints, plus those that the generator cannot express. */
 export const api = generatedApi
   .enhanceEndpoints({ endpoints: Object.fromEntries(enhancers) })
   .injectEndpoints({
@@ -39,12 +48,10 @@ export const api = generatedApi
           definitionsByName[endpointName].providesTags,
       }),
 
-      uploadPhoto: build.mutation({
-        query: ({ formDataPart, onUploadProgress }) => {
-          const body = new FormData();
-          body.append('file', formDataPart);
-          return { url: '/media', method: 'POST', body, onUploadProgress };
-        },
+      uploadPhoto: build.mutation({ query: buildUploadRequest }),
+
+      uploadVideo: build.mutation({
+        query: (upload) => ({ ...buildUploadRequest(upload), timeoutMs: VIDEO_UPLOAD_TIMEOUT_MS }),
       }),
     }),
   });

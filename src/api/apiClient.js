@@ -26,7 +26,7 @@ export function createApiClient({ server, getToken, onUnauthorized }) {
   const unsettledKeys = new Map();
 
   async function sendHttpRequest(
-    { url, method = 'GET', params, body, onUploadProgress },
+    { url, method = 'GET', params, body, onUploadProgress, timeoutMs },
     { token, headers, signal },
   ) {
     try {
@@ -36,7 +36,7 @@ export function createApiClient({ server, getToken, onUnauthorized }) {
         params,
         data: body,
         headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
-        timeout: body instanceof FormData ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+        timeout: timeoutMs ?? (body instanceof FormData ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS),
         signal,
         onUploadProgress,
       });

@@ -24,7 +24,7 @@ from eavelight.estimates.router import router as estimates_router
 from eavelight.invoices.router import router as invoices_router
 from eavelight.jobs.router import router as jobs_router
 from eavelight.measurements.router import router as measurements_router
-from eavelight.media.router import MAX_PHOTO_MEGABYTES
+from eavelight.media.router import MAX_VIDEO_MEGABYTES
 from eavelight.media.router import router as media_router
 from eavelight.opportunities.router import router as opportunities_router
 from eavelight.payments.router import router as payments_router
@@ -107,7 +107,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = create_api()
     app.state.runtime = runtime = Runtime(settings, adapters)
     app.state.hub = EventHub(settings.redis_url, runtime.events_channel)
-    app.add_middleware(BodyLimitMiddleware, megabytes_by_path={"/media": MAX_PHOTO_MEGABYTES})
+    app.add_middleware(BodyLimitMiddleware, megabytes_by_path={"/media": MAX_VIDEO_MEGABYTES})
     register_error_handlers(app)
     mount_portal(app, settings.portal_directory)
     return app

@@ -1,4 +1,6 @@
 import { createServerAdapter } from '../createServerAdapter';
+import { BrowserVideoPlayer } from './BrowserVideoPlayer';
+import { photos } from './photos';
 import { share } from './share';
 
 // A browser has no keychain; localStorage is at least private to the origin.
@@ -15,5 +17,13 @@ const splash = { hide: () => document.getElementById('splash')?.remove() };
 
 /** Returns the adapters that the client portal uses. */
 export function createBrowserAdapters({ baseUrl }) {
-  return { server: createServerAdapter(baseUrl), secureStorage, share, haptics, splash };
+  return {
+    server: createServerAdapter(baseUrl),
+    secureStorage,
+    photos,
+    share,
+    haptics,
+    splash,
+    VideoPlayer: BrowserVideoPlayer,
+  };
 }

@@ -1,10 +1,6 @@
-async function shareLink({ title, message, url }) {
-  if (!navigator.share) {
-    await navigator.clipboard.writeText(url);
-    return 'copied';
-  }
+async function openShareSheet(content) {
   try {
-    await navigator.share({ title, text: message, url });
+    await navigator.share(content);
     return 'shared';
   } catch (error) {
     if (error.name === 'AbortError') {
@@ -14,4 +10,25 @@ async function shareLink({ title, message, url }) {
   }
 }
 
-export const share = { shareLink };
+async function shareLink({ title, message, url }) {
+  if (navigator.share) {
+    return openShareSheet({ title, text: message, url });
+  }
+  await navigator.clipboard.writeText(url);
+  return 'copied';
+}
+
+/** `file` is `{ uri, formDataPart }`. A browser that cannot share files downloads it. */
+async function shareFile({ title, file }) {
+  const files = [file.formDataPart];
+  if (navigator.canShare?.({ files })) {
+    return openShareSheet({ title, files });
+  }
+  const link = document.createElement('a');
+  link.href = file.uri;
+  link.download = file.formDataPart.name;
+  link.click();
+  return 'saved';
+}
+
+export const share = { shareLink, shareFile };

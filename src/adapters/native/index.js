@@ -4,6 +4,7 @@ import { haptics } from './haptics';
 import { location } from './location';
 import { NativeDatePicker } from './NativeDatePicker';
 import { NativeMap } from './NativeMap';
+import { NativeVideoPlayer } from './NativeVideoPlayer';
 import { photos } from './photos';
 import { secureStorage } from './secureStorage';
 import { resolveServerUrl } from './serverUrl';
@@ -20,4 +21,5 @@ export const nativeAdapters = {
   splash: { hide: () => BootSplash.hide({ fade: true }) },
   Map: NativeMap,
   DatePicker: NativeDatePicker,
+  VideoPlayer: NativeVideoPlayer,
 };

@@ -3,47 +3,62 @@ import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
 const PICKER_OPTIONS = {
-  mediaType: 'photo',
-  // Converts HEIC to JPEG on both platforms. No size or quality option is set, because
-  // re-encoding drops the GPS tag that the server offers as the property's location.
+  // Converts HEIC to JPEG on both platforms, and HEVC to H.264 on iOS. No size or quality option is
+  // set, because re-encoding drops the GPS tag that the server offers as the property's location.
   assetRepresentationMode: 'compatible',
   presentationStyle: 'fullScreen',
 };
 
-const MESSAGES = {
-  noCamera: "This device's camera isn't available. Choose a photo instead.",
-  cameraAccess: 'Camera access is off for Eavelight. Turn it on in Settings.',
-  photoAccess: 'Photo access is off for Eavelight. Turn it on in Settings.',
-  unreadable: "That photo couldn't be opened. Try another one.",
+const DEFAULT_PARTS = {
+  photo: { name: 'photo.jpg', type: 'image/jpeg' },
+  video: { name: 'video.mp4', type: 'video/mp4' },
 };
 
-async function takePhoto() {
+const CAMERA_ACCESS_MESSAGE = 'Camera access is off for Eavelight. Turn it on in Settings.';
+
+function createPickerError(mediaType, { errorCode, errorMessage }) {
+  const messageByCode = {
+    camera_unavailable: `This device's camera isn't available. Choose a ${mediaType} instead.`,
+    permission: 'Photo access is off for Eavelight. Turn it on in Settings.',
+  };
+  const message =
+    messageByCode[errorCode] ?? `That ${mediaType} couldn't be opened. Try another one.`;
+  return new Error(message, { cause: errorMessage });
+}
+
+async function openCamera(options) {
   const status = await request(
     Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA,
   );
-  if (status !== RESULTS.GRANTED) {
-    throw new Error(status === RESULTS.UNAVAILABLE ? MESSAGES.noCamera : MESSAGES.cameraAccess);
+  if (status === RESULTS.UNAVAILABLE) {
+    return { errorCode: 'camera_unavailable' };
   }
-  return launchCamera(PICKER_OPTIONS);
+  if (status !== RESULTS.GRANTED) {
+    throw new Error(CAMERA_ACCESS_MESSAGE);
+  }
+  return launchCamera(options);
 }
 
-function createPickerError({ errorCode, errorMessage }) {
-  const messageByCode = { camera_unavailable: MESSAGES.noCamera, permission: MESSAGES.photoAccess };
-  return new Error(messageByCode[errorCode] ?? MESSAGES.unreadable, { cause: errorMessage });
-}
-
-async function pickPhoto({ source }) {
+async function pickFile(mediaType, source) {
+  const options = { ...PICKER_OPTIONS, mediaType };
   // The system photo picker runs outside the app and needs no permission.
-  const response = await (source === 'camera' ? takePhoto() : launchImageLibrary(PICKER_OPTIONS));
+  const response = await (source === 'camera' ? openCamera(options) : launchImageLibrary(options));
   if (response.didCancel) {
     return null;
   }
   const asset = response.assets?.[0];
   if (!asset?.uri) {
-    throw createPickerError(response);
+    throw createPickerError(mediaType, response);
   }
   const { uri, fileName, type } = asset;
-  return { uri, formDataPart: { uri, name: fileName ?? 'photo.jpg', type: type ?? 'image/jpeg' } };
+  const defaults = DEFAULT_PARTS[mediaType];
+  return {
+    uri,
+    formDataPart: { uri, name: fileName ?? defaults.name, type: type ?? defaults.type },
+  };
 }
 
-export const photos = { pickPhoto };
+export const photos = {
+  pickPhoto: ({ source }) => pickFile('photo', source),
+  pickVideo: ({ source }) => pickFile('video', source),
+};

@@ -63,3 +63,25 @@ describe('pickPhoto', () => {
     await expect(photos.pickPhoto({ source: 'library' })).rejects.toThrow("couldn't be opened");
   });
 });
+
+describe('pickVideo', () => {
+  it('opens the library for videos', async () => {
+    await photos.pickVideo({ source: 'library' });
+
+    expect(launchImageLibrary).toHaveBeenCalledWith(
+      expect.objectContaining({ mediaType: 'video' }),
+    );
+  });
+
+  it('names an unnamed video as MP4', async () => {
+    launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'content://media/7' }] });
+
+    const { formDataPart } = await photos.pickVideo({ source: 'library' });
+
+    expect(formDataPart).toEqual({
+      uri: 'content://media/7',
+      name: 'video.mp4',
+      type: 'video/mp4',
+    });
+  });
+});

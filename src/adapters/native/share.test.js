@@ -20,3 +20,16 @@ describe('shareLink', () => {
     expect(await share.shareLink(link)).toBe(expectedOutcome);
   });
 });
+
+describe('shareFile', () => {
+  it("passes the file's URI and type to the share sheet", async () => {
+    NativeModules.RNShare.open.mockResolvedValue({ success: true, message: '' });
+    const uri = 'file:///cache/lights.mp4';
+
+    await share.shareFile({ title: 'Lights', file: { uri, formDataPart: { type: 'video/mp4' } } });
+
+    expect(NativeModules.RNShare.open).toHaveBeenLastCalledWith(
+      expect.objectContaining({ urls: [uri], type: 'video/mp4' }),
+    );
+  });
+});

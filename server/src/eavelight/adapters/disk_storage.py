@@ -1,8 +1,12 @@
+import io
 from contextlib import suppress
 from pathlib import Path
+from typing import IO
 
 import aiofiles
 import aiofiles.os
+
+CHUNK_BYTES = 1024 * 1024
 
 
 class DiskMediaStorage:
@@ -14,10 +18,14 @@ class DiskMediaStorage:
         return self.directory / name[:2] / name
 
     async def write(self, name: str, content: bytes) -> None:
+        await self.copy_file(name, io.BytesIO(content))
+
+    async def copy_file(self, name: str, source: IO[bytes]) -> None:
         path = self.get_path(name)
         await aiofiles.os.makedirs(path.parent, exist_ok=True)
         async with aiofiles.open(path, "wb") as file:
-            await file.write(content)
+            while chunk := source.read(CHUNK_BYTES):
+                await file.write(chunk)
 
     async def read(self, name: str) -> bytes:
         async with aiofiles.open(self.get_path(name), "rb") as file:

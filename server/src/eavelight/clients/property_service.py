@@ -10,8 +10,7 @@ from eavelight.clients.service import refresh_search_columns
 from eavelight.core.errors import ConflictError, InvalidFieldError
 from eavelight.core.pagination import RecordPage, paginate
 from eavelight.core.records import add_record, apply_changes, get_record, lock_record, reload_record
-from eavelight.media.models import Media
-from eavelight.media.service import attach_media, detach_media
+from eavelight.media.service import attach_media, detach_media, get_photo
 
 
 def list_properties(session: Session, query: PropertyQuery) -> RecordPage[Property]:
@@ -38,7 +37,7 @@ def set_photos(session: Session, property_: Property, photo_keys: list[UUID]) ->
     for photo in property_.photos:
         detach_media(photo)
     for position, key in enumerate(dict.fromkeys(photo_keys)):
-        photo = get_record(session, Media, key)
+        photo = get_photo(session, key, field="photoKeys")
         attach_media(photo, "property", property_.id, property_.client_id, field="photoKeys")
         photo.position = position
     property_.cover_photo_id = photo_keys[0] if photo_keys else None

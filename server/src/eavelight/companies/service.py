@@ -4,8 +4,7 @@ from eavelight.companies.models import Company
 from eavelight.companies.schemas import CompanyUpdate, get_time_zone_names
 from eavelight.core.database import get_company_id
 from eavelight.core.records import apply_changes, get_record, lock_record, reload_record
-from eavelight.media.models import Media
-from eavelight.media.service import attach_media
+from eavelight.media.service import attach_media, get_photo
 
 # The other areas of the time zone database, such as US and Etc, hold only aliases and offsets.
 GEOGRAPHIC_AREAS = (
@@ -32,7 +31,7 @@ def update_company(session: Session, body: CompanyUpdate) -> Company:
     if "logo_key" in body.model_fields_set:
         changes["logo_id"] = body.logo_key
     if body.logo_key is not None:
-        logo = get_record(session, Media, body.logo_key)
+        logo = get_photo(session, body.logo_key, field="logoKey")
         attach_media(logo, "company", company.id, client_id=None, field="logoKey")
     apply_changes(company, changes, body.version)
     return reload_record(session, company)

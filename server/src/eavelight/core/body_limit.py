@@ -6,6 +6,11 @@ BYTES_PER_MEGABYTE = 1024 * 1024
 DEFAULT_LIMIT_MEGABYTES = 1
 
 
+def check_body_size(byte_count: int, megabytes: int) -> None:
+    if byte_count > megabytes * BYTES_PER_MEGABYTE:
+        raise HTTPException(413, f"That is too large to send. The limit is {megabytes} MB.")
+
+
 class BodyLimitMiddleware:
     """Refuses oversized request bodies before they are read.
 
@@ -25,16 +30,12 @@ class BodyLimitMiddleware:
         declared_bytes = int(Headers(scope=scope).get("content-length", 0))
         received_bytes = 0
 
-        def check_size(byte_count: int) -> None:
-            if byte_count > megabytes * BYTES_PER_MEGABYTE:
-                raise HTTPException(413, f"That is too large to send. The limit is {megabytes} MB.")
-
         async def receive_within_limit() -> Message:
             nonlocal received_bytes
-            check_size(declared_bytes)
+            check_body_size(declared_bytes, megabytes)
             message = await receive()
             received_bytes += len(message.get("body", b""))
-            check_size(received_bytes)
+            check_body_size(received_bytes, megabytes)
             return message
 
         return await self.app(scope, receive_within_limit, send)

@@ -1,7 +1,8 @@
 """Interfaces of outside services. Entry points pass their implementations in as `Adapters`."""
 
 from dataclasses import dataclass
-from typing import TYPE_CHECKING, Protocol
+from pathlib import Path
+from typing import IO, TYPE_CHECKING, Protocol
 from uuid import UUID
 
 from eavelight.core.outbox import Queue
@@ -26,6 +27,10 @@ class Mailer(Protocol):
 
 class MediaStorage(Protocol):
     async def write(self, name: str, content: bytes) -> None: ...
+
+    async def copy_file(self, name: str, source: IO[bytes]) -> None: ...
+
+    def get_path(self, name: str) -> Path: ...
 
     async def read(self, name: str) -> bytes: ...
 

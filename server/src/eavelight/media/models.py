@@ -44,5 +44,7 @@ class Media(CompanyRecord):
         return create_signed_url(self.id, self.url_secret, MediaSize.FULL)
 
     @property
-    def thumbnail_url(self) -> str:
+    def thumbnail_url(self) -> str | None:
+        if self.kind == MediaKind.VIDEO:
+            return None
         return create_signed_url(self.id, self.url_secret, MediaSize.THUMBNAIL)

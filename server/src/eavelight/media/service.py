@@ -1,4 +1,5 @@
 import asyncio
+from typing import IO
 from uuid import UUID
 
 from PIL import Image
@@ -9,11 +10,12 @@ from eavelight.accounts.models import Role, User
 from eavelight.core.errors import InvalidFieldError
 from eavelight.core.outbox import Queue, enqueue_task
 from eavelight.core.ports import MediaStorage
-from eavelight.core.records import add_record
+from eavelight.core.records import add_record, get_record
 from eavelight.core.runtime import Runtime
 from eavelight.media.models import Media, MediaKind
 from eavelight.media.photos import EncodedImage, encode_image
 from eavelight.media.urls import MediaSize
+from eavelight.media.videos import VideoFormat
 
 DELETE_MEDIA_FILES = "delete_media_files"
 
@@ -46,6 +48,31 @@ def store_encoded_image(
     return media
 
 
+def store_video(
+    session: Session, storage: MediaStorage, file: IO[bytes], video: VideoFormat, uploaded_by: UUID
+) -> Media:
+    media = add_record(
+        session,
+        Media(
+            kind=MediaKind.VIDEO,
+            content_type=video.content_type,
+            width=video.width,
+            height=video.height,
+            uploaded_by=uploaded_by,
+        ),
+    )
+    asyncio.run(storage.copy_file(get_file_name(media.id, MediaSize.FULL), file))
+    return media
+
+
+def get_photo(session: Session, key: UUID, field: str) -> Media:
+    """Return the media row unless it is a video. `field` names the request field for the error."""
+    media = get_record(session, Media, key)
+    if media.kind != MediaKind.PHOTO:
+        raise InvalidFieldError(field, "Choose a photo, not a video")
+    return media
+
+
 def read_media_file(storage: MediaStorage, key: UUID, size: MediaSize) -> bytes:
     return asyncio.run(storage.read(get_file_name(key, size)))
 
@@ -56,7 +83,7 @@ def attach_media(
     """Give `media` an owner. `field` names the request field for the error."""
     belongs_elsewhere = media.owner_id not in (None, owner_id)
     if belongs_elsewhere or media.client_id not in (None, client_id):
-        raise InvalidFieldError(field, "This photo already belongs to another record")
+        raise InvalidFieldError(field, f"This {media.kind} already belongs to another record")
     media.owner_type = owner_type
     media.owner_id = owner_id
     media.client_id = client_id

@@ -1,9 +1,9 @@
-/** Opens the browser's file chooser in place of both the camera and the photo library. */
-function pickPhoto() {
+/** Opens the file chooser, which on a phone offers both the camera and the photo library. */
+function pickFile(acceptedTypes) {
   return new Promise((resolve) => {
     const input = document.createElement('input');
     input.type = 'file';
-    input.accept = 'image/*';
+    input.accept = acceptedTypes;
     input.hidden = true;
 
     function resolveSelection() {
@@ -19,4 +19,7 @@ function pickPhoto() {
   });
 }
 
-export const photos = { pickPhoto };
+export const photos = {
+  pickPhoto: () => pickFile('image/*'),
+  pickVideo: () => pickFile('video/mp4,video/quicktime'),
+};
