@@ -1,5 +1,6 @@
 """Each test process gets its own database and Redis prefix, and each test its own company."""
 
+from dataclasses import replace
 from uuid import uuid4
 
 import pytest
@@ -65,6 +66,14 @@ def runtime(http):
 @pytest.fixture(scope="session")
 def mailer(adapters):
     return adapters.mailer
+
+
+@pytest.fixture
+def use_adapters(runtime, monkeypatch):
+    def replace_adapters(**adapters):
+        monkeypatch.setattr(runtime, "adapters", replace(runtime.adapters, **adapters))
+
+    return replace_adapters
 
 
 @pytest.fixture

@@ -1,35 +1,19 @@
 from dataclasses import replace
 
-import pytest
 from celery.contrib.testing.worker import start_worker
-from sqlalchemy import select, update
+from sqlalchemy import select
 
 from eavelight.adapters.celery_queue import CeleryTaskQueue
-from eavelight.core.clock import get_now
 from eavelight.core.outbox import OutboxTask
 from eavelight.tasks import create_worker, sweep_outbox
 from tests.support.company import SampleCompany, create_email
 from tests.support.smtp import LocalSmtpServer, find_free_port
 
 
-@pytest.fixture
-def use_adapters(runtime, monkeypatch):
-    def replace_adapters(**adapters):
-        monkeypatch.setattr(runtime, "adapters", replace(runtime.adapters, **adapters))
-
-    return replace_adapters
-
-
 def invite_member(company):
     email = create_email()
     company.admin.post("/users", {"email": email, "name": "Sample", "role": "crew"})
     return email
-
-
-def run_due_retries(runtime, company):
-    with runtime.begin(company.id) as session:
-        session.execute(update(OutboxTask).values(run_at=get_now()))
-    sweep_outbox(runtime)
 
 
 def test_sign_in_code_travels_through_celery_and_smtp(
@@ -53,7 +37,7 @@ def test_mail_is_delivered_after_the_smtp_server_comes_back(company, runtime, us
     email = invite_member(company)
 
     with smtp:
-        run_due_retries(runtime, company)
+        company.run_waiting_tasks()
 
         assert smtp.wait_for_message()["To"] == email
 

@@ -21,6 +21,7 @@ const ENTITY_TAGS = {
       'portal',
       'search',
       'timeline',
+      'messages',
     ],
   },
   property: {
@@ -70,6 +71,7 @@ const ENTITY_TAGS = {
       'portal',
       'search',
       'timeline',
+      'messages',
     ],
   },
   invoice: {
@@ -83,6 +85,7 @@ const ENTITY_TAGS = {
       'portal',
       'search',
       'timeline',
+      'messages',
     ],
   },
   payment: {
@@ -96,8 +99,12 @@ const ENTITY_TAGS = {
       'portal',
       'search',
       'timeline',
+      'messages',
     ],
   },
+  thread: { tag: 'messages', dependents: ['notifications'] },
+  notification: { tag: 'notifications', dependents: [] },
+  notificationsRead: { tag: 'notifications', dependents: [] },
   note: { tag: 'timeline', dependents: [] },
   crew: { tag: 'crews', dependents: ['jobs', 'timeline'] },
   job: { tag: 'jobs', dependents: ['estimates', 'invoices', 'dashboard', 'portal', 'timeline'] },

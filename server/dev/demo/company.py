@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.demo.households import HOUSEHOLDS
+from dev.demo.messages import load_messages
 from dev.demo.pipeline import load_pipeline_details
 from dev.demo.sales import load_household
 from dev.demo.timeline import load_timeline
@@ -84,3 +85,4 @@ def load_demo_company(runtime: Runtime) -> None:
     backdate_history(runtime, admin.company_id)
     load_pipeline_details(runtime, admin.company_id)
     load_timeline(runtime, admin.company_id, office.id)
+    load_messages(runtime, admin.company_id, office.id)

@@ -26,9 +26,12 @@ from eavelight.jobs.router import router as jobs_router
 from eavelight.measurements.router import router as measurements_router
 from eavelight.media.router import MAX_VIDEO_MEGABYTES
 from eavelight.media.router import router as media_router
+from eavelight.messages.router import router as messages_router
+from eavelight.notifications.router import router as notifications_router
 from eavelight.opportunities.router import router as opportunities_router
 from eavelight.payments.router import router as payments_router
 from eavelight.pipeline.router import router as pipeline_router
+from eavelight.portal.message_router import router as portal_messages_router
 from eavelight.portal.pages import mount_portal
 from eavelight.portal.router import router as portal_router
 from eavelight.projects.router import router as projects_router
@@ -72,6 +75,9 @@ ROUTERS = [
     invoices_router,
     payments_router,
     portal_router,
+    messages_router,
+    portal_messages_router,
+    notifications_router,
     dashboard_router,
     search_router,
     timeline_router,

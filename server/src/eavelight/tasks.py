@@ -18,7 +18,7 @@ from eavelight.auth.service import SEND_SIGN_IN_CODE
 from eavelight.core.clock import get_now
 from eavelight.core.idempotency import KEY_LIFETIME, IdempotencyKey
 from eavelight.core.outbox import OutboxTask
-from eavelight.core.ports import Adapters
+from eavelight.core.ports import Adapters, MailError
 from eavelight.core.runtime import Runtime
 from eavelight.core.settings import Settings
 from eavelight.designs.photo_tasks import RUN_RENDER, RUN_ROOFLINE_SEARCH, purge_photo_tasks
@@ -33,19 +33,29 @@ from eavelight.jobs.mail import (
     send_visit_update,
 )
 from eavelight.media.service import DELETE_MEDIA_FILES, delete_media_files
+from eavelight.messages.mail import send_unread_messages_mail
+from eavelight.messages.service import SEND_UNREAD_MESSAGES_MAIL, post_sent_document
+from eavelight.notifications.activities import notify_of_activity
+from eavelight.notifications.mail import notify_of_failed_mail, send_notification_mail
+from eavelight.notifications.service import SEND_NOTIFICATION_MAIL, purge_notifications
 from eavelight.proposals.mail import send_proposal_mail
 from eavelight.proposals.service import SEND_PROPOSAL_MAIL
+from eavelight.timeline.recording import NOTIFY_OF_ACTIVITY, POST_SENT_DOCUMENT
 
 logger = logging.getLogger(__name__)
 
 TASK_HANDLERS: dict[str, Callable[[Runtime, Session, UUID], None]] = {
     DELETE_MEDIA_FILES: delete_media_files,
+    NOTIFY_OF_ACTIVITY: notify_of_activity,
+    POST_SENT_DOCUMENT: post_sent_document,
     RUN_RENDER: run_render,
     RUN_ROOFLINE_SEARCH: run_roofline_search,
     SEND_INVITATION: send_invitation,
     SEND_INVOICE_MAIL: send_invoice_mail,
+    SEND_NOTIFICATION_MAIL: send_notification_mail,
     SEND_PROPOSAL_MAIL: send_proposal_mail,
     SEND_SIGN_IN_CODE: send_sign_in_code,
+    SEND_UNREAD_MESSAGES_MAIL: send_unread_messages_mail,
     SEND_VISIT_REMINDER: send_visit_reminder,
     SEND_VISIT_UPDATE: send_visit_update,
 }
@@ -62,7 +72,15 @@ def schedule_retry(task: OutboxTask, error: Exception) -> None:
     delay = FIRST_RETRY_DELAY * 2**task.attempt_count
     task.attempt_count += 1
     task.last_error = repr(error)
-    task.run_at = get_now() + delay if task.attempt_count < MAX_ATTEMPTS else None
+    is_permanent = isinstance(error, MailError) and error.is_permanent
+    is_final = is_permanent or task.attempt_count >= MAX_ATTEMPTS
+    task.run_at = None if is_final else get_now() + delay
+
+
+def report_final_failure(runtime: Runtime, task: OutboxTask, error: Exception) -> None:
+    if isinstance(error, MailError) and task.company_id:
+        with runtime.begin(task.company_id) as session:
+            notify_of_failed_mail(session, error.mail, task.requested_by)
 
 
 def run_task(runtime: Runtime, task_id: UUID) -> None:
@@ -81,6 +99,8 @@ def run_task(runtime: Runtime, task_id: UUID) -> None:
         except Exception as error:
             logger.exception("Task name=%s failed for subject_id=%s", task.name, task.subject_id)
             schedule_retry(task, error)
+            if task.run_at is None:
+                report_final_failure(runtime, task, error)
         else:
             outbox_session.delete(task)
 
@@ -107,6 +127,7 @@ def purge_expired_rows(runtime: Runtime) -> None:
             delete(IdempotencyKey).where(IdempotencyKey.created_at < now - KEY_LIFETIME)
         )
         purge_photo_tasks(session)
+        purge_notifications(session)
 
 
 def create_worker(settings: Settings, adapters: Adapters) -> Celery:

@@ -1,12 +1,15 @@
 from functools import cached_property
 from uuid import uuid4
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from eavelight.accounts.models import User
 from eavelight.accounts.sessions import start_session
 from eavelight.companies.schemas import CompanyCreate
+from eavelight.core.clock import get_now
+from eavelight.core.outbox import OutboxTask
 from eavelight.onboarding import create_company
+from eavelight.tasks import sweep_outbox
 from tests.support.api import Api
 
 
@@ -47,6 +50,13 @@ class SampleCompany:
 
     def open_link(self, url):
         return Api(self.http, url.rpartition("/")[2])
+
+    def run_waiting_tasks(self):
+        """Run the company's delayed tasks and retries now."""
+        with self.runtime.begin(self.id) as session:
+            waiting_tasks = update(OutboxTask).where(OutboxTask.run_at.is_not(None))
+            session.execute(waiting_tasks.values(run_at=get_now()))
+        sweep_outbox(self.runtime)
 
     @cached_property
     def staff(self):

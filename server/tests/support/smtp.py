@@ -19,11 +19,18 @@ class LocalSmtpServer:
     def __init__(self):
         self.port = find_free_port()
         self.messages = Queue()
+        self.unknown_addresses = set()
         self.mailer = SmtpMailer(
             SmtpSettings(
                 host="127.0.0.1", port=self.port, security="none", sender="mail@example.com"
             )
         )
+
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+        if address in self.unknown_addresses:
+            return "550 No such user"
+        envelope.rcpt_tos.append(address)
+        return "250 OK"
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         self.messages.put(message_from_bytes(envelope.content, policy=policy.default))

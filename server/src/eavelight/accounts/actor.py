@@ -5,6 +5,8 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from eavelight.core.outbox import set_task_requester
+
 
 @dataclass(frozen=True)
 class Actor:
@@ -14,6 +16,7 @@ class Actor:
 
 def set_actor(session: Session, actor: Actor) -> None:
     session.info["actor"] = actor
+    set_task_requester(session, actor.member_id)
 
 
 def get_actor(session: Session) -> Actor:

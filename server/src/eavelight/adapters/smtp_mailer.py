@@ -5,10 +5,11 @@ from email.utils import formatdate, make_msgid
 
 import aiosmtplib
 
-from eavelight.core.ports import Mail
+from eavelight.core.ports import Mail, MailError
 from eavelight.core.settings import SmtpSettings
 
 SMTP_TIMEOUT_SECONDS = 20
+FIRST_PERMANENT_REPLY_CODE = 500
 
 
 class SmtpMailer:
@@ -16,6 +17,15 @@ class SmtpMailer:
         self.settings = settings
 
     def send(self, mail: Mail) -> None:
+        try:
+            self.submit_message(mail)
+        except aiosmtplib.SMTPRecipientsRefused as error:
+            is_permanent = error.recipients[0].code >= FIRST_PERMANENT_REPLY_CODE
+            raise MailError(mail, repr(error), is_permanent=is_permanent) from error
+        except (aiosmtplib.SMTPException, OSError) as error:
+            raise MailError(mail, repr(error), is_permanent=False) from error
+
+    def submit_message(self, mail: Mail) -> None:
         password = self.settings.password
         asyncio.run(
             aiosmtplib.send(

@@ -5,10 +5,11 @@ from sqlalchemy.orm import Session
 from eavelight.accounts.models import User
 from eavelight.auth.models import SignInCode
 from eavelight.auth.service import derive_code
+from eavelight.companies.mail import send_company_mail
 from eavelight.companies.service import get_company
 from eavelight.core.clock import get_now
 from eavelight.core.runtime import Runtime
-from eavelight.mail.compose import MailContent, compose_mail
+from eavelight.mail.compose import MailContent, MailSender, compose_mail
 
 PRODUCT_NAME = "Eavelight"
 
@@ -23,7 +24,7 @@ def send_sign_in_code(runtime: Runtime, session: Session, code_id: UUID) -> None
         highlight=derive_code(runtime.settings, code.id),
         footer="If you didn't ask for a code, you can ignore this email.",
     )
-    runtime.adapters.mailer.send(compose_mail(code.email, PRODUCT_NAME, content))
+    runtime.adapters.mailer.send(compose_mail(code.email, MailSender(PRODUCT_NAME), content))
 
 
 def send_invitation(runtime: Runtime, session: Session, user_id: UUID) -> None:
@@ -37,4 +38,4 @@ def send_invitation(runtime: Runtime, session: Session, user_id: UUID) -> None:
             f"{user.email}. You don't need a password.",
         ],
     )
-    runtime.adapters.mailer.send(compose_mail(user.email, company.name, content, company.email))
+    send_company_mail(runtime, session, user.email, content)

@@ -10,7 +10,7 @@ SESSION_ENDED = "sessionEnded"
 
 
 class Event(BaseModel):
-    """A changed record. Admins and staff always receive it; the other fields widen its audience."""
+    """A changed record. Admins and staff receive it; the other fields change its audience."""
 
     model_config = ConfigDict(frozen=True)
 
@@ -19,6 +19,8 @@ class Event(BaseModel):
     client_id: UUID | None = None
     user_ids: tuple[UUID, ...] = ()
     is_company_wide: bool = False
+    # Limits the audience to user_ids.
+    is_private: bool = False
 
 
 class EventBatch(BaseModel):

@@ -21,8 +21,18 @@ class Mail:
     reply_to: str | None = None
 
 
+class MailError(Exception):
+    """`mail` was not accepted. `is_permanent` means that a retry would be refused as well."""
+
+    def __init__(self, mail: Mail, reason: str, *, is_permanent: bool) -> None:
+        super().__init__(reason)
+        self.mail = mail
+        self.is_permanent = is_permanent
+
+
 class Mailer(Protocol):
-    def send(self, mail: Mail) -> None: ...
+    def send(self, mail: Mail) -> None:
+        """Raise MailError if `mail` is not accepted."""
 
 
 class MediaStorage(Protocol):

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from eavelight.companies.mail import send_company_mail
 from eavelight.companies.models import Company
 from eavelight.companies.service import get_company
 from eavelight.core.clock import get_now, get_today
@@ -15,7 +16,7 @@ from eavelight.jobs.booking import lock_jobs
 from eavelight.jobs.models import Job, JobStatus, JobType
 from eavelight.jobs.service import match_day
 from eavelight.jobs.windows import convert_to_wall_clock, format_day, format_window, get_local_date
-from eavelight.mail.compose import MailContent, compose_mail
+from eavelight.mail.compose import MailContent
 
 SEND_VISIT_REMINDER = "send_visit_reminder"
 REMINDER_HOUR = 9
@@ -27,10 +28,11 @@ VISIT_NOUNS = {
 
 
 def send_visit_mail(
-    runtime: Runtime, company: Company, job: Job, subject: str, sentence: str
+    runtime: Runtime, session: Session, job: Job, subject: str, sentence: str
 ) -> None:
     if not job.client.email:
         return
+    company = get_company(session)
     highlight = None
     paragraphs = [f"Hi {job.client.name},", sentence]
     if job.start and job.end and job.status == JobStatus.SCHEDULED:
@@ -45,9 +47,7 @@ def send_visit_mail(
         footer=f"Need a different day? Contact {company.name}"
         + (f" at {company.phone}." if company.phone else "."),
     )
-    runtime.adapters.mailer.send(
-        compose_mail(job.client.email, company.name, content, company.email)
-    )
+    send_company_mail(runtime, session, job.client.email, content)
 
 
 def send_visit_update(runtime: Runtime, session: Session, job_id: UUID) -> None:
@@ -74,7 +74,7 @@ def send_visit_update(runtime: Runtime, session: Session, job_id: UUID) -> None:
         else:
             subject = f"Your {noun} will be rescheduled"
         job.emailed_start, job.emailed_end = start, end
-        send_visit_mail(runtime, company, job, subject, f"{subject}.")
+        send_visit_mail(runtime, session, job, subject, f"{subject}.")
 
 
 def send_visit_reminder(runtime: Runtime, session: Session, job_id: UUID) -> None:
@@ -86,7 +86,7 @@ def send_visit_reminder(runtime: Runtime, session: Session, job_id: UUID) -> Non
     if get_local_date(job.start, company.time_zone) == job.reminded_date:
         noun = VISIT_NOUNS[job.type]
         sentence = f"This is a reminder that your {noun} is tomorrow."
-        send_visit_mail(runtime, company, job, f"Your {noun} is tomorrow", sentence)
+        send_visit_mail(runtime, session, job, f"Your {noun} is tomorrow", sentence)
 
 
 def queue_visit_reminders(runtime: Runtime, now: datetime) -> None:

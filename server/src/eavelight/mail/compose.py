@@ -1,6 +1,6 @@
 """Builds the text and HTML parts of a mail from one description."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
@@ -22,24 +22,38 @@ class MailAction:
 
 
 @dataclass(frozen=True)
+class MailQuote:
+    author: str
+    text: str
+
+
+@dataclass(frozen=True)
 class MailContent:
     subject: str
     paragraphs: list[str]
+    quotes: list[MailQuote] = field(default_factory=list)
     # A figure shown in large type, such as a sign-in code or a total.
     highlight: str | None = None
     action: MailAction | None = None
+    secondary_action: MailAction | None = None
     footer: str = ""
 
 
-def compose_mail(
-    to: str, sender_name: str, content: MailContent, reply_to: str | None = None
-) -> Mail:
-    variables = {"sender_name": sender_name, "content": content}
+@dataclass(frozen=True)
+class MailSender:
+    name: str
+    reply_to: str | None = None
+    logo_url: str | None = None
+    contact_lines: tuple[str, ...] = ()
+
+
+def compose_mail(to: str, sender: MailSender, content: MailContent) -> Mail:
+    variables = {"sender": sender, "content": content}
     return Mail(
         to=to,
-        sender_name=sender_name,
+        sender_name=sender.name,
         subject=content.subject,
         text=templates.get_template("message.txt").render(variables),
         html=templates.get_template("message.html").render(variables),
-        reply_to=reply_to,
+        reply_to=sender.reply_to,
     )

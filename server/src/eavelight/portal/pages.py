@@ -25,7 +25,7 @@ def mount_portal(app: FastAPI, portal_directory: Path) -> None:
             raise NotFoundError("The portal is not built. Run `npm run build:portal`.")
         return FileResponse(index_path, headers=PAGE_HEADERS)
 
-    for path in ("/", "/p/{token}"):
+    for path in ("/", "/inbox", "/p/{token}"):
         app.add_api_route(path, get_portal_page, methods=["GET", "HEAD"], include_in_schema=False)
     assets = StaticFiles(directory=portal_directory / "assets", check_dir=False)
     app.mount("/assets", GZipMiddleware(assets, compresslevel=6))

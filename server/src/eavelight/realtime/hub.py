@@ -44,6 +44,8 @@ def is_visible(event: Event, user_session: UserSession) -> bool:
     user = user_session.user
     if event.type == SESSION_ENDED:
         return False
+    if event.is_private:
+        return user.id in event.user_ids
     if user.role in (Role.ADMIN, Role.STAFF) or event.is_company_wide or user.id in event.user_ids:
         return True
     return user.client_id is not None and event.client_id == user.client_id
