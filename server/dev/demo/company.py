@@ -15,6 +15,7 @@ from eavelight.accounts.schemas import UserCreate
 from eavelight.accounts.service import create_member
 from eavelight.companies.schemas import CompanyCreate, CompanyUpdate
 from eavelight.companies.service import update_company
+from eavelight.core.clock import get_now
 from eavelight.core.runtime import Runtime
 from eavelight.estimates.models import Estimate, EstimateStatus
 from eavelight.onboarding import create_company
@@ -80,6 +81,7 @@ def load_demo_company(runtime: Runtime) -> None:
         crew = create_member(
             session, UserCreate(email=DEMO_LOGINS["crew"], name="Riley Demo", role=Role.CREW)
         )
+        office.last_sign_in_at = crew.last_sign_in_at = get_now()
         for index, household in enumerate(HOUSEHOLDS):
             load_household(runtime, session, household, index, office.id, crew.id)
     backdate_history(runtime, admin.company_id)

@@ -11,7 +11,7 @@ from eavelight.core.clock import get_today
 from eavelight.core.runtime import Runtime
 from eavelight.opportunities.models import LeadSource, Opportunity
 
-HISTORY_INTERVAL = timedelta(hours=20)
+HISTORY_INTERVAL = timedelta(hours=25)
 SOURCES = (LeadSource.REFERRAL, LeadSource.YARD_SIGN, LeadSource.WEBSITE, LeadSource.RETURNING)
 
 # By client name: days from today until the follow-up, and the notes.

@@ -24,7 +24,7 @@ export function SettingsScreen({ navigation }) {
             <MenuGroup>
               <MenuRow
                 title={company.name}
-                subtitle="Company profile, logo and time zone"
+                subtitle="Profile, logo and time zone"
                 leading={<CompanyLogo logo={company.logo} size={56} />}
                 onPress={() => navigation.navigate(ROUTES.CompanyProfile)}
               />
