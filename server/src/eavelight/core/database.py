@@ -29,7 +29,13 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
         max_overflow=pool_size,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC"},
+        connect_args={
+            "connect_timeout": 5,
+            "options": "-c timezone=UTC",
+            # The company scope is a setting, not a parameter, so a prepared statement would reuse
+            # a small company's plan for a large company.
+            "prepare_threshold": None,
+        },
     )
 
 
