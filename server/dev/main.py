@@ -6,6 +6,7 @@ from fastapi import APIRouter
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.adapters import create_dev_adapters
+from dev.card_processor_pages import router as card_processor_router
 from dev.console_mailer import ConsoleMailer
 from dev.settings import load_dev_settings
 from eavelight.app import create_app
@@ -43,6 +44,7 @@ def list_mail(to: str) -> dict[str, list[Mail]]:
 
 app = create_app(settings, create_dev_adapters(settings))
 app.include_router(router)
+app.include_router(card_processor_router)
 # The preview runs on another port.
 app.add_middleware(
     CORSMiddleware,

@@ -9,6 +9,7 @@ from hypothesis import settings as hypothesis_settings
 from sqlalchemy import make_url
 
 from dev.database import drop_database, prepare_database
+from dev.fake_card_processor import FakeCardProcessor
 from dev.settings import load_dev_settings
 from dev.tint_renderer import TintRenderer
 from eavelight.adapters.disk_storage import DiskMediaStorage
@@ -44,6 +45,7 @@ def adapters(settings):
         mailer=RecordingMailer(),
         media_storage=DiskMediaStorage(settings.media_directory),
         task_queue=InlineTaskQueue(),
+        card_processor=FakeCardProcessor(settings),
         renderer=TintRenderer(),
     )
 
@@ -66,6 +68,11 @@ def runtime(http):
 @pytest.fixture(scope="session")
 def mailer(adapters):
     return adapters.mailer
+
+
+@pytest.fixture(scope="session")
+def card_processor(adapters):
+    return adapters.card_processor
 
 
 @pytest.fixture

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from dev.demo.card_account import connect_card_account
 from dev.demo.households import HOUSEHOLDS
 from dev.demo.messages import load_messages
 from dev.demo.pipeline import load_pipeline_details
@@ -75,6 +76,7 @@ def load_demo_company(runtime: Runtime) -> None:
     )
     with runtime.begin(admin.company_id) as session:
         load_settings(session)
+        connect_card_account(runtime, session, admin.email)
         office = create_member(
             session, UserCreate(email=DEMO_LOGINS["office"], name="Morgan Demo", role=Role.STAFF)
         )

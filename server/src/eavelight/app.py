@@ -8,6 +8,7 @@ from fastapi import APIRouter, FastAPI
 from eavelight.accounts.router import router as users_router
 from eavelight.auth.router import router as auth_router
 from eavelight.catalog.router import router as products_router
+from eavelight.checkouts.router import router as checkouts_router
 from eavelight.clients.property_router import router as properties_router
 from eavelight.clients.router import router as clients_router
 from eavelight.companies.router import router as company_router
@@ -30,9 +31,11 @@ from eavelight.messages.router import router as messages_router
 from eavelight.notifications.router import router as notifications_router
 from eavelight.opportunities.router import router as opportunities_router
 from eavelight.payments.router import router as payments_router
+from eavelight.pdf.router import router as pdf_router
 from eavelight.pipeline.router import router as pipeline_router
 from eavelight.portal.message_router import router as portal_messages_router
 from eavelight.portal.pages import mount_portal
+from eavelight.portal.payment_router import router as portal_payments_router
 from eavelight.portal.router import router as portal_router
 from eavelight.projects.router import router as projects_router
 from eavelight.projects.router import type_router as project_types_router
@@ -74,6 +77,9 @@ ROUTERS = [
     proposals_router,
     invoices_router,
     payments_router,
+    checkouts_router,
+    pdf_router,
+    portal_payments_router,
     portal_router,
     messages_router,
     portal_messages_router,

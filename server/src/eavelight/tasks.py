@@ -15,6 +15,13 @@ from eavelight.adapters.celery_queue import RUN_OUTBOX_TASK, create_celery
 from eavelight.auth.mail import send_invitation, send_sign_in_code
 from eavelight.auth.models import SignInCode
 from eavelight.auth.service import SEND_SIGN_IN_CODE
+from eavelight.checkouts.accounts import SYNC_CARD_ACCOUNT, sync_account
+from eavelight.checkouts.sync import (
+    SYNC_CHECKOUT,
+    expire_stale_checkouts,
+    reconcile_checkouts,
+    sync_checkout,
+)
 from eavelight.core.clock import get_now
 from eavelight.core.idempotency import KEY_LIFETIME, IdempotencyKey
 from eavelight.core.outbox import OutboxTask
@@ -24,7 +31,7 @@ from eavelight.core.settings import Settings
 from eavelight.designs.photo_tasks import RUN_RENDER, RUN_ROOFLINE_SEARCH, purge_photo_tasks
 from eavelight.designs.rendering import run_render, run_roofline_search
 from eavelight.invoices.mail import send_invoice_mail
-from eavelight.invoices.service import SEND_INVOICE_MAIL
+from eavelight.invoices.service import EXPIRE_STALE_CHECKOUTS, SEND_INVOICE_MAIL
 from eavelight.jobs.booking import SEND_VISIT_UPDATE
 from eavelight.jobs.mail import (
     SEND_VISIT_REMINDER,
@@ -38,6 +45,8 @@ from eavelight.messages.service import SEND_UNREAD_MESSAGES_MAIL, post_sent_docu
 from eavelight.notifications.activities import notify_of_activity
 from eavelight.notifications.mail import notify_of_failed_mail, send_notification_mail
 from eavelight.notifications.service import SEND_NOTIFICATION_MAIL, purge_notifications
+from eavelight.payments.mail import send_receipt_mail
+from eavelight.payments.service import SEND_RECEIPT_MAIL
 from eavelight.proposals.mail import send_proposal_mail
 from eavelight.proposals.service import SEND_PROPOSAL_MAIL
 from eavelight.timeline.recording import NOTIFY_OF_ACTIVITY, POST_SENT_DOCUMENT
@@ -50,20 +59,25 @@ TASK_HANDLERS: dict[str, Callable[[Runtime, Session, UUID], None]] = {
     POST_SENT_DOCUMENT: post_sent_document,
     RUN_RENDER: run_render,
     RUN_ROOFLINE_SEARCH: run_roofline_search,
+    EXPIRE_STALE_CHECKOUTS: expire_stale_checkouts,
     SEND_INVITATION: send_invitation,
     SEND_INVOICE_MAIL: send_invoice_mail,
     SEND_NOTIFICATION_MAIL: send_notification_mail,
     SEND_PROPOSAL_MAIL: send_proposal_mail,
+    SEND_RECEIPT_MAIL: send_receipt_mail,
     SEND_SIGN_IN_CODE: send_sign_in_code,
     SEND_UNREAD_MESSAGES_MAIL: send_unread_messages_mail,
     SEND_VISIT_REMINDER: send_visit_reminder,
     SEND_VISIT_UPDATE: send_visit_update,
+    SYNC_CARD_ACCOUNT: sync_account,
+    SYNC_CHECKOUT: sync_checkout,
 }
 
 MAX_ATTEMPTS = 12
 FIRST_RETRY_DELAY = timedelta(seconds=15)
 SWEEP_INTERVAL = timedelta(seconds=15)
 SWEEP_BATCH_SIZE = 500
+RECONCILIATION_INTERVAL = timedelta(minutes=5)
 PURGE_INTERVAL = timedelta(hours=1)
 REMINDER_INTERVAL = timedelta(minutes=15)
 
@@ -150,12 +164,17 @@ def create_worker(settings: Settings, adapters: Adapters) -> Celery:
     def run_visit_reminders() -> None:
         queue_visit_reminders(runtime, get_now())
 
+    @celery.task(name="reconcile_checkouts", shared=False)
+    def run_reconciliation() -> None:
+        reconcile_checkouts(runtime)
+
     celery.conf.beat_schedule = {
         task.name: {"task": task.name, "schedule": interval}
         for task, interval in (
             (run_sweep, SWEEP_INTERVAL),
             (run_purge, PURGE_INTERVAL),
             (run_visit_reminders, REMINDER_INTERVAL),
+            (run_reconciliation, RECONCILIATION_INTERVAL),
         )
     }
     return celery

@@ -1,8 +1,15 @@
+import os
+
 from eavelight.adapters.celery_queue import CeleryTaskQueue
 from eavelight.adapters.disk_storage import DiskMediaStorage
 from eavelight.adapters.smtp_mailer import SmtpMailer
+from eavelight.adapters.stripe_processor import StripeProcessor
 from eavelight.core.ports import Adapters
-from eavelight.core.settings import Settings, SmtpSettings
+from eavelight.core.settings import Settings, SmtpSettings, StripeSettings
+
+
+def create_card_processor() -> StripeProcessor | None:
+    return StripeProcessor(StripeSettings()) if os.environ.get("STRIPE_SECRET_KEY") else None
 
 
 def create_production_adapters(settings: Settings) -> Adapters:
@@ -10,4 +17,5 @@ def create_production_adapters(settings: Settings) -> Adapters:
         mailer=SmtpMailer(SmtpSettings()),
         media_storage=DiskMediaStorage(settings.media_directory),
         task_queue=CeleryTaskQueue(settings),
+        card_processor=create_card_processor(),
     )

@@ -5,6 +5,7 @@ from pathlib import Path
 from typing import IO, TYPE_CHECKING, Protocol
 from uuid import UUID
 
+from eavelight.core.card_processor import CardProcessor
 from eavelight.core.outbox import Queue
 
 if TYPE_CHECKING:
@@ -72,3 +73,5 @@ class Adapters:
     task_queue: TaskQueue
     # Only workers have one, which keeps OpenCV out of the API's processes.
     renderer: MockupRenderer | None = None
+    # None turns card payments off.
+    card_processor: CardProcessor | None = None

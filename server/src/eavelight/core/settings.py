@@ -1,3 +1,4 @@
+import re
 from pathlib import Path
 from typing import Literal
 
@@ -47,3 +48,20 @@ class SmtpSettings(BaseSettings):
     security: Literal["starttls", "tls", "none"] = "starttls"
     username: str | None = None
     password: SecretStr | None = None
+
+
+class StripeSettings(BaseSettings):
+    model_config = SettingsConfigDict(
+        env_prefix="STRIPE_", env_ignore_empty=True, hide_input_in_errors=True
+    )
+
+    secret_key: SecretStr
+    webhook_secret: SecretStr
+
+    @field_validator("webhook_secret")
+    @classmethod
+    def check_webhook_secret(cls, secret: SecretStr) -> SecretStr:
+        # Anyone could sign a webhook with an empty secret.
+        if not re.fullmatch(r"whsec_\S+", secret.get_secret_value()):
+            raise ValueError("webhook_secret must be a signing secret that starts with whsec_")
+        return secret

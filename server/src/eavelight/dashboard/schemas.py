@@ -25,6 +25,7 @@ class DashboardOut(Schema):
     outstanding_balance: int
     unpaid_invoice_count: int
     overdue_invoice_count: int
+    overpaid_invoice_count: int
     awaiting_estimate_count: int
     today_job_count: int
     unscheduled_job_count: int

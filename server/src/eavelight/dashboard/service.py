@@ -14,7 +14,7 @@ from eavelight.dashboard.schemas import DashboardOut, MonthlyRevenueOut, SetupOu
 from eavelight.estimates.models import Estimate
 from eavelight.estimates.service import match_status as match_estimate_status
 from eavelight.invoices.models import Invoice
-from eavelight.invoices.queries import IS_UNPAID
+from eavelight.invoices.queries import IS_UNPAID, UNPAID_BALANCE
 from eavelight.invoices.queries import match_status as match_invoice_status
 from eavelight.jobs.service import IS_UNSCHEDULED, match_day
 from eavelight.opportunities.models import Opportunity
@@ -30,11 +30,12 @@ def select_count(condition: ColumnElement[bool]) -> ScalarSelect[int]:
 
 def calculate_figures(session: Session, today: date, time_zone: str) -> dict[str, Any]:
     """Return DashboardOut's single figures from one statement, with an indexed subquery each."""
-    balance = select(func.coalesce(func.sum(Invoice.total - Invoice.paid), 0)).where(IS_UNPAID)
+    balance = select(func.coalesce(func.sum(UNPAID_BALANCE), 0)).where(IS_UNPAID)
     statement = select(
         balance.label("outstanding_balance"),
         select_count(IS_UNPAID).label("unpaid_invoice_count"),
         select_count(match_invoice_status("overdue", today)).label("overdue_invoice_count"),
+        select_count(match_invoice_status("overpaid", today)).label("overpaid_invoice_count"),
         select_count(match_estimate_status("awaiting")).label("awaiting_estimate_count"),
         select_count(match_day(today, time_zone)).label("today_job_count"),
         select_count(IS_UNSCHEDULED).label("unscheduled_job_count"),

@@ -15,6 +15,7 @@ from eavelight.invoices.service import (
     add_invoice,
     check_total_covers_paid,
     derive_status,
+    enqueue_checkout_expiry,
     issue_invoice,
 )
 
@@ -51,7 +52,7 @@ def get_or_create_invoice(session: Session, estimate_id: UUID) -> Invoice:
     check_not_superseded(session, estimate)
     if invoice := find_estimate_invoice(session, estimate.id):
         return invoice
-    invoice = Invoice(paid=0)
+    invoice = Invoice(paid=0, credited=0)
     copy_estimate(estimate, invoice)
     add_invoice(session, invoice)
     issue_invoice(session, invoice)
@@ -75,3 +76,4 @@ def revise_invoice(session: Session, change: Estimate) -> None:
     if invoice := lock_revisable_invoice(session, change):
         copy_estimate(change, invoice)
         apply_changes(invoice, {"status": derive_status(invoice)})
+        enqueue_checkout_expiry(session, invoice)

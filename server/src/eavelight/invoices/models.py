@@ -3,6 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from eavelight.core.events import Event
@@ -43,6 +44,11 @@ class Invoice(Document):
         UniqueConstraint("company_id", "number"),
         Index(None, "estimate_id", unique=True, postgresql_where=text("status <> 'void'")),
         Index(None, "company_id", "status", "number"),
+        Index(
+            "ix_invoices_overpaid",
+            "company_id",
+            postgresql_where=text("paid + credited > total OR status = 'void'"),
+        ),
     )
 
     # An invoice made from an estimate covers that opportunity's jobs; any other can name one job.
@@ -50,7 +56,10 @@ class Invoice(Document):
     opportunity_id: Mapped[UUID | None] = mapped_column(index=True)
     job_id: Mapped[UUID | None] = mapped_column(index=True)
     status: Mapped[InvoiceStatus] = mapped_column(default=InvoiceStatus.DRAFT)
+    # Payments, net of reversals and refunds.
     paid: Mapped[CentsColumn] = mapped_column(default=0)
+    # Refunded money that the client is not asked to pay again.
+    credited: Mapped[CentsColumn] = mapped_column(default=0, server_default="0")
     due_date: Mapped[date | None]
     voided_at: Mapped[datetime | None]
 
@@ -63,9 +72,20 @@ class Invoice(Document):
         uselist=True,
     )
 
+    @hybrid_property
+    def settled(self) -> int:
+        return self.paid + self.credited
+
     @property
     def balance(self) -> int:
-        return 0 if self.status == InvoiceStatus.VOID else self.total - self.paid
+        return 0 if self.status == InvoiceStatus.VOID else max(self.total - self.settled, 0)
+
+    @property
+    def overpaid(self) -> int:
+        """Card money beyond what is owed. IS_OVERPAID selects the invoices that have any."""
+        if self.status == InvoiceStatus.VOID:
+            return self.paid
+        return min(max(self.settled - self.total, 0), self.paid)
 
     @property
     def deposit_due(self) -> int:
@@ -73,12 +93,12 @@ class Invoice(Document):
 
     @property
     def is_deposit_outstanding(self) -> bool:
-        return self.status != InvoiceStatus.VOID and self.paid < self.deposit
+        return self.status != InvoiceStatus.VOID and self.settled < self.deposit
 
     @property
     def due_now(self) -> int:
         """The rest of the deposit until that is paid, and then the balance."""
-        return self.deposit - self.paid if self.is_deposit_outstanding else self.balance
+        return self.deposit - self.settled if self.is_deposit_outstanding else self.balance
 
     def describe_change(self) -> Event:
         return Event(type="invoice", id=self.id, client_id=self.client_id if self.sent_at else None)

@@ -13,6 +13,10 @@ from eavelight.invoices.schemas import InvoiceCountsOut, InvoiceQuery
 from eavelight.jobs.models import Job
 
 IS_UNPAID = Invoice.status.in_(UNPAID_STATUSES)
+IS_OVERPAID = and_(
+    Invoice.paid > 0, or_(Invoice.settled > Invoice.total, Invoice.status == InvoiceStatus.VOID)
+)
+UNPAID_BALANCE = Invoice.total - Invoice.settled
 
 
 def match_status(status: str, today: date) -> ColumnElement[bool]:
@@ -20,6 +24,8 @@ def match_status(status: str, today: date) -> ColumnElement[bool]:
         return IS_UNPAID
     if status == "overdue":
         return and_(IS_UNPAID, Invoice.due_date < today)
+    if status == "overpaid":
+        return IS_OVERPAID
     return Invoice.status == status
 
 
@@ -40,8 +46,8 @@ def list_invoices(session: Session, query: InvoiceQuery) -> RecordPage[Invoice]:
 
 def count_invoices(session: Session, client_id: UUID | None = None) -> InvoiceCountsOut:
     today = get_today(get_company(session).time_zone)
-    statuses = ("draft", "unpaid", "overdue", "paid", "void")
-    outstanding_balance = func.coalesce(func.sum(Invoice.total - Invoice.paid).filter(IS_UNPAID), 0)
+    statuses = ("draft", "unpaid", "overdue", "paid", "overpaid", "void")
+    outstanding_balance = func.coalesce(func.sum(UNPAID_BALANCE).filter(IS_UNPAID), 0)
     statement = select(
         func.count().label("all"),
         outstanding_balance.label("outstanding_balance"),

@@ -32,7 +32,9 @@ class InvoiceUpdate(DocumentUpdate):
 class InvoiceQuery(DocumentQuery):
     estimate_id: UUID | None = None
     job_id: UUID | None = None
-    status: Literal["draft", "unpaid", "overdue", "sent", "partial", "paid", "void"] | None = Field(
+    status: (
+        Literal["draft", "unpaid", "overdue", "sent", "partial", "paid", "overpaid", "void"] | None
+    ) = Field(
         default=None, description="unpaid means sent or partial; overdue, unpaid past its due date."
     )
 
@@ -43,6 +45,7 @@ class InvoiceCountsOut(Schema):
     unpaid: int
     overdue: int
     paid: int
+    overpaid: int
     void: int
     outstanding_balance: int
 
@@ -51,7 +54,9 @@ class InvoiceBalanceOut(Schema):
     status: InvoiceStatus
     total: int
     paid: int
+    credited: int = Field(description="Refunded money that the client is not asked to pay again.")
     balance: int
+    overpaid: int = Field(description="Card money beyond what is owed, for an admin to refund.")
     deposit_due: int = Field(description="The whole deposit, paid or not.")
     due_now: int
     is_deposit_outstanding: bool

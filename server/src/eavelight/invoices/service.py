@@ -21,6 +21,7 @@ from eavelight.jobs.models import Job
 from eavelight.timeline.models import ActivityKind
 from eavelight.timeline.recording import record_document_activity
 
+EXPIRE_STALE_CHECKOUTS = "expire_stale_checkouts"
 SEND_INVOICE_MAIL = "send_invoice_mail"
 
 
@@ -29,9 +30,9 @@ def derive_status(invoice: Invoice) -> InvoiceStatus:
         return InvoiceStatus.VOID
     if invoice.sent_at is None:
         return InvoiceStatus.DRAFT
-    if invoice.paid >= invoice.total:
+    if invoice.settled >= invoice.total:
         return InvoiceStatus.PAID
-    return InvoiceStatus.PARTIAL if invoice.paid > 0 else InvoiceStatus.SENT
+    return InvoiceStatus.PARTIAL if invoice.settled > 0 else InvoiceStatus.SENT
 
 
 def check_not_void(invoice: Invoice) -> None:
@@ -40,8 +41,10 @@ def check_not_void(invoice: Invoice) -> None:
 
 
 def check_total_covers_paid(invoice: Invoice, total: int) -> None:
-    if total < invoice.paid:
-        message = f"The total can't be less than the {format_currency(invoice.paid)} already paid"
+    if total < invoice.settled:
+        verb = "paid or credited" if invoice.credited else "paid"
+        amount = format_currency(invoice.settled)
+        message = f"The total can't be less than the {amount} already {verb}"
         raise InvalidFieldError("items", message, code="total_below_paid")
 
 
@@ -61,9 +64,16 @@ def issue_invoice(session: Session, invoice: Invoice) -> None:
     invoice.status = derive_status(invoice)
 
 
-def set_paid(session: Session, invoice: Invoice, paid: int) -> None:
+def set_paid(session: Session, invoice: Invoice, paid: int, credited: int) -> None:
     invoice.paid = paid
+    invoice.credited = credited
     issue_invoice(session, invoice)
+
+
+def enqueue_checkout_expiry(session: Session, invoice: Invoice) -> None:
+    """Close the card checkouts that were opened for a higher balance than `invoice` has now."""
+    if invoice.sent_at:
+        enqueue_task(session, EXPIRE_STALE_CHECKOUTS, invoice.id, Queue.DEFAULT)
 
 
 def add_invoice(session: Session, invoice: Invoice) -> Invoice:
@@ -86,6 +96,7 @@ def update_invoice(session: Session, invoice_id: UUID, body: InvoiceUpdate) -> I
     edit_document(session, invoice, body)
     check_total_covers_paid(invoice, invoice.total)
     invoice.status = derive_status(invoice)
+    enqueue_checkout_expiry(session, invoice)
     return reload_record(session, invoice)
 
 
@@ -105,11 +116,12 @@ def void_invoice(session: Session, invoice_id: UUID) -> Invoice:
     invoice = lock_record(session, Invoice, invoice_id)
     if invoice.paid:
         raise ConflictError(
-            f"{format_currency(invoice.paid)} has been paid. Reverse the payments first.",
+            f"{format_currency(invoice.paid)} has been paid. Refund or reverse the payments first.",
             code="invoice_has_payments",
         )
     if invoice.voided_at is None:
         invoice.voided_at = get_now()
         record_document_activity(session, ActivityKind.INVOICE_VOIDED, invoice)
     invoice.status = derive_status(invoice)
+    enqueue_checkout_expiry(session, invoice)
     return invoice

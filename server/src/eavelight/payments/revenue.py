@@ -1,4 +1,4 @@
-"""Revenue is the money received in a month of the company's time zone, net of reversals."""
+"""Revenue is the money received in a month of the company's time zone, less what went back."""
 
 from datetime import date
 

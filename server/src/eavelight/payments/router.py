@@ -50,3 +50,10 @@ def reverse_payment(
         session, Payment, lambda: service.reverse_payment(session, id, body.reason, context.user.id)
     )
     return PaymentOut.model_validate(reversal)
+
+
+@router.post("/payments/{id}/receipt", status_code=204)
+def send_receipt(context: Office, id: UUID, idempotency: Idempotency) -> None:
+    """Email the receipt. Card payments and card refunds send theirs without this call."""
+    session = context.session
+    idempotency.create_once(session, Payment, lambda: service.send_receipt(session, id))

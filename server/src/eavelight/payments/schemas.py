@@ -11,9 +11,11 @@ from eavelight.core.schemas import Blankable, CalendarDate, Line, Name, Schema
 from eavelight.documents.schemas import DocumentNumberOut
 from eavelight.payments.models import PaymentKind, PaymentMethod, PaymentStatus
 
+PositiveCents = Annotated[int, Field(strict=True, gt=0, le=MAX_CENTS)]
+
 
 class PaymentCreate(Schema):
-    amount: Annotated[int, Field(strict=True, gt=0, le=MAX_CENTS)]
+    amount: PositiveCents
     method: Literal[PaymentMethod.CASH, PaymentMethod.CHECK]
     check_no: Blankable[Name] = None
     note: Line = ""
@@ -21,6 +23,12 @@ class PaymentCreate(Schema):
 
 class ReversalCreate(Schema):
     reason: Name
+
+
+class RefundCreate(Schema):
+    amount: PositiveCents
+    reason: Name
+    is_credited: bool = Field(default=True, description="False adds the amount to the balance.")
 
 
 class PaymentQuery(PageQuery):
@@ -41,6 +49,8 @@ class PaymentEntryOut(Schema):
     is_deposit: bool
     is_reversed: bool
     check_no: str | None
+    card_label: str | None
+    has_receipt: bool
     at: datetime
 
 
@@ -50,4 +60,8 @@ class PaymentOut(PaymentEntryOut):
     client: ClientSummaryOut
     invoice: DocumentNumberOut
     note: str
+    credit: int
+    refunded: int
+    refundable: int
+    provider_ref: str | None
     reverses_payment_id: UUID | None

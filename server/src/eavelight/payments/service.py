@@ -1,24 +1,28 @@
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
-from sqlalchemy.orm import Session, joinedload
+from sqlalchemy.orm import Session, joinedload, selectinload
 
 from eavelight.companies.service import get_company
 from eavelight.core.errors import ConflictError, InvalidFieldError
+from eavelight.core.outbox import Queue, enqueue_task
 from eavelight.core.pagination import PageQuery, RecordPage, paginate
 from eavelight.core.records import add_record, get_record, lock_record
 from eavelight.invoices.models import Invoice
-from eavelight.invoices.service import check_not_void, set_paid
+from eavelight.invoices.service import check_not_void, enqueue_checkout_expiry, set_paid
 from eavelight.payments.models import Payment, PaymentKind, PaymentMethod, PaymentStatus
 from eavelight.payments.revenue import match_revenue_month
 from eavelight.payments.schemas import PaymentCreate, PaymentQuery
 from eavelight.timeline.models import ActivityKind
 from eavelight.timeline.recording import record_document_activity
 
+SEND_RECEIPT_MAIL = "send_receipt_mail"
 SORT_KEY = (Payment.at, Payment.id)
 ACTIVITY_KINDS = {
     PaymentKind.PAYMENT: ActivityKind.PAYMENT_RECEIVED,
     PaymentKind.REVERSAL: ActivityKind.PAYMENT_REVERSED,
+    PaymentKind.REFUND: ActivityKind.PAYMENT_REFUNDED,
+    PaymentKind.FAILED_REFUND: ActivityKind.REFUND_FAILED,
 }
 
 
@@ -30,6 +34,7 @@ def select_payments(**columns: UUID) -> Select[Payment]:
             joinedload(Payment.client),
             joinedload(Payment.invoice).load_only(Invoice.number),
             joinedload(Payment.reversal),
+            selectinload(Payment.refunds),
         )
     )
 
@@ -51,12 +56,13 @@ def append_payment(session: Session, invoice: Invoice, payment: Payment) -> Paym
     payment.invoice_id = invoice.id
     payment.client_id = invoice.client_id
     add_record(session, payment)
-    paid = session.scalars(
-        select(func.sum(Payment.amount)).where(
+    paid, credited = session.execute(
+        select(func.sum(Payment.amount), func.sum(Payment.credit)).where(
             Payment.invoice_id == invoice.id, Payment.status == PaymentStatus.SUCCEEDED
         )
     ).one()
-    set_paid(session, invoice, int(paid))
+    set_paid(session, invoice, int(paid), int(credited))
+    enqueue_checkout_expiry(session, invoice)
     record_document_activity(
         session,
         ACTIVITY_KINDS[payment.kind],
@@ -69,14 +75,18 @@ def append_payment(session: Session, invoice: Invoice, payment: Payment) -> Paym
     return payment
 
 
+def check_within_balance(invoice: Invoice, amount: int) -> None:
+    if amount > invoice.balance:
+        raise InvalidFieldError("amount", "Amount exceeds balance", code="amount_exceeds_balance")
+
+
 def record_payment(
     session: Session, invoice_id: UUID, body: PaymentCreate, user_id: UUID
 ) -> Payment:
     # Lock the invoice row so that concurrent payments cannot exceed its balance.
     invoice = lock_record(session, Invoice, invoice_id)
     check_not_void(invoice)
-    if body.amount > invoice.balance:
-        raise InvalidFieldError("amount", "Amount exceeds balance", code="amount_exceeds_balance")
+    check_within_balance(invoice, body.amount)
     payment = Payment(
         amount=body.amount,
         method=body.method,
@@ -95,6 +105,10 @@ def reverse_payment(session: Session, payment_id: UUID, reason: str, user_id: UU
         raise ConflictError("Only a payment can be reversed.")
     if payment.is_reversed:
         raise ConflictError("This payment has already been reversed.")
+    if payment.method == PaymentMethod.CARD:
+        raise ConflictError("A card payment can't be reversed. Refund it instead.")
+    if payment.refunded:
+        raise ConflictError("This payment has a refund, so it can't be reversed.")
     reversal = Payment(
         kind=PaymentKind.REVERSAL,
         amount=-payment.amount,
@@ -106,3 +120,23 @@ def reverse_payment(session: Session, payment_id: UUID, reason: str, user_id: UU
         recorded_by=user_id,
     )
     return append_payment(session, invoice, reversal)
+
+
+def check_has_receipt(payment: Payment) -> None:
+    if not payment.has_receipt:
+        raise ConflictError("Only payments and refunds have receipts.")
+
+
+def enqueue_receipt(session: Session, payment: Payment) -> None:
+    enqueue_task(session, SEND_RECEIPT_MAIL, payment.id, Queue.MAIL)
+
+
+def send_receipt(session: Session, payment_id: UUID) -> Payment:
+    payment = get_record(session, Payment, payment_id)
+    check_has_receipt(payment)
+    if payment.is_reversed:
+        raise ConflictError("This payment has been reversed.")
+    if not payment.invoice.client.email:
+        raise ConflictError("Add the client's email address first.")
+    enqueue_receipt(session, payment)
+    return payment

@@ -30,6 +30,8 @@ class ActivityKind(StrEnum):
     JOB_REASSIGNED = "job_reassigned"
     JOB_UNSCHEDULED = "job_unscheduled"
     JOB_CANCELLED = "job_cancelled"
+    PAYMENT_REFUNDED = "payment_refunded"
+    REFUND_FAILED = "refund_failed"
 
 
 class Activity(Versioned, CompanyRecord):

@@ -1,0 +1,1 @@
+"""Card payments: connected accounts, checkouts and refunds through the card processor."""

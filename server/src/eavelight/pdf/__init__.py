@@ -1,0 +1,1 @@
+"""The proposal, invoice and receipt as PDF files."""
