@@ -1,13 +1,18 @@
 import { createBrowserAdapters } from '../src/adapters/browser';
+import { pdf } from '../src/adapters/browser/pdf';
 import { location } from './standIns/location';
 import { PreviewDatePicker } from './standIns/PreviewDatePicker';
 import { PreviewMap } from './standIns/PreviewMap';
+import { PreviewPdfViewer } from './standIns/PreviewPdfViewer';
 
 /** Returns the portal's browser adapters plus stand-ins for the features that only a phone has. */
 export function createPreviewAdapters({ baseUrl }) {
   return {
     ...createBrowserAdapters({ baseUrl }),
     location,
+    // On a phone the page opens beside the app, which keeps its state.
+    browser: { openPage: async (url) => window.open(url, '_blank', 'noopener') },
+    pdf: { ...pdf, Viewer: PreviewPdfViewer },
     Map: PreviewMap,
     DatePicker: PreviewDatePicker,
   };

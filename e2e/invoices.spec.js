@@ -69,6 +69,7 @@ test('voids an invoice after its payment is reversed', async ({ api, openApp, pa
   await openFirstInvoice(page);
 
   await page.getByRole('button', { name: 'Check #1042' }).click();
+  await page.getByRole('button', { name: 'Reverse payment' }).click();
   await page.getByLabel('Reason').fill('Check bounced');
   await pressButton(page, 'Reverse $200.00');
   await expect(getSummary(page)).toContainText('Balance$500.00');

@@ -53,6 +53,8 @@ export const INVOICE = {
   sentAt: DOCUMENT.createdAt,
   dueDate: '2099-12-01',
   paid: 0,
+  credited: 0,
+  overpaid: 0,
   balance: 50000,
   dueNow: 25000,
   isDepositOutstanding: true,

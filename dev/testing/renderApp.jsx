@@ -33,6 +33,8 @@ function createTestAdapters(server, storedItems) {
     location: { getCurrentPosition: jest.fn(), openSettings: jest.fn() },
     share: { shareLink: jest.fn(async () => 'shared'), shareFile: jest.fn(async () => 'shared') },
     haptics: { trigger: jest.fn() },
+    browser: { openPage: jest.fn() },
+    pdf: { downloadFile: jest.fn(async (file) => file), shareFile: jest.fn(async () => undefined), Viewer: View },
     splash: { hide: jest.fn() },
     Map: View,
     DatePicker: View,

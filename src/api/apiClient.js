@@ -5,6 +5,10 @@ import { isTransientError, toApiError } from './ApiError';
 const REQUEST_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 
+function createAuthorizationHeader(token) {
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
 /**
  * Creates the HTTP client behind RTK Query. `sendRequest` resolves to `{ data }` or `{ error }`.
  *
@@ -35,7 +39,7 @@ export function createApiClient({ server, getToken, onUnauthorized }) {
         method,
         params,
         data: body,
-        headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+        headers: { ...headers, ...createAuthorizationHeader(token) },
         timeout: timeoutMs ?? (body instanceof FormData ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS),
         signal,
         onUploadProgress,
@@ -72,5 +76,5 @@ export function createApiClient({ server, getToken, onUnauthorized }) {
     return result;
   }
 
-  return { sendRequest };
+  return { sendRequest, getAuthorizationHeader: () => createAuthorizationHeader(getToken()) };
 }

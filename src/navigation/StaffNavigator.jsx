@@ -1,3 +1,4 @@
+import { cardAccountRoute } from '../features/card-payments/routes';
 import { clientRoutes, clientsTab } from '../features/clients/routes';
 import { dashboardRoutes, dashboardTab } from '../features/dashboard/routes';
 import { estimateRoutes } from '../features/estimates/routes';
@@ -5,6 +6,7 @@ import { invoiceRoutes } from '../features/invoices/routes';
 import { jobRoutes } from '../features/jobs/routes';
 import { measurementRoutes } from '../features/measurements/routes';
 import { moreTab } from '../features/more/routes';
+import { pdfRoute } from '../features/pdf/routes';
 import { pipelineRoutes, pipelineTab } from '../features/pipeline/routes';
 import { proposalPreviewRoute } from '../features/portal/routes';
 import { propertyRoutes } from '../features/properties/routes';
@@ -26,6 +28,8 @@ const STACK_ROUTES = [
   ...pipelineRoutes,
   ...measurementRoutes,
   ...settingsRoutes,
+  cardAccountRoute,
+  pdfRoute,
   ...searchRoutes,
   ...clientRoutes,
   ...propertyRoutes,

@@ -38,6 +38,7 @@ export const ROUTES = Object.freeze({
   ProposalPreview: 'ProposalPreview', // { estimateId }
   Invoices: 'Invoices', // { status? }
   InvoiceDetail: 'InvoiceDetail', // { invoiceId }
+  Pdf: 'Pdf', // { source: { title, path } }
   InvoiceEditor: 'InvoiceEditor', // { invoiceId?, clientId? }
   JobDetail: 'JobDetail', // { jobId }
   Search: 'Search',
@@ -46,6 +47,7 @@ export const ROUTES = Object.freeze({
   Settings: 'Settings',
   CompanyProfile: 'CompanyProfile',
   BillingSettings: 'BillingSettings',
+  CardAccount: 'CardAccount',
   TermsSettings: 'TermsSettings',
   ReviewLinkSettings: 'ReviewLinkSettings',
   BetaSettings: 'BetaSettings',

@@ -3,6 +3,9 @@ import { BrowserVideoPlayer } from './BrowserVideoPlayer';
 import { photos } from './photos';
 import { share } from './share';
 
+// The page opens in this tab, because browsers block a new one that follows a request.
+const browser = { openPage: async (url) => location.assign(url) };
+
 // A browser has no keychain; localStorage is at least private to the origin.
 const secureStorage = {
   getItem: async (key) => localStorage.getItem(key),

@@ -1,11 +1,13 @@
 import BootSplash from 'react-native-bootsplash';
 import { createServerAdapter } from '../createServerAdapter';
+import { browser } from './browser';
 import { haptics } from './haptics';
 import { location } from './location';
 import { NativeDatePicker } from './NativeDatePicker';
 import { NativeMap } from './NativeMap';
 import { NativeVideoPlayer } from './NativeVideoPlayer';
 import { photos } from './photos';
+import { pdf } from './pdf';
 import { secureStorage } from './secureStorage';
 import { resolveServerUrl } from './serverUrl';
 import { share } from './share';
@@ -16,6 +18,8 @@ export const nativeAdapters = {
   secureStorage,
   photos,
   location,
+  browser,
+  pdf,
   share,
   haptics,
   splash: { hide: () => BootSplash.hide({ fade: true }) },

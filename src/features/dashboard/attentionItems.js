@@ -2,10 +2,13 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Signature from 'lucide-react-native/icons/signature';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { ROUTES } from '../../navigation/routeNames';
 
 /** The "Needs attention" rows, most urgent first. `countField` is a field of the dashboard. */
 const ATTENTION_ITEMS = [
+  {
+ title: 'Overpayments to refund', countField: 'overpaidInvoiceCount', icon: Undo2, tone: 'warning', route: ROUTES.Invoices, params: { status: 'overpaid' } },
   {
     title: 'Overdue invoices',
     countField: 'overdueInvoiceCount',

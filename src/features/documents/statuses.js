@@ -18,6 +18,7 @@ export const INVOICE_STATUSES = {
 };
 
 const SUPERSEDED_STATUS = { label: 'Replaced', tone: 'neutral' };
+const OVERPAID_STATUS = { label: 'Overpaid', tone: 'warning' };
 const OVERDUE_STATUS = { label: 'Overdue', tone: 'danger' };
 
 export function isInvoiceUnpaid(invoice) {
@@ -35,6 +36,7 @@ export function getEstimateStatus(estimate) {
 }
 
 export function getInvoiceStatus(invoice, timeZone) {
+  if (invoice.overpaid > 0) return OVERPAID_STATUS;
   const isOverdue = countOverdueDays(invoice, timeZone) > 0;
   return isOverdue ? OVERDUE_STATUS : INVOICE_STATUSES[invoice.status];
 }

@@ -2,6 +2,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { ROUTES } from '../../navigation/routeNames';
+import { pdfRoute } from '../pdf/routes';
 import { PortalHomeScreen } from './screens/PortalHomeScreen';
 import { PortalInvoiceScreen } from './screens/PortalInvoiceScreen';
 import { PortalInvoicesScreen } from './screens/PortalInvoicesScreen';
@@ -29,6 +30,7 @@ export const portalTabs = [
 export const portalDocumentRoutes = [
   { name: ROUTES.PortalProposal, component: PortalProposalScreen },
   { name: ROUTES.PortalInvoice, component: PortalInvoiceScreen },
+  pdfRoute,
 ];
 
 export const proposalPreviewRoute = {

@@ -1,3 +1,4 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import Percent from 'lucide-react-native/icons/percent';
@@ -32,6 +33,7 @@ export function getSettingsGroups(company) {
           icon: Percent,
           route: ROUTES.BillingSettings,
         },
+        { title: 'Card payments', subtitle: 'Get paid online through Stripe', icon: CreditCard, route: ROUTES.CardAccount },
         {
           title: 'Project types',
           subtitle: 'Each with its own tax rate',

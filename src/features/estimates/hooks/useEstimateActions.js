@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import FilePen from 'lucide-react-native/icons/file-pen';
+import FileText from 'lucide-react-native/icons/file-text';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Receipt from 'lucide-react-native/icons/receipt';
@@ -10,6 +11,8 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { api } from '../../../api/api';
 import { ROUTES } from '../../../navigation/routeNames';
 import { useDocumentActions } from '../../documents/hooks/useDocumentActions';
+import { useOpenPdf } from '../../pdf/hooks/useOpenPdf';
+import { getProposalPdf } from '../../pdf/pdfSources';
 import { ESTIMATE_KIND } from '../estimateKind';
 
 /** Returns the actions that the estimate's state allows. `invoice` is its non-void invoice. */
@@ -19,6 +22,7 @@ export function useEstimateActions(estimate, invoice) {
     ESTIMATE_KIND,
     estimate,
   );
+  const openPdf = useOpenPdf();
   const { id: estimateId, status, supersededByEstimateId } = estimate;
   const isDraft = status === 'draft';
   const isApproved = status === 'approved';
@@ -102,6 +106,7 @@ export function useEstimateActions(estimate, invoice) {
     isDraft && { label: 'Delete draft', icon: Trash2, tone: 'danger', onPress: deleteDraft },
   ];
   const moreActions = [
+    { label: 'View PDF', icon: FileText, onPress: () => openPdf(getProposalPdf(estimate)) },
     isApproved &&
       estimate.client.email && { label: 'Email signed copy', icon: Send, onPress: send },
     !isDraft && {

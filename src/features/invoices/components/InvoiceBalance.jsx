@@ -15,7 +15,7 @@ function describeDueDate(invoice, timeZone) {
 
 export function InvoiceBalance({ invoice }) {
   const timeZone = useTimeZone();
-  const { total, paid, balance, dueNow, dueDate, voidedAt, isDepositOutstanding } = invoice;
+  const { total, paid, credited, balance, dueNow, dueDate, voidedAt, isDepositOutstanding } = invoice;
   const isUnpaid = isInvoiceUnpaid(invoice);
   const status = getInvoiceStatus(invoice, timeZone);
   const dueLabel = isDepositOutstanding ? 'Due now (deposit)' : 'Due now';
@@ -32,11 +32,12 @@ export function InvoiceBalance({ invoice }) {
       ) : (
         <>
           {total > 0 && (
-            <ProgressMeter label="Amount paid" value={paid} max={total} tone="success" />
+            <ProgressMeter label="Amount paid" value={total - balance} max={total} tone="success" />
           )}
           <View>
             {isUnpaid && <DetailRow label="Total" value={formatCurrency(total)} />}
             <DetailRow label="Paid" value={formatCurrency(paid)} />
+            {credited > 0 && <DetailRow label="Credited" value={formatCurrency(credited)} />}
             <DetailRow label="Balance" value={formatCurrency(balance)} />
             {dueDate && balance > 0 && (
               <DetailRow

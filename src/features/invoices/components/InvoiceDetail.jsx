@@ -3,11 +3,16 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import FileText from 'lucide-react-native/icons/file-text';
 import { Button, MenuRow, ScrollContent, StickyFooter } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
+import { CardAttempts } from '../../card-payments/components/CardAttempts';
+import { OverpaymentNotice } from '../../card-payments/components/OverpaymentNotice';
+import { PaymentQrSheet } from '../../card-payments/components/PaymentQrSheet';
 import { DocumentActions } from '../../documents/components/DocumentActions';
 import { DocumentPricing } from '../../documents/components/DocumentPricing';
 import { LinkSheet } from '../../documents/components/LinkSheet';
 import { RelatedRecords } from '../../documents/components/RelatedRecords';
 import { useSheetState } from '../../documents/hooks/useSheetState';
+import { PdfLink } from '../../pdf/components/PdfLink';
+import { getInvoicePdf } from '../../pdf/pdfSources';
 import { useInvoiceActions } from '../hooks/useInvoiceActions';
 import { INVOICE_KIND } from '../invoiceKind';
 import { InvoiceBalance } from './InvoiceBalance';
@@ -16,7 +21,7 @@ import { RecordPaymentSheet } from './RecordPaymentSheet';
 
 export function InvoiceDetail({ invoice, payments, onRefresh }) {
   const navigation = useNavigation();
-  const { quickActions, moreActions, isPending, linkSheet } = useInvoiceActions(invoice);
+  const { quickActions, moreActions, isPending, linkSheet, qrSheet } = useInvoiceActions(invoice);
   const paymentSheet = useSheetState();
   const { estimate } = invoice;
   const isVoid = invoice.status === 'void';
@@ -24,6 +29,7 @@ export function InvoiceDetail({ invoice, payments, onRefresh }) {
   return (
     <>
       <ScrollContent onRefresh={onRefresh}>
+        <OverpaymentNotice invoice={invoice} payments={payments} />
         <InvoiceBalance invoice={invoice} />
         {!isVoid && (
           <DocumentActions
@@ -32,8 +38,10 @@ export function InvoiceDetail({ invoice, payments, onRefresh }) {
             disabled={isPending}
           />
         )}
-        {(!isVoid || payments.length > 0) && <PaymentHistory payments={payments} />}
+        {(!isVoid || payments.length > 0) && <PaymentHistory invoice={invoice} payments={payments} />}
+        <CardAttempts invoiceId={invoice.id} />
         <DocumentPricing document={invoice} />
+        {isVoid && <PdfLink source={getInvoicePdf(invoice)} />}
         <RelatedRecords document={invoice}>
           {estimate && (
             <MenuRow
@@ -63,6 +71,7 @@ export function InvoiceDetail({ invoice, payments, onRefresh }) {
           onClose={paymentSheet.close}
         />
       )}
+      <PaymentQrSheet invoice={invoice} url={qrSheet.subject} isOpen={qrSheet.isOpen} onClose={qrSheet.close} />
       <LinkSheet
         kind={INVOICE_KIND}
         link={linkSheet.subject}

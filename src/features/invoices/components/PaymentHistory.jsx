@@ -1,17 +1,22 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useTimeZone } from '../../../app/useProfile';
-import { MenuGroup, MenuRow, Section, Text } from '../../../design-system';
-import { PaymentEntry } from '../../documents/components/PaymentEntry';
+import { ActionSheet, MenuGroup, MenuRow, Section, Text } from '../../../design-system';
+import { formatCurrency } from '../../../lib/money';
+import { RefundSheet } from '../../card-payments/components/RefundSheet';
+import { formatPaymentTitle, PaymentEntry } from '../../documents/components/PaymentEntry';
 import { useSheetState } from '../../documents/hooks/useSheetState';
+import { usePaymentActions } from '../hooks/usePaymentActions';
 import { ReversePaymentSheet } from './ReversePaymentSheet';
 
-function canReverse(payment) {
-  return payment.kind === 'payment' && !payment.isReversed;
+function hasActions(payment) {
+  return payment.hasReceipt && !payment.isReversed;
 }
 
-export function PaymentHistory({ payments }) {
+export function PaymentHistory({ invoice, payments }) {
   const timeZone = useTimeZone();
-  const reversalSheet = useSheetState();
+  const actionSheet = useSheetState();
+  const { getActions, refundSheet, reversalSheet } = usePaymentActions(invoice);
+  const selectedPayment = actionSheet.subject;
 
   return (
     <Section title="Payments">
@@ -30,18 +35,36 @@ export function PaymentHistory({ payments }) {
             payment={payment}
             timeZone={timeZone}
             detail={payment.note}
-            onPress={canReverse(payment) ? () => reversalSheet.open(payment) : undefined}
+            onPress={hasActions(payment) ? () => actionSheet.open(payment) : undefined}
           />
         ))}
       </MenuGroup>
-      {payments.some(canReverse) && (
+      {payments.some(hasActions) && (
         <Text variant="footnote" color="textTertiary">
-          Bounced or mistyped? Tap it to reverse it.
+          Tap a payment for its receipt, or to take it back.
         </Text>
+      )}
+      {selectedPayment && (
+        <ActionSheet
+          title={formatPaymentTitle(selectedPayment)}
+          subtitle={formatCurrency(selectedPayment.amount)}
+          actions={getActions(selectedPayment)}
+          isOpen={actionSheet.isOpen}
+          onClose={actionSheet.close}
+        />
+      )}
+      {refundSheet.subject && (
+        <RefundSheet
+          key={`refund-${refundSheet.key}`}
+          invoice={invoice}
+          payment={refundSheet.subject}
+          isOpen={refundSheet.isOpen}
+          onClose={refundSheet.close}
+        />
       )}
       {reversalSheet.subject && (
         <ReversePaymentSheet
-          key={reversalSheet.key}
+          key={`reversal-${reversalSheet.key}`}
           payment={reversalSheet.subject}
           isOpen={reversalSheet.isOpen}
           onClose={reversalSheet.close}

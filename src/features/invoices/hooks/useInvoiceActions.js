@@ -1,12 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
+import FileText from 'lucide-react-native/icons/file-text';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import Pencil from 'lucide-react-native/icons/pencil';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Send from 'lucide-react-native/icons/send';
 import Share from 'lucide-react-native/icons/share';
 import { api } from '../../../api/api';
 import { ROUTES } from '../../../navigation/routeNames';
 import { useDocumentActions } from '../../documents/hooks/useDocumentActions';
+import { useSheetState } from '../../documents/hooks/useSheetState';
+import { useOpenPdf } from '../../pdf/hooks/useOpenPdf';
+import { getInvoicePdf } from '../../pdf/pdfSources';
 import { INVOICE_KIND } from '../invoiceKind';
 
 /** Returns the actions of an invoice that is not void. */
@@ -16,6 +21,8 @@ export function useInvoiceActions(invoice) {
     INVOICE_KIND,
     invoice,
   );
+  const openPdf = useOpenPdf();
+  const qrSheet = useSheetState();
   const isDraft = invoice.status === 'draft';
   const hasPayments = invoice.paid > 0;
 
@@ -31,6 +38,13 @@ export function useInvoiceActions(invoice) {
     });
   }
 
+  function showQrCode() {
+    return runAction(INVOICE_KIND.endpoints.send, {
+      body: { email: false },
+      onSuccess: ({ paymentUrl }) => qrSheet.open(paymentUrl),
+    });
+  }
+
   const quickActions = [
     {
       label: 'Edit',
@@ -41,10 +55,12 @@ export function useInvoiceActions(invoice) {
     !isDraft && { label: 'Share link', icon: Share, tone: 'success', onPress: share },
   ];
   const moreActions = [
+    !isDraft && invoice.balance > 0 && { label: 'Show QR code', description: 'For the client to scan at the door', icon: QrCode, onPress: showQrCode },
+    { label: 'View PDF', icon: FileText, onPress: () => openPdf(getInvoicePdf(invoice)) },
     !isDraft && { label: 'Turn off links', icon: Link2Off, onPress: revokeLinks },
     {
       label: 'Void invoice',
-      description: hasPayments ? 'Reverse its payments first' : undefined,
+      description: hasPayments ? 'Refund or reverse its payments first' : undefined,
       icon: Ban,
       destructive: true,
       disabled: hasPayments,
@@ -52,5 +68,5 @@ export function useInvoiceActions(invoice) {
     },
   ];
 
-  return { quickActions, moreActions, isPending: Boolean(pendingEndpoint), linkSheet };
+  return { quickActions, moreActions, isPending: Boolean(pendingEndpoint), linkSheet, qrSheet };
 }

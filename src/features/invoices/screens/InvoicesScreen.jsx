@@ -10,6 +10,7 @@ const FILTERS = [
   { value: 'unpaid', label: 'Unpaid' },
   { value: 'overdue', label: 'Overdue' },
   { value: 'paid', label: 'Paid' },
+  { value: 'overpaid', label: 'Overpaid' },
   { value: 'draft', label: 'Draft' },
   { value: 'void', label: 'Void' },
 ];

@@ -1,10 +1,19 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import { Card, DetailRow, MenuGroup, Section } from '../../../design-system';
 import { formatCurrency } from '../../../lib/money';
+import { CheckoutNotice } from '../../card-payments/components/CheckoutNotice';
+import { PayByCardSheet } from '../../card-payments/components/PayByCardSheet';
+import { useCardPayment } from '../../card-payments/hooks/useCardPayment';
 import { PaymentEntry } from '../../documents/components/PaymentEntry';
 import { TotalsSummary } from '../../documents/components/TotalsSummary';
+import { useSheetState } from '../../documents/hooks/useSheetState';
 import { isInvoiceUnpaid } from '../../documents/statuses';
+import { PdfLink } from '../../pdf/components/PdfLink';
+import { useOpenPdf } from '../../pdf/hooks/useOpenPdf';
+import { getInvoicePdf, getReceiptPdf } from '../../pdf/pdfSources';
 import { formatDocumentReference } from '../formatting';
 import { useIsWide } from '../hooks/useIsWide';
+import { AmountFooter } from './AmountFooter';
 import { ContactSection } from './ContactSection';
 import { InvoiceStatusCard } from './InvoiceStatusCard';
 import { ItemsSection } from './ItemsSection';
@@ -13,16 +22,18 @@ import { PortalPage } from './PortalPage';
 import { SignInPrompt } from './SignInPrompt';
 import { TextSection } from './TextSection';
 
-function PaymentSections({ invoice }) {
+function PaymentSections({ invoice, cardPayment }) {
   const { company, paymentInstructions } = invoice;
-  const instructions = paymentInstructions || `Contact ${company.name} to arrange payment.`;
+  const { isAvailable, checkout } = cardPayment;
+  const fallback = isAvailable ? '' : `Contact ${company.name} to arrange payment.`;
   return (
     <>
       <Section title="Payment">
+        <CheckoutNotice invoice={invoice} checkout={checkout} />
         <InvoiceStatusCard invoice={invoice} />
       </Section>
       {isInvoiceUnpaid(invoice) && (
-        <TextSection title="How to pay" text={instructions} selectable />
+        <TextSection title={isAvailable ? 'Other ways to pay' : 'How to pay'} text={paymentInstructions || fallback} selectable />
       )}
     </>
   );
@@ -33,9 +44,26 @@ function InvoiceTotals({ invoice }) {
     <Card>
       <TotalsSummary totals={invoice} taxRate={invoice.taxRate} discountPct={invoice.discountPct}>
         <DetailRow label="Paid" value={formatCurrency(invoice.paid)} />
+        {invoice.credited > 0 && <DetailRow label="Credited" value={formatCurrency(invoice.credited)} />}
         <DetailRow label="Balance" value={formatCurrency(invoice.balance)} />
       </TotalsSummary>
     </Card>
+  );
+}
+
+function PayByCardFooter({ invoice }) {
+  const sheet = useSheetState();
+  return (
+    <>
+      <AmountFooter
+        label={invoice.isDepositOutstanding ? 'Deposit due' : 'To pay'}
+        amount={invoice.dueNow}
+        action={{ label: 'Pay by card', icon: CreditCard, onPress: () => sheet.open(invoice) }}
+      />
+      {sheet.subject && (
+        <PayByCardSheet key={sheet.key} invoice={invoice} isOpen={sheet.isOpen} onClose={sheet.close} />
+      )}
+    </>
   );
 }
 
@@ -43,11 +71,16 @@ function InvoiceTotals({ invoice }) {
 export function InvoicePage({ invoice, onBack, onRefresh }) {
   const isWide = useIsWide();
   const { client, company, payments, property } = invoice;
-  const paymentSections = <PaymentSections invoice={invoice} />;
+  const cardPayment = useCardPayment(invoice.id);
+  const openPdf = useOpenPdf();
+  const isConfirming = cardPayment.checkout?.status === 'processing';
+  const canPayByCard = cardPayment.isAvailable && isInvoiceUnpaid(invoice) && !isConfirming;
+  const paymentSections = <PaymentSections invoice={invoice} cardPayment={cardPayment} />;
 
   return (
     <PortalPage
       onRefresh={onRefresh}
+      footer={canPayByCard && <PayByCardFooter invoice={invoice} />}
       hero={
         <PortalHero
           company={company}
@@ -71,12 +104,13 @@ export function InvoicePage({ invoice, onBack, onRefresh }) {
         <Section title="Payment history">
           <MenuGroup>
             {payments.map((payment) => (
-              <PaymentEntry key={payment.id} payment={payment} timeZone={company.timeZone} />
+              <PaymentEntry key={payment.id} payment={payment} timeZone={company.timeZone} detail={payment.hasReceipt && 'Receipt'} onPress={payment.hasReceipt ? () => openPdf(getReceiptPdf(invoice, payment, { isPortal: true })) : undefined} />
             ))}
           </MenuGroup>
         </Section>
       )}
       <TextSection title="Notes" text={invoice.notes} />
+      <PdfLink source={getInvoicePdf(invoice, { isPortal: true })} />
     </PortalPage>
   );
 }

@@ -17,6 +17,10 @@ export function InvoiceStatusCard({ invoice }) {
   const styles = useStyles();
   const { balance, company, dueDate, dueNow, isDepositOutstanding, status } = invoice;
 
+  if (invoice.overpaid > 0) {
+    const title = `You paid ${formatCurrency(invoice.overpaid)} more than you owe`;
+    return <Notice title={title} message={`${company.name} has been asked to refund it.`} />;
+  }
   if (status === 'paid')
     return <Notice tone="success" title="Paid in full" message="Thank you. Nothing more is due." />;
   if (status === 'void')

@@ -1,5 +1,7 @@
 import { Card, Section } from '../../../design-system';
 import { TotalsSummary } from '../../documents/components/TotalsSummary';
+import { PdfLink } from '../../pdf/components/PdfLink';
+import { getProposalPdf } from '../../pdf/pdfSources';
 import { useIsWide } from '../hooks/useIsWide';
 import { ContactSection } from './ContactSection';
 import { ExtrasSection } from './ExtrasSection';
@@ -14,7 +16,7 @@ import { TextSection } from './TextSection';
  * The layout of a proposal in every state. `intro` leads the content and `signing` follows the
  * price. Optional items are switches only with `onSelectExtra`. Other props go to PortalPage.
  */
-export function ProposalPage({ proposal, intro, signing, onSelectExtra, onBack, ...pageProps }) {
+export function ProposalPage({ proposal, intro, signing, onSelectExtra, isPreview, onBack, ...pageProps }) {
   const isWide = useIsWide();
   const { company, items, notes, terms, taxRate, discountPct, depositPct } = proposal;
   const listedItems = items.filter((item) => !item.optional || (item.selected && !onSelectExtra));
@@ -39,6 +41,7 @@ export function ProposalPage({ proposal, intro, signing, onSelectExtra, onBack, 
             <SignatureRecord signature={proposal.signature} timeZone={company.timeZone} />
           )}
           {signing}
+          <PdfLink source={getProposalPdf(proposal, { isPortal: !isPreview })} />
           {!isWide && contact}
           <SignInPrompt />
         </>

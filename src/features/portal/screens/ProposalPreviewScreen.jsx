@@ -12,7 +12,7 @@ function ProposalPreview({ proposal, onBack, onRefresh }) {
   const isUnsigned = !proposal.signature;
 
   return (
-    <ProposalPage
+    <ProposalPage isPreview
       proposal={pricedProposal}
       onSelectExtra={isUnsigned ? selectExtra : undefined}
       onBack={onBack}

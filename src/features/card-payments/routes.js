@@ -1,0 +1,4 @@
+import { ROUTES } from '../../navigation/routeNames';
+import { CardAccountScreen } from './screens/CardAccountScreen';
+
+export const cardAccountRoute = { name: ROUTES.CardAccount, component: CardAccountScreen };
