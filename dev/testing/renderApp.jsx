@@ -34,7 +34,11 @@ function createTestAdapters(server, storedItems) {
     share: { shareLink: jest.fn(async () => 'shared'), shareFile: jest.fn(async () => 'shared') },
     haptics: { trigger: jest.fn() },
     browser: { openPage: jest.fn() },
-    pdf: { downloadFile: jest.fn(async (file) => file), shareFile: jest.fn(async () => undefined), Viewer: View },
+    pdf: {
+      downloadFile: jest.fn(async (file) => file),
+      shareFile: jest.fn(async () => undefined),
+      Viewer: View,
+    },
     splash: { hide: jest.fn() },
     Map: View,
     DatePicker: View,

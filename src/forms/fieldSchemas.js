@@ -49,7 +49,9 @@ export const moneySchema = createNumberSchema(
   'Enter an amount such as 1,200.50',
 ).min(0, 'Enter $0 or more');
 
-export const positiveMoneySchema = moneySchema.moreThan(0, 'Enter more than $0').required('Enter an amount');
+export const positiveMoneySchema = moneySchema
+  .moreThan(0, 'Enter more than $0')
+  .required('Enter an amount');
 
 export const quantitySchema = createNumberSchema(
   parseQuantity,

@@ -1,5 +1,6 @@
 import { createServerAdapter } from '../createServerAdapter';
 import { BrowserVideoPlayer } from './BrowserVideoPlayer';
+import { pdf } from './pdf';
 import { photos } from './photos';
 import { share } from './share';
 
@@ -24,6 +25,8 @@ export function createBrowserAdapters({ baseUrl }) {
     server: createServerAdapter(baseUrl),
     secureStorage,
     photos,
+    browser,
+    pdf,
     share,
     haptics,
     splash,

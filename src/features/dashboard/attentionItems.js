@@ -8,7 +8,13 @@ import { ROUTES } from '../../navigation/routeNames';
 /** The "Needs attention" rows, most urgent first. `countField` is a field of the dashboard. */
 const ATTENTION_ITEMS = [
   {
- title: 'Overpayments to refund', countField: 'overpaidInvoiceCount', icon: Undo2, tone: 'warning', route: ROUTES.Invoices, params: { status: 'overpaid' } },
+    title: 'Overpayments to refund',
+    countField: 'overpaidInvoiceCount',
+    icon: Undo2,
+    tone: 'warning',
+    route: ROUTES.Invoices,
+    params: { status: 'overpaid' },
+  },
   {
     title: 'Overdue invoices',
     countField: 'overdueInvoiceCount',

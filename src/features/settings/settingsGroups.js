@@ -33,7 +33,12 @@ export function getSettingsGroups(company) {
           icon: Percent,
           route: ROUTES.BillingSettings,
         },
-        { title: 'Card payments', subtitle: 'Get paid online through Stripe', icon: CreditCard, route: ROUTES.CardAccount },
+        {
+          title: 'Card payments',
+          subtitle: 'Get paid online through Stripe',
+          icon: CreditCard,
+          route: ROUTES.CardAccount,
+        },
         {
           title: 'Project types',
           subtitle: 'Each with its own tax rate',

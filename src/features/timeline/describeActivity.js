@@ -69,8 +69,10 @@ const DESCRIBERS = {
     describePayment(details, 'received', { icon: HandCoins, tone: 'success' }),
   payment_reversed: (details) =>
     describePayment(details, 'reversed', { icon: Undo2, tone: 'danger' }),
-  payment_refunded: (details) => describePayment(details, 'refunded', { icon: Undo2, tone: 'neutral' }),
-  refund_failed: (details) => describePayment(details, 'refund failed', { icon: Undo2, tone: 'danger' }),
+  payment_refunded: (details) =>
+    describePayment(details, 'refunded', { icon: Undo2, tone: 'neutral' }),
+  refund_failed: (details) =>
+    describePayment(details, 'refund failed', { icon: Undo2, tone: 'danger' }),
 };
 
 /** Returns `{ title, summary?, icon, tone, link? }`. `link` says how to open `recordId`. */

@@ -1,9 +1,10 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import BigInteger, CheckConstraint, Index, func, select
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from eavelight.clients.models import Client
 from eavelight.core.clock import get_now
@@ -84,17 +85,13 @@ class Payment(CompanyRecord):
     reversal: Mapped["Payment | None"] = relationship(
         primaryjoin="remote(foreign(Payment.reverses_payment_id)) == Payment.id", viewonly=True
     )
-    refunds: Mapped[list["Payment"]] = relationship(
-        primaryjoin="remote(foreign(Payment.refunds_payment_id)) == Payment.id", viewonly=True
-    )
+    if TYPE_CHECKING:
+        # Mapped below the class, since its subquery needs the table.
+        refunded: Mapped[int]
 
     @property
     def is_reversed(self) -> bool:
         return self.reversal is not None
-
-    @property
-    def refunded(self) -> int:
-        return -sum(refund.amount for refund in self.refunds)
 
     @property
     def refundable(self) -> int:
@@ -113,3 +110,12 @@ class Payment(CompanyRecord):
 
     def describe_change(self) -> Event:
         return Event(type="payment", id=self.id, client_id=self.client_id)
+
+
+refunds = Payment.__table__.alias("refunds")
+Payment.refunded = column_property(
+    select(func.coalesce(-func.sum(refunds.c.amount), 0).cast(BigInteger))
+    .where(refunds.c.refunds_payment_id == Payment.id)
+    .correlate_except(refunds)
+    .scalar_subquery()
+)

@@ -1,13 +1,13 @@
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
-from sqlalchemy.orm import Session, joinedload, selectinload
+from sqlalchemy.orm import Session, joinedload
 
 from eavelight.companies.service import get_company
 from eavelight.core.errors import ConflictError, InvalidFieldError
 from eavelight.core.outbox import Queue, enqueue_task
 from eavelight.core.pagination import PageQuery, RecordPage, paginate
-from eavelight.core.records import add_record, get_record, lock_record
+from eavelight.core.records import add_record, get_record, lock_record, reload_record
 from eavelight.invoices.models import Invoice
 from eavelight.invoices.service import check_not_void, enqueue_checkout_expiry, set_paid
 from eavelight.payments.models import Payment, PaymentKind, PaymentMethod, PaymentStatus
@@ -34,7 +34,6 @@ def select_payments(**columns: UUID) -> Select[Payment]:
             joinedload(Payment.client),
             joinedload(Payment.invoice).load_only(Invoice.number),
             joinedload(Payment.reversal),
-            selectinload(Payment.refunds),
         )
     )
 
@@ -101,6 +100,8 @@ def record_payment(
 def reverse_payment(session: Session, payment_id: UUID, reason: str, user_id: UUID) -> Payment:
     payment = get_record(session, Payment, payment_id)
     invoice = lock_record(session, Invoice, payment.invoice_id)
+    # A refund may have committed while this transaction waited for the lock.
+    reload_record(session, payment)
     if payment.kind != PaymentKind.PAYMENT:
         raise ConflictError("Only a payment can be reversed.")
     if payment.is_reversed:

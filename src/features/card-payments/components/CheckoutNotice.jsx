@@ -19,7 +19,13 @@ export function CheckoutNotice({ invoice, checkout }) {
   }
   if (!isInvoiceUnpaid(invoice)) return null;
   if (checkout.status === 'succeeded') {
-    return <Notice tone="success" title={`${amount} paid`} message="Thank you. Your receipt is in the payment history." />;
+    return (
+      <Notice
+        tone="success"
+        title={`${amount} paid`}
+        message="Thank you. Your receipt is in the payment history."
+      />
+    );
   }
   if (!checkout.failureReason) return null;
   return (

@@ -17,7 +17,9 @@ export function OverpaymentNotice({ invoice, payments }) {
           tone="warning"
           title={`Overpaid by ${formatCurrency(invoice.overpaid)}`}
           message={`The client paid more than they owe.${isAdmin ? '' : ' An admin can refund it.'}`}
-          action={isAdmin && payment && { label: 'Refund it', onPress: () => refundSheet.open(payment) }}
+          action={
+            isAdmin && payment && { label: 'Refund it', onPress: () => refundSheet.open(payment) }
+          }
         />
       )}
       {refundSheet.subject && (

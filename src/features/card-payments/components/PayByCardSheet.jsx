@@ -11,7 +11,8 @@ import { checkoutSchema } from '../schemas';
 
 function getAmountOptions({ isDepositOutstanding, dueNow, balance }) {
   return [
-    isDepositOutstanding && dueNow < balance && { value: formatCurrencyInput(dueNow), label: 'Deposit' },
+    isDepositOutstanding &&
+      dueNow < balance && { value: formatCurrencyInput(dueNow), label: 'Deposit' },
     { value: formatCurrencyInput(balance), label: 'Full balance' },
   ].filter(Boolean);
 }
@@ -46,7 +47,12 @@ export function PayByCardSheet({ invoice, isOpen, onClose }) {
       }
     >
       {options.length > 1 && (
-        <ChipGroup label="What to pay" options={options} value={amount.value} onChange={amount.onChange} />
+        <ChipGroup
+          label="What to pay"
+          options={options}
+          value={amount.value}
+          onChange={amount.onChange}
+        />
       )}
       <FormTextField
         control={form.control}

@@ -9,7 +9,9 @@ const QUIET_ZONE_MODULES = 4;
 
 function QrCode({ value }) {
   const { data: rows, size } = encode(value, { ecc: 'M', border: QUIET_ZONE_MODULES });
-  const modules = rows.flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')));
+  const modules = rows.flatMap((row, y) =>
+    row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')),
+  );
   // Black on white in both themes, because some cameras cannot read an inverted code.
   return (
     <Svg width={CODE_SIZE} height={CODE_SIZE} viewBox={`0 0 ${size} ${size}`}>
@@ -35,7 +37,12 @@ export function PaymentQrSheet({ invoice, url, isOpen, onClose }) {
         <View accessible role="img" aria-label="QR code of the payment link">
           <QrCode value={url} />
         </View>
-        <Text variant="title" color={invoice.dueNow > 0 ? 'text' : 'success'} aria-live="polite" tabular>
+        <Text
+          variant="title"
+          color={invoice.dueNow > 0 ? 'text' : 'success'}
+          aria-live="polite"
+          tabular
+        >
           {invoice.dueNow > 0 ? `${formatCurrency(invoice.dueNow)} due now` : 'Paid in full'}
         </Text>
         <Text color="textSecondary" align="center">

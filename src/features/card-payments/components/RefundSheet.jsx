@@ -1,7 +1,15 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useController, useForm } from 'react-hook-form';
 import { useRefundPaymentMutation } from '../../../api/api';
-import { Button, ChipGroup, Field, FormTextField, Sheet, showToast, Text } from '../../../design-system';
+import {
+  Button,
+  ChipGroup,
+  Field,
+  FormTextField,
+  Sheet,
+  showToast,
+  Text,
+} from '../../../design-system';
 import { SubmitErrorNotice } from '../../../forms/SubmitErrorNotice';
 import { useSubmit } from '../../../forms/useSubmit';
 import { formatCurrency, formatCurrencyInput } from '../../../lib/money';
@@ -64,7 +72,12 @@ export function RefundSheet({ invoice, payment, isOpen, onClose }) {
         inputMode="decimal"
         selectTextOnFocus
       />
-      <FormTextField control={control} name="reason" label="Reason" hint="Only your team sees this" />
+      <FormTextField
+        control={control}
+        name="reason"
+        label="Reason"
+        hint="Only your team sees this"
+      />
       {invoice.overpaid === 0 && (
         <Field label="Does the client still owe it?">
           <ChipGroup

@@ -11,7 +11,10 @@ export const CONFIRMATION_POLL_INTERVAL_MS = 3000;
 export function useCardPayment(invoiceId) {
   const { data } = useGetPortalCardPaymentQuery({ id: invoiceId });
   const [refreshCheckout] = useRefreshPortalCheckoutMutation();
-  const refresh = useCallback(() => refreshCheckout({ id: invoiceId }), [invoiceId, refreshCheckout]);
+  const refresh = useCallback(
+    () => refreshCheckout({ id: invoiceId }),
+    [invoiceId, refreshCheckout],
+  );
   const status = data?.checkout?.status;
 
   useForegroundEffect(refresh, status === 'open' || status === 'processing');

@@ -11,7 +11,14 @@ import {
 } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
 import { showErrorToast } from '../../../api/showErrorToast';
-import { Button, MenuGroup, MenuRow, Notice, ScrollContent, StickyFooter } from '../../../design-system';
+import {
+  Button,
+  MenuGroup,
+  MenuRow,
+  Notice,
+  ScrollContent,
+  StickyFooter,
+} from '../../../design-system';
 import { ReadOnlyNotice } from '../../settings/components/ReadOnlyNotice';
 import { SettingsPage } from '../../settings/components/SettingsPage';
 import { useIsAdmin } from '../../settings/hooks/useIsAdmin';
@@ -22,7 +29,8 @@ const STATUSES = {
     notice: {
       tone: 'warning',
       title: "Card payments aren't set up on this server",
-      message: 'Ask whoever runs Eavelight for you to turn them on. You can still record cash and checks.',
+      message:
+        'Ask whoever runs Eavelight for you to turn them on. You can still record cash and checks.',
     },
   },
   not_connected: {
@@ -37,7 +45,8 @@ const STATUSES = {
     notice: {
       tone: 'warning',
       title: "Setup isn't finished",
-      message: 'Stripe needs more details, or is still checking them. Clients can pay by card once it approves.',
+      message:
+        'Stripe needs more details, or is still checking them. Clients can pay by card once it approves.',
     },
     actionLabel: 'Continue in Stripe',
   },
@@ -70,15 +79,32 @@ function CardAccount({ status, onRefresh }) {
       <ScrollContent onRefresh={onRefresh}>
         <Notice {...notice} />
         <MenuGroup title="How it works">
-          <MenuRow icon={QrCode} title="Link or QR code" subtitle="Clients pay the deposit, the balance or a part" />
-          <MenuRow icon={Landmark} title="Straight to your bank" subtitle="Stripe takes its fee and pays you out" />
-          <MenuRow icon={MailCheck} title="Nothing to type in" subtitle="The invoice updates and a receipt goes out" />
+          <MenuRow
+            icon={QrCode}
+            title="Link or QR code"
+            subtitle="Clients pay the deposit, the balance or a part"
+          />
+          <MenuRow
+            icon={Landmark}
+            title="Straight to your bank"
+            subtitle="Stripe takes its fee and pays you out"
+          />
+          <MenuRow
+            icon={MailCheck}
+            title="Nothing to type in"
+            subtitle="The invoice updates and a receipt goes out"
+          />
         </MenuGroup>
         {actionLabel && <ReadOnlyNotice />}
       </ScrollContent>
       {isAdmin && actionLabel && (
         <StickyFooter>
-          <Button label={actionLabel} icon={ExternalLink} loading={isLoading} onPress={openOnboarding} />
+          <Button
+            label={actionLabel}
+            icon={ExternalLink}
+            loading={isLoading}
+            onPress={openOnboarding}
+          />
         </StickyFooter>
       )}
     </>

@@ -13,7 +13,12 @@ const METHODS = {
   card: { label: 'Card', icon: CreditCard },
 };
 
-const KIND_SUFFIXES = { payment: '', reversal: ' reversal', refund: ' refund', failed_refund: ' refund returned' };
+const KIND_SUFFIXES = {
+  payment: '',
+  reversal: ' reversal',
+  refund: ' refund',
+  failed_refund: ' refund returned',
+};
 
 /** "Cash", "Check #1042" or "Check #1042 reversal" */
 export function formatPaymentTitle({ method, checkNo, kind }) {
@@ -26,7 +31,12 @@ export function PaymentEntry({ payment, timeZone, detail, onPress }) {
   const styles = useStyles();
   const isOutgoing = payment.amount < 0;
   const isReceived = !isOutgoing && !payment.isReversed;
-  const subtitleParts = [formatDate(payment.at, timeZone), payment.isDeposit && 'Deposit', payment.cardLabel, detail];
+  const subtitleParts = [
+    formatDate(payment.at, timeZone),
+    payment.isDeposit && 'Deposit',
+    payment.cardLabel,
+    detail,
+  ];
 
   return (
     <MenuRow

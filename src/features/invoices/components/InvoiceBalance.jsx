@@ -15,7 +15,8 @@ function describeDueDate(invoice, timeZone) {
 
 export function InvoiceBalance({ invoice }) {
   const timeZone = useTimeZone();
-  const { total, paid, credited, balance, dueNow, dueDate, voidedAt, isDepositOutstanding } = invoice;
+  const { total, paid, credited, balance, dueNow, dueDate, voidedAt, isDepositOutstanding } =
+    invoice;
   const isUnpaid = isInvoiceUnpaid(invoice);
   const status = getInvoiceStatus(invoice, timeZone);
   const dueLabel = isDepositOutstanding ? 'Due now (deposit)' : 'Due now';

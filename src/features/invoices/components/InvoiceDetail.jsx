@@ -38,7 +38,9 @@ export function InvoiceDetail({ invoice, payments, onRefresh }) {
             disabled={isPending}
           />
         )}
-        {(!isVoid || payments.length > 0) && <PaymentHistory invoice={invoice} payments={payments} />}
+        {(!isVoid || payments.length > 0) && (
+          <PaymentHistory invoice={invoice} payments={payments} />
+        )}
         <CardAttempts invoiceId={invoice.id} />
         <DocumentPricing document={invoice} />
         {isVoid && <PdfLink source={getInvoicePdf(invoice)} />}
@@ -71,7 +73,12 @@ export function InvoiceDetail({ invoice, payments, onRefresh }) {
           onClose={paymentSheet.close}
         />
       )}
-      <PaymentQrSheet invoice={invoice} url={qrSheet.subject} isOpen={qrSheet.isOpen} onClose={qrSheet.close} />
+      <PaymentQrSheet
+        invoice={invoice}
+        url={qrSheet.subject}
+        isOpen={qrSheet.isOpen}
+        onClose={qrSheet.close}
+      />
       <LinkSheet
         kind={INVOICE_KIND}
         link={linkSheet.subject}

@@ -55,7 +55,13 @@ export function useInvoiceActions(invoice) {
     !isDraft && { label: 'Share link', icon: Share, tone: 'success', onPress: share },
   ];
   const moreActions = [
-    !isDraft && invoice.balance > 0 && { label: 'Show QR code', description: 'For the client to scan at the door', icon: QrCode, onPress: showQrCode },
+    !isDraft &&
+      invoice.balance > 0 && {
+        label: 'Show QR code',
+        description: 'For the client to scan at the door',
+        icon: QrCode,
+        onPress: showQrCode,
+      },
     { label: 'View PDF', icon: FileText, onPress: () => openPdf(getInvoicePdf(invoice)) },
     !isDraft && { label: 'Turn off links', icon: Link2Off, onPress: revokeLinks },
     {

@@ -32,7 +32,11 @@ export function usePaymentActions(invoice) {
 
   function getActions(payment) {
     return [
-      { label: 'View receipt', icon: Receipt, onPress: () => openPdf(getReceiptPdf(invoice, payment)) },
+      {
+        label: 'View receipt',
+        icon: Receipt,
+        onPress: () => openPdf(getReceiptPdf(invoice, payment)),
+      },
       email && { label: 'Email receipt', icon: Mail, onPress: () => emailReceipt(payment) },
       payment.refundable > 0 && {
         label: 'Refund',

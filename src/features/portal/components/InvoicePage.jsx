@@ -33,7 +33,11 @@ function PaymentSections({ invoice, cardPayment }) {
         <InvoiceStatusCard invoice={invoice} />
       </Section>
       {isInvoiceUnpaid(invoice) && (
-        <TextSection title={isAvailable ? 'Other ways to pay' : 'How to pay'} text={paymentInstructions || fallback} selectable />
+        <TextSection
+          title={isAvailable ? 'Other ways to pay' : 'How to pay'}
+          text={paymentInstructions || fallback}
+          selectable
+        />
       )}
     </>
   );
@@ -44,7 +48,9 @@ function InvoiceTotals({ invoice }) {
     <Card>
       <TotalsSummary totals={invoice} taxRate={invoice.taxRate} discountPct={invoice.discountPct}>
         <DetailRow label="Paid" value={formatCurrency(invoice.paid)} />
-        {invoice.credited > 0 && <DetailRow label="Credited" value={formatCurrency(invoice.credited)} />}
+        {invoice.credited > 0 && (
+          <DetailRow label="Credited" value={formatCurrency(invoice.credited)} />
+        )}
         <DetailRow label="Balance" value={formatCurrency(invoice.balance)} />
       </TotalsSummary>
     </Card>
@@ -61,7 +67,12 @@ function PayByCardFooter({ invoice }) {
         action={{ label: 'Pay by card', icon: CreditCard, onPress: () => sheet.open(invoice) }}
       />
       {sheet.subject && (
-        <PayByCardSheet key={sheet.key} invoice={invoice} isOpen={sheet.isOpen} onClose={sheet.close} />
+        <PayByCardSheet
+          key={sheet.key}
+          invoice={invoice}
+          isOpen={sheet.isOpen}
+          onClose={sheet.close}
+        />
       )}
     </>
   );
@@ -104,7 +115,17 @@ export function InvoicePage({ invoice, onBack, onRefresh }) {
         <Section title="Payment history">
           <MenuGroup>
             {payments.map((payment) => (
-              <PaymentEntry key={payment.id} payment={payment} timeZone={company.timeZone} detail={payment.hasReceipt && 'Receipt'} onPress={payment.hasReceipt ? () => openPdf(getReceiptPdf(invoice, payment, { isPortal: true })) : undefined} />
+              <PaymentEntry
+                key={payment.id}
+                payment={payment}
+                timeZone={company.timeZone}
+                detail={payment.hasReceipt && 'Receipt'}
+                onPress={
+                  payment.hasReceipt
+                    ? () => openPdf(getReceiptPdf(invoice, payment, { isPortal: true }))
+                    : undefined
+                }
+              />
             ))}
           </MenuGroup>
         </Section>

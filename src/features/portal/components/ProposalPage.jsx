@@ -16,7 +16,15 @@ import { TextSection } from './TextSection';
  * The layout of a proposal in every state. `intro` leads the content and `signing` follows the
  * price. Optional items are switches only with `onSelectExtra`. Other props go to PortalPage.
  */
-export function ProposalPage({ proposal, intro, signing, onSelectExtra, isPreview, onBack, ...pageProps }) {
+export function ProposalPage({
+  proposal,
+  intro,
+  signing,
+  onSelectExtra,
+  isPreview,
+  onBack,
+  ...pageProps
+}) {
   const isWide = useIsWide();
   const { company, items, notes, terms, taxRate, discountPct, depositPct } = proposal;
   const listedItems = items.filter((item) => !item.optional || (item.selected && !onSelectExtra));

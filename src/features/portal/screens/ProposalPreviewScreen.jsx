@@ -12,7 +12,8 @@ function ProposalPreview({ proposal, onBack, onRefresh }) {
   const isUnsigned = !proposal.signature;
 
   return (
-    <ProposalPage isPreview
+    <ProposalPage
+      isPreview
       proposal={pricedProposal}
       onSelectExtra={isUnsigned ? selectExtra : undefined}
       onBack={onBack}
