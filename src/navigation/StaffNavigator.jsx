@@ -1,6 +1,7 @@
 import { cardAccountRoute } from '../features/card-payments/routes';
 import { clientRoutes, clientsTab } from '../features/clients/routes';
 import { dashboardRoutes, dashboardTab } from '../features/dashboard/routes';
+import { designRoutes } from '../features/designs/routes';
 import { estimateRoutes } from '../features/estimates/routes';
 import { invoiceRoutes } from '../features/invoices/routes';
 import { jobRoutes } from '../features/jobs/routes';
@@ -27,6 +28,7 @@ const STACK_ROUTES = [
   ...dashboardRoutes,
   ...pipelineRoutes,
   ...measurementRoutes,
+  ...designRoutes,
   ...settingsRoutes,
   cardAccountRoute,
   pdfRoute,

@@ -23,6 +23,8 @@ export const ROUTES = Object.freeze({
   ClientForm: 'ClientForm', // { clientId? }
   PropertyDetail: 'PropertyDetail', // { propertyId }
   PropertyForm: 'PropertyForm', // { clientId, propertyId? }
+  // { propertyId?, designId?, photoKey?, estimateId? }. The last three need propertyId.
+  DesignStudio: 'DesignStudio',
   QuickMeasure: 'QuickMeasure', // { propertyId?, measurementId?, photoKey? }
   OpportunityDetail: 'OpportunityDetail', // { opportunityId }
   OpportunityForm: 'OpportunityForm', // { opportunityId }
@@ -32,7 +34,7 @@ export const ROUTES = Object.freeze({
   MonthlyPayments: 'MonthlyPayments', // { month }, the month's first day
   Estimates: 'Estimates', // { status? }
   EstimateDetail: 'EstimateDetail', // { estimateId }
-  // { estimateId?, clientId?, propertyId?, opportunityId?, supersedesEstimateId?,
+  // { estimateId?, clientId?, propertyId?, opportunityId?, supersedesEstimateId?, designId?,
   //   measuredItem?: { description, qty }, lineItems?: LineItem[] }
   EstimateEditor: 'EstimateEditor',
   ProposalPreview: 'ProposalPreview', // { estimateId }

@@ -1,6 +1,7 @@
 import json
 import math
 from pathlib import Path
+from typing import Any
 
 from PIL import Image
 from sqlalchemy.orm import Session
@@ -20,8 +21,13 @@ TOWN_CENTER = (41.7508, -88.1535)
 UNMEASURED_FEET = 140.0
 
 
-def get_house_file_name(household: Household) -> str:
-    return f"demo_house_{household.house_number}.jpg"
+def get_house_file_name(house_number: int) -> str:
+    return f"demo_house_{house_number}.jpg"
+
+
+def load_geometry(house_number: int) -> dict[str, Any]:
+    houses = json.loads((HOUSES_DIRECTORY / "geometry.json").read_text())
+    return houses[get_house_file_name(house_number)]
 
 
 def create_demo_property(
@@ -38,7 +44,7 @@ def create_demo_property(
     )
     photo_keys = []
     if household.house_number:
-        image = Image.open(HOUSES_DIRECTORY / get_house_file_name(household))
+        image = Image.open(HOUSES_DIRECTORY / get_house_file_name(household.house_number))
         photo_keys.append(store_image(session, storage, image).key)
     # Houses lie on a spiral, up to about 5 km from the centre.
     radius_degrees, angle = 0.01 * math.sqrt(index + 1), 2.4 * index
@@ -58,8 +64,7 @@ def measure_roof(session: Session, household: Household, property_: Property) ->
     """Save the house's true rooflines as a measurement, and return their footage."""
     if household.house_number is None:
         return UNMEASURED_FEET
-    houses = json.loads((HOUSES_DIRECTORY / "geometry.json").read_text())
-    geometry = houses[get_house_file_name(household)]
+    geometry = load_geometry(household.house_number)
     body = MeasurementCreate(
         property_id=property_.id,
         photo_key=property_.cover_photo_id,

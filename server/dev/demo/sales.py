@@ -8,12 +8,14 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from dev.demo.designs import design_lights
 from dev.demo.households import Household, Progress
 from dev.demo.properties import create_demo_property, measure_roof
 from eavelight.catalog.models import Product
 from eavelight.clients.models import Property
 from eavelight.companies.service import get_company
 from eavelight.core.clock import get_now, get_today
+from eavelight.core.ports import MediaStorage
 from eavelight.core.runtime import Runtime
 from eavelight.documents.schemas import LineItem
 from eavelight.estimates.models import Estimate
@@ -45,7 +47,11 @@ def create_item(session: Session, product_name: str, qty: float, **flags: bool) 
 
 
 def draft_estimate(
-    session: Session, household: Household, property_: Property, opportunity: Opportunity
+    session: Session,
+    storage: MediaStorage,
+    household: Household,
+    property_: Property,
+    opportunity: Opportunity,
 ) -> Estimate:
     items = [
         create_item(session, household.product, measure_roof(session, household, property_)),
@@ -53,12 +59,14 @@ def draft_estimate(
         create_item(session, "Lit wreath, 36 in", 1, optional=True, selected=True),
         create_item(session, "Off-season storage", 1, optional=True, taxable=False),
     ]
+    designs = design_lights(session, storage, household, property_, items[0].light_type)
     body = EstimateCreate(
         client_id=property_.client_id,
         property_id=property_.id,
         opportunity_id=opportunity.id,
         items=items,
-        notes="Warm white along the front rooflines, on from dusk until midnight.",
+        design_ids=[design.id for design in designs],
+        notes="Lights along the front rooflines, on from dusk until midnight.",
     )
     return create_estimate(session, body)
 
@@ -106,7 +114,7 @@ def load_household(
     if progress >= Progress.CONTACTED:
         move_opportunity(session, opportunity, Stage.CONTACTED, user_id=office_id)
     if progress >= Progress.DRAFT:
-        estimate = draft_estimate(session, household, property_, opportunity)
+        estimate = draft_estimate(session, storage, household, property_, opportunity)
         estimate.created_at = started_at
     if progress >= Progress.SENT:
         send_proposal(session, runtime.settings, estimate.id, email=False)

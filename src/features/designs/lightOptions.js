@@ -32,3 +32,28 @@ const PRESETS = {
 };
 
 export const COLOURS = { ...BULB_COLOURS, ...PRESETS, custom: { label: 'Custom' } };
+
+export const PATTERNS = { solid: 'Solid', alternating: 'Alternating', blocks: 'Blocks' };
+export const ANIMATIONS = { none: 'Steady', twinkle: 'Twinkle', chase: 'Chase', fade: 'Fade' };
+
+export const DEFAULT_STYLE = {
+  lightType: 'c9',
+  colour: 'warm_white',
+  customColours: [],
+  pattern: 'solid',
+  animation: 'none',
+};
+
+/** Returns the bulb colours of a palette, which is `{ colour, customColours, pattern }`. */
+export function getColourSequence({ colour, customColours }) {
+  return colour === 'custom' ? customColours : (PRESETS[colour]?.sequence ?? [colour]);
+}
+
+/** Also sets a pattern that shows every colour, since `solid` shows only the first. */
+export function changeColour(palette, colour, customColours = palette.customColours) {
+  if (getColourSequence({ colour, customColours }).length === 1) {
+    return { colour, customColours, pattern: 'solid' };
+  }
+  const pattern = palette.pattern === 'solid' ? 'alternating' : palette.pattern;
+  return { colour, customColours, pattern };
+}

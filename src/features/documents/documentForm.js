@@ -31,6 +31,7 @@ export function toFormValues(document) {
     projectTypeId: document.project?.projectTypeId ?? null,
     jobId: document.jobId ?? null,
     dueDate: document.dueDate ?? null,
+    designIds: document.designIds ?? [],
     items: items.map(pickLineItemFields),
     discountType: discountAmount ? 'amount' : 'percent',
     discount: discountAmount ? formatCurrencyInput(discountAmount) : String(discountPct || ''),

@@ -26,9 +26,13 @@ export function getProductFields({ name, unit, unitPrice, taxable, lightType }) 
   return { description: name, unit, unitPrice, taxable, lightType };
 }
 
+export function findFootageProduct(products, lightType) {
+  return products.find((product) => product.lightType === lightType && product.unit === 'ft');
+}
+
 /** Prices footage from the C9 product, or at $0 if the price book has none by the foot. */
 export function createMeasuredItem({ description, qty }, products) {
-  const product = products.find(({ lightType, unit }) => lightType === 'c9' && unit === 'ft');
+  const product = findFootageProduct(products, 'c9');
   const productFields = product ? getProductFields(product) : { unit: 'ft', unitPrice: 0 };
   return createLineItem({ ...productFields, description, qty });
 }

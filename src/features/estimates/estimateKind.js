@@ -20,6 +20,6 @@ export const ESTIMATE_KIND = {
   editorRoute: ROUTES.EstimateEditor,
   getDetailRoute: (estimateId) => [ROUTES.EstimateDetail, { estimateId }],
   getDefaultDepositPct: (company) => company.defaultDepositPct,
-  toRequestBody,
+  toRequestBody: (values) => ({ ...toRequestBody(values), designIds: values.designIds }),
   toLink: ({ proposalUrl, emailedTo }) => ({ url: proposalUrl, emailedTo }),
 };

@@ -40,6 +40,10 @@ export function formatLength(feet) {
   return `${formatFeet(wholeFeet)} ${inches} in`;
 }
 
+export function formatOptionalLength(feet) {
+  return feet ? formatLength(feet) : '';
+}
+
 /** "16 ft", or "16 ft × 7 ft" for a rectangle. */
 export function formatReferenceSize({ feet, heightFeet }) {
   return [feet, heightFeet].filter(Boolean).map(formatLength).join(' × ');

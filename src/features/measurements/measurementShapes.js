@@ -8,14 +8,14 @@ import { formatFeet, formatReferenceSize } from './lengths';
 
 export const NEW_EDGE = { role: 'reference', kind: 'line', pointLimit: 2, heightFeet: null };
 export const NEW_RECTANGLE = { role: 'reference', kind: 'area', pointLimit: 4 };
-const NEW_LINE = { role: 'line', kind: 'line', name: '', overrideFeet: null };
+export const NEW_LINE = { role: 'line', kind: 'line', name: '', overrideFeet: null };
 
 // Theme color keys. A line takes the color of its reference.
 const REFERENCE_COLORS = ['bulb', 'info', 'success', 'primary'];
 const MAX_DESCRIPTION_LENGTH = 200;
 
 /** Perspective correction takes over the lines that were traced before it was added. */
-function findDefaultReference(references) {
+export function findDefaultReference(references) {
   return references.find((reference) => reference.heightFeet !== null) ?? references[0];
 }
 
@@ -72,16 +72,20 @@ export function summarizeShapes(shapes) {
   return {
     references,
     lines,
+    hasSuggestions: lines.some((line) => line.isSuggested),
     pendingReference: referenceShapes.find((shape) => !shape.feet),
     totalFeet: isMeasurable ? calculateTotalFeet(lines.map((line) => line.feet)) : null,
   };
 }
 
-/** Returns the shape that the next tap on an empty spot starts. A line uses the newest reference. */
-export function getNewShape({ references, pendingReference }) {
-  if (pendingReference) return undefined;
-  if (references.length === 0) return NEW_EDGE;
+/** Returns the shape that the next tap on an empty spot starts. */
+export function getNewShape(summary) {
+  if (summary.pendingReference) return undefined;
+  return summary.references.length === 0 ? NEW_EDGE : createLineShape(summary);
+}
 
+/** A new line uses the newest reference. */
+export function createLineShape({ references }) {
   const newestReference = references[references.length - 1];
   const isDefault = newestReference === findDefaultReference(references);
   return { ...NEW_LINE, referenceId: isDefault ? null : newestReference.id };

@@ -10,7 +10,7 @@ const nameSchema = yup
   .trim()
   .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`);
 
-const lengthSchema = createNumberSchema(parseLength, `Enter a length such as 12.5 or 12' 6"`)
+export const lengthSchema = createNumberSchema(parseLength, `Enter a length such as 12.5 or 12' 6"`)
   .moreThan(0, 'Enter more than 0')
   .max(MAX_FEET, `Enter at most ${formatFeet(MAX_FEET)}`);
 

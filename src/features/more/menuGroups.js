@@ -2,6 +2,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Settings from 'lucide-react-native/icons/settings';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { ROUTES } from '../../navigation/routeNames';
 
 /**
@@ -14,6 +15,12 @@ const MENU_GROUPS = [
     roles: ['admin', 'staff'],
     rows: [
       // Tools and documents, in the order of a job.
+      {
+        title: 'Design Studio',
+        subtitle: 'A lit mockup from one photo',
+        icon: Sparkles,
+        route: ROUTES.DesignStudio,
+      },
       {
         title: 'QuickMeasure',
         subtitle: 'Roofline footage from a photo',

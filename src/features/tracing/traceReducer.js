@@ -86,13 +86,23 @@ const HANDLERS = {
     return commitChanges(state, { shapes: mergeIntoShape(state.shapes, shapeId, { points }) });
   },
 
-  addShapes(state, { shapes }) {
+  suggestShapes(state, { shapes }) {
     const idleState = setMode(state, 'select');
-    const newShapes = shapes.map((shape, index) => ({ ...shape, id: state.nextId + index }));
+    const newShapes = shapes.map((shape, index) => ({
+      ...shape,
+      id: state.nextId + index,
+      isSuggested: true,
+    }));
     return commitChanges(idleState, {
-      shapes: [...idleState.shapes, ...newShapes],
+      shapes: [...idleState.shapes.filter((shape) => !shape.isSuggested), ...newShapes],
       nextId: state.nextId + shapes.length,
     });
+  },
+
+  confirmSuggestions(state) {
+    const idleState = setMode(state, 'select');
+    const shapes = idleState.shapes.map((shape) => ({ ...shape, isSuggested: false }));
+    return commitChanges(idleState, { shapes });
   },
 
   updateShape(state, { shapeId, changes }) {

@@ -72,7 +72,7 @@ it('restores a removed shape on undo', () => {
 it('undoes several added shapes in one step', () => {
   const line = { kind: 'line', points: [START, END] };
 
-  expect(applyActions({ type: 'addShapes', shapes: [line, line] }, UNDO).shapes).toEqual([]);
+  expect(applyActions({ type: 'suggestShapes', shapes: [line, line] }, UNDO).shapes).toEqual([]);
 });
 
 describe('applySnap', () => {

@@ -75,6 +75,7 @@ class DesignPictureOut(Schema):
     """The fields that show a design. They are safe for its client to see."""
 
     id: UUID
+    property_id: UUID
     photo: MediaOut = Field(validation_alias=AliasPath("render", "photo"))
     mockup: MediaOut = Field(validation_alias=AliasPath("render", "mockup"))
     frames: list[MediaOut] = Field(validation_alias=AliasPath("render", "frames"))
@@ -87,7 +88,6 @@ class DesignPictureOut(Schema):
 
 class DesignOut(DesignPictureOut):
     version: int
-    property_id: UUID
     property: PropertySummaryOut
     render_id: UUID
     scene: DesignScene = Field(validation_alias=AliasPath("render", "scene"))

@@ -20,6 +20,7 @@ import { RelatedRecords } from '../../documents/components/RelatedRecords';
 import { getEstimateStatus, getInvoiceStatus } from '../../documents/statuses';
 import { ESTIMATE_KIND } from '../estimateKind';
 import { useEstimateActions } from '../hooks/useEstimateActions';
+import { EstimateDesigns } from './EstimateDesigns';
 import { EstimateHistory } from './EstimateHistory';
 
 export function EstimateDetail({ estimate, invoice, onRefresh }) {
@@ -49,6 +50,7 @@ export function EstimateDetail({ estimate, invoice, onRefresh }) {
           disabled={isPending}
         />
         <EstimateHistory estimate={estimate} />
+        <EstimateDesigns estimate={estimate} />
         <DocumentPricing document={estimate} />
         <RelatedRecords document={estimate}>
           {invoice && (

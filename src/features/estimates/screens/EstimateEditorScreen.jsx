@@ -5,6 +5,7 @@ import { QueryView } from '../../../api/QueryView';
 import { Notice, Screen, ScreenHeader } from '../../../design-system';
 import { DocumentEditor } from '../../documents/components/editor/DocumentEditor';
 import { useEditorData } from '../../documents/hooks/useEditorData';
+import { DesignsField } from '../components/DesignsField';
 import { ESTIMATE_KIND } from '../estimateKind';
 import { useOpportunityLookup } from '../hooks/useOpportunityLookup';
 
@@ -53,6 +54,7 @@ export function EstimateEditorScreen({ navigation, route }) {
             isEditing={Boolean(estimateId)}
             notice={noticeMessage && <Notice message={noticeMessage} />}
             getCreateFields={getCreateFields}
+            renderAttachments={(control) => <DesignsField control={control} />}
           />
         )}
       </QueryView>

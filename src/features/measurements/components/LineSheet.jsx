@@ -2,17 +2,26 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { FormSelectField, FormTextField } from '../../../design-system';
 import { calculateLineFeet } from '../footage';
-import { formatFeet, formatLength } from '../lengths';
+import { formatFeet, formatOptionalLength } from '../lengths';
 import { lineSchema } from '../schemas';
 import { LengthField } from './LengthField';
 import { ShapeFormSheet } from './ShapeFormSheet';
 
-export function LineSheet({ shape: line, references, onApply, ...sheetProps }) {
+/** `renderExtraFields(control)` adds fields above its own, which start at `extraValues`. */
+export function LineSheet({
+  shape: line,
+  references,
+  extraValues,
+  renderExtraFields,
+  onApply,
+  ...sheetProps
+}) {
   const form = useForm({
     defaultValues: {
       name: line.name,
-      overrideFeet: line.overrideFeet === null ? '' : formatLength(line.overrideFeet),
-      referenceId: line.reference.id,
+      overrideFeet: formatOptionalLength(line.overrideFeet),
+      referenceId: line.reference?.id,
+      ...extraValues,
     },
     resolver: yupResolver(lineSchema),
   });
@@ -20,7 +29,7 @@ export function LineSheet({ shape: line, references, onApply, ...sheetProps }) {
 
   function applyValues({ referenceId, ...values }) {
     // An unchanged choice is not stored, so that the line keeps following the default reference.
-    onApply(referenceId === line.reference.id ? values : { ...values, referenceId });
+    onApply(referenceId === line.reference?.id ? values : { ...values, referenceId });
   }
 
   return (
@@ -31,6 +40,7 @@ export function LineSheet({ shape: line, references, onApply, ...sheetProps }) {
       subtitle={tracedFeet === null ? undefined : `${formatFeet(tracedFeet)} on the photo`}
       onApply={applyValues}
     >
+      {renderExtraFields?.(form.control)}
       <FormTextField
         control={form.control}
         name="name"

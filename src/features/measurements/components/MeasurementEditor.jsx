@@ -4,10 +4,12 @@ import { useState } from 'react';
 import { useMediaUrl } from '../../../api/useMediaUrl';
 import { IconButton, ScreenHeader, useTheme } from '../../../design-system';
 import { CanvasPanel } from '../../tracing/components/CanvasPanel';
+import { RooflineToolButtons } from '../../tracing/components/RooflineToolButtons';
 import { TraceCanvas } from '../../tracing/components/TraceCanvas';
+import { useRooflineTools } from '../../tracing/hooks/useRooflineTools';
 import { useTrace } from '../../tracing/hooks/useTrace';
 import { useMeasurementActions } from '../hooks/useMeasurementActions';
-import { convertToShapes, getNewShape, summarizeShapes } from '../measurementShapes';
+import { convertToShapes, getNewShape, NEW_LINE, summarizeShapes } from '../measurementShapes';
 import { FootagePanel } from './FootagePanel';
 import { LineSheet } from './LineSheet';
 import { ReferenceSheet } from './ReferenceSheet';
@@ -19,6 +21,13 @@ export function MeasurementEditor({ property, photo, initialMeasurement }) {
   const getMediaUrl = useMediaUrl();
   const trace = useTrace(initialMeasurement ? convertToShapes(initialMeasurement) : []);
   const summary = summarizeShapes(trace.shapes);
+  // Snapping starts off, since it moves about one line in five away from its true edge.
+  const tools = useRooflineTools({
+    photoKey: photo.key,
+    trace,
+    lineShape: NEW_LINE,
+    isSnappingInitially: false,
+  });
   const actions = useMeasurementActions({ property, photo, initialMeasurement, summary });
   // `shape` outlives `isOpen` so that the sheet can animate out. `key` resets its form.
   const [sheet, setSheet] = useState({ shape: null, isOpen: false, key: 0 });
@@ -31,7 +40,7 @@ export function MeasurementEditor({ property, photo, initialMeasurement }) {
     return {
       color: colors[description?.color ?? 'bulb'],
       label: description?.label,
-      isDashed: shape.role === 'reference',
+      isDashed: shape.role === 'reference' || shape.isSuggested,
     };
   }
 
@@ -70,6 +79,8 @@ export function MeasurementEditor({ property, photo, initialMeasurement }) {
         trace={trace}
         newShape={getNewShape(summary)}
         describeShape={describeShape}
+        snapSegment={tools.snapSegment}
+        tools={<RooflineToolButtons tools={tools} />}
       />
       <CanvasPanel>
         {pendingReference || references.length === 0 ? (

@@ -1,14 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { FormTextField } from '../../../design-system';
-import { formatLength } from '../lengths';
+import { formatOptionalLength } from '../lengths';
 import { edgeSchema, rectangleSchema } from '../schemas';
 import { LengthField } from './LengthField';
 import { ShapeFormSheet } from './ShapeFormSheet';
-
-function formatOptionalLength(feet) {
-  return feet ? formatLength(feet) : '';
-}
 
 export function ReferenceSheet({ shape: reference, isOpen, onClose, onApply, onRemove }) {
   const isRectangle = reference.kind === 'area';

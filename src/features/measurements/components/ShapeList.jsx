@@ -7,7 +7,7 @@ import { ScrollView, View } from 'react-native';
 import { createThemedStyles, Text, Touchable, useTheme } from '../../../design-system';
 import { NEW_EDGE, NEW_RECTANGLE } from '../measurementShapes';
 
-function ShapeRow({ icon: Icon, color, title, caption, label, isSelected, onPress }) {
+export function ShapeRow({ icon: Icon, color, title, caption, label, isSelected, onPress }) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -38,41 +38,39 @@ function ShapeRow({ icon: Icon, color, title, caption, label, isSelected, onPres
 
 function getLineCaption(line, referenceCount) {
   if (line.feet === null) return "Can't be measured with its scale";
+  if (line.isSuggested) return 'Suggested';
   if (line.overrideFeet !== null) return 'Typed length';
   return referenceCount > 1 ? `Measured by ${line.reference.title}` : undefined;
 }
 
-/** The lines, then the references, then the tools that add a reference. */
-export function ShapeList({ trace, summary: { lines, references }, onEdit }) {
+/** The references, then the tools that add one. */
+export function ScaleRows({ trace, references, onEdit }) {
   const styles = useStyles();
-
-  function renderShape(shape, icon, caption) {
-    return (
-      <ShapeRow
-        key={shape.id}
-        icon={icon}
-        color={shape.color}
-        title={shape.title}
-        caption={caption}
-        label={shape.label}
-        isSelected={shape.id === trace.selectedShape?.id}
-        onPress={() => onEdit(shape)}
-      />
-    );
-  }
+  const hasScale = references.length > 0;
 
   return (
-    <ScrollView style={styles.list}>
-      {lines.map((line) => renderShape(line, Waypoints, getLineCaption(line, references.length)))}
+    <>
       <Text role="heading" aria-level={3} variant="label" color="textTertiary" style={styles.title}>
         Scale
       </Text>
-      {references.map((reference) => renderShape(reference, Ruler))}
+      {references.map((reference) => (
+        <ShapeRow
+          key={reference.id}
+          icon={Ruler}
+          color={reference.color}
+          title={reference.title}
+          label={reference.label}
+          isSelected={reference.id === trace.selectedShape?.id}
+          onPress={() => onEdit(reference)}
+        />
+      ))}
       <ShapeRow
-        icon={Layers}
+        icon={hasScale ? Layers : Ruler}
         color="primary"
-        title="Add a scale for another wall"
-        caption="For a wall that is nearer or farther"
+        title={hasScale ? 'Add a scale for another wall' : 'Set the scale'}
+        caption={
+          hasScale ? 'For a wall that is nearer or farther' : 'For footage and true bulb spacing'
+        }
         onPress={() => trace.startShape(NEW_EDGE)}
       />
       <ShapeRow
@@ -82,6 +80,28 @@ export function ShapeList({ trace, summary: { lines, references }, onEdit }) {
         caption="For a photo taken at an angle"
         onPress={() => trace.startShape(NEW_RECTANGLE)}
       />
+    </>
+  );
+}
+
+export function ShapeList({ trace, summary: { lines, references }, onEdit }) {
+  const styles = useStyles();
+
+  return (
+    <ScrollView style={styles.list}>
+      {lines.map((line) => (
+        <ShapeRow
+          key={line.id}
+          icon={Waypoints}
+          color={line.color}
+          title={line.title}
+          caption={getLineCaption(line, references.length)}
+          label={line.label}
+          isSelected={line.id === trace.selectedShape?.id}
+          onPress={() => onEdit(line)}
+        />
+      ))}
+      <ScaleRows trace={trace} references={references} onEdit={onEdit} />
     </ScrollView>
   );
 }

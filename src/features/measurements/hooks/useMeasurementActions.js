@@ -5,9 +5,9 @@ import {
   useDeleteMeasurementMutation,
   useUpdateMeasurementMutation,
 } from '../../../api/api';
-import { showErrorToast } from '../../../api/showErrorToast';
 import { showToast, useConfirm } from '../../../design-system';
 import { useDiscardConfirmation } from '../../../forms/useDiscardConfirmation';
+import { usePendingAction } from '../../../forms/usePendingAction';
 import { ROUTES } from '../../../navigation/routeNames';
 import { buildMeasuredItem, buildRequestBody } from '../measurementShapes';
 
@@ -25,7 +25,7 @@ export function useMeasurementActions({ property, photo, initialMeasurement, sum
   const [createMeasurement] = useCreateMeasurementMutation();
   const [updateMeasurement] = useUpdateMeasurementMutation();
   const [deleteMeasurement] = useDeleteMeasurementMutation();
-  const [pendingAction, setPendingAction] = useState(null);
+  const { pendingAction, runAction } = usePendingAction();
 
   const body = buildRequestBody(summary);
   const bodyJson = JSON.stringify(body);
@@ -44,18 +44,6 @@ export function useMeasurementActions({ property, photo, initialMeasurement, sum
     const measurement = await request.unwrap();
     setSaved({ measurement, bodyJson });
     return measurement;
-  }
-
-  async function runAction(actionName, action) {
-    if (pendingAction) return;
-    setPendingAction(actionName);
-    try {
-      await action();
-    } catch (error) {
-      showErrorToast(error);
-    } finally {
-      setPendingAction(null);
-    }
   }
 
   function save() {

@@ -20,6 +20,7 @@ import {
 } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
 import { describeContact } from '../../clients/clientSummary';
+import { PropertyDesigns } from '../../designs/components/PropertyDesigns';
 import { MeasurementList } from '../../measurements/components/MeasurementList';
 import { CoverPhoto } from '../components/CoverPhoto';
 import { PropertyHeaderActions } from '../components/PropertyHeaderActions';
@@ -47,6 +48,7 @@ function PropertyContent({ property, navigation, onEdit, onRefresh }) {
             onPress={() => navigation.navigate(ROUTES.ClientDetail, { clientId }, { pop: true })}
           />
         </MenuGroup>
+        <PropertyDesigns propertyId={propertyId} />
         <Section title="Photos">
           <PropertyPhotos property={property} />
         </Section>
@@ -96,7 +98,7 @@ function PropertyContent({ property, navigation, onEdit, onRefresh }) {
 export function PropertyDetailScreen({ navigation, route }) {
   const { propertyId } = route.params;
   const query = useGetPropertyQuery({ id: propertyId });
-  const refreshQueries = useRefreshWithTags(query, ['measurements']);
+  const refreshQueries = useRefreshWithTags(query, ['designs', 'measurements']);
   const loadedProperty = query.currentData;
 
   function openForm() {

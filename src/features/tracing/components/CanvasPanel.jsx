@@ -6,10 +6,10 @@ const MAX_HEIGHT = 360;
 const WINDOW_HEIGHT_RATIO = 0.37;
 
 /** The card below a `TraceCanvas`. Its height ignores its content, so the photo never shifts. */
-export function CanvasPanel({ children }) {
+export function CanvasPanel({ heightRatio = WINDOW_HEIGHT_RATIO, children }) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
-  const preferredHeight = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  const preferredHeight = useWindowDimensions().height * heightRatio;
   const height = Math.round(Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, preferredHeight)));
   return (
     <View style={[styles.panel, { height: height + bottomInset, paddingBottom: bottomInset }]}>
@@ -18,7 +18,18 @@ export function CanvasPanel({ children }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, contentColumn, radii }) => ({
+export function PanelRow({ style, children }) {
+  return <View style={[useStyles().row, style]}>{children}</View>;
+}
+
+const useStyles = createThemedStyles(({ colors, contentColumn, radii, spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
   panel: {
     ...contentColumn,
     overflow: 'hidden',

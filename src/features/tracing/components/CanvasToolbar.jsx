@@ -22,12 +22,20 @@ export function ToolButton({ isActive, ...props }) {
   );
 }
 
+/** Floats `ToolGroup`s along the bottom of its parent. */
+export function Toolbar({ children }) {
+  return <View style={useStyles().toolbar}>{children}</View>;
+}
+
+export function ToolGroup(props) {
+  return <View {...props} style={useStyles().group} />;
+}
+
 export function CanvasToolbar({ trace, onZoom, children }) {
-  const styles = useStyles();
   const isErasing = trace.mode === 'erase';
   return (
-    <View style={styles.toolbar}>
-      <View style={styles.group}>
+    <Toolbar>
+      <ToolGroup>
         <ToolButton icon={Undo2} label="Undo" disabled={!trace.canUndo} onPress={trace.undo} />
         <ToolButton icon={Redo2} label="Redo" disabled={!trace.canRedo} onPress={trace.redo} />
         <ToolButton
@@ -38,12 +46,12 @@ export function CanvasToolbar({ trace, onZoom, children }) {
           onPress={trace.toggleEraser}
         />
         {children}
-      </View>
-      <View style={styles.group}>
+      </ToolGroup>
+      <ToolGroup>
         <ToolButton icon={ZoomOut} label="Zoom out" onPress={() => onZoom(1 / ZOOM_STEP)} />
         <ToolButton icon={ZoomIn} label="Zoom in" onPress={() => onZoom(ZOOM_STEP)} />
-      </View>
-    </View>
+      </ToolGroup>
+    </Toolbar>
   );
 }
 

@@ -17,8 +17,9 @@ export function useTrace(initialShapes) {
       addPoint: (point) => dispatch({ type: 'addPoint', point }),
       movePoint: (move) => dispatch({ type: 'movePoint', ...move }),
       applySnap: (snap) => dispatch({ type: 'applySnap', ...snap }),
-      /** Adds complete shapes, such as suggested rooflines. */
-      addShapes: (shapes) => dispatch({ type: 'addShapes', shapes }),
+      /** Adds complete shapes with `isSuggested` set, in place of any earlier suggestions. */
+      suggestShapes: (shapes) => dispatch({ type: 'suggestShapes', shapes }),
+      confirmSuggestions: () => dispatch({ type: 'confirmSuggestions' }),
       updateShape: (shapeId, changes) => dispatch({ type: 'updateShape', shapeId, changes }),
       removeShape: (shapeId) => dispatch({ type: 'removeShape', shapeId }),
       selectShape: (shapeId) => dispatch({ type: 'selectShape', shapeId }),

@@ -29,6 +29,7 @@ export function ClientCard({ form, isClientFixed }) {
     setValue('propertyId', getDefaultPropertyId(nextClient));
     setValue('projectId', null);
     setValue('jobId', null);
+    setValue('designIds', []);
   }
 
   return (

@@ -36,6 +36,7 @@ export function DocumentEditor({
   isEditing,
   notice,
   getCreateFields,
+  renderAttachments,
   renderExtraFields,
 }) {
   const navigation = useNavigation();
@@ -82,6 +83,7 @@ export function DocumentEditor({
           <ProjectFields form={form} company={company} projectTypes={data.projectTypes.items} />
         )}
         <LineItemsSection form={form} kind={kind} products={data.products.items} />
+        {renderAttachments?.(form.control)}
         <PricingSection
           form={form}
           projectTypes={company.projectNumbersBeta ? data.projectTypes.items : []}
