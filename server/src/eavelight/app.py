@@ -33,6 +33,7 @@ from eavelight.opportunities.router import router as opportunities_router
 from eavelight.payments.router import router as payments_router
 from eavelight.pdf.router import router as pdf_router
 from eavelight.pipeline.router import router as pipeline_router
+from eavelight.portal.design_router import router as portal_designs_router
 from eavelight.portal.message_router import router as portal_messages_router
 from eavelight.portal.pages import mount_portal
 from eavelight.portal.payment_router import router as portal_payments_router
@@ -84,6 +85,7 @@ ROUTERS = [
     messages_router,
     portal_messages_router,
     notifications_router,
+    portal_designs_router,
     dashboard_router,
     search_router,
     timeline_router,

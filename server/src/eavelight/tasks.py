@@ -30,6 +30,7 @@ from eavelight.core.runtime import Runtime
 from eavelight.core.settings import Settings
 from eavelight.designs.photo_tasks import RUN_RENDER, RUN_ROOFLINE_SEARCH, purge_photo_tasks
 from eavelight.designs.rendering import run_render, run_roofline_search
+from eavelight.designs.sharing import SEND_DESIGN_MAIL, send_design_mail
 from eavelight.invoices.mail import send_invoice_mail
 from eavelight.invoices.service import EXPIRE_STALE_CHECKOUTS, SEND_INVOICE_MAIL
 from eavelight.jobs.booking import SEND_VISIT_UPDATE
@@ -60,6 +61,7 @@ TASK_HANDLERS: dict[str, Callable[[Runtime, Session, UUID], None]] = {
     RUN_RENDER: run_render,
     RUN_ROOFLINE_SEARCH: run_roofline_search,
     EXPIRE_STALE_CHECKOUTS: expire_stale_checkouts,
+    SEND_DESIGN_MAIL: send_design_mail,
     SEND_INVITATION: send_invitation,
     SEND_INVOICE_MAIL: send_invoice_mail,
     SEND_NOTIFICATION_MAIL: send_notification_mail,

@@ -1,4 +1,4 @@
-"""Proposal and payment links.
+"""Proposal, payment and design links.
 
 A token is the HMAC of the link's random id. The database holds only its hash, yet the mail task
 and a later "Share link" can rebuild the URL.
@@ -38,6 +38,7 @@ def create_link(
     *,
     estimate_id: UUID | None = None,
     invoice_id: UUID | None = None,
+    design_id: UUID | None = None,
 ) -> AccessLink:
     link_id = uuid4()
     link = AccessLink(
@@ -46,6 +47,7 @@ def create_link(
         client_id=client_id,
         estimate_id=estimate_id,
         invoice_id=invoice_id,
+        design_id=design_id,
         expires_at=get_now() + LINK_LIFETIME,
     )
     return add_record(session, link)
@@ -59,5 +61,5 @@ def get_valid_link(session: Session, token: str) -> AccessLink:
 
 
 def revoke_links(session: Session, **link_columns: UUID) -> None:
-    """Delete the links with the given `client_id`, `estimate_id` or `invoice_id`."""
+    """Delete the links with the given `client_id`, `estimate_id`, `invoice_id` or `design_id`."""
     session.execute(delete(AccessLink).filter_by(**link_columns))

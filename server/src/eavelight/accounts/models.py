@@ -59,18 +59,22 @@ class UserSession(CompanyRecord):
 
 
 class AccessLink(CompanyRecord):
-    """A link that opens one estimate or one invoice without sign-in."""
+    """A link that opens one estimate, invoice or design without sign-in."""
 
     __tablename__ = "access_links"
     __table_args__ = (
         create_reference("client_id", "clients", "CASCADE"),
         create_reference("estimate_id", "estimates", "CASCADE"),
         create_reference("invoice_id", "invoices", "CASCADE"),
-        CheckConstraint("num_nonnulls(estimate_id, invoice_id) = 1", name="one_document"),
+        create_reference("design_id", "designs", "CASCADE"),
+        CheckConstraint(
+            "num_nonnulls(estimate_id, invoice_id, design_id) = 1", name="one_document"
+        ),
     )
 
     token_hash: Mapped[str] = mapped_column(unique=True)
     client_id: Mapped[UUID] = mapped_column(index=True)
     estimate_id: Mapped[UUID | None] = mapped_column(index=True)
     invoice_id: Mapped[UUID | None] = mapped_column(index=True)
+    design_id: Mapped[UUID | None] = mapped_column(index=True)
     expires_at: Mapped[datetime]

@@ -95,3 +95,13 @@ class DesignOut(DesignPictureOut):
     video: MediaOut | None
     saved_at: datetime
     sent_at: datetime | None
+
+
+class DesignVideoAttach(Schema):
+    video_key: UUID
+    render_id: UUID = Field(description="The render that the video shows.")
+
+
+class DesignSentOut(Schema):
+    design_url: str
+    emailed_to: str | None

@@ -16,6 +16,7 @@ class NotificationKind(StrEnum):
     PROPOSAL_VIEWED = "proposal_viewed"
     PROPOSAL_SIGNED = "proposal_signed"
     PROPOSAL_DECLINED = "proposal_declined"
+    DESIGN_APPROVED = "design_approved"
     PAYMENT_RECEIVED = "payment_received"
     SCHEDULE_CHANGED = "schedule_changed"
     JOB_REMOVED = "job_removed"

@@ -10,6 +10,7 @@ from eavelight.estimates.models import AWAITING_STATUSES, Estimate, EstimateStat
 from eavelight.invoices.models import Invoice
 from eavelight.invoices.queries import IS_UNPAID
 from eavelight.jobs.models import Job, JobStatus
+from eavelight.portal.designs import select_approved_designs, select_awaiting_designs
 from eavelight.portal.schemas import PortalHomeOut
 from eavelight.portal.service import select_estimates, select_invoices
 
@@ -49,6 +50,8 @@ def get_home(context: ClientContext) -> PortalHomeOut:
         {
             "company": get_company(session),
             "property": newest_estimate.property if newest_estimate else None,
+            "awaiting_designs": session.scalars(select_awaiting_designs(context)).all(),
+            "approved_designs": session.scalars(select_approved_designs(context)).all(),
             "unsigned_proposals": session.scalars(unsigned_proposals).all(),
             "uninvoiced_deposits": session.scalars(uninvoiced_deposits).all(),
             "unpaid_invoices": session.scalars(unpaid_invoices).all(),

@@ -4,9 +4,11 @@ from pydantic import Field
 
 from eavelight.companies.schemas import CompanyProfileOut
 from eavelight.core.schemas import Schema
+from eavelight.designs.schemas import DesignPictureOut
 from eavelight.documents.schemas import DocumentPricingOut
 from eavelight.invoices.schemas import InvoiceBalanceOut
 from eavelight.jobs.schemas import JobSummaryOut
+from eavelight.media.schemas import MediaOut
 from eavelight.payments.schemas import PaymentEntryOut
 from eavelight.proposals.schemas import ClientDocumentOut, PropertyPictureOut, ProposalSummaryOut
 
@@ -14,6 +16,7 @@ from eavelight.proposals.schemas import ClientDocumentOut, PropertyPictureOut, P
 class LinkTargetOut(Schema):
     estimate_id: UUID | None
     invoice_id: UUID | None
+    design_id: UUID | None
 
 
 class PortalInvoiceSummaryOut(ClientDocumentOut, InvoiceBalanceOut):
@@ -38,9 +41,25 @@ class PortalVisitOut(JobSummaryOut):
     property: PropertyPictureOut | None
 
 
+class PortalDesignContentOut(DesignPictureOut):
+    render_id: UUID
+    property: PropertyPictureOut
+    video: MediaOut | None
+
+
+class PortalDesignOut(PortalDesignContentOut):
+    company: CompanyProfileOut
+
+
+class DesignApproval(Schema):
+    render_id: UUID
+
+
 class PortalHomeOut(Schema):
     company: CompanyProfileOut
     property: PropertyPictureOut | None = Field(description="That of the newest proposal.")
+    awaiting_designs: list[PortalDesignContentOut]
+    approved_designs: list[PortalDesignContentOut]
     unsigned_proposals: list[ProposalSummaryOut]
     uninvoiced_deposits: list[PortalDepositOut] = Field(
         description="Approved proposals that ask for a deposit and have no invoice yet."

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, false, select
 from sqlalchemy.orm import Session, joinedload
 
 from eavelight.accounts.access import ClientContext
@@ -27,7 +27,7 @@ def select_sent_documents(context: ClientContext, model: type[DocumentT]) -> Sel
 def select_estimates(context: ClientContext) -> Select[Estimate]:
     statement = select_sent_documents(context, Estimate)
     if context.link:
-        # A payment link has no estimate_id, and so matches nothing.
+        # A payment or design link has no estimate_id, and so matches nothing.
         return statement.where(Estimate.id == context.link.estimate_id)
     return statement
 
@@ -38,7 +38,9 @@ def select_invoices(context: ClientContext) -> Select[Invoice]:
         return statement
     if context.link.invoice_id:
         return statement.where(Invoice.id == context.link.invoice_id)
-    return statement.where(Invoice.estimate_id == context.link.estimate_id)
+    if context.link.estimate_id:
+        return statement.where(Invoice.estimate_id == context.link.estimate_id)
+    return statement.where(false())
 
 
 def get_estimate(context: ClientContext, estimate_id: UUID) -> Estimate:

@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field
 
 from eavelight.companies.schemas import CompanyProfileOut
 from eavelight.core.schemas import MAX_POINT_COUNT, Name, Point, Schema, Text
+from eavelight.designs.schemas import DesignPictureOut
 from eavelight.documents.schemas import MAX_ITEM_COUNT, DocumentNumberOut, DocumentPricingOut
 from eavelight.estimates.models import EstimateStatus
 from eavelight.estimates.schemas import SignatureOut
@@ -81,6 +82,7 @@ class ProposalContentOut(ProposalSummaryOut, DocumentPricingOut):
     revision: int
     terms: str
     signature: SignatureOut | None
+    designs: list[DesignPictureOut]
     jobs: list[JobSummaryOut]
 
 
