@@ -1,6 +1,7 @@
 import { api } from '../../api/api';
 
-const COLUMN_PAGE_SIZE = 20;
+// A phone shows about five cards of a column, and the board loads five columns at once.
+const COLUMN_PAGE_SIZE = 10;
 
 export function getColumnArgs(stage) {
   return { stage, limit: COLUMN_PAGE_SIZE };
