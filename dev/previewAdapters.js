@@ -1,5 +1,6 @@
 import { createBrowserAdapters } from '../src/adapters/browser';
 import { pdf } from '../src/adapters/browser/pdf';
+import { files } from './standIns/files';
 import { location } from './standIns/location';
 import { PreviewDatePicker } from './standIns/PreviewDatePicker';
 import { PreviewMap } from './standIns/PreviewMap';
@@ -9,6 +10,7 @@ import { PreviewPdfViewer } from './standIns/PreviewPdfViewer';
 export function createPreviewAdapters({ baseUrl }) {
   return {
     ...createBrowserAdapters({ baseUrl }),
+    files,
     location,
     // On a phone the page opens beside the app, which keeps its state.
     browser: { openPage: async (url) => window.open(url, '_blank', 'noopener') },

@@ -8,6 +8,7 @@ import { Text } from '../../src/design-system';
 import { NavigationRoot } from '../../src/navigation/NavigationRoot';
 import { ROUTES } from '../../src/navigation/routeNames';
 import { createInMemoryAccounts, TEST_USERS } from '../inMemoryAccounts';
+import { createInMemoryFiles } from './inMemoryFiles';
 
 const Stack = createNativeStackNavigator();
 const PREVIOUS_ROUTE = 'Previous';
@@ -29,6 +30,7 @@ function createTestAdapters(server, storedItems) {
       setItem: async (key, value) => items.set(key, value),
       removeItem: async (key) => items.delete(key),
     },
+    files: createInMemoryFiles(),
     photos: { pickPhoto: jest.fn(async () => null), pickVideo: jest.fn(async () => null) },
     location: { getCurrentPosition: jest.fn(), openSettings: jest.fn() },
     share: { shareLink: jest.fn(async () => 'shared'), shareFile: jest.fn(async () => 'shared') },

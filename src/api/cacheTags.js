@@ -27,6 +27,7 @@ const ENTITY_TAGS = {
   property: {
     tag: 'properties',
     dependents: [
+      'fieldwork',
       'clients',
       'measurements',
       'designs',
@@ -107,7 +108,12 @@ const ENTITY_TAGS = {
   notificationsRead: { tag: 'notifications', dependents: [] },
   note: { tag: 'timeline', dependents: [] },
   crew: { tag: 'crews', dependents: ['jobs', 'timeline'] },
-  job: { tag: 'jobs', dependents: ['estimates', 'invoices', 'dashboard', 'portal', 'timeline'] },
+  timeEntry: { tag: 'timeEntries', dependents: ['fieldwork', 'dashboard'] },
+  fieldwork: { tag: 'fieldwork', dependents: ['portal'] },
+  job: {
+    tag: 'jobs',
+    dependents: ['fieldwork', 'estimates', 'invoices', 'dashboard', 'portal', 'timeline'],
+  },
 };
 
 /** Returns the tags that a change to `entityType` makes stale; none for an unknown type. */

@@ -4,6 +4,7 @@ import { AdaptersProvider, useAdapters } from '../adapters/AdaptersContext';
 import { useNetworkStatus } from '../api/networkStatus';
 import { useRefetchListeners } from '../api/useRefetchListeners';
 import { DesignSystemProvider, OfflineNotice } from '../design-system';
+import { QueueProvider } from '../offline/QueueProvider';
 import { useLiveUpdates } from '../realtime/useLiveUpdates';
 import { selectAppearance } from './appearanceSlice';
 import { createStore } from './createStore';
@@ -44,7 +45,9 @@ export function AppProviders({ adapters, children }) {
   return (
     <AdaptersProvider adapters={adapters}>
       <Provider store={store}>
-        <AppFrame>{children}</AppFrame>
+        <QueueProvider>
+          <AppFrame>{children}</AppFrame>
+        </QueueProvider>
       </Provider>
     </AdaptersProvider>
   );

@@ -1,11 +1,12 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { api } from '../api/api';
 import { createApiClient } from '../api/apiClient';
+import { savedResponsesSlice } from '../offline/savedResponsesSlice';
 import { appearanceSlice } from './appearanceSlice';
 import { createPersistenceMiddleware } from './persistence';
 import { selectToken, sessionExpired, sessionSlice } from './sessionSlice';
 
-const rootReducer = combineSlices(api, appearanceSlice, sessionSlice);
+const rootReducer = combineSlices(api, appearanceSlice, savedResponsesSlice, sessionSlice);
 
 function configureApiStore(apiClient, extraMiddleware = []) {
   return configureStore({

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { api } from '../api/api';
+import { loadSavedResponses, startSavingResponses } from '../offline/responseStorage';
+import { responsesRestored } from '../offline/savedResponsesSlice';
 import { appearanceChanged } from './appearanceSlice';
 import { selectSession, selectToken, sessionRestored } from './sessionSlice';
 
@@ -14,8 +16,9 @@ function createChangePredicate(selector) {
 }
 
 /** Stores the session and the appearance, and clears the API cache when the token changes. */
-export function createPersistenceMiddleware({ secureStorage }) {
+export function createPersistenceMiddleware({ secureStorage, files }) {
   const { middleware, startListening } = createListenerMiddleware();
+  startSavingResponses(startListening, { files });
 
   startListening({
     predicate: createChangePredicate(selectToken),
@@ -51,6 +54,7 @@ export function restorePersistedState({ secureStorage }) {
 
     if (appearance.value) dispatch(appearanceChanged(appearance.value));
     const { token = null, profile = null } = session.value ?? {};
+    dispatch(responsesRestored(await loadSavedResponses(profile?.user.id).catch(() => ({}))));
     dispatch(sessionRestored({ token, profile }));
   };
 }

@@ -22,10 +22,12 @@ from eavelight.designs.render_router import router as renders_router
 from eavelight.designs.roofline_router import router as rooflines_router
 from eavelight.designs.router import router as designs_router
 from eavelight.estimates.router import router as estimates_router
+from eavelight.fieldwork.router import router as fieldwork_router
+from eavelight.fieldwork.router import time_entry_router
 from eavelight.invoices.router import router as invoices_router
 from eavelight.jobs.router import router as jobs_router
 from eavelight.measurements.router import router as measurements_router
-from eavelight.media.router import MAX_VIDEO_MEGABYTES
+from eavelight.media.router import MAX_PHOTO_MEGABYTES, MAX_VIDEO_MEGABYTES
 from eavelight.media.router import router as media_router
 from eavelight.messages.router import router as messages_router
 from eavelight.notifications.router import router as notifications_router
@@ -74,6 +76,8 @@ ROUTERS = [
     pipeline_router,
     jobs_router,
     crews_router,
+    fieldwork_router,
+    time_entry_router,
     estimates_router,
     proposals_router,
     invoices_router,
@@ -121,7 +125,10 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = create_api()
     app.state.runtime = runtime = Runtime(settings, adapters)
     app.state.hub = EventHub(settings.redis_url, runtime.events_channel)
-    app.add_middleware(BodyLimitMiddleware, megabytes_by_path={"/media": MAX_VIDEO_MEGABYTES})
+    app.add_middleware(
+        BodyLimitMiddleware,
+        megabytes_by_path={"/media": MAX_VIDEO_MEGABYTES, "/job-photos": MAX_PHOTO_MEGABYTES},
+    )
     register_error_handlers(app)
     mount_portal(app, settings.portal_directory)
     return app

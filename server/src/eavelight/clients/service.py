@@ -19,6 +19,10 @@ from eavelight.timeline.recording import record_activity
 
 # Tables whose foreign keys keep a client from being deleted, with their names for users.
 HISTORY_LABELS = {
+    "time_entries": "time entries",
+    "job_photos": "job photos",
+    "job_notes": "crew notes",
+    "job_completions": "finished jobs",
     "invoices": "invoices",
     "payments": "payments",
     "signatures": "signed estimates",

@@ -119,7 +119,9 @@ def change_job(
     previous = get_booking(job)
     # Members who are taken off the job are not in the event of the changed row.
     queue_event(session, job.describe_change())
+    known_member_ids = {*job.crew_ids, *job.former_crew_ids}
     apply_changes(job, resolve_changes(session, changes), loaded_version)
+    job.former_crew_ids = sorted(known_member_ids - set(job.crew_ids))
     check_job(job)
 
     time_zone = get_company(session).time_zone

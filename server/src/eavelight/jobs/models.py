@@ -72,6 +72,10 @@ class Job(Versioned, CompanyRecord):
     crew_id: Mapped[UUID | None] = mapped_column(index=True)
     # The user ids of the crew's members.
     crew_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+    # Users who were taken off the job. Work that their devices had queued is still accepted.
+    former_crew_ids: Mapped[list[UUID]] = mapped_column(
+        ARRAY(Uuid), default=list, server_default="{}"
+    )
     # The job's index in its crew's day. Null until that day's route is ordered.
     route_position: Mapped[int | None]
     # The range of days that the client asked for.

@@ -30,6 +30,7 @@ class ActivityKind(StrEnum):
     JOB_REASSIGNED = "job_reassigned"
     JOB_UNSCHEDULED = "job_unscheduled"
     JOB_CANCELLED = "job_cancelled"
+    JOB_DONE = "job_done"
     PAYMENT_REFUNDED = "payment_refunded"
     REFUND_FAILED = "refund_failed"
 
