@@ -4,6 +4,7 @@ import pytest
 from pypdf import PdfReader
 
 from tests.support.cards import SentInvoice
+from tests.support.designs import create_design
 from tests.support.records import (
     create_approved_estimate,
     create_client,
@@ -126,3 +127,11 @@ def test_another_company_cannot_read_the_pdf(admin, other_company):
     path = f"/invoices/{create_invoice(admin)['id']}/pdf"
 
     assert other_company.admin.send("GET", path).status_code == 404
+
+
+def test_proposal_shows_the_attached_mockup(admin):
+    house = create_property(admin)
+    design_ids = [create_design(admin, house)["id"]]
+    estimate = create_estimate(admin, clientId=house["clientId"], designIds=design_ids)
+
+    assert len(read_pages(admin, f"/estimates/{estimate['id']}/pdf")[0].images) == 1

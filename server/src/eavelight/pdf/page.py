@@ -18,10 +18,12 @@ FONT_DIRECTORY = Path(__file__).parent / "fonts"
 FONT_FAMILY = "Inter"
 MARGIN = 48
 FOOTER_HEIGHT = 60
-SECTION_GAP = 20
+PAGE_NUMBER_WIDTH = 40
+TITLE_WIDTH = 180
+SECTION_GAP = 18
 COLUMN_GAP = 20
-LOGO_WIDTH = 150
-LOGO_HEIGHT = 46
+LOGO_WIDTH = 110
+LOGO_HEIGHT = 54
 # Stands for the page count. The default, "{nb}", could occur in users' text, which has no NUL.
 PAGE_COUNT_ALIAS = "\0\0"
 
@@ -98,8 +100,10 @@ class CompanyPdf(FPDF):
     def footer(self) -> None:
         self.set_y(-MARGIN + 8)
         self.apply_style(FOOTNOTE)
-        self.cell(self.epw - 48, FOOTNOTE.line_height, self.document_title)
-        self.cell(48, FOOTNOTE.line_height, f"Page {self.page_no()} of {PAGE_COUNT_ALIAS}")
+        self.cell(self.epw - PAGE_NUMBER_WIDTH, FOOTNOTE.line_height, self.document_title)
+        self.cell(
+            PAGE_NUMBER_WIDTH, FOOTNOTE.line_height, f"Page {self.page_no()} of {PAGE_COUNT_ALIAS}"
+        )
 
     def localize(self, instant: datetime) -> datetime:
         return instant.astimezone(ZoneInfo(self.company.time_zone))
@@ -150,33 +154,37 @@ class CompanyPdf(FPDF):
         self.set_line_width(0.6)
         self.line(left, self.y, self.w - MARGIN, self.y)
 
-    def draw_image(self, content: bytes, max_width: float, max_height: float, alt: str) -> None:
-        """Draw an image at the left margin, as large as fits, and move below it."""
+    def draw_image(self, content: bytes, max_width: float, max_height: float, alt: str) -> float:
+        """Draw an image at the left, as large as fits. Move below it, and return its width."""
         with Image.open(BytesIO(content)) as decoded:
             scale = min(max_width / decoded.width, max_height / decoded.height)
             width, height = decoded.width * scale, decoded.height * scale
         self.image(BytesIO(content), MARGIN, self.y, width, height, alt_text=alt)
         self.ln(height)
+        return width
 
     def draw_letterhead(self, logo: bytes | None, title: str, status: str | None) -> None:
         company = self.company
-        column_width = self.epw / 2
-        self.draw_row([Column([(title, TITLE), (status, STATUS)], column_width, "R")], self.w / 2)
-        self.set_y(MARGIN + 4)
+        top, left = self.y, float(MARGIN)
         if logo:
-            self.draw_image(logo, LOGO_WIDTH, LOGO_HEIGHT, f"{company.name} logo")
-            self.ln(8)
+            left += self.draw_image(logo, LOGO_WIDTH, LOGO_HEIGHT, f"{company.name} logo") + 12
+        logo_bottom = self.y
         contact = (company.address, format_phone(company.phone), company.email)
-        paragraphs = [(company.name, HEADING), *((line, SECONDARY) for line in contact)]
-        self.draw_row([Column(paragraphs, column_width - COLUMN_GAP)])
-        self.set_y(max(self.y, MARGIN + TITLE.line_height + STATUS.line_height) + SECTION_GAP)
+        company_lines = [(company.name, HEADING), *((line, SECONDARY) for line in contact)]
+        columns = [
+            Column(company_lines, self.w - MARGIN - TITLE_WIDTH - left),
+            Column([(title, TITLE), (status, STATUS)], TITLE_WIDTH, "R"),
+        ]
+        self.set_y(top)
+        self.draw_row(columns, left)
+        self.set_y(max(self.y, logo_bottom) + SECTION_GAP)
 
     def draw_text_section(self, label: str, text: str) -> None:
         """Draw a labelled text, which may run over several pages."""
         if not text:
             return
         self.ln(SECTION_GAP)
-        self.reserve_height(LABEL.line_height + 3 * SECONDARY.line_height)
+        self.reserve_height(LABEL.line_height + 2 * SECONDARY.line_height)
         self.write_paragraph(label.upper(), LABEL, self.epw)
         self.ln(2)
         self.write_paragraph(text, SECONDARY, self.epw, align="L")

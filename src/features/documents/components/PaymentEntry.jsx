@@ -20,10 +20,10 @@ const KIND_SUFFIXES = {
   failed_refund: ' refund returned',
 };
 
-/** "Cash", "Check #1042" or "Check #1042 reversal" */
-export function formatPaymentTitle({ method, checkNo, kind }) {
+/** "Cash", "Visa ending in 4242", "Check #1042" or "Check #1042 reversal" */
+export function formatPaymentTitle({ method, checkNo, cardLabel, kind }) {
   const checkSuffix = checkNo ? ` #${checkNo.replace(/^#/, '')}` : '';
-  return `${METHODS[method].label}${checkSuffix}${KIND_SUFFIXES[kind]}`;
+  return `${cardLabel ?? METHODS[method].label}${checkSuffix}${KIND_SUFFIXES[kind]}`;
 }
 
 /** A row for a `MenuGroup`. `detail` is further text after the date. */
@@ -31,12 +31,7 @@ export function PaymentEntry({ payment, timeZone, detail, onPress }) {
   const styles = useStyles();
   const isOutgoing = payment.amount < 0;
   const isReceived = !isOutgoing && !payment.isReversed;
-  const subtitleParts = [
-    formatDate(payment.at, timeZone),
-    payment.isDeposit && 'Deposit',
-    payment.cardLabel,
-    detail,
-  ];
+  const subtitleParts = [formatDate(payment.at, timeZone), payment.isDeposit && 'Deposit', detail];
 
   return (
     <MenuRow

@@ -41,7 +41,7 @@ export function PaymentHistory({ invoice, payments }) {
       </MenuGroup>
       {payments.some(hasActions) && (
         <Text variant="footnote" color="textTertiary">
-          Tap a payment for its receipt, or to take it back.
+          Tap a payment for its receipt, or to refund or reverse it.
         </Text>
       )}
       {selectedPayment && (
