@@ -29,6 +29,7 @@ const API_ROUTES = {
   'GET /project-types': createPage([]),
   'GET /clients/:id': CLIENT,
   'GET /measurements': createPage([]),
+  'GET /designs': createPage([]),
   'GET /opportunities': createPage([{ ...OPEN_LEAD, id: 'lead-1', stage: 'won' }, OPEN_LEAD]),
   'GET /estimates/:id': ESTIMATE,
   'POST /estimates': ESTIMATE,
@@ -185,4 +186,12 @@ it('re-renders no line while another field is typed in', async () => {
 
   expect(initialRenderCount).toBeGreaterThan(0);
   expect(renderLine).toHaveBeenCalledTimes(initialRenderCount);
+});
+
+it('attaches the design that Design Studio passes in', async () => {
+  const { server } = await renderEditor({ ...NEW_PARAMS, designId: 'design-1' });
+
+  await pressButton('Save draft');
+
+  expect(server.getRequests('POST /estimates')[0].body.designIds).toEqual(['design-1']);
 });

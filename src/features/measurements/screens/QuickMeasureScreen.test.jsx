@@ -176,3 +176,33 @@ it('asks for a photo when the property has none', async () => {
 
   expect(screen.getByText('No photos yet')).toBeOnTheScreen();
 });
+
+describe('roofline tools', () => {
+  const SUGGESTION = { status: 'ready', lines: [{ points: EAVE_POINTS }] };
+  const SNAPPED_EAVE = { status: 'ready', lines: [{ points: [EAVE_POINTS[0], [510, 200]] }] };
+
+  async function traceSnappedEave() {
+    await renderEditor(NEW_PARAMS, { 'POST /rooflines/snap': SNAPPED_EAVE });
+    await userEvent.press(screen.getByRole('switch', { name: 'Snap to edges' }));
+    await traceEave();
+    await screen.findByRole('heading', { name: '41 ft' });
+  }
+
+  it('offers the estimate only once suggested lines are confirmed', async () => {
+    await renderEditor(SAVED_PARAMS, { 'POST /rooflines/suggest': SUGGESTION });
+    await pressButton('Suggest rooflines');
+    expect(screen.queryByRole('button', { name: 'Use in estimate' })).toBeNull();
+
+    await pressButton('Lines look right');
+
+    expect(screen.getByRole('button', { name: 'Use in estimate' })).toBeEnabled();
+  });
+
+  it('undoes a snap and keeps the tapped line', async () => {
+    await traceSnappedEave();
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('heading', { name: '40 ft' })).toBeOnTheScreen();
+  });
+});

@@ -1,4 +1,5 @@
 import Ruler from 'lucide-react-native/icons/ruler';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -25,9 +26,10 @@ export const PHOTO_LOCATION_CONFIRMATION = {
 
 /**
  * A grid of `photos`, of which the first is the cover. `onAdd(photo)` follows an upload, and
- * `onChange(photos)` a removal or a new cover. `onMeasure(photo)` is optional.
+ * `onChange(photos)` a removal or a new cover. `onDesign(photo)` and `onMeasure(photo)` are
+ * optional.
  */
-export function PhotoGallery({ photos, onAdd, onChange, onMeasure }) {
+export function PhotoGallery({ photos, onAdd, onChange, onDesign, onMeasure }) {
   const styles = useStyles();
   const confirm = useConfirm();
   const getMediaUrl = useMediaUrl();
@@ -42,6 +44,7 @@ export function PhotoGallery({ photos, onAdd, onChange, onMeasure }) {
     }
 
     return [
+      onDesign && { label: 'Design', icon: Sparkles, onPress: () => onDesign(photo) },
       onMeasure && { label: 'Measure', icon: Ruler, onPress: () => onMeasure(photo) },
       photo.key !== photos[0].key && {
         label: 'Make cover',

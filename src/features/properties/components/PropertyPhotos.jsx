@@ -37,6 +37,9 @@ export function PropertyPhotos({ property }) {
       photos={property.photos}
       onAdd={addPhoto}
       onChange={(photos) => saveChanges({ version, photoKeys: photos.map((photo) => photo.key) })}
+      onDesign={({ key }) =>
+        navigation.navigate(ROUTES.DesignStudio, { propertyId: id, photoKey: key })
+      }
       onMeasure={({ key }) =>
         navigation.navigate(ROUTES.QuickMeasure, { propertyId: id, photoKey: key })
       }
