@@ -44,7 +44,13 @@ const DOCUMENT = {
   createdAt: '2026-10-01T15:00:00Z',
 };
 
-export const ESTIMATE = { ...DOCUMENT, id: 'estimate-1', status: 'draft' };
+export const ESTIMATE = {
+  ...DOCUMENT,
+  id: 'estimate-1',
+  status: 'draft',
+  designIds: [],
+  designs: [],
+};
 
 export const INVOICE = {
   ...DOCUMENT,
