@@ -2,13 +2,7 @@ import pytest
 from starlette.websockets import WebSocketDisconnect
 
 from tests.support.records import create_client, create_estimate, create_invoice, send_estimate
-from tests.support.sockets import open_socket
-
-
-def receive_events(socket, company):
-    """Return the events up to a company change, which every socket of the company receives."""
-    company.admin.patch("/company", {})
-    return list(iter(socket.receive_json, {"type": "company", "id": str(company.id)}))
+from tests.support.sockets import open_socket, receive_events
 
 
 def test_colleague_receives_a_change(company):

@@ -10,6 +10,7 @@ from dev.demo.households import HOUSEHOLDS
 from dev.demo.messages import load_messages
 from dev.demo.pipeline import load_pipeline_details
 from dev.demo.sales import load_household
+from dev.demo.schedule import load_schedule
 from dev.demo.timeline import load_timeline
 from eavelight.accounts.models import Role, User
 from eavelight.accounts.schemas import UserCreate
@@ -90,3 +91,4 @@ def load_demo_company(runtime: Runtime) -> None:
     load_pipeline_details(runtime, admin.company_id)
     load_timeline(runtime, admin.company_id, office.id)
     load_messages(runtime, admin.company_id, office.id)
+    load_schedule(runtime, admin.company_id, office.id, crew.id)

@@ -46,6 +46,7 @@ from eavelight.proposals.router import router as proposals_router
 from eavelight.realtime.hub import EventHub
 from eavelight.realtime.router import router as events_router
 from eavelight.scheduling.crew_router import router as crews_router
+from eavelight.scheduling.router import router as schedule_router
 from eavelight.search.router import router as search_router
 from eavelight.timeline.router import router as timeline_router
 
@@ -78,6 +79,7 @@ ROUTERS = [
     crews_router,
     fieldwork_router,
     time_entry_router,
+    schedule_router,
     estimates_router,
     proposals_router,
     invoices_router,

@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -36,6 +36,11 @@ def lock_active_crew(session: Session, crew_id: UUID) -> Crew:
 
 def is_work_day(crew: Crew, day: date) -> bool:
     return day.isoweekday() in crew.work_days
+
+
+def get_next_work_day(crew: Crew, day: date) -> date:
+    following_days = (day + timedelta(days=offset) for offset in range(1, 8))
+    return next(candidate for candidate in following_days if is_work_day(crew, candidate))
 
 
 def calculate_work_minutes(crew: Crew) -> int:

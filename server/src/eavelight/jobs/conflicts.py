@@ -16,11 +16,11 @@ from eavelight.crews.service import calculate_work_minutes, is_work_day
 from eavelight.jobs.booking import check_window, resolve_changes
 from eavelight.jobs.models import Job, JobStatus, JobType
 from eavelight.jobs.schemas import BookingCheck, WarningKind, WarningOut
-from eavelight.jobs.service import match_day
 from eavelight.jobs.windows import format_day, format_duration, format_window, get_local_date
 
 # Installs and takedowns that are further apart belong to different seasons.
 SEASON_LENGTH = timedelta(days=150)
+LONGEST_DAY = timedelta(hours=25)
 JOB_TYPE_NOUNS = {
     JobType.INSTALL: "install",
     JobType.TAKEDOWN: "takedown",
@@ -52,17 +52,18 @@ def describe_job(job: Job) -> str:
     return f"{job.client.name}'s {JOB_TYPE_NOUNS[job.type]}"
 
 
-def load_related_visits(session: Session, visit: Visit, time_zone: str) -> list[Visit]:
-    """Return the other visits on the same day, in the same window or for the same client."""
+def load_related_visits(session: Session, visits: Sequence[Visit]) -> list[Visit]:
+    """Return the other visits within a day of `visits`, or for the same clients."""
+    range_start = min(visit.start for visit in visits) - LONGEST_DAY
+    range_end = max(visit.end for visit in visits) + LONGEST_DAY
     statement = (
         select(Job)
         .where(
-            Job.id != visit.job.id,
+            Job.id.not_in([visit.job.id for visit in visits if visit.job.id]),
             Job.status != JobStatus.CANCELLED,
             or_(
-                match_day(get_local_date(visit.start, time_zone), time_zone),
-                (Job.start < visit.end) & (Job.end > visit.start),
-                Job.client_id == visit.job.client_id,
+                (Job.start < range_end) & (Job.end > range_start),
+                Job.client_id.in_([visit.job.client_id for visit in visits]),
             ),
         )
         .options(joinedload(Job.client), joinedload(Job.crew))
@@ -156,22 +157,25 @@ def find_client_date_warnings(visit: Visit, time_zone: str) -> Iterator[WarningO
         yield WarningOut(kind=WarningKind.OUTSIDE_CLIENT_DATES, message=message)
 
 
+def compare_visits(
+    session: Session, visit: Visit, others: list[Visit], crew: Crew | None
+) -> list[WarningOut]:
+    time_zone = get_company(session).time_zone
+    return [
+        *find_double_bookings(session, visit, others, time_zone),
+        *find_early_takedowns(visit, others, time_zone),
+        *find_client_date_warnings(visit, time_zone),
+        *(find_capacity_warnings(crew, visit, others, time_zone) if crew else ()),
+    ]
+
+
 def find_warnings(session: Session, job: Job) -> list[WarningOut]:
     """Compare `job`, saved or not, with the other jobs of the company."""
     if job.start is None or job.end is None or job.status == JobStatus.CANCELLED:
         return []
     visit = Visit(job, job.start, job.end)
-    time_zone = get_company(session).time_zone
-    others = load_related_visits(session, visit, time_zone)
-    warnings = [
-        *find_double_bookings(session, visit, others, time_zone),
-        *find_early_takedowns(visit, others, time_zone),
-        *find_client_date_warnings(visit, time_zone),
-    ]
-    if job.crew_id:
-        crew = get_record(session, Crew, job.crew_id)
-        warnings.extend(find_capacity_warnings(crew, visit, others, time_zone))
-    return warnings
+    crew = get_record(session, Crew, job.crew_id) if job.crew_id else None
+    return compare_visits(session, visit, load_related_visits(session, [visit]), crew)
 
 
 def check_booking(session: Session, body: BookingCheck) -> list[WarningOut]:

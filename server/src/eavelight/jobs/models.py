@@ -80,13 +80,14 @@ class Job(Versioned, CompanyRecord):
     route_position: Mapped[int | None]
     # The range of days that the client asked for.
     earliest_date: Mapped[date | None]
-    latest_date: Mapped[date | None]
+    latest_date: Mapped[date | None] = mapped_column()
     notes: Mapped[str] = mapped_column(default="")
     # The window and the reminder day that the client was last emailed; they prevent repeats.
     emailed_start: Mapped[datetime | None]
     emailed_end: Mapped[datetime | None]
     reminded_date: Mapped[date | None]
     sort_time: Mapped[datetime] = column_property(func.coalesce(start, UNSCHEDULED_SORT_TIME))
+    sort_deadline: Mapped[date] = column_property(func.coalesce(latest_date, date.max))
 
     client: Mapped[Client] = relationship(viewonly=True)
     property: Mapped[Property | None] = relationship(viewonly=True)
