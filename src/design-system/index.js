@@ -14,6 +14,7 @@ export { Avatar } from './components/Avatar';
 export { Badge } from './components/Badge';
 export { Button } from './components/Button';
 export { Card } from './components/Card';
+export { CheckMark } from './components/CheckMark';
 export { Chip, ChipGroup } from './components/Chip';
 export { DetailRow } from './components/DetailRow';
 export { Divider } from './components/Divider';

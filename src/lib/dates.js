@@ -53,6 +53,12 @@ export function getHour(instant, timeZone) {
   return getZonedFields(instant, timeZone).hour;
 }
 
+/** Returns the wall-clock minutes after midnight of `instant` in `timeZone`. */
+export function getMinuteOfDay(instant, timeZone) {
+  const { hour, minute } = getZonedFields(instant, timeZone);
+  return hour * 60 + Number(minute);
+}
+
 export function addCalendarDays(calendarDate, dayCount) {
   return format(addDays(parseISO(calendarDate), dayCount), 'yyyy-MM-dd');
 }

@@ -1,5 +1,7 @@
+import { calendarRoutes, calendarTab } from '../features/calendar/routes';
 import { cardAccountRoute } from '../features/card-payments/routes';
 import { clientRoutes, clientsTab } from '../features/clients/routes';
+import { crewSettingsRoutes } from '../features/crews/routes';
 import { dashboardRoutes, dashboardTab } from '../features/dashboard/routes';
 import { designRoutes } from '../features/designs/routes';
 import { estimateRoutes } from '../features/estimates/routes';
@@ -20,6 +22,7 @@ const TABS = [
   dashboardTab,
   clientsTab,
   pipelineTab,
+  calendarTab,
   moreTab,
 ];
 
@@ -36,6 +39,8 @@ const STACK_ROUTES = [
   ...clientRoutes,
   ...propertyRoutes,
   ...jobRoutes,
+  ...calendarRoutes,
+  ...crewSettingsRoutes,
   proposalPreviewRoute,
   ...estimateRoutes,
   ...invoiceRoutes,

@@ -12,6 +12,7 @@ export const ROUTES = Object.freeze({
   Dashboard: 'Dashboard',
   Clients: 'Clients',
   Pipeline: 'Pipeline', // { stage? }
+  Calendar: 'Calendar', // { date? }
   Today: 'Today',
   More: 'More',
   PortalHome: 'PortalHome',
@@ -30,7 +31,7 @@ export const ROUTES = Object.freeze({
   OpportunityForm: 'OpportunityForm', // { opportunityId }
   NewLead: 'NewLead',
   FollowUps: 'FollowUps',
-  JobList: 'JobList', // { filter: 'today' | 'unscheduled' }
+  JobList: 'JobList', // { filter: 'today' }
   MonthlyPayments: 'MonthlyPayments', // { month }, the month's first day
   Estimates: 'Estimates', // { status? }
   EstimateDetail: 'EstimateDetail', // { estimateId }
@@ -43,6 +44,10 @@ export const ROUTES = Object.freeze({
   Pdf: 'Pdf', // { source: { title, path } }
   InvoiceEditor: 'InvoiceEditor', // { invoiceId?, clientId? }
   JobDetail: 'JobDetail', // { jobId }
+  JobForm: 'JobForm', // { jobId?, date?, crewId? }
+  Unscheduled: 'Unscheduled',
+  ScheduleBatch: 'ScheduleBatch', // { jobIds }
+  RainDay: 'RainDay', // { date, crewId? }
   Search: 'Search',
 
   // Settings
@@ -59,6 +64,9 @@ export const ROUTES = Object.freeze({
   ProjectTypeForm: 'ProjectTypeForm', // { projectType? }
   Staff: 'Staff',
   MemberForm: 'MemberForm', // { member? }
+  Crews: 'Crews',
+  CrewForm: 'CrewForm', // { crew? }
+  SchedulingSettings: 'SchedulingSettings',
 
   // Client screens
   PortalProposal: 'PortalProposal', // { estimateId }

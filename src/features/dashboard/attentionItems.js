@@ -43,8 +43,7 @@ const ATTENTION_ITEMS = [
     countField: 'unscheduledJobCount',
     icon: CalendarClock,
     tone: 'info',
-    route: ROUTES.JobList,
-    params: { filter: 'unscheduled' },
+    route: ROUTES.Unscheduled,
   },
 ];
 

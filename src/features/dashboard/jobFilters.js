@@ -1,4 +1,3 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 
 /** The job lists behind the dashboard's figures. `getArgs(today)` gives the request's filter. */
@@ -10,15 +9,6 @@ export const JOB_FILTERS = {
       icon: CalendarOff,
       title: 'No jobs today',
       message: 'Installs, takedowns and service calls appear here on their day.',
-    },
-  },
-  unscheduled: {
-    title: 'Unscheduled jobs',
-    getArgs: () => ({ unscheduled: true }),
-    empty: {
-      icon: CalendarCheck,
-      title: 'Every job has a date',
-      message: 'A signed proposal adds its install and takedown here.',
     },
   },
 };

@@ -1,4 +1,4 @@
-import { formatRelativeDate, formatTime } from '../../lib/dates';
+import { formatDate, formatRelativeDate, formatTime } from '../../lib/dates';
 
 /** "9:00 AM – 11:30 AM" for a job that has a `start`. */
 export function formatTimeWindow({ start, end }, timeZone) {
@@ -8,4 +8,19 @@ export function formatTimeWindow({ start, end }, timeZone) {
 /** "Today, 9:00 AM" for a job that has a `start`. */
 export function formatJobStart({ start }, timeZone) {
   return `${formatRelativeDate(start, timeZone)}, ${formatTime(start, timeZone)}`;
+}
+
+/** "Nov 2 – Nov 20", "From Nov 2" or "By Nov 20"; undefined if the client asked for no dates. */
+export function formatClientDates({ earliestDate, latestDate }) {
+  const [earliest, latest] = [earliestDate, latestDate].map(
+    (date) => date && formatDate(date, undefined, 'MMM d'),
+  );
+  if (earliest && latest) return `${earliest} – ${latest}`;
+  if (earliest) return `From ${earliest}`;
+  return latest ? `By ${latest}` : undefined;
+}
+
+export function describeClientDates(job) {
+  const dates = formatClientDates(job);
+  return dates && `Client's dates: ${dates}`;
 }

@@ -8,6 +8,12 @@ export const JOB_TYPES = {
   service: { label: 'Service', tone: 'warning', icon: Wrench },
 };
 
+export const JOB_TYPE_OPTIONS = Object.entries(JOB_TYPES).map(([value, { label, icon }]) => ({
+  value,
+  label,
+  icon,
+}));
+
 export const JOB_STATUSES = {
   scheduled: { label: 'Scheduled', tone: 'neutral' },
   in_progress: { label: 'In progress', tone: 'primary' },

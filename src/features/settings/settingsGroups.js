@@ -1,3 +1,4 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
@@ -5,6 +6,7 @@ import Percent from 'lucide-react-native/icons/percent';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Star from 'lucide-react-native/icons/star';
 import Tags from 'lucide-react-native/icons/tags';
+import Truck from 'lucide-react-native/icons/truck';
 import Users from 'lucide-react-native/icons/users';
 import { formatPercent } from '../../lib/numbers';
 import { ROUTES } from '../../navigation/routeNames';
@@ -58,6 +60,18 @@ export function getSettingsGroups(company) {
       title: 'Team',
       rows: [
         { title: 'Staff and roles', subtitle: 'Who can sign in', icon: Users, route: ROUTES.Staff },
+        {
+          title: 'Crews',
+          subtitle: 'Members, hours and start location',
+          icon: Truck,
+          route: ROUTES.Crews,
+        },
+        {
+          title: 'Scheduling',
+          subtitle: `Job times · Visit emails ${company.sendVisitEmails ? 'on' : 'off'}`,
+          icon: CalendarClock,
+          route: ROUTES.SchedulingSettings,
+        },
       ],
     },
     {

@@ -10,12 +10,15 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { formatDateTime } from '../../lib/dates';
 import { formatCurrency } from '../../lib/money';
 import { ROUTES } from '../../navigation/routeNames';
+import { JOB_TYPES } from '../jobs/jobTypes';
 import { getStage } from '../pipeline/stages';
 
 const OPPORTUNITY_LINK = { route: ROUTES.OpportunityDetail, paramName: 'opportunityId' };
 const ESTIMATE_LINK = { route: ROUTES.EstimateDetail, paramName: 'estimateId' };
+const JOB_LINK = { route: ROUTES.JobDetail, paramName: 'jobId' };
 const INVOICE_LINK = { route: ROUTES.InvoiceDetail, paramName: 'invoiceId' };
 
 /** For a kind that a newer server added. */
@@ -41,12 +44,18 @@ function describePayment({ number, amount, method, balance }, verb, appearance) 
   };
 }
 
+function describeBooking({ jobType, start }, timeZone, verb, appearance) {
+  const { label, icon, tone } = JOB_TYPES[jobType];
+  const summary = start ? formatDateTime(start, timeZone) : undefined;
+  return { title: `${label} ${verb}`, summary, icon, tone, link: JOB_LINK, ...appearance };
+}
+
 function describeStageChange({ stage }) {
   const { label, icon, tone } = getStage(stage);
   return { title: `Moved to ${label}`, icon, tone, link: OPPORTUNITY_LINK };
 }
 
-/** By the server's activity kind. Each function takes the activity's `details`. */
+/** By the server's activity kind. Each function takes the activity's `details` and the time zone. */
 const DESCRIBERS = {
   note: () => ({ title: 'Note', icon: StickyNote, tone: 'warning' }),
   client_added: () => ({ title: 'Client added', icon: UserRoundPlus, tone: 'neutral' }),
@@ -56,6 +65,13 @@ const DESCRIBERS = {
     tone: 'primary',
     link: OPPORTUNITY_LINK,
   }),
+  job_scheduled: (details, timeZone) => describeBooking(details, timeZone, 'booked'),
+  job_rescheduled: (details, timeZone) => describeBooking(details, timeZone, 'moved'),
+  job_reassigned: (details, timeZone) => describeBooking(details, timeZone, 'crew changed'),
+  job_unscheduled: (details, timeZone) =>
+    describeBooking(details, timeZone, 'unscheduled', { tone: 'neutral' }),
+  job_cancelled: (details, timeZone) =>
+    describeBooking(details, timeZone, 'cancelled', { icon: Ban, tone: 'danger' }),
   stage_changed: describeStageChange,
   estimate_sent: (details) => describeEstimate(details, 'sent', { icon: Send, tone: 'info' }),
   estimate_viewed: (details) => describeEstimate(details, 'viewed', { icon: Eye, tone: 'primary' }),
@@ -76,8 +92,8 @@ const DESCRIBERS = {
 };
 
 /** Returns `{ title, summary?, icon, tone, link? }`. `link` says how to open `recordId`. */
-export function describeActivity({ kind, details }) {
-  return DESCRIBERS[kind]?.(details) ?? UNKNOWN_ACTIVITY;
+export function describeActivity({ kind, details }, timeZone) {
+  return DESCRIBERS[kind]?.(details, timeZone) ?? UNKNOWN_ACTIVITY;
 }
 
 /** Returns who caused `activity`, or undefined if it happened automatically. */

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from eavelight.accounts.access import Office
+from eavelight.accounts.access import Admin, Office
 from eavelight.core.idempotency import Idempotency
 from eavelight.core.pagination import Page, PageQuery
 from eavelight.crews import service
@@ -20,7 +20,7 @@ def list_crews(context: Office, query: Annotated[PageQuery, Query()]) -> Page[Cr
 
 
 @router.post("", status_code=201)
-def create_crew(context: Office, body: CrewCreate, idempotency: Idempotency) -> CrewOut:
+def create_crew(context: Admin, body: CrewCreate, idempotency: Idempotency) -> CrewOut:
     session = context.session
     crew = idempotency.create_once(session, Crew, lambda: service.create_crew(session, body))
     return CrewOut.model_validate(crew)
@@ -32,11 +32,11 @@ def get_crew(context: Office, id: UUID) -> CrewOut:
 
 
 @router.patch("/{id}")
-def update_crew(context: Office, id: UUID, body: CrewUpdate) -> CrewOut:
+def update_crew(context: Admin, id: UUID, body: CrewUpdate) -> CrewOut:
     return CrewOut.model_validate(crew_changes.update_crew(context.session, id, body))
 
 
 @router.delete("/{id}", status_code=204)
-def delete_crew(context: Office, id: UUID) -> None:
+def delete_crew(context: Admin, id: UUID) -> None:
     """Remove a crew. Its open jobs keep their times and have no crew."""
     crew_changes.remove_crew(context.session, id)

@@ -1,96 +1,53 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Hash from 'lucide-react-native/icons/hash';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useGetJobQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
 import { useRefreshWithTags } from '../../../api/useRefreshWithTags';
 import { useProfile } from '../../../app/useProfile';
-import {
-  Avatar,
-  Card,
-  MenuGroup,
-  MenuRow,
-  Screen,
-  ScreenHeader,
-  ScrollContent,
-  StickyFooter,
-} from '../../../design-system';
-import { formatDate } from '../../../lib/dates';
-import { ROUTES } from '../../../navigation/routeNames';
-import { describeContact } from '../../clients/clientSummary';
-import { CoverPhoto } from '../../properties/components/CoverPhoto';
-import { PropertyMap } from '../../properties/components/PropertyMap';
-import { hasCoordinates } from '../../properties/coordinates';
-import { JobBadges } from '../components/JobBadges';
-import { JobDocuments } from '../components/JobDocuments';
+import { Screen, ScreenHeader, ScrollContent, StickyFooter } from '../../../design-system';
+import { JobHeaderActions } from '../components/JobHeaderActions';
+import { JobOfficeFooter } from '../components/JobOfficeFooter';
 import { JobSiteActions } from '../components/JobSiteActions';
-import { formatTimeWindow } from '../jobTimes';
+import { JOB_SECTIONS } from '../sections/jobSections';
 
-function JobContent({ job, navigation, onRefresh }) {
-  const { user, company } = useProfile();
-  const { timeZone, projectNumbersBeta } = company;
-  const { client, property, project, start } = job;
-  const isOffice = user.role !== 'crew';
-
-  function openClient() {
-    navigation.navigate(ROUTES.ClientDetail, { clientId: client.id });
-  }
-
-  function openProperty() {
-    navigation.navigate(ROUTES.PropertyDetail, { propertyId: property.id });
-  }
-
+function JobContent({ job, isOffice, onRefresh }) {
+  const sections = JOB_SECTIONS.filter((section) => isOffice || !section.isOfficeOnly);
   return (
     <>
       <ScrollContent onRefresh={onRefresh}>
-        <CoverPhoto property={property} />
-        <JobBadges job={job} />
-        <MenuGroup>
-          <MenuRow
-            leading={<Avatar name={client.name} size={36} />}
-            title={client.name}
-            subtitle={describeContact(client)}
-            onPress={isOffice ? openClient : undefined}
-          />
-          {property && (
-            <MenuRow
-              icon={MapPin}
-              title={property.address}
-              onPress={isOffice ? openProperty : undefined}
-            />
-          )}
-          <MenuRow
-            icon={CalendarDays}
-            title={start ? formatDate(start, timeZone, 'EEEE, MMM d, yyyy') : 'No date yet'}
-            subtitle={start && formatTimeWindow(job, timeZone)}
-          />
-          {projectNumbersBeta && project && (
-            <MenuRow icon={Hash} title={`Project #${project.number}`} />
-          )}
-        </MenuGroup>
-        {property && hasCoordinates(property) && (
-          <Card padded={false}>
-            <PropertyMap property={property} />
-          </Card>
-        )}
-        {isOffice && <JobDocuments job={job} />}
+        {sections.map(({ key, Component }) => (
+          <Component key={key} job={job} isOffice={isOffice} />
+        ))}
       </ScrollContent>
-      <StickyFooter>
-        <JobSiteActions job={job} />
-      </StickyFooter>
+      {isOffice ? (
+        <JobOfficeFooter job={job} />
+      ) : (
+        <StickyFooter>
+          <JobSiteActions job={job} />
+        </StickyFooter>
+      )}
     </>
   );
 }
 
 export function JobDetailScreen({ navigation, route }) {
+  const { user } = useProfile();
   const query = useGetJobQuery({ id: route.params.jobId });
-  const refreshQueries = useRefreshWithTags(query, ['estimates', 'invoices']);
+  const refreshQueries = useRefreshWithTags(query, ['estimates', 'invoices', 'payments']);
+  const isOffice = user.role !== 'crew';
+  const loadedJob = query.currentData;
 
   return (
     <Screen>
-      <ScreenHeader title="Job" onBack={navigation.goBack} />
+      <ScreenHeader
+        title="Job"
+        subtitle={
+          loadedJob &&
+          [loadedJob.client.name, loadedJob.property?.address].filter(Boolean).join(' · ')
+        }
+        onBack={navigation.goBack}
+        actions={isOffice && loadedJob && <JobHeaderActions job={loadedJob} />}
+      />
       <QueryView query={query}>
-        {(job) => <JobContent job={job} navigation={navigation} onRefresh={refreshQueries} />}
+        {(job) => <JobContent job={job} isOffice={isOffice} onRefresh={refreshQueries} />}
       </QueryView>
     </Screen>
   );

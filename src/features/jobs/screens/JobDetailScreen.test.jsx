@@ -11,6 +11,7 @@ const JOB = {
   end: '2026-11-02T17:30:00Z',
   opportunityId: 'opportunity-1',
   client: { id: 'client-1', name: 'Dana Whitfield', phone: null, email: null },
+  durationMinutes: 150,
   property: null,
   project: { id: 'project-1', number: 12 },
 };

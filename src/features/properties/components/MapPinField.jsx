@@ -22,7 +22,11 @@ export function setFormCoordinates(form, coordinates) {
 }
 
 /** The `coordinates` text is the only state: the map shows it, and every other source writes it. */
-export function MapPinField({ form }) {
+export function MapPinField({
+  form,
+  label = 'Map pin',
+  emptyHint = 'Zoom in and tap the house to drop a pin.',
+}) {
   const styles = useStyles();
   const { Map, location } = useAdapters();
   const [isLocating, setIsLocating] = useState(false);
@@ -47,11 +51,7 @@ export function MapPinField({ form }) {
 
   return (
     <>
-      <Field
-        label="Map pin"
-        optional
-        hint={pin ? 'Tap the map to move the pin.' : 'Zoom in and tap the house to drop a pin.'}
-      >
+      <Field label={label} optional hint={pin ? 'Tap the map to move the pin.' : emptyHint}>
         <Card padded={false}>
           <Map
             interactive

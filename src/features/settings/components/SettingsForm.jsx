@@ -13,7 +13,7 @@ import { ReadOnlyNotice } from './ReadOnlyNotice';
  * The body of a settings form, which returns to the previous screen after a save. It is read-only
  * for office staff.
  *
- * - `children({ control, editable })` renders the fields.
+ * - `children({ control, editable }, form)` renders the fields.
  * - `onSave(values)` resolves to the message of the success toast, or to null to stay on the form.
  * - `action` is a button below the fields, such as Delete:
  *   `{ label, icon, destructive, confirmation, run, successMessage }`.
@@ -58,7 +58,7 @@ export function SettingsForm({
     <>
       <FormContent>
         <ReadOnlyNotice />
-        {children({ control: form.control, editable: isAdmin })}
+        {children({ control: form.control, editable: isAdmin }, form)}
         {isAdmin && action && (
           <Button
             label={action.label}

@@ -13,7 +13,7 @@ export function ActivityRow({ activity, client, hasConnector, onEdit }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const timeZone = useTimeZone();
-  const { title, summary, icon, tone, link } = describeActivity(activity);
+  const { title, summary, icon, tone, link } = describeActivity(activity, timeZone);
   const byline = [
     getActorName(activity, client),
     formatTime(activity.createdAt, timeZone),

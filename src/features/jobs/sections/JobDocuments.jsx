@@ -1,3 +1,4 @@
+import Banknote from 'lucide-react-native/icons/banknote';
 import FileText from 'lucide-react-native/icons/file-text';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { api } from '../../../api/api';
@@ -5,6 +6,7 @@ import { usePagedQuery } from '../../../api/usePagedQuery';
 import { InlineList, Section } from '../../../design-system';
 import { EstimateRow } from '../../estimates/components/EstimateRow';
 import { InvoiceRow } from '../../invoices/components/InvoiceRow';
+import { PaymentRow } from '../../invoices/components/PaymentRow';
 
 function JobEstimates({ opportunityId }) {
   const estimates = usePagedQuery(api.endpoints.listEstimates, { opportunityId });
@@ -19,7 +21,20 @@ function JobEstimates({ opportunityId }) {
   );
 }
 
-/** A job's estimates and invoices. Only office roles may read them. */
+function InvoicePayments({ invoice }) {
+  const payments = usePagedQuery(api.endpoints.listInvoicePayments, { id: invoice.id });
+  return (
+    <Section title={`Payments on invoice #${invoice.number}`}>
+      <InlineList
+        {...payments}
+        renderItem={(payment) => <PaymentRow payment={payment} />}
+        empty={{ icon: Banknote, title: 'No payments yet' }}
+      />
+    </Section>
+  );
+}
+
+/** A job's estimates, invoices and payments. Only office roles may read them. */
 export function JobDocuments({ job }) {
   const invoices = usePagedQuery(api.endpoints.listInvoices, { jobId: job.id });
   return (
@@ -36,6 +51,11 @@ export function JobDocuments({ job }) {
           }}
         />
       </Section>
+      {invoices.items
+        .filter((invoice) => invoice.paid > 0)
+        .map((invoice) => (
+          <InvoicePayments key={invoice.id} invoice={invoice} />
+        ))}
     </>
   );
 }

@@ -1,0 +1,70 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+import {
+  Badge,
+  Card,
+  CheckMark,
+  createThemedStyles,
+  IconButton,
+  Text,
+} from '../../../design-system';
+import { formatDuration } from '../../../lib/timeOfDay';
+import { formatClientDates } from '../../jobs/jobTimes';
+import { JOB_TYPES } from '../../jobs/jobTypes';
+
+const DEPOSIT_BADGES = {
+  paid: { label: 'Deposit paid', tone: 'success' },
+  unpaid: { label: 'Deposit unpaid', tone: 'warning' },
+};
+
+export function UnscheduledRow({ job, isSelected, onToggle, onOpen }) {
+  const styles = useStyles();
+  const clientDates = formatClientDates(job);
+  const details = [formatDuration(job.durationMinutes), job.property?.address];
+
+  return (
+    <View>
+      <Card
+        role="checkbox"
+        aria-checked={isSelected}
+        onPress={onToggle}
+        style={[styles.card, isSelected && styles.selectedCard]}
+      >
+        <CheckMark isChecked={isSelected} />
+        <View style={styles.body}>
+          <View style={styles.titles}>
+            <Text variant="subheading" numberOfLines={1}>
+              {job.client.name}
+            </Text>
+            <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+              {details.filter(Boolean).join(' · ')}
+            </Text>
+          </View>
+          <View style={styles.badges}>
+            <Badge {...JOB_TYPES[job.type]} />
+            {clientDates && <Badge label={clientDates} tone="neutral" icon={CalendarRange} />}
+            {job.depositStatus && <Badge {...DEPOSIT_BADGES[job.depositStatus]} />}
+          </View>
+        </View>
+      </Card>
+      <IconButton
+        icon={ChevronRight}
+        label={`Open ${job.client.name}'s job`}
+        variant="plain"
+        color="textTertiary"
+        onPress={onOpen}
+        style={styles.openButton}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  card: { flexDirection: 'row', gap: spacing.md, padding: 14 },
+  selectedCard: { borderColor: colors.primary },
+  body: { flex: 1, gap: spacing.sm },
+  titles: { paddingRight: spacing.xxl },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  openButton: { position: 'absolute', top: spacing.md, right: 2 },
+}));

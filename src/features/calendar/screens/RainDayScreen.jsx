@@ -1,0 +1,49 @@
+import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import { useState } from 'react';
+import { usePreviewRainDayQuery } from '../../../api/api';
+import { ChipGroup, Field, Screen, ScreenHeader } from '../../../design-system';
+import { DateField } from '../../../forms/DateField';
+import { FieldRow } from '../../../forms/FieldRow';
+import { addCalendarDays } from '../../../lib/dates';
+import { CrewSelectField } from '../../crews/components/CrewSelectField';
+import { MovesReview } from '../components/MovesReview';
+
+const MODES = [
+  { value: 'push', label: 'Push days along' },
+  { value: 'move', label: 'Move to a day' },
+];
+const PUSH_HINT = 'Each booked day takes the next working day, up to the first free one.';
+const EMPTY = {
+  icon: CloudSun,
+  title: 'Nothing to move',
+  message: 'No job is waiting to start on this day.',
+};
+
+export function RainDayScreen({ navigation, route }) {
+  const [date, setDate] = useState(route.params.date);
+  const [crewId, setCrewId] = useState(route.params.crewId ?? null);
+  const [mode, setMode] = useState('push');
+  const [chosenToDate, setChosenToDate] = useState(null);
+  const toDate = chosenToDate && chosenToDate !== date ? chosenToDate : addCalendarDays(date, 1);
+  const query = usePreviewRainDayQuery({ date, crewId, toDate: mode === 'move' ? toDate : null });
+
+  const header = (
+    <>
+      <FieldRow>
+        <DateField label="Rained out" pattern="EEE, MMM d" value={date} onChange={setDate} />
+        <CrewSelectField nullLabel="All crews" value={crewId} onChange={setCrewId} />
+      </FieldRow>
+      <Field label="What to do" hint={mode === 'push' ? PUSH_HINT : undefined}>
+        <ChipGroup label="What to do" options={MODES} value={mode} onChange={setMode} />
+      </Field>
+      {mode === 'move' && <DateField label="Move to" value={toDate} onChange={setChosenToDate} />}
+    </>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title="Rain day" onBack={navigation.goBack} />
+      <MovesReview query={query} header={header} empty={EMPTY} verb="Move" pastVerb="Moved" />
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useState } from 'react';
+import { api } from '../../../api/api';
+import { usePagedQuery } from '../../../api/usePagedQuery';
+import {
+  Button,
+  ChipGroup,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  StickyFooter,
+} from '../../../design-system';
+import { toggleItem } from '../../../lib/arrays';
+import { ROUTES } from '../../../navigation/routeNames';
+import { BookingSheet } from '../../jobs/components/BookingSheet';
+import { JOB_TYPE_OPTIONS } from '../../jobs/jobTypes';
+import { UnscheduledRow } from '../components/UnscheduledRow';
+import { formatJobCount } from '../weeks';
+
+// The most that the API books at once.
+const MAX_BATCH_SIZE = 200;
+const TYPE_FILTERS = [{ value: null, label: 'All' }, ...JOB_TYPE_OPTIONS];
+const EMPTY = {
+  icon: CalendarCheck,
+  title: 'Every job has a date',
+  message: 'A signed proposal adds its install and takedown here.',
+};
+
+export function UnscheduledScreen({ navigation }) {
+  const [type, setType] = useState(null);
+  const [selectedIds, setSelectedIds] = useState([]);
+  const [isBookingOne, setIsBookingOne] = useState(false);
+  const jobs = usePagedQuery(api.endpoints.listUnscheduledJobs, { type });
+  // A job leaves the selection when it leaves the list.
+  const selectedJobs = jobs.items
+    .filter((job) => selectedIds.includes(job.id))
+    .slice(0, MAX_BATCH_SIZE);
+  const hasSelection = selectedJobs.length > 0;
+
+  function scheduleSelection() {
+    if (selectedJobs.length === 1) setIsBookingOne(true);
+    else navigation.navigate(ROUTES.ScheduleBatch, { jobIds: selectedJobs.map((job) => job.id) });
+  }
+
+  function renderItem({ item }) {
+    return (
+      <UnscheduledRow
+        job={item}
+        isSelected={selectedJobs.includes(item)}
+        onToggle={() => setSelectedIds(toggleItem(selectedIds, item.id))}
+        onOpen={() => navigation.navigate(ROUTES.JobDetail, { jobId: item.id })}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Unscheduled"
+        onBack={navigation.goBack}
+        actions={
+          jobs.items.length > 0 && (
+            <Button
+              label={hasSelection ? 'Clear' : 'Select all'}
+              variant="ghost"
+              size="small"
+              onPress={() => setSelectedIds(hasSelection ? [] : jobs.items.map((job) => job.id))}
+            />
+          )
+        }
+      >
+        <ChipGroup label="Type" options={TYPE_FILTERS} value={type} onChange={setType} scrollable />
+      </ScreenHeader>
+      <PagedList {...jobs} renderItem={renderItem} isFiltered={type !== null} empty={EMPTY} />
+      {hasSelection && (
+        <StickyFooter>
+          <Button
+            label={`Schedule ${formatJobCount(selectedJobs.length)}`}
+            onPress={scheduleSelection}
+          />
+        </StickyFooter>
+      )}
+      <BookingSheet
+        job={isBookingOne && hasSelection ? selectedJobs[0] : null}
+        onClose={() => setIsBookingOne(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { formatTimeRange, parseIsoTime } from '../../lib/timeOfDay';
+
+/** Index 0 is ISO weekday 1. */
+export const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+/** "Every day", "Mon–Fri" or "Mon, Wed" for sorted ISO weekdays. */
+export function formatWorkDays(workDays) {
+  if (workDays.length === WEEKDAY_LABELS.length) return 'Every day';
+  const labels = workDays.map((weekday) => WEEKDAY_LABELS[weekday - 1]);
+  const lastIndex = workDays.length - 1;
+  const isRange = lastIndex > 1 && workDays[lastIndex] - workDays[0] === lastIndex;
+  return isRange ? `${labels[0]}–${labels[lastIndex]}` : labels.join(', ');
+}
+
+export function formatWorkHours({ workDays, workStart, workEnd }) {
+  const hours = formatTimeRange(parseIsoTime(workStart), parseIsoTime(workEnd));
+  return `${formatWorkDays(workDays)} · ${hours}`;
+}
+
+export function formatMemberCount({ memberIds }) {
+  return memberIds.length === 1 ? '1 person' : `${memberIds.length} people`;
+}

@@ -1,0 +1,72 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useSuggestJobDurationQuery } from '../../../api/api';
+import { FormDateField } from '../../../forms/DateField';
+import { FieldRow } from '../../../forms/FieldRow';
+import { FormTimeField } from '../../../forms/TimeField';
+import { formatDuration } from '../../../lib/timeOfDay';
+import { CrewSelectField } from '../../crews/components/CrewSelectField';
+import { resizeWindow } from '../schemas';
+import { DurationField } from './DurationField';
+
+function describeSuggestion(suggestion) {
+  if (!suggestion?.footage) return undefined;
+  return `Suggested: ${formatDuration(suggestion.durationMinutes)} for ${suggestion.footage} ft`;
+}
+
+/** The day, window, crew and duration. `job` is undefined for a new one. */
+export function BookingFields({ form, job, type, dateProps }) {
+  const { control } = form;
+  const [date, crewId, durationMinutes] = useWatch({
+    control,
+    name: ['date', 'crewId', 'durationMinutes'],
+  });
+  // The duration follows the job type and the crew's size until it is booked or set by hand.
+  const [followsSuggestion, setFollowsSuggestion] = useState(
+    !job || Boolean(!job.start && job.footage),
+  );
+  const { currentData: suggestion } = useSuggestJobDurationQuery({ type, crewId, jobId: job?.id });
+
+  function setDuration(minutes, options) {
+    form.setValue('endMinute', resizeWindow(form.getValues(), minutes), options);
+    form.setValue('durationMinutes', minutes, options);
+  }
+
+  function changeDuration(minutes) {
+    setFollowsSuggestion(false);
+    setDuration(minutes, { shouldDirty: true });
+  }
+
+  function moveWindow(nextStartMinute) {
+    const { startMinute, endMinute } = form.getValues();
+    form.setValue('startMinute', nextStartMinute, { shouldDirty: true });
+    form.setValue('endMinute', endMinute + nextStartMinute - startMinute, { shouldDirty: true });
+  }
+
+  const applySuggestion = useEffectEvent((minutes) => followsSuggestion && setDuration(minutes));
+  useEffect(() => {
+    if (suggestion) applySuggestion(suggestion.durationMinutes);
+  }, [suggestion]);
+
+  return (
+    <>
+      <FormDateField control={control} name="date" label="Day" {...dateProps} />
+      {Boolean(date) && (
+        <FieldRow>
+          <FormTimeField control={control} name="startMinute" label="From" onChange={moveWindow} />
+          <FormTimeField control={control} name="endMinute" label="Until" />
+        </FieldRow>
+      )}
+      <CrewSelectField
+        nullLabel="No crew yet"
+        value={crewId}
+        onChange={(value) => form.setValue('crewId', value, { shouldDirty: true })}
+      />
+      <DurationField
+        value={durationMinutes}
+        onChange={changeDuration}
+        hint={describeSuggestion(suggestion)}
+      />
+    </>
+  );
+}

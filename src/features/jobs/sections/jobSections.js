@@ -1,0 +1,14 @@
+import { JobDocuments } from './JobDocuments';
+import { JobHero } from './JobHero';
+import { JobNotes } from './JobNotes';
+import { JobSite } from './JobSite';
+import { JobVisit } from './JobVisit';
+
+/** The Job screen from top to bottom. Each component takes `{ job, isOffice }`. */
+export const JOB_SECTIONS = [
+  { key: 'hero', Component: JobHero },
+  { key: 'visit', Component: JobVisit },
+  { key: 'notes', Component: JobNotes },
+  { key: 'site', Component: JobSite },
+  { key: 'documents', Component: JobDocuments, isOfficeOnly: true },
+];
