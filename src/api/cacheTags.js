@@ -106,6 +106,7 @@ const ENTITY_TAGS = {
   thread: { tag: 'messages', dependents: ['notifications'] },
   notification: { tag: 'notifications', dependents: [] },
   notificationsRead: { tag: 'notifications', dependents: [] },
+  inventory: { tag: 'inventory', dependents: ['products', 'dashboard'] },
   note: { tag: 'timeline', dependents: [] },
   crew: { tag: 'crews', dependents: ['jobs', 'timeline'] },
   timeEntry: { tag: 'timeEntries', dependents: ['fieldwork', 'dashboard'] },

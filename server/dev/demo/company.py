@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from dev.demo.card_account import connect_card_account
 from dev.demo.households import HOUSEHOLDS
+from dev.demo.inventory import load_inventory_items, load_stock
 from dev.demo.messages import load_messages
 from dev.demo.pipeline import load_pipeline_details
 from dev.demo.sales import load_household
@@ -77,6 +78,7 @@ def load_demo_company(runtime: Runtime) -> None:
     )
     with runtime.begin(admin.company_id) as session:
         load_settings(session)
+        load_inventory_items(session)
         connect_card_account(runtime, session, admin.email)
         office = create_member(
             session, UserCreate(email=DEMO_LOGINS["office"], name="Morgan Demo", role=Role.STAFF)
@@ -90,5 +92,6 @@ def load_demo_company(runtime: Runtime) -> None:
     backdate_history(runtime, admin.company_id)
     load_pipeline_details(runtime, admin.company_id)
     load_timeline(runtime, admin.company_id, office.id)
+    load_stock(runtime, admin.company_id, office.id, crew.id)
     load_messages(runtime, admin.company_id, office.id)
     load_schedule(runtime, admin.company_id, office.id, crew.id)

@@ -42,6 +42,7 @@ def create_item(session: Session, product_name: str, qty: float, **flags: bool) 
         unit=product.unit,
         unit_price=product.unit_price,
         light_type=product.light_type,
+        inventory_item_id=product.inventory_item_id,
         **flags,
     )
 

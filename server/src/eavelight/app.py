@@ -24,6 +24,7 @@ from eavelight.designs.router import router as designs_router
 from eavelight.estimates.router import router as estimates_router
 from eavelight.fieldwork.router import router as fieldwork_router
 from eavelight.fieldwork.router import time_entry_router
+from eavelight.inventory.router import router as inventory_router
 from eavelight.invoices.router import router as invoices_router
 from eavelight.jobs.router import router as jobs_router
 from eavelight.measurements.router import router as measurements_router
@@ -92,6 +93,7 @@ ROUTERS = [
     portal_messages_router,
     notifications_router,
     portal_designs_router,
+    inventory_router,
     dashboard_router,
     search_router,
     timeline_router,

@@ -10,6 +10,7 @@ class ProductCreate(Schema):
     unit_price: Cents
     taxable: bool = True
     light_type: LightType | None = None
+    inventory_item_id: UUID | None = None
 
 
 class ProductUpdate(PatchSchema):
@@ -18,6 +19,7 @@ class ProductUpdate(PatchSchema):
     unit_price: Omittable[Cents] = None
     taxable: Omittable[bool] = None
     light_type: LightType | None = None
+    inventory_item_id: UUID | None = None
 
 
 class ProductOut(ProductCreate):

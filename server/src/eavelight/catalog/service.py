@@ -3,8 +3,9 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from eavelight.catalog.models import LightType, Product
+from eavelight.catalog.models import InventoryItem, LightType, Product
 from eavelight.catalog.schemas import ProductCreate, ProductUpdate
+from eavelight.core.errors import InvalidFieldError
 from eavelight.core.pagination import PageQuery, RecordPage, paginate
 from eavelight.core.records import add_record, apply_changes, lock_record
 
@@ -26,7 +27,13 @@ def list_products(session: Session, query: PageQuery) -> RecordPage[Product]:
     return paginate(session, select(Product), query, [Product.created_at, Product.id])
 
 
+def check_inventory_item(session: Session, item_id: UUID | None) -> None:
+    if item_id and session.get(InventoryItem, item_id) is None:
+        raise InvalidFieldError("inventoryItemId", "Choose one of your inventory items")
+
+
 def create_product(session: Session, body: ProductCreate) -> Product:
+    check_inventory_item(session, body.inventory_item_id)
     return add_record(session, Product(**body.model_dump()))
 
 
@@ -38,5 +45,11 @@ def create_starter_products(session: Session) -> None:
 
 def update_product(session: Session, product_id: UUID, body: ProductUpdate) -> Product:
     product = lock_record(session, Product, product_id)
+    check_inventory_item(session, body.inventory_item_id)
     apply_changes(product, body.get_changes(), body.version)
     return product
+
+
+def unlink_products(session: Session, item_id: UUID) -> None:
+    for product in session.scalars(select(Product).filter_by(inventory_item_id=item_id)):
+        apply_changes(product, {"inventory_item_id": None})

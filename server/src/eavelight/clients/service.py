@@ -19,6 +19,7 @@ from eavelight.timeline.recording import record_activity
 
 # Tables whose foreign keys keep a client from being deleted, with their names for users.
 HISTORY_LABELS = {
+    "inventory_movements": "materials logged on a job",
     "time_entries": "time entries",
     "job_photos": "job photos",
     "job_notes": "crew notes",

@@ -19,6 +19,8 @@ class Event(BaseModel):
     client_id: UUID | None = None
     user_ids: tuple[UUID, ...] = ()
     is_company_wide: bool = False
+    # Adds every crew member, but no client.
+    is_team_wide: bool = False
     # Limits the audience to user_ids.
     is_private: bool = False
 

@@ -30,5 +30,7 @@ class DashboardOut(Schema):
     today_job_count: int
     unscheduled_job_count: int
     due_follow_up_count: int
+    low_stock_count: int
+    usage_review_count: int
     revenue: list[MonthlyRevenueOut]
     setup: SetupOut | None = Field(description="Null once a proposal or an invoice has been sent.")

@@ -13,6 +13,8 @@ from eavelight.core.clock import get_today
 from eavelight.dashboard.schemas import DashboardOut, MonthlyRevenueOut, SetupOut
 from eavelight.estimates.models import Estimate
 from eavelight.estimates.service import match_status as match_estimate_status
+from eavelight.inventory.items import IS_LOW
+from eavelight.inventory.models import Movement
 from eavelight.invoices.models import Invoice
 from eavelight.invoices.queries import IS_UNPAID, UNPAID_BALANCE
 from eavelight.invoices.queries import match_status as match_invoice_status
@@ -40,6 +42,8 @@ def calculate_figures(session: Session, today: date, time_zone: str) -> dict[str
         select_count(match_day(today, time_zone)).label("today_job_count"),
         select_count(IS_UNSCHEDULED).label("unscheduled_job_count"),
         select_count(match_due_follow_up(today)).label("due_follow_up_count"),
+        select_count(IS_LOW).label("low_stock_count"),
+        select_count(Movement.needs_review.expression).label("usage_review_count"),
     )
     return dict(session.execute(statement).mappings().one())
 

@@ -33,6 +33,7 @@ class LineItem(Schema):
     optional: bool = False
     selected: bool = Field(default=False, description="Whether an optional line is included.")
     light_type: LightType | None = None
+    inventory_item_id: UUID | None = None
 
     @property
     def is_included(self) -> bool:

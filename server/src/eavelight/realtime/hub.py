@@ -48,7 +48,9 @@ def is_visible(event: Event, user_session: UserSession) -> bool:
         return user.id in event.user_ids
     if user.role in (Role.ADMIN, Role.STAFF) or event.is_company_wide or user.id in event.user_ids:
         return True
-    return user.client_id is not None and event.client_id == user.client_id
+    if user.client_id is None:
+        return event.is_team_wide
+    return event.client_id == user.client_id
 
 
 class EventHub:
