@@ -4,6 +4,7 @@ import { files } from './standIns/files';
 import { location } from './standIns/location';
 import { PreviewDatePicker } from './standIns/PreviewDatePicker';
 import { PreviewMap } from './standIns/PreviewMap';
+import { PreviewRecorder } from './standIns/PreviewRecorder';
 import { PreviewPdfViewer } from './standIns/PreviewPdfViewer';
 
 /** Returns the portal's browser adapters plus stand-ins for the features that only a phone has. */
@@ -16,6 +17,7 @@ export function createPreviewAdapters({ baseUrl }) {
     browser: { openPage: async (url) => window.open(url, '_blank', 'noopener') },
     pdf: { ...pdf, Viewer: PreviewPdfViewer },
     Map: PreviewMap,
+    Recorder: PreviewRecorder,
     DatePicker: PreviewDatePicker,
   };
 }

@@ -45,9 +45,32 @@ export const PORTAL_PROPOSAL = {
   items: [ROOFLINE, WREATH],
   terms: '',
   signature: null,
+  designs: [],
   invoice: null,
   supersedesEstimateId: null,
   supersededByEstimateId: null,
+};
+
+function createPhoto(key) {
+  const url = `/media/${key}`;
+  return { key, kind: 'photo', url, thumbnailUrl: url, width: 1600, height: 1200 };
+}
+
+/** A response of `GET /portal/designs/{id}`. */
+export const PORTAL_DESIGN = {
+  id: 'design-1',
+  renderId: 'render-1',
+  company: COMPANY,
+  property: DOCUMENT.property,
+  photo: createPhoto('photo'),
+  mockup: createPhoto('mockup'),
+  frames: [],
+  timing: null,
+  lightType: 'c9',
+  colour: 'warm_white',
+  animation: 'none',
+  video: null,
+  approvedAt: null,
 };
 
 /** A response of `GET /portal/invoices/{id}`. */

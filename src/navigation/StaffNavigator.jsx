@@ -15,6 +15,7 @@ import { proposalPreviewRoute } from '../features/portal/routes';
 import { propertyRoutes } from '../features/properties/routes';
 import { searchRoutes } from '../features/search/routes';
 import { settingsRoutes } from '../features/settings/routes';
+import { videoRoutes } from '../features/video/routes';
 import { RoleNavigator } from './RoleNavigator';
 
 const TABS = [
@@ -32,6 +33,7 @@ const STACK_ROUTES = [
   ...pipelineRoutes,
   ...measurementRoutes,
   ...designRoutes,
+  ...videoRoutes,
   ...settingsRoutes,
   cardAccountRoute,
   pdfRoute,

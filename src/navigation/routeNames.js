@@ -26,6 +26,8 @@ export const ROUTES = Object.freeze({
   PropertyForm: 'PropertyForm', // { clientId, propertyId? }
   // { propertyId?, designId?, photoKey?, estimateId? }. The last three need propertyId.
   DesignStudio: 'DesignStudio',
+  DesignVideo: 'DesignVideo', // { designId }
+  DesignStill: 'DesignStill', // { designId }
   QuickMeasure: 'QuickMeasure', // { propertyId?, measurementId?, photoKey? }
   OpportunityDetail: 'OpportunityDetail', // { opportunityId }
   OpportunityForm: 'OpportunityForm', // { opportunityId }
@@ -71,5 +73,6 @@ export const ROUTES = Object.freeze({
   // Client screens
   PortalProposal: 'PortalProposal', // { estimateId }
   PortalInvoice: 'PortalInvoice', // { invoiceId }
+  PortalDesign: 'PortalDesign', // { designId }
   PortalLink: 'PortalLink', // { token }
 });

@@ -6,6 +6,7 @@ import { haptics } from './haptics';
 import { location } from './location';
 import { NativeDatePicker } from './NativeDatePicker';
 import { NativeMap } from './NativeMap';
+import { NativeRecorder } from './NativeRecorder';
 import { NativeVideoPlayer } from './NativeVideoPlayer';
 import { photos } from './photos';
 import { pdf } from './pdf';
@@ -27,5 +28,6 @@ export const nativeAdapters = {
   splash: { hide: () => BootSplash.hide({ fade: true }) },
   Map: NativeMap,
   DatePicker: NativeDatePicker,
+  Recorder: NativeRecorder,
   VideoPlayer: NativeVideoPlayer,
 };

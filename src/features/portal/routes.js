@@ -3,6 +3,7 @@ import House from 'lucide-react-native/icons/house';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { ROUTES } from '../../navigation/routeNames';
 import { pdfRoute } from '../pdf/routes';
+import { PortalDesignScreen } from './screens/PortalDesignScreen';
 import { PortalHomeScreen } from './screens/PortalHomeScreen';
 import { PortalInvoiceScreen } from './screens/PortalInvoiceScreen';
 import { PortalInvoicesScreen } from './screens/PortalInvoicesScreen';
@@ -30,6 +31,7 @@ export const portalTabs = [
 export const portalDocumentRoutes = [
   { name: ROUTES.PortalProposal, component: PortalProposalScreen },
   { name: ROUTES.PortalInvoice, component: PortalInvoiceScreen },
+  { name: ROUTES.PortalDesign, component: PortalDesignScreen },
   pdfRoute,
 ];
 

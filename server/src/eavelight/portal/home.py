@@ -46,12 +46,15 @@ def get_home(context: ClientContext) -> PortalHomeOut:
     unpaid_invoices = (
         select_invoices(context).where(IS_UNPAID).order_by(Invoice.due_date, Invoice.number)
     )
+    awaiting_designs = session.scalars(select_awaiting_designs(context)).all()
+    approved_designs = session.scalars(select_approved_designs(context)).all()
+    pictured_record = newest_estimate or next(iter([*awaiting_designs, *approved_designs]), None)
     return PortalHomeOut.model_validate(
         {
             "company": get_company(session),
-            "property": newest_estimate.property if newest_estimate else None,
-            "awaiting_designs": session.scalars(select_awaiting_designs(context)).all(),
-            "approved_designs": session.scalars(select_approved_designs(context)).all(),
+            "property": pictured_record.property if pictured_record else None,
+            "awaiting_designs": awaiting_designs,
+            "approved_designs": approved_designs,
             "unsigned_proposals": session.scalars(unsigned_proposals).all(),
             "uninvoiced_deposits": session.scalars(uninvoiced_deposits).all(),
             "unpaid_invoices": session.scalars(unpaid_invoices).all(),

@@ -57,7 +57,7 @@ class DesignApproval(Schema):
 
 class PortalHomeOut(Schema):
     company: CompanyProfileOut
-    property: PropertyPictureOut | None = Field(description="That of the newest proposal.")
+    property: PropertyPictureOut | None = Field(description="That of a proposal, or of a design.")
     awaiting_designs: list[PortalDesignContentOut]
     approved_designs: list[PortalDesignContentOut]
     unsigned_proposals: list[ProposalSummaryOut]

@@ -25,7 +25,7 @@ const DRAG_THRESHOLD = 4;
  * `photo` on the left of a divider and `children`, the mockup, on its right. The divider sweeps
  * across when it mounts. A drag moves it, and so does a tap.
  */
-export function BeforeAfterDivider({ photo, width, height, children }) {
+export function BeforeAfterDivider({ photo, width, height, tagStyle, children }) {
   const styles = useStyles();
   const { colors, motion } = useTheme();
   const getMediaUrl = useMediaUrl();
@@ -68,11 +68,11 @@ export function BeforeAfterDivider({ photo, width, height, children }) {
     <GestureDetector gesture={Gesture.Race(pan, tap)} touchAction="pan-y">
       <View collapsable={false} style={[styles.frame, { width, height }]}>
         {children}
-        <PictureTag label="After" style={styles.afterTag} />
+        <PictureTag label="After" style={[styles.afterTag, tagStyle]} />
         <Animated.View style={[StyleSheet.absoluteFill, styles.frame, clipStyle]}>
           <Animated.View style={[StyleSheet.absoluteFill, photoStyle]}>
             <Photo uri={getMediaUrl(photo.url)} radius={0} style={StyleSheet.absoluteFill} />
-            <PictureTag label="Before" style={styles.beforeTag} />
+            <PictureTag label="Before" style={[styles.beforeTag, tagStyle]} />
           </Animated.View>
           <View style={styles.line} />
         </Animated.View>

@@ -2,6 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { ScreenHeader } from '../../../design-system';
+import { DesignShareMenu } from '../../video/components/DesignShareMenu';
 import { useStudio } from '../hooks/useStudio';
 import { DesignMenu } from './DesignMenu';
 import { LightsCanvas } from './LightsCanvas';
@@ -42,7 +43,14 @@ export function DesignEditor({ property, photo, design, measurement }) {
         title="Design Studio"
         subtitle={property.address}
         onBack={navigation.goBack}
-        actions={studio.hasMockup && <DesignMenu actions={studio.actions} />}
+        actions={
+          studio.hasMockup && (
+            <>
+              <DesignShareMenu saveDesign={studio.actions.saveChanges} />
+              <DesignMenu actions={studio.actions} />
+            </>
+          )
+        }
       />
       <MockupStage photo={photo} studio={studio} />
       <StylePanel studio={studio} />

@@ -3,20 +3,26 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useMediaUrl } from '../../../api/useMediaUrl';
 import { calculateFrameOpacity } from '../crossfade';
 
-function Keyframe({ uri, index, sequence, position, onLoad }) {
+function Keyframe({ uri, index, sequence, position, onLoad, onError }) {
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: calculateFrameOpacity(index, sequence, position.get()),
   }));
 
   return (
     <Animated.View testID="keyframe" style={[StyleSheet.absoluteFill, animatedStyle]}>
-      <Image source={{ uri }} fadeDuration={0} onLoad={onLoad} style={StyleSheet.absoluteFill} />
+      <Image
+        source={{ uri }}
+        fadeDuration={0}
+        onLoad={onLoad}
+        onError={onError}
+        style={StyleSheet.absoluteFill}
+      />
     </Animated.View>
   );
 }
 
 /** Fills its parent with `frames`, crossfaded by the shared value `position` (see crossfade.js). */
-export function KeyframeStack({ frames, sequence, position, onFrameLoad }) {
+export function KeyframeStack({ frames, sequence, position, onFrameLoad, onFrameError }) {
   const getMediaUrl = useMediaUrl();
 
   return frames.map((frame, index) => (
@@ -27,6 +33,7 @@ export function KeyframeStack({ frames, sequence, position, onFrameLoad }) {
       sequence={sequence}
       position={position}
       onLoad={() => onFrameLoad?.(frame.key)}
+      onError={onFrameError}
     />
   ));
 }

@@ -109,6 +109,7 @@ export function useDesignActions({ property, initialDesign, scene, summary, mock
     isSaved: Boolean(saved.design) && !isChanged,
     pendingAction,
     save,
+    saveChanges,
     saveCopy,
     addToEstimate,
     confirmAndDelete,

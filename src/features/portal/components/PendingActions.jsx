@@ -8,6 +8,7 @@ import { formatCurrency } from '../../../lib/money';
 import { ROUTES } from '../../../navigation/routeNames';
 import { countOverdueDays } from '../../documents/statuses';
 import { useOpenProposalInvoice } from '../hooks/useOpenProposalInvoice';
+import { DesignRow } from './DesignRow';
 
 function SignatureRow({ proposal }) {
   const navigation = useNavigation();
@@ -50,6 +51,7 @@ function InvoiceRow({ invoice, timeZone }) {
 
 export function PendingActions({ home }) {
   const rows = [
+    ...home.awaitingDesigns.map((design) => <DesignRow key={design.id} design={design} />),
     ...home.unsignedProposals.map((proposal) => (
       <SignatureRow key={proposal.id} proposal={proposal} />
     )),

@@ -1,6 +1,7 @@
 import { useGetPortalHomeQuery } from '../../../api/api';
 import { useProfile } from '../../../app/useProfile';
 import { ContactSection } from '../components/ContactSection';
+import { ApprovedDesigns } from '../components/DesignRow';
 import { HousePicture } from '../components/HousePicture';
 import { NextVisit } from '../components/NextVisit';
 import { PendingActions } from '../components/PendingActions';
@@ -31,6 +32,7 @@ export function PortalHomeScreen() {
         >
           <PendingActions home={home} />
           <NextVisit visit={home.nextVisit} timeZone={home.company.timeZone} />
+          <ApprovedDesigns designs={home.approvedDesigns} />
         </PortalPage>
       )}
     </PortalQueryView>

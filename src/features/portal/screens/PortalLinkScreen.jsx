@@ -12,6 +12,11 @@ import { portalDocumentRoutes } from '../routes';
 
 const Stack = createNativeStackNavigator();
 
+function getTargetRouteName({ estimateId, designId }) {
+  if (estimateId) return ROUTES.PortalProposal;
+  return designId ? ROUTES.PortalDesign : ROUTES.PortalInvoice;
+}
+
 function ExpiredLinkView() {
   const { isSignedIn, openMain } = useContext(LinkContext);
   return (
@@ -36,7 +41,7 @@ function LinkNavigator() {
     <PortalQueryView query={query} onBack={isSignedIn ? openMain : undefined}>
       {(target) => (
         <Stack.Navigator
-          initialRouteName={target.estimateId ? ROUTES.PortalProposal : ROUTES.PortalInvoice}
+          initialRouteName={getTargetRouteName(target)}
           screenOptions={{ headerShown: false }}
         >
           {portalDocumentRoutes.map(({ name, component }) => (
@@ -48,7 +53,7 @@ function LinkNavigator() {
   );
 }
 
-/** Opens the document of a proposal or payment link, with or without a session. */
+/** Opens the document of a proposal, payment or design link, with or without a session. */
 export function PortalLinkScreen({ navigation, route }) {
   const link = { isSignedIn: Boolean(useProfile()), openMain: () => navigation.popTo(ROUTES.Main) };
   return (
