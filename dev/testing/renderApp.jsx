@@ -8,6 +8,7 @@ import { Text } from '../../src/design-system';
 import { NavigationRoot } from '../../src/navigation/NavigationRoot';
 import { ROUTES } from '../../src/navigation/routeNames';
 import { createInMemoryAccounts, TEST_USERS } from '../inMemoryAccounts';
+import { createFakePushService } from '../standIns/pushService';
 import { createInMemoryFiles } from './inMemoryFiles';
 
 const Stack = createNativeStackNavigator();
@@ -41,6 +42,7 @@ function createTestAdapters(server, storedItems) {
       shareFile: jest.fn(async () => undefined),
       Viewer: View,
     },
+    push: createFakePushService(),
     splash: { hide: jest.fn() },
     Map: View,
     DatePicker: View,

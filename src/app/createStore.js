@@ -1,12 +1,19 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { api } from '../api/api';
 import { createApiClient } from '../api/apiClient';
+import { messagesSlice } from '../features/messages/messagesSlice';
 import { savedResponsesSlice } from '../offline/savedResponsesSlice';
 import { appearanceSlice } from './appearanceSlice';
 import { createPersistenceMiddleware } from './persistence';
 import { selectToken, sessionExpired, sessionSlice } from './sessionSlice';
 
-const rootReducer = combineSlices(api, appearanceSlice, savedResponsesSlice, sessionSlice);
+const rootReducer = combineSlices(
+  api,
+  appearanceSlice,
+  messagesSlice,
+  savedResponsesSlice,
+  sessionSlice,
+);
 
 function configureApiStore(apiClient, extraMiddleware = []) {
   return configureStore({

@@ -16,6 +16,7 @@ export { Button } from './components/Button';
 export { Card } from './components/Card';
 export { CheckMark } from './components/CheckMark';
 export { Chip, ChipGroup } from './components/Chip';
+export { CountBadge } from './components/CountBadge';
 export { DetailRow } from './components/DetailRow';
 export { Divider } from './components/Divider';
 export { FloatingAddButton } from './components/FloatingAddButton';

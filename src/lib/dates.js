@@ -91,3 +91,12 @@ export function formatTime(instant, timeZone) {
 export function formatDateTime(instant, timeZone) {
   return `${formatDate(instant, timeZone)} at ${formatTime(instant, timeZone)}`;
 }
+
+/** For a list row: "1:30 PM" today, then "Yesterday", "Nov 2", and "Nov 2, 2026" in another year. */
+export function formatRecentTime(instant, timeZone) {
+  const daysAgo = -countDaysUntil(instant, timeZone);
+  if (daysAgo <= 0) return formatTime(instant, timeZone);
+  if (daysAgo === 1) return 'Yesterday';
+  const isThisYear = getToday(timeZone).startsWith(formatDate(instant, timeZone, 'yyyy'));
+  return formatDate(instant, timeZone, isThisYear ? 'MMM d' : undefined);
+}

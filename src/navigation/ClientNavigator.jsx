@@ -1,3 +1,4 @@
+import { portalMessagesTab, reportProblemRoute } from '../features/messages/clientRoutes';
 import { moreTab } from '../features/more/routes';
 import { portalDocumentRoutes, portalTabs } from '../features/portal/routes';
 import { RoleNavigator } from './RoleNavigator';
@@ -5,12 +6,14 @@ import { RoleNavigator } from './RoleNavigator';
 const TABS = [
   // In tab bar order.
   ...portalTabs,
+  portalMessagesTab,
   moreTab,
 ];
 
 const STACK_ROUTES = [
   // One line per feature: the stack screens from its routes.js.
   ...portalDocumentRoutes,
+  reportProblemRoute,
 ];
 
 export function ClientNavigator() {

@@ -1,5 +1,6 @@
 import { jobRoutes } from '../features/jobs/routes';
 import { moreTab } from '../features/more/routes';
+import { notificationRoutes } from '../features/notifications/routes';
 import { todayTab } from '../features/today/routes';
 import { RoleNavigator } from './RoleNavigator';
 
@@ -11,6 +12,7 @@ const TABS = [
 
 const STACK_ROUTES = [
   // One line per feature: the stack screens from its routes.js.
+  ...notificationRoutes,
   ...jobRoutes,
 ];
 

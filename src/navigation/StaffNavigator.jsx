@@ -8,7 +8,9 @@ import { estimateRoutes } from '../features/estimates/routes';
 import { invoiceRoutes } from '../features/invoices/routes';
 import { jobRoutes } from '../features/jobs/routes';
 import { measurementRoutes } from '../features/measurements/routes';
+import { messageRoutes } from '../features/messages/routes';
 import { moreTab } from '../features/more/routes';
+import { notificationRoutes } from '../features/notifications/routes';
 import { pdfRoute } from '../features/pdf/routes';
 import { pipelineRoutes, pipelineTab } from '../features/pipeline/routes';
 import { proposalPreviewRoute } from '../features/portal/routes';
@@ -38,6 +40,8 @@ const STACK_ROUTES = [
   cardAccountRoute,
   pdfRoute,
   ...searchRoutes,
+  ...messageRoutes,
+  ...notificationRoutes,
   ...clientRoutes,
   ...propertyRoutes,
   ...jobRoutes,

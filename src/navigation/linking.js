@@ -5,9 +5,15 @@ export const linking = {
   prefixes: ['eavelight://'],
   config: {
     initialRouteName: ROUTES.Main,
-    screens: { [ROUTES.PortalLink]: 'p/:token' },
+    screens: {
+      [ROUTES.PortalLink]: 'p/:token',
+      // The link in the email about unread messages.
+      [ROUTES.Main]: {
+        screens: { [ROUTES.Tabs]: { screens: { [ROUTES.PortalMessages]: 'inbox' } } },
+      },
+    },
   },
-  // The server serves the portal only at these two paths, so any other would fail on reload.
+  // The server serves the portal only at its linked paths, so any other would fail on reload.
   getPathFromState: (state) => {
     const route = state.routes[state.index ?? state.routes.length - 1];
     return route.name === ROUTES.PortalLink ? `/p/${route.params.token}` : '/';

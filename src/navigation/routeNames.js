@@ -18,6 +18,7 @@ export const ROUTES = Object.freeze({
   PortalHome: 'PortalHome',
   PortalProposals: 'PortalProposals',
   PortalInvoices: 'PortalInvoices',
+  PortalMessages: 'PortalMessages',
 
   // Company screens
   ClientDetail: 'ClientDetail', // { clientId }
@@ -51,6 +52,9 @@ export const ROUTES = Object.freeze({
   ScheduleBatch: 'ScheduleBatch', // { jobIds }
   RainDay: 'RainDay', // { date, crewId? }
   Search: 'Search',
+  Inbox: 'Inbox',
+  Thread: 'Thread', // { clientId }
+  Notifications: 'Notifications',
 
   // Settings
   Settings: 'Settings',
@@ -74,5 +78,6 @@ export const ROUTES = Object.freeze({
   PortalProposal: 'PortalProposal', // { estimateId }
   PortalInvoice: 'PortalInvoice', // { invoiceId }
   PortalDesign: 'PortalDesign', // { designId }
+  ReportProblem: 'ReportProblem',
   PortalLink: 'PortalLink', // { token }
 });

@@ -6,21 +6,36 @@ import { addTagTypes as allTags, api } from '../api/api';
 import { getTagsForEntity } from '../api/cacheTags';
 import { subscribeToNetworkStatus } from '../api/networkStatus';
 import { selectToken, sessionExpired } from '../app/sessionSlice';
+import { feedPushService } from '../features/notifications/feedPushService';
 import { connectToEvents } from './connectToEvents';
+
+/** RTK Query does not restart a running query, whose response may predate the change. */
+function invalidateEntity(entityType) {
+  return async (dispatch) => {
+    await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+    dispatch(api.util.invalidateTags(getTagsForEntity(entityType)));
+  };
+}
 
 /** While signed in, refetches the data that other users' changes make stale. */
 export function useLiveUpdates() {
-  const { server } = useAdapters();
+  // The browser portal has no `push` adapter.
+  const { server, push } = useAdapters();
   const dispatch = useDispatch();
   const token = useSelector(selectToken);
 
   useEffect(() => {
     if (!token) return undefined;
 
+    function handleEvent({ type, id }) {
+      dispatch(invalidateEntity(type));
+      if (push && type === 'notification') dispatch(feedPushService(push, id));
+    }
+
     const connection = connectToEvents({
       server,
       token,
-      onEvent: (event) => dispatch(api.util.invalidateTags(getTagsForEntity(event.type))),
+      onEvent: handleEvent,
       onReconnect: () => dispatch(api.util.invalidateTags(allTags)),
       onSessionEnded: () => dispatch(sessionExpired(token)),
     });
@@ -38,5 +53,5 @@ export function useLiveUpdates() {
       unsubscribeFromNetwork();
       connection.disconnect();
     };
-  }, [dispatch, server, token]);
+  }, [dispatch, push, server, token]);
 }

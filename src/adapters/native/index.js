@@ -10,6 +10,7 @@ import { NativeRecorder } from './NativeRecorder';
 import { NativeVideoPlayer } from './NativeVideoPlayer';
 import { photos } from './photos';
 import { pdf } from './pdf';
+import { createPushService } from './pushService';
 import { secureStorage } from './secureStorage';
 import { resolveServerUrl } from './serverUrl';
 import { share } from './share';
@@ -25,6 +26,7 @@ export const nativeAdapters = {
   pdf,
   share,
   haptics,
+  push: createPushService(),
   splash: { hide: () => BootSplash.hide({ fade: true }) },
   Map: NativeMap,
   DatePicker: NativeDatePicker,

@@ -1,5 +1,6 @@
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/ThemeContext';
+import { CountBadge } from './CountBadge';
 import { Touchable } from './Touchable';
 
 const ICON_COLORS = {
@@ -17,6 +18,7 @@ export function IconButton({
   variant = 'surface',
   size = 'medium',
   color = ICON_COLORS[variant],
+  unreadCount,
   style,
   ...props
 }) {
@@ -24,18 +26,20 @@ export function IconButton({
   const { colors } = useTheme();
   return (
     <Touchable
-      aria-label={label}
+      aria-label={unreadCount ? `${label}, ${unreadCount} unread` : label}
       pressScale={0.92}
       style={[styles.button, styles[size], styles[variant], style]}
       {...props}
     >
       <Icon size={size === 'large' ? 24 : 20} color={colors[color]} />
+      <CountBadge count={unreadCount} style={styles.count} />
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  count: { position: 'absolute', top: -3, right: -3 },
   medium: { width: sizes.touchTarget, height: sizes.touchTarget },
   large: { width: sizes.crewTarget, height: sizes.crewTarget },
   surface: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },

@@ -6,7 +6,16 @@ import { Text } from '../components/Text';
 import { createThemedStyles } from '../theme/createThemedStyles';
 
 /** `actions` is a node at the right; `children` (search, chips) render below the title. */
-export function ScreenHeader({ title, subtitle, count, large = false, onBack, actions, children }) {
+export function ScreenHeader({
+  title,
+  titleLineCount = 1,
+  subtitle,
+  count,
+  large = false,
+  onBack,
+  actions,
+  children,
+}) {
   const styles = useStyles();
   const largeVariant = onBack ? 'title' : 'display';
   return (
@@ -19,7 +28,7 @@ export function ScreenHeader({ title, subtitle, count, large = false, onBack, ac
               <Text
                 role="heading"
                 variant={large ? largeVariant : 'heading'}
-                numberOfLines={1}
+                numberOfLines={titleLineCount}
                 style={styles.title}
               >
                 {title}

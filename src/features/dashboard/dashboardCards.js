@@ -1,3 +1,4 @@
+import { RecentMessagesCard } from '../messages/components/RecentMessagesCard';
 import { AttentionCard } from './components/AttentionCard';
 import { PipelineCard } from './components/PipelineCard';
 import { RevenueCard } from './components/RevenueCard';
@@ -14,5 +15,6 @@ export const DASHBOARD_CARDS = [
   { key: 'attention', Card: AttentionCard },
   { key: 'pipeline', Card: PipelineCard },
   { key: 'todayJobs', Card: TodayJobsCard },
+  { key: 'messages', Card: RecentMessagesCard },
   { key: 'revenue', Card: RevenueCard },
 ];

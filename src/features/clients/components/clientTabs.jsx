@@ -13,6 +13,7 @@ import { EstimateRow } from '../../estimates/components/EstimateRow';
 import { InvoiceRow } from '../../invoices/components/InvoiceRow';
 import { PaymentRow } from '../../invoices/components/PaymentRow';
 import { JobRow } from '../../jobs/components/JobRow';
+import { ClientMessages } from '../../messages/components/ClientMessages';
 import { OpportunityRow } from '../../pipeline/components/OpportunityRow';
 import { PropertyPhotos } from '../../properties/components/PropertyPhotos';
 import { PropertyRow } from '../../properties/components/PropertyRow';
@@ -157,6 +158,7 @@ function PhotosTab({ client }) {
 export const CLIENT_TABS = [
   { value: 'properties', label: 'Properties', Content: PropertiesTab },
   { value: 'timeline', label: 'Timeline', Content: ClientTimeline },
+  { value: 'messages', label: 'Messages', Content: ClientMessages },
   { value: 'opportunities', label: 'Opportunities', Content: OpportunitiesTab },
   { value: 'estimates', label: 'Estimates', Content: EstimatesTab },
   { value: 'invoices', label: 'Invoices', Content: InvoicesTab },

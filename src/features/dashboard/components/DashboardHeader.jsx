@@ -1,6 +1,8 @@
 import { useProfile } from '../../../app/useProfile';
 import { ScreenHeader } from '../../../design-system';
 import { getHour } from '../../../lib/dates';
+import { InboxButton } from '../../messages/components/InboxButton';
+import { NotificationsButton } from '../../notifications/components/NotificationsButton';
 import { SearchButton } from '../../search/components/SearchButton';
 
 function getGreeting(hour) {
@@ -15,7 +17,14 @@ export function DashboardHeader() {
     <ScreenHeader
       title={`${getGreeting(getHour(new Date(), company.timeZone))}, ${firstName}`}
       subtitle={company.name}
-      actions={<SearchButton />}
+      titleLineCount={2}
+      actions={
+        <>
+          <SearchButton />
+          <InboxButton />
+          <NotificationsButton />
+        </>
+      }
     />
   );
 }

@@ -3,6 +3,7 @@ import { Keyboard, View } from 'react-native';
 import { useViewPortalEstimateMutation } from '../../../api/api';
 import { Button, Notice } from '../../../design-system';
 import { SubmitErrorNotice } from '../../../forms/SubmitErrorNotice';
+import { ChangeRequestButton } from '../../messages/components/ChangeRequestButton';
 import { useApprovalForm } from '../hooks/useApprovalForm';
 import { useExtras } from '../hooks/useExtras';
 import { AmountFooter } from './AmountFooter';
@@ -66,6 +67,7 @@ export function UnsignedProposal({ proposal, ...pageProps }) {
       signing={
         <>
           <SignatureForm ref={signatureRef} form={form} hasTerms={Boolean(proposal.terms)} />
+          <ChangeRequestButton proposal={proposal} />
           <Button
             variant="ghost"
             size="small"

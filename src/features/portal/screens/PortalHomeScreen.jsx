@@ -1,5 +1,6 @@
 import { useGetPortalHomeQuery } from '../../../api/api';
 import { useProfile } from '../../../app/useProfile';
+import { HelpSection } from '../../messages/components/HelpSection';
 import { ContactSection } from '../components/ContactSection';
 import { ApprovedDesigns } from '../components/DesignRow';
 import { HousePicture } from '../components/HousePicture';
@@ -28,7 +29,12 @@ export function PortalHomeScreen() {
               subtitle={home.property?.address}
             />
           }
-          aside={<ContactSection company={home.company} />}
+          aside={
+            <>
+              <HelpSection />
+              <ContactSection company={home.company} />
+            </>
+          }
         >
           <PendingActions home={home} />
           <NextVisit visit={home.nextVisit} timeZone={home.company.timeZone} />

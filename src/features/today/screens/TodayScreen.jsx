@@ -16,6 +16,7 @@ import {
 } from '../../../design-system';
 import { formatDate, getToday } from '../../../lib/dates';
 import { JobRow } from '../../jobs/components/JobRow';
+import { NotificationsButton } from '../../notifications/components/NotificationsButton';
 import { CurrentJobCard } from '../components/CurrentJobCard';
 import { groupJobs } from '../groupJobs';
 
@@ -81,7 +82,12 @@ export function TodayScreen() {
 
   return (
     <Screen>
-      <ScreenHeader large title="Today" subtitle={formatDate(today, timeZone, 'EEEE, MMMM d')} />
+      <ScreenHeader
+        large
+        title="Today"
+        subtitle={formatDate(today, timeZone, 'EEEE, MMMM d')}
+        actions={<NotificationsButton />}
+      />
       <QueryView query={query}>
         {({ items }) => (
           <ScrollContent onRefresh={query.refetch}>
