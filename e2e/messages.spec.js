@@ -115,12 +115,7 @@ test('a reported problem becomes an unscheduled service job', async ({
   expect(items).toMatchObject([{ type: 'service', start: null }]);
 });
 
-test("the email's link opens the thread after sign-in", async ({
-  api,
-  client,
-  mailbox,
-  page,
-}) => {
+test("the email's link opens the thread after sign-in", async ({ api, client, mailbox, page }) => {
   await api.post('/messages', { clientId: client.id, body: 'See you Friday' });
 
   await page.goto(`${settings.apiUrl}/inbox`);
