@@ -13,6 +13,7 @@ from dev.fake_card_processor import FakeCardProcessor
 from dev.settings import load_dev_settings
 from dev.tint_renderer import TintRenderer
 from eavelight.adapters.disk_storage import DiskMediaStorage
+from eavelight.adapters.pyvrp_solver import PyVrpSolver
 from eavelight.app import create_app
 from eavelight.core.ports import Adapters
 from tests.support.adapters import InlineTaskQueue, RecordingMailer
@@ -47,6 +48,7 @@ def adapters(settings):
         task_queue=InlineTaskQueue(),
         card_processor=FakeCardProcessor(settings),
         renderer=TintRenderer(),
+        route_solver=PyVrpSolver(),
     )
 
 

@@ -5,7 +5,7 @@
 const ENTITY_TAGS = {
   company: {
     tag: 'company',
-    dependents: ['auth', 'estimates', 'invoices', 'dashboard', 'portal', 'search'],
+    dependents: ['auth', 'estimates', 'invoices', 'jobs', 'dashboard', 'portal', 'search'],
   },
   user: { tag: 'users', dependents: ['auth', 'opportunities', 'dashboard', 'jobs', 'timeline'] },
   client: {
@@ -115,6 +115,7 @@ const ENTITY_TAGS = {
     tag: 'jobs',
     dependents: ['fieldwork', 'estimates', 'invoices', 'dashboard', 'portal', 'timeline'],
   },
+  seasonPlan: { tag: 'seasonPlans', dependents: ['jobs', 'fieldwork', 'dashboard', 'timeline'] },
 };
 
 /** Returns the tags that a change to `entityType` makes stale; none for an unknown type. */

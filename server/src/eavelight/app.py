@@ -36,6 +36,7 @@ from eavelight.opportunities.router import router as opportunities_router
 from eavelight.payments.router import router as payments_router
 from eavelight.pdf.router import router as pdf_router
 from eavelight.pipeline.router import router as pipeline_router
+from eavelight.planning.router import router as season_plans_router
 from eavelight.portal.design_router import router as portal_designs_router
 from eavelight.portal.message_router import router as portal_messages_router
 from eavelight.portal.pages import mount_portal
@@ -46,6 +47,7 @@ from eavelight.projects.router import type_router as project_types_router
 from eavelight.proposals.router import router as proposals_router
 from eavelight.realtime.hub import EventHub
 from eavelight.realtime.router import router as events_router
+from eavelight.routing.router import router as routes_router
 from eavelight.scheduling.crew_router import router as crews_router
 from eavelight.scheduling.router import router as schedule_router
 from eavelight.search.router import router as search_router
@@ -81,6 +83,8 @@ ROUTERS = [
     fieldwork_router,
     time_entry_router,
     schedule_router,
+    routes_router,
+    season_plans_router,
     estimates_router,
     proposals_router,
     invoices_router,

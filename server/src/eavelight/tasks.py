@@ -22,6 +22,7 @@ from eavelight.checkouts.sync import (
     reconcile_checkouts,
     sync_checkout,
 )
+from eavelight.core.background import UNUSED_TASK_LIFETIME
 from eavelight.core.clock import get_now
 from eavelight.core.idempotency import KEY_LIFETIME, IdempotencyKey
 from eavelight.core.outbox import OutboxTask
@@ -48,8 +49,14 @@ from eavelight.notifications.mail import notify_of_failed_mail, send_notificatio
 from eavelight.notifications.service import SEND_NOTIFICATION_MAIL, purge_notifications
 from eavelight.payments.mail import send_receipt_mail
 from eavelight.payments.service import SEND_RECEIPT_MAIL
+from eavelight.planning.models import SeasonPlan
+from eavelight.planning.proposal import run_season_plan
+from eavelight.planning.service import RUN_SEASON_PLAN
 from eavelight.proposals.mail import send_proposal_mail
 from eavelight.proposals.service import SEND_PROPOSAL_MAIL
+from eavelight.routing.models import RouteOptimization
+from eavelight.routing.optimization import run_route_optimization
+from eavelight.routing.service import RUN_ROUTE_OPTIMIZATION
 from eavelight.timeline.recording import NOTIFY_OF_ACTIVITY, POST_SENT_DOCUMENT
 
 logger = logging.getLogger(__name__)
@@ -62,6 +69,8 @@ TASK_HANDLERS: dict[str, Callable[[Runtime, Session, UUID], None]] = {
     RUN_ROOFLINE_SEARCH: run_roofline_search,
     EXPIRE_STALE_CHECKOUTS: expire_stale_checkouts,
     SEND_DESIGN_MAIL: send_design_mail,
+    RUN_ROUTE_OPTIMIZATION: run_route_optimization,
+    RUN_SEASON_PLAN: run_season_plan,
     SEND_INVITATION: send_invitation,
     SEND_INVOICE_MAIL: send_invoice_mail,
     SEND_NOTIFICATION_MAIL: send_notification_mail,
@@ -142,6 +151,9 @@ def purge_expired_rows(runtime: Runtime) -> None:
         session.execute(
             delete(IdempotencyKey).where(IdempotencyKey.created_at < now - KEY_LIFETIME)
         )
+        for task_model in (RouteOptimization, SeasonPlan):
+            is_old = task_model.created_at < now - UNUSED_TASK_LIFETIME
+            session.execute(delete(task_model).where(is_old))
         purge_photo_tasks(session)
         purge_notifications(session)
 

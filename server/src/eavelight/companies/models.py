@@ -39,6 +39,9 @@ class Company(Versioned, Record):
     # Minutes of one installer's work.
     install_minutes_per_foot: Mapped[Decimal] = mapped_column(default=Decimal(2))
     takedown_labour_pct: Mapped[Decimal] = mapped_column(default=Decimal(25))
+    # Drive time is straight-line distance times `road_factor`, at `drive_speed_mph`.
+    road_factor: Mapped[Decimal] = mapped_column(default=Decimal("1.4"))
+    drive_speed_mph: Mapped[int] = mapped_column(default=28)
 
     logo: Mapped[Media | None] = relationship(
         primaryjoin="foreign(Company.logo_id) == Media.id", viewonly=True

@@ -42,6 +42,8 @@ def validate_web_address(text: str) -> str:
 MinutesPerFoot = Annotated[
     Decimal, Field(gt=0, le=60, decimal_places=2), AS_JSON_NUMBER, NUMBER_SCHEMA
 ]
+RoadFactor = Annotated[Decimal, Field(ge=1, le=3, decimal_places=2), AS_JSON_NUMBER, NUMBER_SCHEMA]
+DriveSpeed = Annotated[int, Field(ge=5, le=75)]
 TimeZone = Annotated[Line, AfterValidator(validate_time_zone)]
 WebAddress = Annotated[Text, AfterValidator(validate_web_address)]
 
@@ -70,6 +72,8 @@ class CompanyUpdate(PatchSchema):
     send_visit_emails: Omittable[bool] = None
     install_minutes_per_foot: Omittable[MinutesPerFoot] = None
     takedown_labour_pct: Omittable[Percent] = None
+    road_factor: Omittable[RoadFactor] = None
+    drive_speed_mph: Omittable[DriveSpeed] = None
 
 
 class CompanyProfileOut(Schema):
@@ -97,6 +101,8 @@ class CompanyOut(CompanyProfileOut):
     send_visit_emails: bool
     install_minutes_per_foot: MinutesPerFoot
     takedown_labour_pct: Percent
+    road_factor: RoadFactor
+    drive_speed_mph: int
 
 
 class TimeZonesOut(Schema):

@@ -14,6 +14,7 @@ from eavelight.core.models import Record
 class Queue(StrEnum):
     MAIL = "mail"
     IMAGING = "imaging"
+    ROUTING = "routing"
     DEFAULT = "default"
 
 

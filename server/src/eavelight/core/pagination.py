@@ -7,14 +7,15 @@ from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Select, literal, tuple_
+from sqlalchemy import Label, Select, literal, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from eavelight.core.errors import InvalidFieldError
 from eavelight.core.schemas import Schema, reject_nul
 
 T = TypeVar("T")
-SortKey = Sequence[InstrumentedAttribute[Any]]
+# A label needs a `query_expression` of the same name on the record.
+SortKey = Sequence[InstrumentedAttribute[Any] | Label[Any]]
 
 
 class PageQuery(Schema):

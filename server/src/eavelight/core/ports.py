@@ -7,6 +7,7 @@ from uuid import UUID
 
 from eavelight.core.card_processor import CardProcessor
 from eavelight.core.outbox import Queue
+from eavelight.core.route_problem import RouteProblem, Routes
 
 if TYPE_CHECKING:
     from eavelight.imaging import Animation, Keyframes, Point, Polyline, Scene
@@ -66,12 +67,19 @@ class MockupRenderer(Protocol):
     ) -> "Keyframes": ...
 
 
+class RouteSolver(Protocol):
+    """Visits as many stops as their windows allow, then minimizes the drive time."""
+
+    def solve(self, problem: RouteProblem, cpu_seconds: float) -> Routes: ...
+
+
 @dataclass(frozen=True)
 class Adapters:
     mailer: Mailer
     media_storage: MediaStorage
     task_queue: TaskQueue
-    # Only workers have one, which keeps OpenCV out of the API's processes.
+    # Only workers have these, which keeps OpenCV and PyVRP out of the API's processes.
     renderer: MockupRenderer | None = None
+    route_solver: RouteSolver | None = None
     # None turns card payments off.
     card_processor: CardProcessor | None = None

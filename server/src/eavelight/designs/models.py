@@ -1,5 +1,4 @@
 from datetime import datetime
-from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
@@ -7,6 +6,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from eavelight.clients.models import Property
+from eavelight.core.background import BackgroundTask, TaskStatus
 from eavelight.core.clock import get_now
 from eavelight.core.events import Event
 from eavelight.core.models import (
@@ -21,21 +21,10 @@ from eavelight.media.models import Media
 RENDER_OWNER_TYPE = "render"
 
 
-class TaskStatus(StrEnum):
-    PENDING = "pending"
-    READY = "ready"
-    FAILED = "failed"
-
-
-class PhotoTask(CompanyRecord):
-    """Background work on a photo. A failed one has a `code`, and a `message` for users."""
-
+class PhotoTask(BackgroundTask):
     __abstract__ = True
 
     photo_id: Mapped[UUID] = mapped_column(index=True)
-    status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.PENDING)
-    code: Mapped[str | None]
-    message: Mapped[str | None]
 
 
 class RooflineSearch(PhotoTask):

@@ -1,11 +1,11 @@
 """Starts and purges the background work on photos. `rendering.py` runs it in the worker."""
 
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import delete, exists
 from sqlalchemy.orm import Session
 
+from eavelight.core.background import UNUSED_TASK_LIFETIME
 from eavelight.core.clock import get_now
 from eavelight.core.errors import InvalidFieldError
 from eavelight.core.outbox import Queue, enqueue_task
@@ -19,7 +19,6 @@ from eavelight.media.service import delete_media
 
 RUN_RENDER = "run_render"
 RUN_ROOFLINE_SEARCH = "run_roofline_search"
-UNUSED_TASK_LIFETIME = timedelta(days=2)
 
 
 def check_photo(session: Session, photo_key: UUID) -> None:

@@ -1,15 +1,13 @@
 """The worker's handlers. This module imports OpenCV, so the API never imports it."""
 
-import logging
 from collections.abc import Callable
-from datetime import timedelta
 from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy.orm import Session
 
 from eavelight import imaging
-from eavelight.core.clock import get_now
+from eavelight.core.background import TaskFailedError, run_background_task
 from eavelight.core.ports import MediaStorage, MockupRenderer
 from eavelight.core.runtime import Runtime
 from eavelight.designs.conversion import convert_scene
@@ -18,36 +16,23 @@ from eavelight.designs.models import (
     PhotoTask,
     Render,
     RooflineSearch,
-    TaskStatus,
 )
 from eavelight.designs.scene import Animation, DesignScene, SceneLine
 from eavelight.media.photos import add_thumbnail
 from eavelight.media.service import read_media_file, store_encoded_image
 from eavelight.media.urls import MediaSize
 
-logger = logging.getLogger(__name__)
-
 TaskT = TypeVar("TaskT", bound=PhotoTask)
-
-# A task that kills its worker is delivered again by each sweep, until this timeout fails it.
-TASK_TIMEOUT = timedelta(minutes=2)
 
 FAILURE_MESSAGES = {
     "no_roofline": "We couldn't find a roofline in this photo. Trace where the lights go.",
     "unusable_photo": "This photo is too narrow to work with. Choose another one.",
-    "timeout": "This took too long. Try again.",
     "imaging_error": "Something went wrong with this photo. Try again.",
 }
 
 
-class NoRooflineError(Exception):
-    """The scene is empty, and the renderer suggests no line for the photo."""
-
-
-def mark_failed(task: PhotoTask, code: str) -> None:
-    task.status = TaskStatus.FAILED
-    task.code = code
-    task.message = FAILURE_MESSAGES[code]
+def create_failure(code: str) -> TaskFailedError:
+    return TaskFailedError(code, FAILURE_MESSAGES[code])
 
 
 def run_photo_task(
@@ -56,28 +41,20 @@ def run_photo_task(
     task: TaskT | None,
     process: Callable[[TaskT, MockupRenderer, bytes], None],
 ) -> None:
-    """Call `process` with the photo. A user is waiting, so a failure is reported, not retried."""
-    if task is None or task.status != TaskStatus.PENDING:
-        return
-    if get_now() - task.created_at > TASK_TIMEOUT:
-        mark_failed(task, "timeout")
+    if task is None:
         return
     renderer = runtime.adapters.renderer
     if renderer is None:
         raise RuntimeError("adapters.renderer must be set in a worker that serves Queue.IMAGING")
-    try:
-        with session.begin_nested():
-            photo = read_media_file(runtime.adapters.media_storage, task.photo_id, MediaSize.FULL)
+
+    def process_photo() -> None:
+        photo = read_media_file(runtime.adapters.media_storage, task.photo_id, MediaSize.FULL)
+        try:
             process(task, renderer, photo)
-    except NoRooflineError:
-        mark_failed(task, "no_roofline")
-    except imaging.UnusablePhotoError:
-        mark_failed(task, "unusable_photo")
-    except Exception:
-        logger.exception("%s id=%s failed", type(task).__name__, task.id)
-        mark_failed(task, "imaging_error")
-    else:
-        task.status = TaskStatus.READY
+        except imaging.UnusablePhotoError as error:
+            raise create_failure("unusable_photo") from error
+
+    run_background_task(session, task, process_photo, create_failure("imaging_error"))
 
 
 def find_lines(search: RooflineSearch, renderer: MockupRenderer, photo: bytes) -> None:
@@ -99,7 +76,7 @@ def draw_images(render: Render, renderer: MockupRenderer, photo: bytes) -> list[
     if scene.is_empty():
         scene.lines = [SceneLine(points=list(line)) for line in renderer.suggest_rooflines(photo)]
         if not scene.lines:
-            raise NoRooflineError
+            raise create_failure("no_roofline")
         render.scene = scene.model_dump(mode="json")
 
     imaging_scene = convert_scene(scene)

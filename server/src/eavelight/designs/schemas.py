@@ -6,20 +6,13 @@ from pydantic import AliasPath, Field
 
 from eavelight.catalog.models import LightType
 from eavelight.clients.schemas import PropertySummaryOut
+from eavelight.core.background import BackgroundTaskOut
 from eavelight.core.pagination import PageQuery
 from eavelight.core.schemas import Omittable, PatchSchema, Point, Schema
-from eavelight.designs.models import TaskStatus
 from eavelight.designs.scene import Animation, Colour, DesignScene
 from eavelight.media.schemas import MediaOut
 
 DesignIds = Annotated[list[UUID], Field(max_length=10)]
-
-
-class PhotoTaskOut(Schema):
-    id: UUID
-    status: TaskStatus
-    code: str | None = Field(description="Why it failed.")
-    message: str | None = Field(description="Why it failed, in words for users.")
 
 
 class RooflineSuggest(Schema):
@@ -34,7 +27,7 @@ class RooflineOut(Schema):
     points: list[Point]
 
 
-class RooflineSearchOut(PhotoTaskOut):
+class RooflineSearchOut(BackgroundTaskOut):
     lines: list[RooflineOut]
 
 
@@ -47,7 +40,7 @@ class TimingOut(Schema):
     step_ms: int = Field(description="The duration of each crossfade.")
 
 
-class RenderOut(PhotoTaskOut):
+class RenderOut(BackgroundTaskOut):
     scene: DesignScene = Field(description="The request, with any suggested lines.")
     mockup_key: UUID | None
     mockup: MediaOut | None

@@ -5,11 +5,12 @@ from sqlalchemy.orm import Session
 
 from eavelight.clients.models import Property
 from eavelight.clients.property_service import add_photo
+from eavelight.core.background import TaskStatus
 from eavelight.core.clock import get_now
 from eavelight.core.errors import ConflictError, InvalidFieldError
 from eavelight.core.pagination import RecordPage, paginate
 from eavelight.core.records import add_record, apply_changes, get_record, lock_record, reload_record
-from eavelight.designs.models import Design, Render, TaskStatus
+from eavelight.designs.models import Design, Render
 from eavelight.designs.schemas import DesignCreate, DesignQuery, DesignUpdate
 
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -20,7 +20,7 @@ from eavelight.crews.service import get_active_crew
 from eavelight.jobs.durations import DEFAULT_DURATION_MINUTES
 from eavelight.jobs.models import Job, JobStatus
 from eavelight.jobs.schemas import MAX_DURATION_MINUTES, JobCreate, JobUpdate
-from eavelight.jobs.windows import convert_to_instant, count_minutes, get_local_date
+from eavelight.jobs.windows import convert_to_instant, count_minutes
 from eavelight.projects.service import resolve_project
 from eavelight.timeline.models import ActivityKind
 from eavelight.timeline.recording import record_activity
@@ -91,10 +91,6 @@ def resolve_changes(session: Session, changes: Mapping[str, Any]) -> dict[str, A
     return resolved
 
 
-def get_route_key(booking: Booking, time_zone: str) -> tuple[UUID | None, date | None]:
-    return booking.crew_id, get_local_date(booking.start, time_zone) if booking.start else None
-
-
 def lock_jobs(session: Session, *conditions: ColumnElement[bool]) -> Sequence[Job]:
     """Lock the matching jobs in id order, so that concurrent batches cannot deadlock."""
     session.flush()
@@ -113,8 +109,8 @@ def change_job(
 ) -> None:
     """Set the columns in `changes` on a locked `job`, and tell everyone concerned.
 
-    `crew_id` also sets `crew_ids`. A job that changes its day or crew loses its `route_position`,
-    unless `changes` holds one.
+    `crew_id` also sets `crew_ids`. A job that changes its window or crew loses its
+    `route_position`, unless `changes` holds one.
     """
     previous = get_booking(job)
     # Members who are taken off the job are not in the event of the changed row.
@@ -124,9 +120,7 @@ def change_job(
     job.former_crew_ids = sorted(known_member_ids - set(job.crew_ids))
     check_job(job)
 
-    time_zone = get_company(session).time_zone
-    has_new_route = get_route_key(previous, time_zone) != get_route_key(get_booking(job), time_zone)
-    if has_new_route and "route_position" not in changes:
+    if get_booking(job) != previous and "route_position" not in changes:
         job.route_position = None
     announce_change(session, job, previous)
 

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, Uuid, func
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
+from sqlalchemy.orm import Mapped, column_property, mapped_column, query_expression, relationship
 
 from eavelight.clients.models import Client, Property
 from eavelight.core.events import Event
@@ -19,6 +19,7 @@ from eavelight.crews.models import Crew
 from eavelight.projects.models import Project
 
 UNSCHEDULED_SORT_TIME = datetime(9999, 1, 1, tzinfo=UTC)
+LAST_POSITION = 2**31 - 1
 
 
 class JobType(StrEnum):
@@ -77,7 +78,7 @@ class Job(Versioned, CompanyRecord):
         ARRAY(Uuid), default=list, server_default="{}"
     )
     # The job's index in its crew's day. Null until that day's route is ordered.
-    route_position: Mapped[int | None]
+    route_position: Mapped[int | None] = mapped_column()
     # The range of days that the client asked for.
     earliest_date: Mapped[date | None]
     latest_date: Mapped[date | None] = mapped_column()
@@ -88,6 +89,9 @@ class Job(Versioned, CompanyRecord):
     reminded_date: Mapped[date | None]
     sort_time: Mapped[datetime] = column_property(func.coalesce(start, UNSCHEDULED_SORT_TIME))
     sort_deadline: Mapped[date] = column_property(func.coalesce(latest_date, date.max))
+    sort_position: Mapped[int] = column_property(func.coalesce(route_position, LAST_POSITION))
+    # Loaded only by lists in route order. See `route_order.py`.
+    route_time: Mapped[datetime | None] = query_expression()
 
     client: Mapped[Client] = relationship(viewonly=True)
     property: Mapped[Property | None] = relationship(viewonly=True)

@@ -32,7 +32,10 @@ def build_saved_job(session: Session, job: Job) -> SavedJobOut:
 
 @router.get("")
 def list_jobs(context: TeamMember, query: Annotated[JobQuery, Query()]) -> Page[JobOut]:
-    """List jobs by start time, unscheduled ones last. Crew members get their assigned jobs."""
+    """List jobs by start time, unscheduled ones last, or with `date` in route order.
+
+    Crew members get their assigned jobs.
+    """
     return Page[JobOut].model_validate(service.list_jobs(context.session, context.user, query))
 
 

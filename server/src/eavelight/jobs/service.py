@@ -3,7 +3,7 @@ from datetime import date
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, select
-from sqlalchemy.orm import Session, joinedload
+from sqlalchemy.orm import Session, joinedload, with_expression
 
 from eavelight.accounts.models import Role, User
 from eavelight.companies.service import get_company
@@ -13,6 +13,7 @@ from eavelight.core.records import create_not_found_error, get_record
 from eavelight.crews.service import get_active_crew
 from eavelight.jobs.durations import suggest_duration
 from eavelight.jobs.models import Job, JobStatus, JobType
+from eavelight.jobs.route_order import build_route_sort_key, build_route_time
 from eavelight.jobs.schemas import DurationOut, DurationQuery, JobQuery
 
 FIRST_DAY = date(2000, 1, 1)
@@ -53,6 +54,11 @@ def list_jobs(session: Session, user: User, query: JobQuery) -> RecordPage[Job]:
         )
     if query.unscheduled:
         statement = statement.where(IS_UNSCHEDULED)
+    if query.date:
+        time_zone = get_company(session).time_zone
+        route_time = with_expression(Job.route_time, build_route_time(query.date, time_zone))
+        sort_key = build_route_sort_key(query.date, time_zone)
+        return paginate(session, statement.options(route_time), query, sort_key)
     return paginate(session, statement, query, [Job.sort_time, Job.created_at, Job.id])
 
 

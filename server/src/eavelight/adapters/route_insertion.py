@@ -1,0 +1,48 @@
+"""Cheapest insertion. PyVRP's local search rarely tries an unused shift when shifts differ."""
+
+from collections.abc import Iterator
+
+from eavelight.core.route_problem import RouteProblem, Routes, Shift, Stop
+
+
+def calculate_route_cost(problem: RouteProblem, shift: Shift, route: list[int]) -> int | None:
+    """Return the fixed cost plus the drive time, or None if `route` misses a window."""
+    if not route:
+        return 0
+    stops = [problem.stops[index] for index in route]
+    location_index, clock, cost = shift.start_location_index, shift.start, shift.fixed_cost
+    for stop in (*stops, Stop(shift.end_location_index, 0, shift.start, shift.end)):
+        drive_time = problem.drive_times[location_index][stop.location_index]
+        clock = max(clock + drive_time, stop.earliest_start)
+        if clock > stop.latest_start:
+            return None
+        location_index, clock, cost = stop.location_index, clock + stop.duration, cost + drive_time
+    return cost
+
+
+def list_insertions(
+    problem: RouteProblem, routes: Routes, stop_index: int
+) -> Iterator[tuple[int, int, list[int]]]:
+    """Yield the added cost, the shift index and the new route of each feasible insertion."""
+    stop = problem.stops[stop_index]
+    for shift_index, (shift, route) in enumerate(zip(problem.shifts, routes, strict=True)):
+        work_time = stop.duration + sum(problem.stops[index].duration for index in route)
+        is_in_window = shift.start <= stop.latest_start and stop.earliest_start <= shift.end
+        if not is_in_window or work_time > shift.end - shift.start:
+            continue
+        current_cost = calculate_route_cost(problem, shift, route) or 0
+        for position in range(len(route) + 1):
+            new_route = [*route[:position], stop_index, *route[position:]]
+            if (cost := calculate_route_cost(problem, shift, new_route)) is not None:
+                yield cost - current_cost, shift_index, new_route
+
+
+def insert_missing_stops(problem: RouteProblem, routes: Routes) -> Routes:
+    """Return the feasible `routes` plus each missing stop that fits, earliest deadline first."""
+    new_routes = list(routes)
+    missing = set(range(len(problem.stops))).difference(*routes)
+    for stop_index in sorted(missing, key=lambda index: problem.stops[index].latest_start):
+        if best := min(list_insertions(problem, new_routes, stop_index), default=None):
+            _, shift_index, route = best
+            new_routes[shift_index] = route
+    return new_routes
