@@ -20,6 +20,7 @@ export function formatTimeRange(startMinute, endMinute) {
 
 /** "2 hr 30 min" */
 export function formatDuration(minuteCount) {
+  if (minuteCount === 0) return '0 min';
   const hours = Math.floor(minuteCount / 60);
   const minutes = minuteCount % 60;
   return [hours && `${hours} hr`, minutes && `${minutes} min`].filter(Boolean).join(' ');

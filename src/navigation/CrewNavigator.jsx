@@ -1,19 +1,20 @@
-import { jobRoutes } from '../features/jobs/routes';
+import { fieldRoutes } from '../features/field/routes';
 import { moreTab } from '../features/more/routes';
 import { notificationRoutes } from '../features/notifications/routes';
-import { todayTab } from '../features/today/routes';
+import { scheduleTab, todayTab } from '../features/today/routes';
 import { RoleNavigator } from './RoleNavigator';
 
 const TABS = [
   // In tab bar order.
   todayTab,
+  scheduleTab,
   moreTab,
 ];
 
 const STACK_ROUTES = [
   // One line per feature: the stack screens from its routes.js.
   ...notificationRoutes,
-  ...jobRoutes,
+  ...fieldRoutes,
 ];
 
 export function CrewNavigator() {

@@ -14,6 +14,7 @@ export const ROUTES = Object.freeze({
   Pipeline: 'Pipeline', // { stage? }
   Calendar: 'Calendar', // { date? }
   Today: 'Today',
+  Schedule: 'Schedule',
   More: 'More',
   PortalHome: 'PortalHome',
   PortalProposals: 'PortalProposals',
@@ -55,6 +56,7 @@ export const ROUTES = Object.freeze({
   Inbox: 'Inbox',
   Thread: 'Thread', // { clientId }
   Notifications: 'Notifications',
+  Sync: 'Sync',
 
   // Settings
   Settings: 'Settings',

@@ -6,6 +6,23 @@ import { sendOperation } from './sendOperation';
 // Screens show a sent operation until a newer response includes it, which may take a connection.
 const SENT_RETENTION_MS = 48 * 60 * 60 * 1000;
 
+/** @type {import('../api/ApiError').ApiError} */
+const STORAGE_ERROR = {
+  status: null,
+  code: 'storage',
+  message: "This couldn't be saved on your phone. Free up some space and try again.",
+  fields: {},
+};
+
+/** Makes a failure of device storage an ApiError, which forms and toasts can show. */
+function withStorageError(action) {
+  return (...args) => action(...args).catch((cause) => Promise.reject({ ...STORAGE_ERROR, cause }));
+}
+
+export function getQueuedPhotoPath(operationId) {
+  return `queue/${operationId}.jpg`;
+}
+
 function isExpired({ status, sentAt }) {
   return status === 'sent' && Date.now() - Date.parse(sentAt) > SENT_RETENTION_MS;
 }
@@ -109,7 +126,7 @@ export function createQueue({ userId, files, sendRequest, onSent }) {
       createdAt,
       job: { id: job.id, start: job.start, clientName: job.client.name },
       payload,
-      filePath: photo ? `queue/${id}.jpg` : null,
+      filePath: photo ? getQueuedPhotoPath(id) : null,
       dependsOn,
       status: 'pending',
       error: null,
@@ -143,6 +160,15 @@ export function createQueue({ userId, files, sendRequest, onSent }) {
     await remove(operation);
   }
 
-  const { start, stop, flushNow } = sender;
-  return { getOperations, subscribe, load, enqueue, retry, discard, start, stop, flushNow };
+  return {
+    getOperations,
+    subscribe,
+    load,
+    enqueue: withStorageError(enqueue),
+    retry: withStorageError(retry),
+    discard: withStorageError(discard),
+    start: sender.start,
+    stop: sender.stop,
+    flushNow: sender.flushNow,
+  };
 }

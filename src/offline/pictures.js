@@ -12,7 +12,7 @@ function getPicturePath(media) {
 /** Makes the stored pictures equal to `mediaList`. The next call repeats a failed download. */
 export async function storePictures(mediaList, { files, server }) {
   const mediaByPath = new Map(mediaList.map((media) => [getPicturePath(media), media]));
-  const storedPaths = await files.listFiles(PICTURE_DIRECTORY);
+  const storedPaths = await files.listFiles(PICTURE_DIRECTORY).catch(() => []);
   const obsoletePaths = storedPaths.filter((path) => !mediaByPath.has(path));
   const missingPaths = [...mediaByPath.keys()].filter((path) => !storedPaths.includes(path));
 

@@ -24,10 +24,11 @@ export function useSavedQuery(endpoint, args) {
   );
 
   // Poor signal is normal in the field, and the saved data is what the user works from.
-  const isErrorHidden = saved && error && isTransientError(error);
+  const isStale = Boolean(saved && error && isTransientError(error));
   return {
     currentData: saved?.data,
-    error: isErrorHidden ? undefined : error,
+    error: isStale ? undefined : error,
+    isStale,
     isFetching,
     refetch,
     requestedAt,

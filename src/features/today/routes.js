@@ -1,5 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { ROUTES } from '../../navigation/routeNames';
+import { ScheduleScreen } from './screens/ScheduleScreen';
 import { TodayScreen } from './screens/TodayScreen';
 
 export const todayTab = {
@@ -7,4 +9,11 @@ export const todayTab = {
   component: TodayScreen,
   title: 'Today',
   icon: CalendarCheck,
+};
+
+export const scheduleTab = {
+  name: ROUTES.Schedule,
+  component: ScheduleScreen,
+  title: 'Schedule',
+  icon: CalendarDays,
 };

@@ -10,6 +10,7 @@ import {
   ScrollContent,
   useConfirm,
 } from '../../../design-system';
+import { useUnsentWorkWarning } from '../../../offline/useUnsentWorkWarning';
 import { OtherAccountList } from '../../auth/components/OtherAccountList';
 import { DeleteSignInRow } from '../../settings/components/DeleteSignInRow';
 import { AppearanceRow } from '../components/AppearanceRow';
@@ -20,11 +21,14 @@ export function MoreScreen({ navigation }) {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const { user, company } = useProfile();
+  const unsentWorkWarning = useUnsentWorkWarning();
 
   async function confirmSignOut() {
     const isConfirmed = await confirm({
-      title: 'Sign out?',
-      message: "You'll need a new code by email to sign in again.",
+      title: unsentWorkWarning ? 'Sign out with unsent work?' : 'Sign out?',
+      message: unsentWorkWarning
+        ? `${unsentWorkWarning} Nothing is sent until you sign in here again.`
+        : "You'll need a new code by email to sign in again.",
       confirmLabel: 'Sign out',
       destructive: true,
     });

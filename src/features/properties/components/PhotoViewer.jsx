@@ -3,20 +3,18 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { FlatList, Modal, useWindowDimensions, View } from 'react-native';
-import { useMediaUrl } from '../../../api/useMediaUrl';
 import {
   createThemedStyles,
   DarkThemeScope,
   IconButton,
-  Photo,
   QuickAction,
   Screen,
   Text,
 } from '../../../design-system';
+import { MediaPhoto } from './MediaPhoto';
 
-function ViewerContent({ photos, initialIndex, getActions, onClose }) {
+function ViewerContent({ photos, initialIndex, getActions, onClose, PhotoComponent = MediaPhoto }) {
   const styles = useStyles();
-  const getMediaUrl = useMediaUrl();
   const { width } = useWindowDimensions();
   const listRef = useRef(null);
   const [pageHeight, setPageHeight] = useState(0);
@@ -77,8 +75,8 @@ function ViewerContent({ photos, initialIndex, getActions, onClose }) {
           setScrolledIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
         renderItem={({ item, index: itemIndex }) => (
-          <Photo
-            uri={getMediaUrl(item.url)}
+          <PhotoComponent
+            photo={item}
             label={`Photo ${itemIndex + 1}`}
             resizeMode="contain"
             radius={0}
@@ -96,7 +94,10 @@ function ViewerContent({ photos, initialIndex, getActions, onClose }) {
   );
 }
 
-/** Full-screen pager, open while mounted. `getActions(photo)` returns QuickAction props. */
+/**
+ * Full-screen pager, open while mounted. `getActions(photo)` returns QuickAction props.
+ * `PhotoComponent` replaces MediaPhoto for `photos` that are not media objects.
+ */
 export function PhotoViewer(props) {
   return (
     <Modal

@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { View } from 'react-native';
-import { useTimeZone } from '../../../app/useProfile';
-import { Badge, Card, createThemedStyles, Text, Touchable, useTheme } from '../../../design-system';
+import { useWindowDimensions, View } from 'react-native';
+import { Card, createThemedStyles, Touchable, useTheme } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
-import { JobSiteActions } from '../../jobs/components/JobSiteActions';
-import { formatTimeWindow } from '../../jobs/jobTimes';
-import { JOB_TYPES } from '../../jobs/jobTypes';
-import { CoverPhoto } from '../../properties/components/CoverPhoto';
+import { ClockActions } from '../../field/components/ClockActions';
+import { JobHeading } from '../../field/components/JobHeading';
+import { JobQuickActions } from '../../field/components/JobQuickActions';
+import { RunningClock } from '../../field/components/RunningClock';
+import { StoredCoverPhoto } from '../../field/components/StoredCoverPhoto';
 
-export function CurrentJobCard({ job }) {
+// Below this window height, the picture is shorter so that the next action stays on screen.
+const SHORT_WINDOW_HEIGHT = 720;
+
+export function CurrentJobCard({ item }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const timeZone = useTimeZone();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { job, work } = item;
 
   return (
     <Card padded={false}>
@@ -21,23 +25,20 @@ export function CurrentJobCard({ job }) {
         pressScale={1}
         onPress={() => navigation.navigate(ROUTES.JobDetail, { jobId: job.id })}
       >
-        <CoverPhoto property={job.property} aspectRatio={2} radius={0} />
+        <StoredCoverPhoto
+          property={job.property}
+          aspectRatio={isShortWindow ? 2.6 : 2}
+          radius={0}
+        />
         <View style={styles.summary}>
-          <View style={styles.texts}>
-            <View style={styles.timeRow}>
-              <Badge {...JOB_TYPES[job.type]} />
-              <Text variant="bodyStrong" color="textSecondary" tabular>
-                {formatTimeWindow(job, timeZone)}
-              </Text>
-            </View>
-            <Text variant="heading">{job.client.name}</Text>
-            <Text color="textSecondary">{job.property?.address ?? 'No address yet'}</Text>
-          </View>
+          <JobHeading item={item} style={styles.heading} />
           <ChevronRight size={20} color={colors.textTertiary} />
         </View>
       </Touchable>
       <View style={styles.actions}>
-        <JobSiteActions job={job} />
+        <RunningClock work={work} />
+        <ClockActions item={item} />
+        <JobQuickActions job={job} />
       </View>
     </Card>
   );
@@ -51,13 +52,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1 },
-  timeRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginBottom: spacing.xs,
-  },
-  actions: { padding: spacing.lg, paddingTop: 0 },
+  heading: { flex: 1 },
+  actions: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
 }));

@@ -1,0 +1,38 @@
+import Camera from 'lucide-react-native/icons/camera';
+import { MenuGroup, MenuRow, Photo, Section } from '../../../design-system';
+import { getQueuedPhotoPath } from '../../../offline/createQueue';
+import { useFileUri, usePictureUri } from '../../../offline/pictures';
+import { SyncBadge } from '../../../offline/SyncBadge';
+import { PhotoGrid } from '../components/PhotoGrid';
+
+/** Prefers the queue's copy, which stays on the device for a while after it is sent. */
+function JobPhoto({ photo, isThumbnail, ...props }) {
+  const queuedUri = useFileUri(getQueuedPhotoPath(photo.id));
+  const serverUri = usePictureUri(photo.media, isThumbnail ? 'thumbnailUrl' : 'url');
+  return (
+    <Photo uri={queuedUri === null ? serverUri : queuedUri} fallbackIcon={Camera} {...props} />
+  );
+}
+
+export function PhotosSection({ work: { photos } }) {
+  return (
+    <Section title="Photos">
+      {photos.length === 0 ? (
+        <MenuGroup>
+          <MenuRow
+            icon={Camera}
+            tone="neutral"
+            title="No photos yet"
+            subtitle="Add the finished house, the timer and the outlet."
+          />
+        </MenuGroup>
+      ) : (
+        <PhotoGrid
+          photos={photos.map((photo) => ({ ...photo, key: photo.id }))}
+          PhotoComponent={JobPhoto}
+          renderBadge={(photo) => <SyncBadge status={photo.syncStatus} />}
+        />
+      )}
+    </Section>
+  );
+}
