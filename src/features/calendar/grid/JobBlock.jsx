@@ -8,7 +8,7 @@ import { CrewDot } from '../../crews/components/CrewMarks';
 import { JOB_TYPES } from '../../jobs/jobTypes';
 
 const MIN_TEXT_WIDTH = 80;
-const MIN_ICON_WIDTH = 20;
+const MIN_ICON_WIDTH = 19;
 const MIN_NAME_WIDTH = 40;
 const MIN_RANGE_WIDTH = 150;
 const LINE_HEIGHT = 17;
@@ -82,6 +82,8 @@ export const JobBlock = memo(function JobBlock({ job, crew, frame, isDimmed, onP
   const styles = useStyles();
   const { tones } = useTheme();
   const { text, tint, border } = tones[JOB_TYPES[job.type].tone];
+  // A block without a name is recognized by its colour, so that is stronger.
+  const backgroundColor = frame.width < MIN_NAME_WIDTH ? border : tint;
   return (
     <Pressable
       role="button"
@@ -91,10 +93,7 @@ export const JobBlock = memo(function JobBlock({ job, crew, frame, isDimmed, onP
     >
       <View style={styles.backing}>
         <View
-          style={[
-            styles.block,
-            { backgroundColor: tint, borderColor: border, borderLeftColor: text },
-          ]}
+          style={[styles.block, { backgroundColor, borderColor: border, borderLeftColor: text }]}
         >
           <BlockContent job={job} crew={crew} frame={frame} />
         </View>
