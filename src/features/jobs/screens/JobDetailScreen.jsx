@@ -39,10 +39,7 @@ export function JobDetailScreen({ navigation, route }) {
     <Screen>
       <ScreenHeader
         title="Job"
-        subtitle={
-          loadedJob &&
-          [loadedJob.client.name, loadedJob.property?.address].filter(Boolean).join(' · ')
-        }
+        subtitle={loadedJob && `For ${loadedJob.client.name}`}
         onBack={navigation.goBack}
         actions={isOffice && loadedJob && <JobHeaderActions job={loadedJob} />}
       />
