@@ -101,7 +101,7 @@ export function CalendarToolbar({ view, onChangeView, crews, crew, onChangeCrew,
 
 const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  track: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.neutralTint },
+  track: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.track },
   segment: { minWidth: 50, height: sizes.touchTarget, padding: 3 },
   thumb: {
     flex: 1,
@@ -110,7 +110,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }
     paddingHorizontal: spacing.sm,
     borderRadius: 9,
   },
-  selectedThumb: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.card },
+  selectedThumb: { backgroundColor: colors.surface, boxShadow: shadows.card },
   filterSlot: { flex: 1 },
   filter: {
     flexDirection: 'row',
