@@ -6,8 +6,15 @@ from random import Random
 import pytest
 
 from eavelight.adapters.pyvrp_solver import PyVrpSolver
-from eavelight.adapters.route_insertion import calculate_route_cost, insert_missing_stops
+from eavelight.adapters.route_insertion import (
+    calculate_route_cost,
+    insert_missing_stops,
+    move_to_cheaper_shifts,
+)
 from eavelight.core.route_problem import RouteProblem, Shift, Stop
+
+# pytest resets the filter that the solver's module sets.
+pytestmark = pytest.mark.filterwarnings("ignore::pyvrp.exceptions.PenaltyBoundWarning")
 
 CPU_SECONDS = 0.3
 DAY = 1_000
@@ -54,6 +61,13 @@ def test_insertion_gives_scarce_time_to_the_earliest_deadline():
     routes = insert_missing_stops(RouteProblem([[0]], [flexible, urgent], shifts), [[], []])
 
     assert routes == [[1], [0]]
+
+
+def test_route_moves_to_the_cheapest_unused_shift_that_suits_it():
+    shifts = [Shift(0, 0, day * DAY, day * DAY + 500, fixed_cost=day) for day in range(3)]
+    problem = RouteProblem([[0]], [Stop(0, 400, DAY, 3 * DAY)], shifts)
+
+    assert move_to_cheaper_shifts(problem, [[], [], [0]]) == [[], [0], []]
 
 
 def test_api_process_does_not_import_pyvrp():

@@ -1,12 +1,13 @@
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
 import pytest
 
 from eavelight.adapters.pyvrp_solver import PyVrpSolver
+from eavelight.core.clock import get_today
 from eavelight.jobs.models import Job, JobStatus
 from tests.support.routes import book_stop, get_route, run_in_background
-from tests.support.schedule import MONDAY, create_crew, create_window
+from tests.support.schedule import MONDAY, TIME_ZONE, create_crew, create_window
 
 
 @pytest.fixture
@@ -18,8 +19,8 @@ def optimize(api, crew):
     return run_in_background(api, "/routes/optimize", {"date": str(MONDAY), "crewId": crew["id"]})
 
 
-def send_order(api, crew, job_ids):
-    body = {"date": str(MONDAY), "crewId": crew["id"], "jobIds": job_ids}
+def send_order(api, crew, job_ids, day=MONDAY):
+    body = {"date": str(day), "crewId": crew["id"], "jobIds": job_ids}
     return api.send("PATCH", "/routes", body)
 
 
@@ -156,6 +157,17 @@ def test_crew_member_lists_the_day_in_the_saved_order(company, admin):
     send_order(admin, crew, job_ids)
 
     assert list_job_ids(company.crew) == job_ids
+
+
+def test_crew_schedule_keeps_each_day_in_its_saved_order(company, admin):
+    crew = create_crew(admin, memberIds=[company.crew.user_id])
+    expected_ids = []
+    for day in (get_today(TIME_ZONE) + timedelta(days=offset) for offset in (1, 2)):
+        job_ids = [book_stop(admin, crew, 1, start, day=day) for start in ("08:00", "09:00")][::-1]
+        send_order(admin, crew, job_ids, day)
+        expected_ids += job_ids
+
+    assert [item["job"]["id"] for item in company.crew.list("/crew-schedule")] == expected_ids
 
 
 def test_saved_order_continues_on_the_next_page(admin, crew):

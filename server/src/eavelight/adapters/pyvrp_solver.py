@@ -3,6 +3,7 @@
 import warnings
 from collections import defaultdict
 from collections.abc import Callable
+from statistics import fmean
 from time import thread_time
 from typing import Any
 
@@ -12,7 +13,7 @@ from pyvrp.exceptions import PenaltyBoundWarning
 from pyvrp.search import NeighbourhoodParams
 from pyvrp.stop import NoImprovement
 
-from eavelight.adapters.route_insertion import insert_missing_stops
+from eavelight.adapters.route_insertion import insert_missing_stops, move_to_cheaper_shifts
 from eavelight.core.route_problem import RouteProblem, Routes, Shift
 
 # An infeasible problem is expected here, and `search_routes` handles it.
@@ -80,12 +81,16 @@ def build_problem_data(problem: RouteProblem) -> pyvrp.ProblemData:
     )
 
 
-def make_stops_optional(data: pyvrp.ProblemData) -> pyvrp.ProblemData:
-    fixed_cost = max(vehicle_type.fixed_cost for vehicle_type in data.vehicle_types())
-    prize = PRIZE_FACTOR * (int(data.distance_matrix(0).max()) + 1) + fixed_cost
-    return data.replace(
-        clients=[copy_client(client, prize=prize, required=False) for client in data.clients()]
-    )
+def make_stops_optional(problem: RouteProblem, data: pyvrp.ProblemData) -> pyvrp.ProblemData:
+    """Give each stop a prize, which is up to twice as high if few shifts suit the stop."""
+    fixed_cost = max(shift.fixed_cost for shift in problem.shifts)
+    base_prize = PRIZE_FACTOR * (int(data.distance_matrix(0).max()) + 1) + fixed_cost
+    clients = []
+    for stop, client in zip(problem.stops, data.clients(), strict=True):
+        shift_share = fmean(shift.overlaps(stop) for shift in problem.shifts)
+        prize = round(base_prize * (2 - shift_share))
+        clients.append(copy_client(client, prize=prize, required=False))
+    return data.replace(clients=clients)
 
 
 def copy_client(client: pyvrp.Client, **changes: Any) -> pyvrp.Client:
@@ -150,7 +155,7 @@ def search_routes(problem: RouteProblem, data: pyvrp.ProblemData, cpu_seconds: f
     # A search that starts from a feasible solution ends with one.
     routes = insert_missing_stops(problem, [[] for _ in problem.shifts])
     if sum(map(len, routes)) < len(problem.stops):
-        data = make_stops_optional(data)
+        data = make_stops_optional(problem, data)
     initial_solution = convert_to_solution(problem, data, routes)
     solution = run_search(data, lambda _: thread_time() > deadline, initial_solution)
     return insert_missing_stops(problem, convert_to_routes(problem, solution))
@@ -160,4 +165,5 @@ class PyVrpSolver:
     def solve(self, problem: RouteProblem, cpu_seconds: float) -> Routes:
         if not problem.stops or not problem.shifts:
             return [[] for _ in problem.shifts]
-        return search_routes(problem, build_problem_data(problem), cpu_seconds)
+        routes = search_routes(problem, build_problem_data(problem), cpu_seconds)
+        return move_to_cheaper_shifts(problem, routes)

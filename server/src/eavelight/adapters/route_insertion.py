@@ -1,4 +1,4 @@
-"""Cheapest insertion. PyVRP's local search rarely tries an unused shift when shifts differ."""
+"""Steps that fill unused shifts, which PyVRP's local search rarely tries when shifts differ."""
 
 from collections.abc import Iterator
 
@@ -27,8 +27,7 @@ def list_insertions(
     stop = problem.stops[stop_index]
     for shift_index, (shift, route) in enumerate(zip(problem.shifts, routes, strict=True)):
         work_time = stop.duration + sum(problem.stops[index].duration for index in route)
-        is_in_window = shift.start <= stop.latest_start and stop.earliest_start <= shift.end
-        if not is_in_window or work_time > shift.end - shift.start:
+        if not shift.overlaps(stop) or work_time > shift.end - shift.start:
             continue
         current_cost = calculate_route_cost(problem, shift, route) or 0
         for position in range(len(route) + 1):
@@ -45,4 +44,22 @@ def insert_missing_stops(problem: RouteProblem, routes: Routes) -> Routes:
         if best := min(list_insertions(problem, new_routes, stop_index), default=None):
             _, shift_index, route = best
             new_routes[shift_index] = route
+    return new_routes
+
+
+def move_to_cheaper_shifts(problem: RouteProblem, routes: Routes) -> Routes:
+    """Move each of the feasible `routes`, whole, to the unused shift where it costs least."""
+    new_routes = list(routes)
+    for shift_index, route in enumerate(routes):
+        if not route:
+            continue
+        unused_indexes = [index for index, other in enumerate(new_routes) if not other]
+        costs = {
+            index: cost
+            for index in (shift_index, *unused_indexes)
+            if (cost := calculate_route_cost(problem, problem.shifts[index], route)) is not None
+        }
+        best_index = min(costs, key=costs.__getitem__)
+        new_routes[shift_index] = []
+        new_routes[best_index] = route
     return new_routes

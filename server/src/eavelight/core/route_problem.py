@@ -25,6 +25,9 @@ class Shift:
     end: int
     fixed_cost: int = 0
 
+    def overlaps(self, stop: Stop) -> bool:
+        return self.start <= stop.latest_start and stop.earliest_start <= self.end
+
 
 @dataclass(frozen=True)
 class RouteProblem:

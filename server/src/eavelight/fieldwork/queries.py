@@ -14,6 +14,7 @@ from eavelight.fieldwork.intake import FieldRecordT
 from eavelight.fieldwork.models import JobCompletion, JobNote, JobPhoto, TimeEntry
 from eavelight.fieldwork.schemas import CrewJobOut, JobWorkOut
 from eavelight.jobs.models import Job, JobStatus
+from eavelight.jobs.route_order import build_route_sort_key
 
 SCHEDULE_DAY_COUNT = 14
 
@@ -67,7 +68,7 @@ def list_crew_jobs(session: Session, user: User) -> list[CrewJobOut]:
         select(Job)
         .options(*map(joinedload, (Job.client, Job.property, Job.project, Job.crew)))
         .where(or_(is_assigned, Job.id.in_(open_job_ids)))
-        .order_by(Job.start, Job.created_at)
+        .order_by(*build_route_sort_key(get_today(time_zone), SCHEDULE_DAY_COUNT, time_zone))
     ).all()
     work_by_job = load_work(session, user, [job.id for job in jobs])
     return [CrewJobOut.model_validate({"job": job, "work": work_by_job[job.id]}) for job in jobs]

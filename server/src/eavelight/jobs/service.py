@@ -56,8 +56,8 @@ def list_jobs(session: Session, user: User, query: JobQuery) -> RecordPage[Job]:
         statement = statement.where(IS_UNSCHEDULED)
     if query.date:
         time_zone = get_company(session).time_zone
-        route_time = with_expression(Job.route_time, build_route_time(query.date, time_zone))
-        sort_key = build_route_sort_key(query.date, time_zone)
+        route_time = with_expression(Job.route_time, build_route_time(query.date, 1, time_zone))
+        sort_key = build_route_sort_key(query.date, 1, time_zone)
         return paginate(session, statement.options(route_time), query, sort_key)
     return paginate(session, statement, query, [Job.sort_time, Job.created_at, Job.id])
 

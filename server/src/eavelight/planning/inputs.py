@@ -1,5 +1,6 @@
 """Loads what a plan is made from: the crews' working days and the unscheduled jobs."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
@@ -11,12 +12,12 @@ from sqlalchemy.orm import Session, joinedload
 from eavelight.companies.service import get_company
 from eavelight.crews.models import Crew
 from eavelight.crews.service import is_work_day
-from eavelight.jobs.conflicts import SEASON_LENGTH
+from eavelight.jobs.conflicts import SEASON_LENGTH, get_visits
 from eavelight.jobs.models import OPEN_STATUSES, Job, JobType
 from eavelight.jobs.service import IS_UNSCHEDULED
 from eavelight.jobs.windows import get_local_date
 from eavelight.planning.models import SeasonPlan
-from eavelight.routing.service import create_crew_day, list_day_jobs
+from eavelight.routing.service import create_crew_day, list_crew_jobs
 from eavelight.routing.timetable import CrewDay
 
 
@@ -45,18 +46,19 @@ def load_work_days(session: Session, plan: SeasonPlan) -> list[WorkDay]:
     crews = session.scalars(
         select(Crew).where(Crew.id.in_(plan.crew_ids), Crew.active).order_by(Crew.created_at)
     ).all()
-    work_days = []
-    for offset in range((plan.to_date - plan.from_date).days + 1):
-        day = plan.from_date + timedelta(days=offset)
-        jobs = list_day_jobs(session, day, plan.crew_ids)
-        work_days += [
-            WorkDay(
-                create_crew_day(session, crew, day), [job for job in jobs if job.crew_id == crew.id]
-            )
-            for crew in crews
-            if is_work_day(crew, day)
-        ]
-    return work_days
+    company = get_company(session)
+    booked_jobs: dict[tuple[UUID | None, date], list[Job]] = defaultdict(list)
+    for visit in get_visits(list_crew_jobs(session, plan.crew_ids, plan.from_date, plan.to_date)):
+        booked_jobs[visit.job.crew_id, get_local_date(visit.start, company.time_zone)].append(
+            visit.job
+        )
+    day_count = (plan.to_date - plan.from_date).days + 1
+    return [
+        WorkDay(create_crew_day(company, crew, day), booked_jobs[crew.id, day])
+        for day in (plan.from_date + timedelta(days=offset) for offset in range(day_count))
+        for crew in crews
+        if is_work_day(crew, day)
+    ]
 
 
 def is_install_of(install: Job, install_date: date, takedown: Job, plan: SeasonPlan) -> bool:

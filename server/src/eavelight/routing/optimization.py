@@ -52,7 +52,7 @@ def get_versions(jobs: Sequence[Job]) -> dict[UUID, int]:
 
 def optimize_route(session: Session, solver: RouteSolver, optimization: RouteOptimization) -> None:
     crew_day = service.get_crew_day(session, optimization.crew_id, optimization.date)
-    jobs = service.list_day_jobs(session, crew_day.day, [crew_day.crew.id])
+    jobs = service.list_day_jobs(session, crew_day)
     loaded_versions = get_versions(jobs)
     current = service.select_route_stops(crew_day, jobs)
     solved = find_best_order(solver, crew_day, [s for s in create_stops(jobs) if s.location])

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload
 
+from eavelight.companies.models import Company
 from eavelight.companies.service import get_company
 from eavelight.core.errors import ConflictError, InvalidFieldError
 from eavelight.core.outbox import Queue, enqueue_task
@@ -16,7 +17,7 @@ from eavelight.crews.service import get_active_crew
 from eavelight.jobs.booking import change_job, lock_jobs
 from eavelight.jobs.models import Job
 from eavelight.jobs.route_order import build_route_sort_key
-from eavelight.jobs.service import match_day
+from eavelight.jobs.service import match_day, match_days
 from eavelight.routing.driving import DriveEstimator
 from eavelight.routing.models import RouteOptimization
 from eavelight.routing.responses import build_skipped_job, build_timetable_out
@@ -27,24 +28,29 @@ RUN_ROUTE_OPTIMIZATION = "run_route_optimization"
 DAY_CHANGED_MESSAGE = "This day's jobs have just changed. Check the route and try again."
 
 
-def create_crew_day(session: Session, crew: Crew, day: date) -> CrewDay:
-    company = get_company(session)
+def create_crew_day(company: Company, crew: Crew, day: date) -> CrewDay:
     return CrewDay(crew, day, company.time_zone, DriveEstimator.from_company(company))
 
 
 def get_crew_day(session: Session, crew_id: UUID, day: date) -> CrewDay:
-    return create_crew_day(session, get_active_crew(session, crew_id), day)
+    return create_crew_day(get_company(session), get_active_crew(session, crew_id), day)
 
 
-def list_day_jobs(session: Session, day: date, crew_ids: Sequence[UUID]) -> Sequence[Job]:
-    """Return the jobs of `crew_ids` on `day`, in route order."""
+def list_crew_jobs(
+    session: Session, crew_ids: Sequence[UUID], first_day: date, last_day: date
+) -> Sequence[Job]:
+    """Return the jobs of `crew_ids` from `first_day` to `last_day`, in route order."""
     time_zone = get_company(session).time_zone
     return session.scalars(
         select(Job)
-        .where(match_day(day, time_zone), Job.crew_id.in_(crew_ids))
+        .where(match_days(first_day, last_day, time_zone), Job.crew_id.in_(crew_ids))
         .options(joinedload(Job.client), joinedload(Job.property))
-        .order_by(*build_route_sort_key(day, time_zone))
+        .order_by(*build_route_sort_key(first_day, (last_day - first_day).days + 1, time_zone))
     ).all()
+
+
+def list_day_jobs(session: Session, crew_day: CrewDay) -> Sequence[Job]:
+    return list_crew_jobs(session, [crew_day.crew.id], crew_day.day, crew_day.day)
 
 
 def lock_day_jobs(session: Session, crew_day: CrewDay) -> Sequence[Job]:
@@ -71,7 +77,7 @@ def select_route_stops(crew_day: CrewDay, jobs: Sequence[Job]) -> list[RouteStop
 
 
 def build_route(session: Session, crew_day: CrewDay) -> RouteOut:
-    jobs = list_day_jobs(session, crew_day.day, [crew_day.crew.id])
+    jobs = list_day_jobs(session, crew_day)
     stops = select_route_stops(crew_day, jobs)
     job_ids = [stop.job.id for stop in stops]
     skipped = [
