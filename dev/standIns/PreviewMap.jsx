@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { calculateMapRegion, isCenteredOn } from '../../src/adapters/mapRegion';
+import { isRoutePin, ROUTE_MARKER_SIZE, RouteMarker } from '../../src/adapters/RouteMarker';
 import { useTheme } from '../../src/design-system';
 import { StreetPattern } from './StreetPattern';
 
@@ -38,8 +39,37 @@ function Pin({ x, y, label }) {
   );
 }
 
+function RoutePin({ pin, x, y }) {
+  const offset = ROUTE_MARKER_SIZE / 2;
+  return (
+    <View style={{ position: 'absolute', left: x - offset, top: y - offset }}>
+      <RouteMarker number={pin.number} isBase={pin.isBase} />
+    </View>
+  );
+}
+
+function Line({ points }) {
+  const { colors } = useTheme();
+  return (
+    <polyline
+      points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
+      fill="none"
+      stroke={colors.primary}
+      strokeWidth="3"
+      strokeLinejoin="round"
+    />
+  );
+}
+
 /** Stands in for the phone's map. The streets are invented; pins and taps use real coordinates. */
-export function PreviewMap({ pins = [], center, onPressCoordinate, interactive = false, style }) {
+export function PreviewMap({
+  pins = [],
+  line = [],
+  center,
+  onPressCoordinate,
+  interactive = false,
+  style,
+}) {
   const { isDark } = useTheme();
   const [size, setSize] = useState(null);
   const [lastPress, setLastPress] = useState(null);
@@ -71,15 +101,25 @@ export function PreviewMap({ pins = [], center, onPressCoordinate, interactive =
           aria-label="Map"
           width={size.width}
           height={size.height}
-          style={{ position: 'absolute', cursor: interactive ? 'crosshair' : 'inherit' }}
+          style={{
+            position: 'absolute',
+            cursor: interactive && onPressCoordinate ? 'crosshair' : 'inherit',
+          }}
           onClick={interactive ? handleClick : undefined}
         >
           <StreetPattern isDark={isDark} originX={size.width / 2} originY={size.height / 2} />
-          {pins.map((pin) => (
-            <Pin key={pin.id} label={pin.label} {...projection.toPoint(pin)} />
-          ))}
+          <Line points={line.map(projection.toPoint)} />
+          {pins
+            .filter((pin) => !isRoutePin(pin))
+            .map((pin) => (
+              <Pin key={pin.id} label={pin.label} {...projection.toPoint(pin)} />
+            ))}
         </svg>
       ) : null}
+      {size &&
+        pins
+          .filter(isRoutePin)
+          .map((pin) => <RoutePin key={pin.id} pin={pin} {...projection.toPoint(pin)} />)}
     </View>
   );
 }

@@ -13,8 +13,10 @@ import { moreTab } from '../features/more/routes';
 import { notificationRoutes } from '../features/notifications/routes';
 import { pdfRoute } from '../features/pdf/routes';
 import { pipelineRoutes, pipelineTab } from '../features/pipeline/routes';
+import { planningRoutes } from '../features/planning/routes';
 import { proposalPreviewRoute } from '../features/portal/routes';
 import { propertyRoutes } from '../features/properties/routes';
+import { crewRouteRoutes } from '../features/routes/routes';
 import { searchRoutes } from '../features/search/routes';
 import { settingsRoutes } from '../features/settings/routes';
 import { videoRoutes } from '../features/video/routes';
@@ -47,6 +49,8 @@ const STACK_ROUTES = [
   ...jobRoutes,
   ...calendarRoutes,
   ...crewSettingsRoutes,
+  ...crewRouteRoutes,
+  ...planningRoutes,
   proposalPreviewRoute,
   ...estimateRoutes,
   ...invoiceRoutes,

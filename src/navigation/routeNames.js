@@ -51,6 +51,10 @@ export const ROUTES = Object.freeze({
   JobForm: 'JobForm', // { jobId?, date?, crewId? }
   Unscheduled: 'Unscheduled',
   ScheduleBatch: 'ScheduleBatch', // { jobIds }
+  Routes: 'Routes', // { date?, crewId? }
+  ReorderRoute: 'ReorderRoute', // { date, crewId }
+  PlanSeason: 'PlanSeason', // { jobType? }
+  PlanReview: 'PlanReview', // { planId }
   RainDay: 'RainDay', // { date, crewId? }
   Search: 'Search',
   Inbox: 'Inbox',
@@ -74,6 +78,7 @@ export const ROUTES = Object.freeze({
   MemberForm: 'MemberForm', // { member? }
   Crews: 'Crews',
   CrewForm: 'CrewForm', // { crew? }
+  DriveTimeSettings: 'DriveTimeSettings',
   SchedulingSettings: 'SchedulingSettings',
 
   // Client screens

@@ -1,11 +1,28 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import MapView, { Marker } from 'react-native-maps';
+import MapView, { Marker, Polyline } from 'react-native-maps';
 import { useTheme } from '../../design-system';
 import { calculateMapRegion, isCenteredOn } from '../mapRegion';
+import { isRoutePin, RouteMarker } from '../RouteMarker';
 
-/** Apple Maps on iOS and Google Maps on Android. */
-export function NativeMap({ pins = [], center, onPressCoordinate, interactive = false, style }) {
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+function toLatLng({ lat, lng }) {
+  return { latitude: lat, longitude: lng };
+}
+
+/**
+ * Apple Maps on iOS and Google Maps on Android. Without `center`, it fits all `pins`. A pin is
+ * `{ id, lat, lng, label?, number?, isBase? }`, and `line` is a list of `{ lat, lng }`.
+ */
+export function NativeMap({
+  pins = [],
+  line = [],
+  center,
+  onPressCoordinate,
+  interactive = false,
+  style,
+}) {
   const { colors, isDark } = useTheme();
   const mapRef = useRef(null);
   const pressedCoordinateRef = useRef(null);
@@ -41,14 +58,29 @@ export function NativeMap({ pins = [], center, onPressCoordinate, interactive = 
         onPress={handlePress}
         onPoiClick={handlePress}
       >
-        {pins.map(({ id, lat, lng, label }) => (
-          <Marker
-            key={id}
-            coordinate={{ latitude: lat, longitude: lng }}
-            title={label}
-            pinColor={colors.primaryFill}
-          />
-        ))}
+        {line.length > 1 && (
+          <Polyline coordinates={line.map(toLatLng)} strokeColor={colors.primary} strokeWidth={3} />
+        )}
+        {pins.map((pin) =>
+          isRoutePin(pin) ? (
+            // Android draws a marker's children into a bitmap, which a new key redraws.
+            <Marker
+              key={`${pin.id} ${pin.number} ${isDark}`}
+              coordinate={toLatLng(pin)}
+              title={pin.label}
+              anchor={CENTER_ANCHOR}
+            >
+              <RouteMarker number={pin.number} isBase={pin.isBase} />
+            </Marker>
+          ) : (
+            <Marker
+              key={pin.id}
+              coordinate={toLatLng(pin)}
+              title={pin.label}
+              pinColor={colors.primaryFill}
+            />
+          ),
+        )}
       </MapView>
     </View>
   );

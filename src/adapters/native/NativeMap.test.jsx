@@ -10,7 +10,12 @@ jest.mock('react-native-maps', () => {
     useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
     return <View {...props} />;
   }
-  return { __esModule: true, default: MapView, Marker: View };
+  return {
+    __esModule: true,
+    default: MapView,
+    Marker: View,
+    Polyline: (props) => <View testID="line" {...props} />,
+  };
 });
 
 const pin = { id: 'house', lat: 41.88, lng: -87.63 };
@@ -29,6 +34,21 @@ describe('NativeMap', () => {
     pressMapAtPin();
 
     expect(onPressCoordinate).toHaveBeenCalledWith({ lat: 41.88, lng: -87.63 });
+  });
+
+  it('shows the number of a stop', () => {
+    render(<NativeMap pins={[{ ...pin, number: 7 }]} />);
+
+    expect(screen.getByText('7')).toBeOnTheScreen();
+  });
+
+  it('draws the line through its points', () => {
+    render(<NativeMap line={[pin, { lat: 42, lng: -88 }]} />);
+
+    expect(screen.getByTestId('line')).toHaveProp('coordinates', [
+      { latitude: 41.88, longitude: -87.63 },
+      { latitude: 42, longitude: -88 },
+    ]);
   });
 
   it('moves to a pin that was set from outside the map', () => {

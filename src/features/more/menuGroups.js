@@ -1,5 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Receipt from 'lucide-react-native/icons/receipt';
+import Route from 'lucide-react-native/icons/route';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Settings from 'lucide-react-native/icons/settings';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -38,6 +39,18 @@ const MENU_GROUPS = [
         subtitle: 'Bill clients and record payments',
         icon: Receipt,
         route: ROUTES.Invoices,
+      },
+    ],
+  },
+  {
+    title: 'Field',
+    roles: ['admin', 'staff'],
+    rows: [
+      {
+        title: 'Routes',
+        subtitle: 'Each crew’s stops, in the best order',
+        icon: Route,
+        route: ROUTES.Routes,
       },
     ],
   },

@@ -1,4 +1,5 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Car from 'lucide-react-native/icons/car';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
@@ -71,6 +72,12 @@ export function getSettingsGroups(company) {
           subtitle: `Job times · Visit emails ${company.sendVisitEmails ? 'on' : 'off'}`,
           icon: CalendarClock,
           route: ROUTES.SchedulingSettings,
+        },
+        {
+          title: 'Drive time',
+          subtitle: `Straight line × ${company.roadFactor} at ${company.driveSpeedMph} mph`,
+          icon: Car,
+          route: ROUTES.DriveTimeSettings,
         },
       ],
     },

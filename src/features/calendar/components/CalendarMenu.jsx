@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Route from 'lucide-react-native/icons/route';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
 import { ActionSheet, IconButton } from '../../../design-system';
@@ -15,6 +16,12 @@ export function CalendarMenu({ date, crewId, onChangeDate }) {
   const [openSheet, setOpenSheet] = useState(null);
 
   const actions = [
+    {
+      label: 'Routes',
+      description: 'See and optimize the order of the day’s stops.',
+      icon: Route,
+      onPress: () => navigation.navigate(ROUTES.Routes, { date, crewId }),
+    },
     {
       label: 'Rain day',
       description: `Move the jobs of ${formatDate(date, undefined, 'EEEE, MMM d')}.`,

@@ -1,4 +1,5 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState } from 'react';
 import { api } from '../../../api/api';
 import { usePagedQuery } from '../../../api/usePagedQuery';
@@ -77,6 +78,15 @@ export function UnscheduledScreen({ navigation }) {
           <Button
             label={`Schedule ${formatJobCount(selectedJobs.length)}`}
             onPress={scheduleSelection}
+          />
+        </StickyFooter>
+      )}
+      {!hasSelection && jobs.items.length > 0 && type !== 'service' && (
+        <StickyFooter>
+          <Button
+            label="Plan season"
+            icon={CalendarRange}
+            onPress={() => navigation.navigate(ROUTES.PlanSeason, { jobType: type })}
           />
         </StickyFooter>
       )}
