@@ -1,13 +1,24 @@
-// Builds each production bundle, fails if one contains a dev/ module, and prints the sizes.
+// Builds each production bundle, prints the sizes, and fails if one contains a dev/ module or if
+// the portal's first load has grown.
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { build } from 'vite';
 
 const OUTPUT_DIRECTORY = 'build/bundles';
 const DEV_DIRECTORY = path.resolve('dev') + path.sep;
 const HERMES_PLATFORM = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_PLATFORM}/hermesc`;
+
+// The lazy modules that each kind of first visit loads. See src/app/PortalApp.jsx.
+const PORTAL_FIRST_MODULES = {
+  'a link': ['src/features/portal/screens/PortalLinkScreen.jsx'],
+  'sign-in': ['src/app/PortalMainScreen.jsx'],
+  Home: ['src/app/PortalMainScreen.jsx', 'src/navigation/ClientNavigator.jsx'],
+};
+// The target is 350 kB. docs/performance.md explains the difference.
+const MAX_FIRST_LOAD_KB = 530;
 
 function assertProductionModules(bundleName, modulePaths, entryPath) {
   // Without this, a change in the format of modulePaths would pass the next check unnoticed.
@@ -56,14 +67,36 @@ function checkPhoneBundle(platform) {
   console.log(`${platform}: ${formatSize(statSync(bytecodePath).size)} of Hermes bytecode`);
 }
 
+/** Returns the gzipped size of the chunks that hold `modulePaths`, and of their static imports. */
+function measureLoadKb(chunks, modulePaths) {
+  const loadedChunks = new Set(
+    modulePaths.map((modulePath) =>
+      chunks.find(({ moduleIds }) => moduleIds.includes(path.resolve(modulePath))),
+    ),
+  );
+  // A Set's iterator also visits the entries that are added during the loop.
+  for (const { imports } of loadedChunks) {
+    for (const chunk of chunks.filter(({ fileName }) => imports.includes(fileName))) {
+      loadedChunks.add(chunk);
+    }
+  }
+  const byteCount = [...loadedChunks].reduce((total, { code }) => total + gzipSync(code).length, 0);
+  return Math.round(byteCount / 1000);
+}
+
 async function checkPortalBundle() {
   const { output } = await build({ root: 'web', logLevel: 'warn', build: { write: false } });
   const chunks = output.filter(({ type }) => type === 'chunk');
   const modulePaths = chunks.flatMap(({ moduleIds }) => moduleIds);
   assertProductionModules('portal', modulePaths, 'web/main.jsx');
 
-  const byteCount = chunks.reduce((total, { code }) => total + Buffer.byteLength(code), 0);
-  console.log(`portal: ${formatSize(byteCount)} of JavaScript`);
+  for (const [visitName, modulePaths] of Object.entries(PORTAL_FIRST_MODULES)) {
+    const sizeKb = measureLoadKb(chunks, ['web/main.jsx', ...modulePaths]);
+    console.log(`portal: ${sizeKb} kB of gzipped JavaScript to open ${visitName}`);
+    if (sizeKb > MAX_FIRST_LOAD_KB) {
+      throw new Error(`The portal's first load is ${sizeKb} kB, over ${MAX_FIRST_LOAD_KB} kB`);
+    }
+  }
 }
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });

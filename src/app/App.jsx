@@ -1,7 +1,9 @@
 import { PushListener } from '../features/notifications/components/PushListener';
+import { PortalLinkScreen } from '../features/portal/screens/PortalLinkScreen';
 import { ClientNavigator } from '../navigation/ClientNavigator';
 import { CrewNavigator } from '../navigation/CrewNavigator';
 import { RootNavigator } from '../navigation/RootNavigator';
+import { SessionGate } from '../navigation/SessionGate';
 import { StaffNavigator } from '../navigation/StaffNavigator';
 import { AppProviders } from './AppProviders';
 
@@ -23,11 +25,15 @@ const COMPONENTS_BY_ROLE = {
   client: addPushListener(ClientNavigator),
 };
 
+function MainScreen() {
+  return <SessionGate componentsByRole={COMPONENTS_BY_ROLE} />;
+}
+
 /** The phone app. `adapters` holds everything that touches the device or the network. */
 export function App({ adapters }) {
   return (
     <AppProviders adapters={adapters}>
-      <RootNavigator componentsByRole={COMPONENTS_BY_ROLE} />
+      <RootNavigator MainScreen={MainScreen} LinkScreen={PortalLinkScreen} />
     </AppProviders>
   );
 }

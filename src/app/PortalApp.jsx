@@ -1,20 +1,46 @@
-import { PhoneAppRequiredScreen } from '../features/auth/screens/PhoneAppRequiredScreen';
-import { ClientNavigator } from '../navigation/ClientNavigator';
+import { useIsFocused } from '@react-navigation/native';
+import { lazy, Suspense, useState } from 'react';
+import { DetailSkeleton, Screen } from '../design-system';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { AppProviders } from './AppProviders';
 
-const COMPONENTS_BY_ROLE = {
-  admin: PhoneAppRequiredScreen,
-  staff: PhoneAppRequiredScreen,
-  crew: PhoneAppRequiredScreen,
-  client: ClientNavigator,
-};
+// A visit starts at one of these two, and loads only that one's code. The modules are also listed
+// in scripts/check-bundles.mjs.
+const LazyMainScreen = lazy(async () => ({
+  default: (await import('./PortalMainScreen')).PortalMainScreen,
+}));
+const LazyLinkScreen = lazy(async () => ({
+  default: (await import('../features/portal/screens/PortalLinkScreen')).PortalLinkScreen,
+}));
+
+const LOADING_SCREEN = (
+  <Screen>
+    <DetailSkeleton />
+  </Screen>
+);
+
+/** A link opens above this screen, which does not load until the client goes to it. */
+function MainScreen() {
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+
+  return <Suspense fallback={LOADING_SCREEN}>{hasBeenFocused && <LazyMainScreen />}</Suspense>;
+}
+
+function LinkScreen(props) {
+  return (
+    <Suspense fallback={LOADING_SCREEN}>
+      <LazyLinkScreen {...props} />
+    </Suspense>
+  );
+}
 
 /** The browser portal. It must import no staff or crew screen. */
 export function PortalApp({ adapters }) {
   return (
     <AppProviders adapters={adapters}>
-      <RootNavigator componentsByRole={COMPONENTS_BY_ROLE} />
+      <RootNavigator MainScreen={MainScreen} LinkScreen={LinkScreen} />
     </AppProviders>
   );
 }

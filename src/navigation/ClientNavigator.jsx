@@ -1,6 +1,7 @@
 import { portalMessagesTab, reportProblemRoute } from '../features/messages/clientRoutes';
 import { moreTab } from '../features/more/routes';
-import { portalDocumentRoutes, portalTabs } from '../features/portal/routes';
+import { portalDocumentRoutes } from '../features/portal/documentRoutes';
+import { portalTabs } from '../features/portal/routes';
 import { RoleNavigator } from './RoleNavigator';
 
 const TABS = [

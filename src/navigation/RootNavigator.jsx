@@ -1,9 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { PortalLinkScreen } from '../features/portal/screens/PortalLinkScreen';
 import { linking } from './linking';
 import { NavigationRoot } from './NavigationRoot';
 import { ROUTES } from './routeNames';
-import { SessionGate } from './SessionGate';
 
 const Stack = createNativeStackNavigator();
 
@@ -13,14 +11,12 @@ function getLinkId({ params }) {
 }
 
 /** Screens beside Main open with or without a session. */
-export function RootNavigator({ componentsByRole }) {
+export function RootNavigator({ MainScreen, LinkScreen }) {
   return (
     <NavigationRoot linking={linking}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name={ROUTES.Main}>
-          {() => <SessionGate componentsByRole={componentsByRole} />}
-        </Stack.Screen>
-        <Stack.Screen name={ROUTES.PortalLink} component={PortalLinkScreen} getId={getLinkId} />
+        <Stack.Screen name={ROUTES.Main} component={MainScreen} />
+        <Stack.Screen name={ROUTES.PortalLink} component={LinkScreen} getId={getLinkId} />
       </Stack.Navigator>
     </NavigationRoot>
   );

@@ -2,12 +2,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { ROUTES } from '../../navigation/routeNames';
-import { pdfRoute } from '../pdf/routes';
-import { PortalDesignScreen } from './screens/PortalDesignScreen';
 import { PortalHomeScreen } from './screens/PortalHomeScreen';
-import { PortalInvoiceScreen } from './screens/PortalInvoiceScreen';
 import { PortalInvoicesScreen } from './screens/PortalInvoicesScreen';
-import { PortalProposalScreen } from './screens/PortalProposalScreen';
 import { PortalProposalsScreen } from './screens/PortalProposalsScreen';
 import { ProposalPreviewScreen } from './screens/ProposalPreviewScreen';
 
@@ -25,14 +21,6 @@ export const portalTabs = [
     title: 'Invoices',
     icon: Receipt,
   },
-];
-
-/** These screens also open from a link, so they must work without a profile. */
-export const portalDocumentRoutes = [
-  { name: ROUTES.PortalProposal, component: PortalProposalScreen },
-  { name: ROUTES.PortalInvoice, component: PortalInvoiceScreen },
-  { name: ROUTES.PortalDesign, component: PortalDesignScreen },
-  pdfRoute,
 ];
 
 export const proposalPreviewRoute = {

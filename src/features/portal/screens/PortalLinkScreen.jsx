@@ -7,8 +7,8 @@ import { useProfile } from '../../../app/useProfile';
 import { EmptyView, Screen } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
 import { PortalQueryView } from '../components/PortalQueryView';
+import { portalDocumentRoutes } from '../documentRoutes';
 import { LinkContext } from '../LinkContext';
-import { portalDocumentRoutes } from '../routes';
 
 const Stack = createNativeStackNavigator();
 
