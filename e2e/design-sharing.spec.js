@@ -100,6 +100,26 @@ test('a before and after picture is shared as one JPEG', async ({ api, design, o
   expect(still.width / still.height).toBeCloseTo(design.photo.width / design.photo.height / 2, 1);
 });
 
+test('a proposal opens on its design, whose divider follows the arrow keys', async ({
+  api,
+  design,
+  page,
+}) => {
+  const estimate = await api.post('/estimates', {
+    clientId: design.client.id,
+    propertyId: design.propertyId,
+    designIds: [design.id],
+    items: [{ description: 'C9 roofline lights', qty: 120, unitPrice: 400 }],
+  });
+  const { proposalUrl } = await api.post(`/estimates/${estimate.id}/send`, { email: false });
+  await page.goto(proposalUrl);
+  const divider = page.getByRole('slider', { name: 'Before and after divider' });
+
+  await divider.press('ArrowRight');
+
+  await expect(divider).toHaveAttribute('aria-valuenow', '44');
+});
+
 test('a client approves a design from its link', async ({
   api,
   design,

@@ -17,7 +17,7 @@ const PORTAL_FIRST_MODULES = {
   'sign-in': ['src/app/PortalMainScreen.jsx'],
   Home: ['src/app/PortalMainScreen.jsx', 'src/navigation/ClientNavigator.jsx'],
 };
-// The target is 350 kB. docs/performance.md explains the difference.
+// The target is 350 kB. docs/portal.md explains the difference.
 const MAX_FIRST_LOAD_KB = 530;
 
 function assertProductionModules(bundleName, modulePaths, entryPath) {

@@ -18,6 +18,7 @@ import { PictureTag } from './PictureTag';
 const RESTING_POSITION = 0.24;
 const ACCESSIBILITY_STEP = 0.2;
 const REVEAL = { duration: 1100, easing: Easing.inOut(Easing.cubic) };
+const DIRECTIONS_BY_KEY = { ArrowLeft: -1, ArrowRight: 1 };
 const HANDLE_SIZE = 36;
 const DRAG_THRESHOLD = 4;
 
@@ -25,7 +26,7 @@ const DRAG_THRESHOLD = 4;
  * `photo` on the left of a divider and `children`, the mockup, on its right. The divider sweeps
  * across when it mounts. A drag moves it, and so does a tap.
  */
-export function BeforeAfterDivider({ photo, width, height, tagStyle, children }) {
+export function BeforeAfterDivider({ photo, width, height, children }) {
   const styles = useStyles();
   const { colors, motion } = useTheme();
   const getMediaUrl = useMediaUrl();
@@ -44,6 +45,11 @@ export function BeforeAfterDivider({ photo, width, height, tagStyle, children })
   function handleAccessibilityAction({ nativeEvent }) {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
     moveTo(settledPosition + direction * ACCESSIBILITY_STEP);
+  }
+
+  function handleKeyDown({ nativeEvent }) {
+    const direction = DIRECTIONS_BY_KEY[nativeEvent.key];
+    if (direction) moveTo(settledPosition + direction * ACCESSIBILITY_STEP);
   }
 
   const pan = Gesture.Pan()
@@ -68,11 +74,11 @@ export function BeforeAfterDivider({ photo, width, height, tagStyle, children })
     <GestureDetector gesture={Gesture.Race(pan, tap)} touchAction="pan-y">
       <View collapsable={false} style={[styles.frame, { width, height }]}>
         {children}
-        <PictureTag label="After" style={[styles.afterTag, tagStyle]} />
+        <PictureTag label="After" style={styles.afterTag} />
         <Animated.View style={[StyleSheet.absoluteFill, styles.frame, clipStyle]}>
           <Animated.View style={[StyleSheet.absoluteFill, photoStyle]}>
             <Photo uri={getMediaUrl(photo.url)} radius={0} style={StyleSheet.absoluteFill} />
-            <PictureTag label="Before" style={[styles.beforeTag, tagStyle]} />
+            <PictureTag label="Before" style={styles.beforeTag} />
           </Animated.View>
           <View style={styles.line} />
         </Animated.View>
@@ -85,6 +91,8 @@ export function BeforeAfterDivider({ photo, width, height, tagStyle, children })
           aria-valuenow={Math.round(settledPosition * 100)}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           onAccessibilityAction={handleAccessibilityAction}
+          tabIndex={0}
+          onKeyDown={handleKeyDown}
           style={[styles.handle, handleStyle]}
         >
           <ChevronsLeftRight size={20} color={colors.nightStart} />

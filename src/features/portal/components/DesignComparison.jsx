@@ -4,21 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { AnimatedMockup } from '../../designs/components/AnimatedMockup';
 import { BeforeAfterDivider } from '../../designs/components/BeforeAfterDivider';
 import { formatDesignTitle } from '../../designs/describeDesign';
+import { useMediaBox } from '../hooks/useMediaBox';
 
-/** Covers the box that `style` gives it with the animated design and a before/after divider. */
-export function DesignComparison({ design, tagStyle, style }) {
+/** The animated design with a before/after divider, as wide as its parent. */
+export function DesignComparison({ design, style }) {
   const isFocused = useIsFocused();
+  const box = useMediaBox(design.photo);
   const [layout, setLayout] = useState(null);
 
   return (
-    <View onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)} style={style}>
+    <View onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)} style={[box, style]}>
       {layout && (
-        <BeforeAfterDivider
-          photo={design.photo}
-          width={layout.width}
-          height={layout.height}
-          tagStyle={tagStyle}
-        >
+        <BeforeAfterDivider photo={design.photo} width={layout.width} height={layout.height}>
           <AnimatedMockup
             mockup={design.mockup}
             frames={design.frames}

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useAdapters } from '../../../adapters/AdaptersContext';
 import { useMediaUrl } from '../../../api/useMediaUrl';
 import {
@@ -14,20 +14,13 @@ import { formatDate } from '../../../lib/dates';
 import { ANIMATIONS, COLOURS, LIGHT_TYPES } from '../../designs/lightOptions';
 import { formatStreet } from '../formatting';
 import { useIsWide } from '../hooks/useIsWide';
+import { useMediaBox } from '../hooks/useMediaBox';
 import { ContactSection } from './ContactSection';
 import { DesignApprovalFooter } from './DesignApprovalFooter';
 import { DesignComparison } from './DesignComparison';
 import { PortalHero } from './PortalHero';
 import { PortalPage } from './PortalPage';
 import { SignInPrompt } from './SignInPrompt';
-
-// A portrait photo is cropped beyond this share of the window's height.
-const MAX_WINDOW_HEIGHT_RATIO = 0.7;
-
-function useMediaBox({ width, height }) {
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
-  return { width: '100%', aspectRatio: width / height, maxHeight };
-}
 
 function VideoSection({ video, poster }) {
   const styles = useStyles();
@@ -62,9 +55,8 @@ function DetailsSection({ design }) {
 export function DesignPage({ design, onBack, onRefresh }) {
   const styles = useStyles();
   const isWide = useIsWide();
-  const box = useMediaBox(design.photo);
   const { approvedAt, company, property, video } = design;
-  const picture = <DesignComparison design={design} style={[box, isWide && styles.rounded]} />;
+  const picture = <DesignComparison design={design} style={isWide && styles.rounded} />;
   const summary = (
     <>
       {approvedAt && (
