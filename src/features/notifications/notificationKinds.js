@@ -6,6 +6,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Signature from 'lucide-react-native/icons/signature';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { ROUTES } from '../../navigation/routeNames';
 
@@ -18,6 +19,12 @@ const KINDS = {
   proposal_viewed: { icon: Eye, tone: 'info', ...ESTIMATE },
   proposal_signed: { icon: Signature, tone: 'success', ...ESTIMATE },
   proposal_declined: { icon: CircleX, tone: 'danger', ...ESTIMATE },
+  design_approved: {
+    icon: Sparkles,
+    tone: 'success',
+    route: ROUTES.ClientDetail,
+    param: 'clientId',
+  },
   payment_received: {
     icon: HandCoins,
     tone: 'success',
