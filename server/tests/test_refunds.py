@@ -100,6 +100,15 @@ def test_refund_that_fails_later_is_flagged_once(invoice, admin, runtime, card_p
     assert invoice.list_payments()[-1]["refundable"] == 50_000
 
 
+def test_refund_that_fails_later_notifies_the_office(invoice, admin, runtime, card_processor):
+    payment = invoice.pay_by_card()
+    send_refund(admin, payment, 10_000)
+
+    receive_event(runtime, card_processor.fail_refunds(payment["providerRef"]))
+
+    assert admin.list("/notifications")[0]["kind"] == "refund_failed"
+
+
 def test_fully_refunded_invoice_can_be_voided(invoice, admin):
     send_refund(admin, invoice.pay_by_card(), 50_000)
 

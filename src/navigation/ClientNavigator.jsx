@@ -1,8 +1,10 @@
+import { useRoute } from '@react-navigation/native';
 import { portalMessagesTab, reportProblemRoute } from '../features/messages/clientRoutes';
 import { moreTab } from '../features/more/routes';
 import { portalDocumentRoutes } from '../features/portal/documentRoutes';
 import { portalTabs } from '../features/portal/routes';
 import { RoleNavigator } from './RoleNavigator';
+import { ROUTES } from './routeNames';
 
 const TABS = [
   // In tab bar order.
@@ -18,5 +20,6 @@ const STACK_ROUTES = [
 ];
 
 export function ClientNavigator() {
-  return <RoleNavigator tabs={TABS} routes={STACK_ROUTES} />;
+  const initialTabName = useRoute().params?.tab === 'inbox' ? ROUTES.PortalMessages : undefined;
+  return <RoleNavigator initialTabName={initialTabName} tabs={TABS} routes={STACK_ROUTES} />;
 }

@@ -6,9 +6,13 @@ import { ROUTES } from './routeNames';
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
-function TabNavigator({ tabs }) {
+function TabNavigator({ initialTabName, tabs }) {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      initialRouteName={initialTabName}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {tabs.map(({ name, component, title, icon: Icon }) => (
         <Tab.Screen
           key={name}
@@ -25,13 +29,16 @@ function TabNavigator({ tabs }) {
  * A role's tabs, with its other screens stacked above them. Screens draw their own headers.
  *
  * @param {object} props
- * @param {{ name, component, title, icon }[]} props.tabs The first tab opens after sign-in.
+ * @param {{ name, component, title, icon }[]} props.tabs
+ * @param {string} [props.initialTabName] The tab that opens after sign-in; by default the first.
  * @param {{ name, component, options? }[]} props.routes
  */
-export function RoleNavigator({ tabs, routes }) {
+export function RoleNavigator({ tabs, routes, initialTabName }) {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name={ROUTES.Tabs}>{() => <TabNavigator tabs={tabs} />}</Stack.Screen>
+      <Stack.Screen name={ROUTES.Tabs}>
+        {() => <TabNavigator tabs={tabs} initialTabName={initialTabName} />}
+      </Stack.Screen>
       {routes.map(({ name, component, options }) => (
         <Stack.Screen key={name} name={name} component={component} options={options} />
       ))}

@@ -7,10 +7,8 @@ export const linking = {
     initialRouteName: ROUTES.Main,
     screens: {
       [ROUTES.PortalLink]: 'p/:token',
-      // The link in the email about unread messages.
-      [ROUTES.Main]: {
-        screens: { [ROUTES.Tabs]: { screens: { [ROUTES.PortalMessages]: 'inbox' } } },
-      },
+      // The link in the email about unread messages. A param, unlike nested state, outlasts sign-in.
+      [ROUTES.Main]: ':tab(inbox)',
     },
   },
   // The server serves the portal only at its linked paths, so any other would fail on reload.

@@ -1,7 +1,7 @@
 /** Every route, with its params. A `?` marks an optional param. */
 export const ROUTES = Object.freeze({
   // Containers
-  Main: 'Main',
+  Main: 'Main', // { tab?: 'inbox' }
   Tabs: 'Tabs',
 
   // Signed out

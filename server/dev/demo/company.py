@@ -93,5 +93,6 @@ def load_demo_company(runtime: Runtime) -> None:
     load_pipeline_details(runtime, admin.company_id)
     load_timeline(runtime, admin.company_id, office.id)
     load_stock(runtime, admin.company_id, office.id, crew.id)
-    load_messages(runtime, admin.company_id, office.id)
     load_schedule(runtime, admin.company_id, office.id, crew.id)
+    # Last, because it discards the notification tasks that the other loaders queue.
+    load_messages(runtime, admin.company_id, office.id)

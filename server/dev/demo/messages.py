@@ -38,7 +38,13 @@ CONVERSATIONS = {
 def set_message_time(session: Session, client_id: UUID, age: timedelta) -> None:
     thread = session.scalars(select(Thread).filter_by(client_id=client_id)).one()
     message = session.get_one(Message, thread.last_message_id)
-    message.created_at = thread.last_message_at = get_now() - age
+    sent_at = get_now() - age
+    session.execute(
+        update(Notification)
+        .where(Notification.client_id == client_id, Notification.created_at >= message.created_at)
+        .values(created_at=sent_at)
+    )
+    message.created_at = thread.last_message_at = sent_at
 
 
 def replay_activities(runtime: Runtime, session: Session) -> None:

@@ -11,6 +11,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { ROUTES } from '../../navigation/routeNames';
 
 const ESTIMATE = { route: ROUTES.EstimateDetail, param: 'estimateId' };
+const INVOICE = { route: ROUTES.InvoiceDetail, param: 'invoiceId' };
 const JOB = { route: ROUTES.JobDetail, param: 'jobId' };
 
 const KINDS = {
@@ -25,12 +26,8 @@ const KINDS = {
     route: ROUTES.ClientDetail,
     param: 'clientId',
   },
-  payment_received: {
-    icon: HandCoins,
-    tone: 'success',
-    route: ROUTES.InvoiceDetail,
-    param: 'invoiceId',
-  },
+  payment_received: { icon: HandCoins, tone: 'success', ...INVOICE },
+  refund_failed: { icon: HandCoins, tone: 'danger', ...INVOICE },
   schedule_changed: { icon: CalendarClock, tone: 'info', ...JOB },
   // Its reader can no longer open the job.
   job_removed: { icon: CalendarX, tone: 'neutral' },

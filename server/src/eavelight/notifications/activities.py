@@ -63,6 +63,16 @@ def describe_payment(activity: Activity, client: Client) -> NotificationContent:
     )
 
 
+def describe_failed_refund(activity: Activity, client: Client) -> NotificationContent:
+    return NotificationContent(
+        NotificationKind.REFUND_FAILED,
+        f"Refund to {client.name} failed",
+        f"Invoice #{activity.details['number']} · {format_currency(activity.details['amount'])}",
+        client.id,
+        activity.record_id,
+    )
+
+
 def describe_job(
     job: Job, kind: NotificationKind, outcome: str, time_zone: str
 ) -> NotificationContent:
@@ -128,5 +138,7 @@ def notify_of_activity(runtime: Runtime, session: Session, activity_id: UUID) ->
     elif activity.kind == ActivityKind.PAYMENT_RECEIVED:
         is_online = activity.user_id is None
         notify_users(session, office_ids, describe_payment(activity, client), email=is_online)
+    elif activity.kind == ActivityKind.REFUND_FAILED:
+        notify_users(session, office_ids, describe_failed_refund(activity, client), email=True)
     else:
         notify_schedule_change(session, activity, office_ids)

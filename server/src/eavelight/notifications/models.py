@@ -18,6 +18,7 @@ class NotificationKind(StrEnum):
     PROPOSAL_DECLINED = "proposal_declined"
     DESIGN_APPROVED = "design_approved"
     PAYMENT_RECEIVED = "payment_received"
+    REFUND_FAILED = "refund_failed"
     SCHEDULE_CHANGED = "schedule_changed"
     JOB_REMOVED = "job_removed"
     MAIL_FAILED = "mail_failed"

@@ -115,7 +115,7 @@ export function Conversation({ thread, empty, AttachSheet }) {
       automaticOffset
       // The keyboard covers the composer's padding for the home indicator.
       keyboardVerticalOffset={-bottomInset}
-      style={styles.fill}
+      style={styles.conversation}
     >
       <MessageList thread={thread} empty={empty} />
       <Composer thread={thread} AttachSheet={AttachSheet} />
@@ -123,7 +123,8 @@ export function Conversation({ thread, empty, AttachSheet }) {
   );
 }
 
-const useStyles = createThemedStyles(({ contentColumn, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, contentColumn, spacing }) => ({
+  conversation: { flex: 1, borderTopWidth: 1, borderTopColor: colors.border },
   fill: { flex: 1 },
   content: { ...contentColumn, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   skeleton: { flex: 1, justifyContent: 'flex-end', gap: spacing.sm, paddingBottom: spacing.lg },

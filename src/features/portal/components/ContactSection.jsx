@@ -9,13 +9,14 @@ import {
   textClient as textCompany,
 } from '../../clients/contactActions';
 
-/** Renders nothing for a company with neither a phone number nor an email address. */
-export function ContactSection({ company }) {
+/** `children` are rows above the company's phone and email. Renders nothing if it has no row. */
+export function ContactSection({ company, children }) {
   const { phone, email } = company;
-  if (!phone && !email) return null;
+  if (!phone && !email && !children) return null;
   return (
     <Section title="Questions?">
       <MenuGroup>
+        {children}
         {phone && (
           <MenuRow
             icon={Phone}

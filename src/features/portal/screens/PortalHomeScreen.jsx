@@ -1,6 +1,6 @@
 import { useGetPortalHomeQuery } from '../../../api/api';
 import { useProfile } from '../../../app/useProfile';
-import { HelpSection } from '../../messages/components/HelpSection';
+import { MessageUsRow, ReportProblemRow } from '../../messages/components/HelpRows';
 import { ContactSection } from '../components/ContactSection';
 import { ApprovedDesigns } from '../components/DesignRow';
 import { HousePicture } from '../components/HousePicture';
@@ -30,10 +30,10 @@ export function PortalHomeScreen() {
             />
           }
           aside={
-            <>
-              <HelpSection />
-              <ContactSection company={home.company} />
-            </>
+            <ContactSection company={home.company}>
+              <MessageUsRow />
+              <ReportProblemRow />
+            </ContactSection>
           }
         >
           <PendingActions home={home} />
