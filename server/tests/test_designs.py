@@ -138,6 +138,56 @@ def test_changing_the_designs_of_a_sent_estimate_raises_its_revision(company, pr
     assert (updated["designIds"], updated["revision"]) == ([design["id"]], 2)
 
 
+def restyle_design(api, design):
+    render = generate_render(api, photoKey=design["photo"]["key"], lightType="icicle")
+    api.patch(f"/designs/{design['id']}", {"renderId": render["id"]})
+
+
+def get_revision(api, estimate):
+    return api.get(f"/estimates/{estimate['id']}")["revision"]
+
+
+@pytest.fixture
+def draft(admin, property_, design):
+    return create_estimate(admin, clientId=property_["clientId"], designIds=[design["id"]])
+
+
+@pytest.fixture
+def proposal(company, draft):
+    send_estimate(company, draft)
+    return draft
+
+
+def test_restyling_a_design_raises_the_revision_of_its_proposal(admin, design, proposal):
+    restyle_design(admin, design)
+
+    assert get_revision(admin, proposal) == 2
+
+
+def test_deleting_a_design_raises_the_revision_of_its_proposal(admin, design, proposal):
+    admin.delete(f"/designs/{design['id']}")
+
+    assert get_revision(admin, proposal) == 2
+
+
+def test_saving_a_design_with_the_same_picture_keeps_the_revision(admin, design, proposal):
+    admin.patch(f"/designs/{design['id']}", {"renderId": design["renderId"]})
+
+    assert get_revision(admin, proposal) == 1
+
+
+def test_restyling_a_design_keeps_the_revision_of_a_draft(admin, design, draft):
+    restyle_design(admin, design)
+
+    assert get_revision(admin, draft) == 1
+
+
+def test_estimate_item_keeps_the_design_that_added_it(admin, design):
+    item = {"description": "Roofline", "qty": 40, "unitPrice": 800, "designId": design["id"]}
+
+    assert create_estimate(admin, items=[item])["items"][0]["designId"] == design["id"]
+
+
 def test_estimate_rejects_another_clients_design(admin, design):
     path = f"/estimates/{create_estimate(admin)['id']}"
 

@@ -21,6 +21,7 @@ from eavelight.dashboard.router import router as dashboard_router
 from eavelight.designs.render_router import router as renders_router
 from eavelight.designs.roofline_router import router as rooflines_router
 from eavelight.designs.router import router as designs_router
+from eavelight.estimates.design_router import router as estimate_designs_router
 from eavelight.estimates.router import router as estimates_router
 from eavelight.fieldwork.router import router as fieldwork_router
 from eavelight.fieldwork.router import time_entry_router
@@ -86,6 +87,7 @@ ROUTERS = [
     routes_router,
     season_plans_router,
     estimates_router,
+    estimate_designs_router,
     proposals_router,
     invoices_router,
     payments_router,

@@ -16,7 +16,6 @@ from eavelight.designs.schemas import (
     DesignOut,
     DesignQuery,
     DesignSentOut,
-    DesignUpdate,
     DesignVideoAttach,
 )
 from eavelight.documents.schemas import DocumentSend
@@ -41,16 +40,6 @@ def create_design(context: Office, body: DesignCreate, idempotency: Idempotency)
 @router.get("/{id}")
 def get_design(context: Office, id: UUID) -> DesignOut:
     return DesignOut.model_validate(get_record(context.session, Design, id))
-
-
-@router.patch("/{id}")
-def update_design(context: Office, id: UUID, body: DesignUpdate) -> DesignOut:
-    return DesignOut.model_validate(service.update_design(context.session, id, body))
-
-
-@router.delete("/{id}", status_code=204)
-def delete_design(context: Office, id: UUID) -> None:
-    service.delete_design(context.session, id)
 
 
 @router.post("/{id}/send")
