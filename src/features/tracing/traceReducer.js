@@ -3,14 +3,16 @@ import { canAddPoint, isComplete, replacePoint } from './shapes';
 const MAX_UNDO_STEPS = 200;
 
 /**
- * `mode` decides what a tap does: 'draw' extends the selected shape, 'erase' removes a shape, and
- * 'select' selects one or starts one. Shapes get their ids here, and an id is never reused.
+ * `mode` decides what a tap does: 'draw' extends the selected shape, 'erase' removes a shape,
+ * 'move' repositions the selected shape's point at `pickedPointIndex`, and 'select' selects a shape
+ * or starts one. Shapes get their ids here, and an id is never reused.
  */
 export function createTraceState(shapes) {
   return {
     shapes: shapes.map((shape, index) => ({ ...shape, id: index + 1 })),
     selectedId: null,
     mode: 'select',
+    pickedPointIndex: null,
     nextId: shapes.length + 1,
     past: [],
     future: [],
@@ -18,7 +20,8 @@ export function createTraceState(shapes) {
 }
 
 function takeSnapshot({ shapes, selectedId, mode }) {
-  return { shapes, selectedId, mode };
+  // `pickedPointIndex` is not part of the history, so undo never returns to 'move'.
+  return { shapes, selectedId, mode: mode === 'move' ? 'select' : mode };
 }
 
 /** Applies `changes` as one undo step. */
@@ -67,11 +70,18 @@ const HANDLERS = {
     });
   },
 
+  pickPoint(state, { pointIndex }) {
+    return { ...state, mode: 'move', pickedPointIndex: pointIndex };
+  },
+
   movePoint(state, { shapeId, pointIndex, point }) {
     const shape = findShape(state, shapeId);
     if (!shape) return state;
     const points = replacePoint(shape.points, pointIndex, point);
-    return commitChanges(state, { shapes: mergeIntoShape(state.shapes, shapeId, { points }) });
+    return commitChanges(state, {
+      shapes: mergeIntoShape(state.shapes, shapeId, { points }),
+      ...(state.mode === 'move' && { mode: 'select' }),
+    });
   },
 
   /** `end` identifies the segment, so a result for a point since moved or undone is ignored. */

@@ -4,6 +4,13 @@ import { ScrollView } from 'react-native';
 import { Button, createThemedStyles, Text } from '../../../design-system';
 import { PanelRow } from '../../tracing/components/CanvasPanel';
 
+const INSTRUCTIONS = {
+  select:
+    "The price comes from the dashed lines. Erase any that are wrong, such as a neighbor's roof, drag a point to fix it, or tap the roof to add a line.",
+  erase: 'Tap each line that should not be lit.',
+  move: 'Tap where the point should go.',
+};
+
 /** Asks the user to check the suggested rooflines before they are priced. */
 export function ConfirmLinesPanel({ trace }) {
   const styles = useStyles();
@@ -16,9 +23,7 @@ export function ConfirmLinesPanel({ trace }) {
           Check the rooflines
         </Text>
         <Text color="textSecondary" aria-live="polite">
-          {trace.mode === 'erase'
-            ? 'Tap each line that should not be lit.'
-            : "The price comes from the dashed lines. Erase any that are wrong, such as a neighbor's roof, drag a point to fix it, or tap the roof to add a line."}
+          {INSTRUCTIONS[trace.mode] ?? INSTRUCTIONS.select}
         </Text>
       </ScrollView>
       <PanelRow>

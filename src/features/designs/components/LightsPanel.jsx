@@ -45,7 +45,8 @@ function getHint({ trace, summary }, tool) {
   if (summary.references.length > 0 && summary.totalFeet === null)
     return 'Fix the points shown in red';
   if (trace.mode === 'erase') return 'Tap anything to remove it';
-  return trace.mode === 'select' && trace.selectedShape ? 'Drag to adjust it' : TOOLS[tool].hint;
+  if (trace.mode === 'move') return 'Tap where it should go';
+  return trace.mode === 'select' && trace.selectedShape ? 'Drag or tap a point' : TOOLS[tool].hint;
 }
 
 /** The tools that add lights, and the list of everything that is lit. */

@@ -11,7 +11,8 @@ function getStatusText({ mode, selectedShape }, { lines, totalFeet, hasSuggestio
   if (totalFeet === null) return 'Fix the points shown in red';
   if (mode === 'erase') return 'Tap a line to remove it';
   if (mode === 'draw') return 'Tap each corner';
-  if (selectedShape) return 'Drag a point to adjust it';
+  if (mode === 'move') return 'Tap where it should go';
+  if (selectedShape) return 'Drag or tap a point';
   if (hasSuggestions) return 'Check the dashed lines';
   if (lines.length === 0) return 'Tap along the roofline';
   return `Total of ${formatLineCount(lines.length)}`;

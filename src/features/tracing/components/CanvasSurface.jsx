@@ -65,7 +65,11 @@ export function CanvasSurface({ size, photo, trace, newShape, describeShape, sna
             onLoad={() => setPhotoStatus('ready')}
             onError={() => setPhotoStatus('failed')}
           />
-          <ShapeLayer outlines={outlines} {...layerProps} />
+          <ShapeLayer
+            outlines={outlines}
+            pickedPoint={trace.selectedShape?.points[trace.pickedPointIndex]}
+            {...layerProps}
+          />
           {outlines
             .filter(({ label }) => label)
             .map((outline) => (

@@ -1,14 +1,15 @@
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
-import { ShapeOutline } from './ShapeOutline';
+import { PointRing, ShapeOutline } from './ShapeOutline';
 
 /** `outlines` holds the props of one `ShapeOutline` per shape. */
-export function ShapeLayer({ outlines, size, transform, drag }) {
+export function ShapeLayer({ outlines, pickedPoint, size, transform, drag }) {
   return (
     <Svg width={size.width} height={size.height} style={styles.layer}>
       {outlines.map((outline) => (
         <ShapeOutline key={outline.shape.id} {...outline} transform={transform} drag={drag} />
       ))}
+      {pickedPoint && <PointRing point={pickedPoint} transform={transform} />}
     </Svg>
   );
 }

@@ -6,6 +6,7 @@ import { projectShape } from '../projection';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const AREA_FILL_OPACITY = 0.18;
 const MARKER_RADIUS = 10;
+const RING_RADIUS = 16;
 const DASH_PATTERN = [6, 6];
 const CASING_WIDTH = 3;
 
@@ -62,5 +63,22 @@ export function ShapeOutline({ shape, color, isDashed, isSelected, transform, dr
         strokeWidth={1.5}
       />
     </>
+  );
+}
+
+/** Marks the point that the next tap moves. */
+export function PointRing({ point, transform }) {
+  const { colors } = useTheme();
+  const ringProps = useAnimatedProps(() => ({
+    d: buildCirclesPath(projectShape({ points: [point] }, transform.get(), null), RING_RADIUS),
+  }));
+  return (
+    <AnimatedPath
+      animatedProps={ringProps}
+      fill={colors.imageScrim}
+      fillOpacity={0.4}
+      stroke={colors.onNight}
+      strokeWidth={2.5}
+    />
   );
 }

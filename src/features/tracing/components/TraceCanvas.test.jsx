@@ -63,3 +63,22 @@ it('applies the segment that snapSegment resolves to', async () => {
 
   expect(screen.getByText('100,104 300,104')).toBeOnTheScreen();
 });
+
+describe('with a selected line', () => {
+  beforeEach(async () => {
+    await renderCanvas();
+    await tapCanvas([100, 100], [300, 100], [300, 100], [200, 100]);
+  });
+
+  it('moves a tapped point to the next tap', async () => {
+    await tapCanvas([302, 103], [350, 150]);
+
+    expect(screen.getByText('100,100 350,150')).toBeOnTheScreen();
+  });
+
+  it('moves a tapped point only once', async () => {
+    await tapCanvas([302, 103], [350, 150], [600, 400]);
+
+    expect(screen.getByText('100,100 350,150')).toBeOnTheScreen();
+  });
+});

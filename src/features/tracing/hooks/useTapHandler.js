@@ -1,7 +1,7 @@
 import { useHaptics } from '../../../design-system';
 import { calculateDistance } from '../../../lib/geometry';
 import { clampToPhoto } from '../projection';
-import { findNearestShape, isComplete } from '../shapes';
+import { findNearestPoint, findNearestShape, isComplete } from '../shapes';
 
 // In canvas points, so that both stay the same size under the finger at any zoom.
 const SELECT_RADIUS = 18;
@@ -33,11 +33,17 @@ export function useTapHandler({ trace, photoSize, newShape, snapSegment }) {
     const point = clampToPhoto(tappedPoint, photoSize);
     const isOnPhoto = calculateDistance(point, tappedPoint) <= radius;
     const tappedShape = findNearestShape(shapes, tappedPoint, radius);
+    const tappedHandle = selectedShape && findNearestPoint([selectedShape], tappedPoint, radius);
 
     if (mode === 'draw') {
       if (isOnPhoto) extendShape(point, scale);
     } else if (mode === 'erase') {
       if (tappedShape) trace.removeShape(tappedShape.id);
+    } else if (mode === 'move') {
+      const pointIndex = trace.pickedPointIndex;
+      if (isOnPhoto) trace.movePoint({ shapeId: selectedShape.id, pointIndex, point });
+    } else if (tappedHandle) {
+      trace.pickPoint(tappedHandle.pointIndex);
     } else if (tappedShape) {
       trace.selectShape(tappedShape.id);
     } else if (newShape && isOnPhoto) {

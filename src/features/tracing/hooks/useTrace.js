@@ -15,6 +15,8 @@ export function useTrace(initialShapes) {
       /** Ends drawing and clears the selection. */
       finishShape: () => dispatch({ type: 'selectShape', shapeId: null }),
       addPoint: (point) => dispatch({ type: 'addPoint', point }),
+      /** Picks a point of the selected shape. The next tap moves it. */
+      pickPoint: (pointIndex) => dispatch({ type: 'pickPoint', pointIndex }),
       movePoint: (move) => dispatch({ type: 'movePoint', ...move }),
       applySnap: (snap) => dispatch({ type: 'applySnap', ...snap }),
       /** Adds complete shapes with `isSuggested` set, in place of any earlier suggestions. */
@@ -34,6 +36,7 @@ export function useTrace(initialShapes) {
     shapes: state.shapes,
     selectedShape: state.shapes.find((shape) => shape.id === state.selectedId),
     mode: state.mode,
+    pickedPointIndex: state.mode === 'move' ? state.pickedPointIndex : null,
     canUndo: state.past.length > 0,
     canRedo: state.future.length > 0,
     ...actions,
