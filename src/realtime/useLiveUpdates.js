@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useAdapters } from '../adapters/AdaptersContext';
 import { addTagTypes as allTags, api } from '../api/api';
 import { getTagsForEntity } from '../api/cacheTags';
+import { publishLiveEvent } from '../api/liveEvents';
 import { subscribeToNetworkStatus } from '../api/networkStatus';
 import { selectToken, sessionExpired } from '../app/sessionSlice';
 import { feedPushService } from '../features/notifications/feedPushService';
@@ -28,6 +29,7 @@ export function useLiveUpdates() {
     if (!token) return undefined;
 
     function handleEvent({ type, id }) {
+      publishLiveEvent({ type, id });
       dispatch(invalidateEntity(type));
       if (push && type === 'notification') dispatch(feedPushService(push, id));
     }

@@ -83,7 +83,7 @@ it('renders again on Retry after a failure', async () => {
     'GET /renders/:id': { status: 'failed', code: 'timeout', message: 'This took too long.' },
   });
   await press('button', 'Generate');
-  await act(() => jest.advanceTimersByTimeAsync(500));
+  await act(async () => server.emitEvent({ type: 'render', id: 'render-1' }));
   await screen.findByText('This took too long.');
   server.addRoutes({ 'POST /designs/generate': createRender });
 
