@@ -9,6 +9,7 @@ const CUSTOM_ITEM = {
   optional: false,
   selected: false,
   lightType: null,
+  designId: null,
 };
 
 export function createLineItem(fields) {
@@ -17,8 +18,28 @@ export function createLineItem(fields) {
 
 /** Keeps the fields that the API accepts, without `lineTotal` or a list key. */
 export function pickLineItemFields(item) {
-  const { description, qty, unit, unitPrice, taxable, optional, selected, lightType } = item;
-  return { description, qty, unit, unitPrice, taxable, optional, selected, lightType };
+  return Object.fromEntries(Object.keys(CUSTOM_ITEM).map((name) => [name, item[name]]));
+}
+
+/**
+ * Appends `incomingItems`, in place of the lines that their design added earlier. A line that is
+ * still in the design only takes the new quantity, so it keeps its position and an edited price.
+ */
+export function mergeLineItems(items, incomingItems) {
+  const designIds = incomingItems.map(({ designId }) => designId).filter(Boolean);
+  const keptItems = items.flatMap((item) => {
+    if (!designIds.includes(item.designId)) return [item];
+    const update = incomingItems.find((incoming) => isSameLine(incoming, item));
+    return update ? [{ ...item, qty: update.qty }] : [];
+  });
+  const newItems = incomingItems.filter(
+    (incoming) => !incoming.designId || !items.some((item) => isSameLine(incoming, item)),
+  );
+  return [...keptItems, ...newItems];
+}
+
+function isSameLine(item, other) {
+  return item.designId === other.designId && item.description === other.description;
 }
 
 /** A line copies its product, so later price book edits do not change saved documents. */

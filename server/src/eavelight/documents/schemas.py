@@ -34,6 +34,7 @@ class LineItem(Schema):
     selected: bool = Field(default=False, description="Whether an optional line is included.")
     light_type: LightType | None = None
     inventory_item_id: UUID | None = None
+    design_id: UUID | None = Field(default=None, description="The design that added this line.")
 
     @property
     def is_included(self) -> bool:

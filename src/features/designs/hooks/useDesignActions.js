@@ -5,7 +5,6 @@ import { showToast, useConfirm } from '../../../design-system';
 import { useDiscardConfirmation } from '../../../forms/useDiscardConfirmation';
 import { usePendingAction } from '../../../forms/usePendingAction';
 import { ROUTES } from '../../../navigation/routeNames';
-import { MAX_PAGE_SIZE } from '../../documents/combineQueries';
 import { useRequest } from '../../documents/hooks/useRequest';
 import { buildDesignItems } from '../designItems';
 
@@ -69,7 +68,7 @@ export function useDesignActions({ property, initialDesign, scene, summary, mock
     return runAction('addToEstimate', async () => {
       const [design, products] = await Promise.all([
         saveChanges(),
-        runQuery(api.endpoints.listProducts, { limit: MAX_PAGE_SIZE }),
+        runQuery(api.endpoints.listAll, { endpointName: 'listProducts' }),
       ]);
       const lineItems = buildDesignItems(summary, scene.lightType, products.items);
       if (lineItems.some(({ unitPrice }) => unitPrice === 0)) {
@@ -87,7 +86,7 @@ export function useDesignActions({ property, initialDesign, scene, summary, mock
             ? { estimateId }
             : { clientId: property.clientId, propertyId: property.id }),
           designId: design.id,
-          lineItems,
+          lineItems: lineItems.map((item) => ({ ...item, designId: design.id })),
         },
         { merge: true },
       );

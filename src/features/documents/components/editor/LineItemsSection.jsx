@@ -4,6 +4,7 @@ import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { Field, MenuGroup, MenuRow, Section } from '../../../../design-system';
 import { useIncomingItems } from '../../hooks/useIncomingItems';
 import { useSheetState } from '../../hooks/useSheetState';
+import { mergeLineItems } from '../../lineItems';
 import { AddItemSheet } from './AddItemSheet';
 import { LineItemRow } from './LineItemRow';
 import { LineItemSheet } from './LineItemSheet';
@@ -14,7 +15,7 @@ function getFirstMessage(errorsByField = {}) {
 
 export function LineItemsSection({ form, kind, products }) {
   const { control } = form;
-  const { fields, append, update, remove, move } = useFieldArray({ control, name: 'items' });
+  const { fields, update, remove, move, replace } = useFieldArray({ control, name: 'items' });
   const { errors } = useFormState({ control, name: 'items' });
   const propertyId = useWatch({ control, name: 'propertyId' });
   const [isAdding, setIsAdding] = useState(false);
@@ -22,15 +23,15 @@ export function LineItemsSection({ form, kind, products }) {
   const itemSheet = useSheetState();
   const editedIndex = itemSheet.subject?.index;
 
-  function appendItems(items) {
+  function addItems(items) {
     form.clearErrors('items');
-    append(items, { shouldFocus: false });
+    replace(mergeLineItems(form.getValues('items'), items));
   }
 
-  useIncomingItems(products, appendItems);
+  useIncomingItems(products, addItems);
 
   function saveItem(item) {
-    if (editedIndex === undefined) appendItems([item]);
+    if (editedIndex === undefined) addItems([item]);
     else update(editedIndex, item);
     itemSheet.close();
   }
