@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { useHaptics } from '../hooks/useHaptics';
+import { useRevealSelection } from '../hooks/useRevealSelection';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/ThemeContext';
 import { Text } from './Text';
@@ -43,6 +44,7 @@ export function Chip({ label, selected, count, icon: Icon, onPress, ...props }) 
 /** Single choice among `options`. Wraps, or scrolls to the screen edges when `scrollable`. */
 export function ChipGroup({ label, options, value, onChange, scrollable = false, style }) {
   const styles = useStyles();
+  const { scrollRef, handleItemLayout } = useRevealSelection(value);
   const chips = (
     <View
       role="radiogroup"
@@ -58,6 +60,7 @@ export function ChipGroup({ label, options, value, onChange, scrollable = false,
           count={option.count}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={(event) => handleItemLayout(option.value, event)}
         />
       ))}
     </View>
@@ -66,6 +69,7 @@ export function ChipGroup({ label, options, value, onChange, scrollable = false,
   if (!scrollable) return chips;
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

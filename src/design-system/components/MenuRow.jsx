@@ -8,10 +8,11 @@ import { Divider } from './Divider';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
-/** `leading` replaces the icon and `trailing` replaces the chevron. */
+/** `leading` replaces the icon and `trailing` replaces the chevron. `note` is never truncated. */
 export function MenuRow({
   title,
   subtitle,
+  note,
   value,
   icon,
   tone = 'primary',
@@ -36,6 +37,11 @@ export function MenuRow({
         {Boolean(subtitle) && (
           <Text variant="footnote" color="textSecondary" numberOfLines={2}>
             {subtitle}
+          </Text>
+        )}
+        {Boolean(note) && (
+          <Text variant="footnote" color="textSecondary">
+            {note}
           </Text>
         )}
       </View>

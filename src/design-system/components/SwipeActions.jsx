@@ -5,7 +5,7 @@ import { useHaptics } from '../hooks/useHaptics';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/ThemeContext';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { SwipeContext, Touchable } from './Touchable';
 
 /**
  * Reveals `actions` (`[{ label, icon, tone?, onPress }]`) on a left swipe. Each action must also
@@ -16,6 +16,7 @@ export function SwipeActions({ actions, children }) {
   const { tones } = useTheme();
   const haptics = useHaptics();
   const [isOpen, setIsOpen] = useState(false);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function handleWillOpen() {
     haptics.trigger('selection');
@@ -54,9 +55,13 @@ export function SwipeActions({ actions, children }) {
       renderRightActions={renderActions}
       onSwipeableWillOpen={handleWillOpen}
       onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableCloseStartDrag={() => setIsSwiping(true)}
+      onSwipeableOpen={() => setIsSwiping(false)}
+      onSwipeableClose={() => setIsSwiping(false)}
       containerStyle={styles.container}
     >
-      {children}
+      <SwipeContext value={isSwiping}>{children}</SwipeContext>
     </Swipeable>
   );
 }

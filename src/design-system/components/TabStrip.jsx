@@ -1,30 +1,16 @@
-import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useHaptics } from '../hooks/useHaptics';
+import { useRevealSelection } from '../hooks/useRevealSelection';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { Badge } from './Badge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-// Leaves part of the previous tab visible, which shows that the strip scrolls.
-const SCROLL_MARGIN = 72;
-
 /** `tabs` is `[{ value, label, count? }]`. The background is opaque, so it can be sticky. */
 export function TabStrip({ tabs, value, onChange, style }) {
   const styles = useStyles();
   const haptics = useHaptics();
-  const isMotionReduced = useReducedMotion();
-  const scrollRef = useRef(null);
-  const tabOffsetsRef = useRef(new Map());
-
-  useEffect(() => {
-    const offset = tabOffsetsRef.current.get(value) ?? 0;
-    scrollRef.current.scrollTo({
-      x: Math.max(0, offset - SCROLL_MARGIN),
-      animated: !isMotionReduced,
-    });
-  }, [value, isMotionReduced]);
+  const { scrollRef, handleItemLayout } = useRevealSelection(value);
 
   function selectTab(tab) {
     haptics.trigger('selection');
@@ -50,9 +36,7 @@ export function TabStrip({ tabs, value, onChange, style }) {
                 aria-selected={isSelected}
                 pressScale={1}
                 onPress={() => selectTab(tab)}
-                onLayout={(event) =>
-                  tabOffsetsRef.current.set(tab.value, event.nativeEvent.layout.x)
-                }
+                onLayout={(event) => handleItemLayout(tab.value, event)}
                 style={styles.tab}
               >
                 <Text variant="bodyStrong" color={isSelected ? 'primary' : 'textSecondary'}>

@@ -1,6 +1,7 @@
 import { useCallback, useContext, useRef, useState } from 'react';
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
+import { ThemeContext, useTheme } from '../theme/ThemeContext';
 import { ConfirmContext } from './contexts';
 import { Sheet } from './Sheet';
 
@@ -9,17 +10,26 @@ import { Sheet } from './Sheet';
  * to true when the user confirms and to false when the sheet closes in any other way.
  */
 export function useConfirm() {
-  return useContext(ConfirmContext);
+  const requestConfirmation = useContext(ConfirmContext);
+  // The provider is above any `DarkThemeScope`, so the caller passes its own theme.
+  const theme = useTheme();
+  return useCallback(
+    (options) => requestConfirmation(options, theme),
+    [requestConfirmation, theme],
+  );
 }
 
 export function ConfirmProvider({ children }) {
   const [request, setRequest] = useState(null);
+  // Separate from `request`, because the sheet keeps its theme during the exit animation.
+  const [theme, setTheme] = useState(useTheme());
   const resolveRef = useRef(null);
 
-  const confirm = useCallback((options) => {
+  const confirm = useCallback((options, callerTheme) => {
     // A new request replaces a pending one, whose caller must not wait forever.
     resolveRef.current?.(false);
     setRequest(options);
+    setTheme(callerTheme);
     return new Promise((resolve) => {
       resolveRef.current = resolve;
     });
@@ -41,27 +51,29 @@ export function ConfirmProvider({ children }) {
   return (
     <ConfirmContext value={confirm}>
       {children}
-      <Sheet
-        isOpen={request !== null}
-        onClose={() => settleRequest(false)}
-        title={title}
-        footer={
-          <>
-            <Button
-              label={confirmLabel}
-              variant={destructive ? 'danger' : 'primary'}
-              onPress={() => settleRequest(true)}
-            />
-            <Button label={cancelLabel} variant="ghost" onPress={() => settleRequest(false)} />
-          </>
-        }
-      >
-        {Boolean(message) && (
-          <Text variant="bodyLarge" color="textSecondary">
-            {message}
-          </Text>
-        )}
-      </Sheet>
+      <ThemeContext value={theme}>
+        <Sheet
+          isOpen={request !== null}
+          onClose={() => settleRequest(false)}
+          title={title}
+          footer={
+            <>
+              <Button
+                label={confirmLabel}
+                variant={destructive ? 'danger' : 'primary'}
+                onPress={() => settleRequest(true)}
+              />
+              <Button label={cancelLabel} variant="ghost" onPress={() => settleRequest(false)} />
+            </>
+          }
+        >
+          {Boolean(message) && (
+            <Text variant="bodyLarge" color="textSecondary">
+              {message}
+            </Text>
+          )}
+        </Sheet>
+      </ThemeContext>
     </ConfirmContext>
   );
 }

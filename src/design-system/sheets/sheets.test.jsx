@@ -3,6 +3,8 @@ import { useState } from 'react';
 import {
   ActionSheet,
   Button,
+  darkTheme,
+  DarkThemeScope,
   DesignSystemProvider,
   OverlayProvider,
   SelectField,
@@ -131,5 +133,24 @@ describe('SelectField', () => {
     act(() => jest.runOnlyPendingTimers());
 
     expect(screen.getByRole('radio')).toHaveAccessibleName('Check');
+  });
+});
+
+it('shows a confirmation in the theme of its caller', async () => {
+  function DeleteButton() {
+    const confirm = useConfirm();
+    return <Button label="Delete" onPress={() => confirm({ message: 'It is gone for good.' })} />;
+  }
+  await render(
+    <DarkThemeScope>
+      <DeleteButton />
+    </DarkThemeScope>,
+    { wrapper: Providers },
+  );
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+  expect(screen.getByText('It is gone for good.')).toHaveStyle({
+    color: darkTheme.colors.textSecondary,
   });
 });

@@ -27,7 +27,7 @@ export function formatPaymentTitle({ method, checkNo, cardLabel, kind }) {
 }
 
 /** A row for a `MenuGroup`. `detail` is further text after the date. */
-export function PaymentEntry({ payment, timeZone, detail, onPress }) {
+export function PaymentEntry({ payment, timeZone, detail, note, onPress }) {
   const styles = useStyles();
   const isOutgoing = payment.amount < 0;
   const isReceived = !isOutgoing && !payment.isReversed;
@@ -37,6 +37,7 @@ export function PaymentEntry({ payment, timeZone, detail, onPress }) {
     <MenuRow
       title={formatPaymentTitle(payment)}
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      note={note}
       icon={isOutgoing ? Undo2 : METHODS[payment.method].icon}
       tone={isReceived ? 'success' : 'neutral'}
       onPress={onPress}

@@ -34,7 +34,7 @@ export function PaymentHistory({ invoice, payments }) {
             key={payment.id}
             payment={payment}
             timeZone={timeZone}
-            detail={payment.note}
+            note={payment.note}
             onPress={hasActions(payment) ? () => actionSheet.open(payment) : undefined}
           />
         ))}
