@@ -6,6 +6,9 @@ export * from './generatedApi';
 // The largest video, 200 MB, at 2 Mbit/s.
 const VIDEO_UPLOAD_TIMEOUT_MS = 800_000;
 
+// The largest `limit` that the API accepts.
+const MAX_PAGE_SIZE = 200;
+
 const definitionsByName = {};
 
 function enhanceDefinition(endpointName, definition) {
@@ -31,6 +34,27 @@ function buildUploadRequest({ formDataPart, onUploadProgress }) {
   return { url: '/media', method: 'POST', body, onUploadProgress };
 }
 
+function getListTags(result, error, { endpointName }) {
+  return definitionsByName[endpointName].providesTags;
+}
+
+async function fetchAllPages({ endpointName, args }, queryApi, extraOptions, baseQuery) {
+  const items = [];
+  let cursor;
+  do {
+    const request = definitionsByName[endpointName].query({
+      ...args,
+      cursor,
+      limit: MAX_PAGE_SIZE,
+    });
+    const { data, error } = await baseQuery(request);
+    if (error) return { error };
+    items.push(...data.items);
+    cursor = data.nextCursor;
+  } while (cursor);
+  return { data: { items } };
+}
+
 /** The generated endpoints, plus those that the generator cannot express. */
 export const api = generatedApi
   .enhanceEndpoints({ endpoints: Object.fromEntries(enhancers) })
@@ -44,9 +68,11 @@ export const api = generatedApi
         },
         query: ({ queryArg: { endpointName, args }, pageParam }) =>
           definitionsByName[endpointName].query({ ...args, cursor: pageParam || undefined }),
-        providesTags: (result, error, { endpointName }) =>
-          definitionsByName[endpointName].providesTags,
+        providesTags: getListTags,
       }),
+
+      // Loads every page of a generated list endpoint. See `useFullList`.
+      listAll: build.query({ queryFn: fetchAllPages, providesTags: getListTags }),
 
       uploadPhoto: build.mutation({ query: buildUploadRequest }),
 

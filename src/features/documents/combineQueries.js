@@ -1,6 +1,3 @@
-/** The largest `limit` that the API accepts, for short lists that are loaded whole. */
-export const MAX_PAGE_SIZE = 200;
-
 /**
  * Joins query results into one for `QueryView`, whose data is an object with the same keys.
  * A skipped query is left out.

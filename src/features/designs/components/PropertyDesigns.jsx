@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useListDesignsQuery } from '../../../api/api';
+import { api } from '../../../api/api';
+import { useFullList } from '../../../api/useFullList';
 import { QueryView } from '../../../api/QueryView';
 import { ListSkeleton, MenuGroup, MenuRow, Section } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
-import { MAX_PAGE_SIZE } from '../../documents/combineQueries';
 import { DesignGrid } from './DesignGrid';
 
 /** A property's saved designs, newest first. Each opens in Design Studio. */
 export function PropertyDesigns({ propertyId }) {
   const navigation = useNavigation();
-  const query = useListDesignsQuery({ propertyId, limit: MAX_PAGE_SIZE });
+  const query = useFullList(api.endpoints.listDesigns, { propertyId });
   const hasDesigns = query.currentData?.items.length > 0;
 
   function openStudio(designId) {

@@ -1,9 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
-import { useGetDesignQuery, useGetPropertyQuery, useListMeasurementsQuery } from '../../../api/api';
+import { api, useGetDesignQuery, useGetPropertyQuery } from '../../../api/api';
+import { useFullList } from '../../../api/useFullList';
 import { QueryView } from '../../../api/QueryView';
 import { DarkThemeScope, Screen, ScreenHeader } from '../../../design-system';
-import { combineQueries, MAX_PAGE_SIZE } from '../../documents/combineQueries';
+import { combineQueries } from '../../documents/combineQueries';
 import { PhotoChooser } from '../../tracing/components/PhotoChooser';
 import { PropertyChooser } from '../../tracing/components/PropertyChooser';
 import { DesignEditor } from '../components/DesignEditor';
@@ -15,8 +16,9 @@ function DesignStudioContent({ navigation, params: { designId, propertyId, photo
   const query = combineQueries({
     property: useGetPropertyQuery(shouldLoad ? { id: propertyId } : skipToken),
     design: useGetDesignQuery(shouldLoad && designId ? { id: designId } : skipToken),
-    measurements: useListMeasurementsQuery(
-      shouldLoad && !designId ? { propertyId, limit: MAX_PAGE_SIZE } : skipToken,
+    measurements: useFullList(
+      api.endpoints.listMeasurements,
+      shouldLoad && !designId ? { propertyId } : skipToken,
     ),
   });
 

@@ -3,21 +3,22 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Folder from 'lucide-react-native/icons/folder';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { useState } from 'react';
-import { useListEstimatesQuery, useListInvoicesQuery } from '../../../api/api';
+import { api } from '../../../api/api';
+import { useFullList } from '../../../api/useFullList';
 import { QueryView } from '../../../api/QueryView';
 import { useTimeZone } from '../../../app/useProfile';
 import { Badge, ListSkeleton, MenuGroup, MenuRow, Sheet } from '../../../design-system';
 import { formatCurrency } from '../../../lib/money';
 import { ROUTES } from '../../../navigation/routeNames';
-import { combineQueries, MAX_PAGE_SIZE } from '../combineQueries';
+import { combineQueries } from '../combineQueries';
 import { getEstimateStatus, getInvoiceStatus } from '../statuses';
 
 function ProjectDocuments({ project, onOpen }) {
   const timeZone = useTimeZone();
-  const args = { clientId: project.clientId, limit: MAX_PAGE_SIZE };
+  const args = { clientId: project.clientId };
   const query = combineQueries({
-    estimates: useListEstimatesQuery(args),
-    invoices: useListInvoicesQuery(args),
+    estimates: useFullList(api.endpoints.listEstimates, args),
+    invoices: useFullList(api.endpoints.listInvoices, args),
   });
   const isInProject = ({ projectId }) => projectId === project.id;
 

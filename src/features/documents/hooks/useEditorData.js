@@ -1,12 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import {
-  useGetClientQuery,
-  useGetCompanyQuery,
-  useGetPropertyQuery,
-  useListProductsQuery,
-  useListProjectTypesQuery,
-} from '../../../api/api';
-import { combineQueries, MAX_PAGE_SIZE } from '../combineQueries';
+import { api, useGetClientQuery, useGetCompanyQuery, useGetPropertyQuery } from '../../../api/api';
+import { useFullList } from '../../../api/useFullList';
+import { combineQueries } from '../combineQueries';
 
 /**
  * Loads everything that the editor's initial values depend on, as one query for `QueryView`.
@@ -20,8 +15,8 @@ export function useEditorData(sourceQuery, { clientId: initialClientId, property
   const query = combineQueries({
     source: sourceQuery,
     company: useGetCompanyQuery(),
-    products: useListProductsQuery({ limit: MAX_PAGE_SIZE }),
-    projectTypes: useListProjectTypesQuery({ limit: MAX_PAGE_SIZE }),
+    products: useFullList(api.endpoints.listProducts),
+    projectTypes: useFullList(api.endpoints.listProjectTypes),
     client: useGetClientQuery(clientId ? { id: clientId } : skipToken),
     property: propertyQuery,
   });

@@ -5,7 +5,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, useEffectEvent } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useListDesignsQuery } from '../../../api/api';
+import { api } from '../../../api/api';
+import { useFullList } from '../../../api/useFullList';
 import { useMediaUrl } from '../../../api/useMediaUrl';
 import {
   createThemedStyles,
@@ -18,7 +19,6 @@ import {
 } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
 import { formatDesignTitle } from '../../designs/describeDesign';
-import { MAX_PAGE_SIZE } from '../../documents/combineQueries';
 
 function SelectionMark({ isSelected }) {
   const { colors } = useTheme();
@@ -37,7 +37,7 @@ export function DesignsField({ control }) {
   const { designId: incomingId } = useRoute().params ?? {};
   const [clientId, propertyId] = useWatch({ control, name: ['clientId', 'propertyId'] });
   const { field, fieldState } = useController({ control, name: 'designIds' });
-  const query = useListDesignsQuery(clientId ? { clientId, limit: MAX_PAGE_SIZE } : skipToken);
+  const query = useFullList(api.endpoints.listDesigns, clientId ? { clientId } : skipToken);
   const clientDesigns = query.currentData?.items ?? [];
 
   const attachIncomingDesign = useEffectEvent(() => {

@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 import { api } from '../../../api/api';
-import { MAX_PAGE_SIZE } from '../../documents/combineQueries';
 import { useRequest } from '../../documents/hooks/useRequest';
 
 const OPEN_STAGES = ['new', 'contacted', 'estimate_sent'];
@@ -24,9 +23,9 @@ export function useOpportunityLookup(preferredId) {
 
   return async function findOpportunityId({ clientId, propertyId }) {
     const cache = opportunitiesByClientRef.current;
-    cache[clientId] ??= await runQuery(api.endpoints.listOpportunities, {
-      clientId,
-      limit: MAX_PAGE_SIZE,
+    cache[clientId] ??= await runQuery(api.endpoints.listAll, {
+      endpointName: 'listOpportunities',
+      args: { clientId },
     });
     return selectOpportunity(cache[clientId].items, { propertyId, preferredId })?.id ?? null;
   };

@@ -1,9 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useWatch } from 'react-hook-form';
-import { useListJobsQuery } from '../../../api/api';
+import { api } from '../../../api/api';
+import { useFullList } from '../../../api/useFullList';
 import { useTimeZone } from '../../../app/useProfile';
 import { FormSelectField } from '../../../design-system';
-import { MAX_PAGE_SIZE } from '../../documents/combineQueries';
 import { formatJobStart } from '../../jobs/jobTimes';
 import { JOB_TYPES } from '../../jobs/jobTypes';
 
@@ -11,9 +11,7 @@ import { JOB_TYPES } from '../../jobs/jobTypes';
 export function JobField({ control }) {
   const timeZone = useTimeZone();
   const clientId = useWatch({ control, name: 'clientId' });
-  const { currentData } = useListJobsQuery(
-    clientId ? { clientId, limit: MAX_PAGE_SIZE } : skipToken,
-  );
+  const { currentData } = useFullList(api.endpoints.listJobs, clientId ? { clientId } : skipToken);
   if (!currentData?.items.length) return null;
 
   const jobOptions = currentData.items.map((job) => ({

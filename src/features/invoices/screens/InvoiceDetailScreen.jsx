@@ -1,14 +1,15 @@
-import { useGetInvoiceQuery, useListInvoicePaymentsQuery } from '../../../api/api';
+import { api, useGetInvoiceQuery } from '../../../api/api';
+import { useFullList } from '../../../api/useFullList';
 import { QueryView } from '../../../api/QueryView';
 import { Screen, ScreenHeader } from '../../../design-system';
-import { combineQueries, MAX_PAGE_SIZE } from '../../documents/combineQueries';
+import { combineQueries } from '../../documents/combineQueries';
 import { InvoiceDetail } from '../components/InvoiceDetail';
 
 export function InvoiceDetailScreen({ navigation, route }) {
   const { invoiceId } = route.params;
   const query = combineQueries({
     invoice: useGetInvoiceQuery({ id: invoiceId }),
-    payments: useListInvoicePaymentsQuery({ id: invoiceId, limit: MAX_PAGE_SIZE }),
+    payments: useFullList(api.endpoints.listInvoicePayments, { id: invoiceId }),
   });
   const loadedInvoice = query.currentData?.invoice;
 

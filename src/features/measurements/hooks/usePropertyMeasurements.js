@@ -1,8 +1,6 @@
-import { useListMeasurementsQuery } from '../../../api/api';
+import { api } from '../../../api/api';
+import { useFullList } from '../../../api/useFullList';
 
-const MAX_PAGE_SIZE = 200;
-
-/** A property has few measurements, so they are read as one page. */
 export function usePropertyMeasurements(propertyId) {
-  return useListMeasurementsQuery({ propertyId, limit: MAX_PAGE_SIZE });
+  return useFullList(api.endpoints.listMeasurements, { propertyId });
 }

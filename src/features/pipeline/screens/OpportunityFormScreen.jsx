@@ -2,11 +2,12 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import {
+  api,
   useGetOpportunityQuery,
   useListEstimatesQuery,
-  useListUsersQuery,
   useUpdateOpportunityMutation,
 } from '../../../api/api';
+import { useFullList } from '../../../api/useFullList';
 import { QueryView } from '../../../api/QueryView';
 import {
   FormContent,
@@ -24,10 +25,8 @@ import { SaveFooter } from '../../clients/components/SaveFooter';
 import { LeadSourceField } from '../components/LeadSourceField';
 import { opportunitySchema, toOpportunityFormValues } from '../schemas';
 
-const MAX_PAGE_SIZE = 200;
-
 function OwnerField({ control, currentOwner }) {
-  const { data, error, isLoading, refetch } = useListUsersQuery({ limit: MAX_PAGE_SIZE });
+  const { data, error, isLoading, refetch } = useFullList(api.endpoints.listUsers);
   const members = data?.items.filter(
     (user) => user.id === currentOwner?.id || (user.active && user.role !== 'crew'),
   );

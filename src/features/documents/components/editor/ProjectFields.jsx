@@ -1,9 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useWatch } from 'react-hook-form';
-import { useListProjectsQuery } from '../../../../api/api';
+import { api } from '../../../../api/api';
+import { useFullList } from '../../../../api/useFullList';
 import { FormSelectField } from '../../../../design-system';
 import { formatPercent } from '../../../../lib/numbers';
-import { MAX_PAGE_SIZE } from '../../combineQueries';
 import { getDefaultTaxRate } from '../../documentForm';
 import { FieldRow } from '../FieldRow';
 
@@ -13,8 +13,9 @@ export function ProjectFields({ form, company, projectTypes }) {
     control,
     name: ['clientId', 'projectId', 'projectTypeId'],
   });
-  const { currentData } = useListProjectsQuery(
-    clientId ? { clientId, limit: MAX_PAGE_SIZE } : skipToken,
+  const { currentData } = useFullList(
+    api.endpoints.listProjects,
+    clientId ? { clientId } : skipToken,
   );
 
   const projectOptions = [
