@@ -7,6 +7,7 @@ export { darkTheme, lightTheme } from './theme/themes';
 export { useBottomInset } from './hooks/useBottomInset';
 export { useHaptics } from './hooks/useHaptics';
 
+export { LitHouse } from './brand/LitHouse';
 export { Logo } from './brand/Logo';
 export { NightGradient } from './brand/NightGradient';
 

@@ -6,18 +6,9 @@ import { portalTabs } from '../features/portal/routes';
 import { RoleNavigator } from './RoleNavigator';
 import { ROUTES } from './routeNames';
 
-const TABS = [
-  // In tab bar order.
-  ...portalTabs,
-  portalMessagesTab,
-  moreTab,
-];
+const TABS = [...portalTabs, portalMessagesTab, moreTab];
 
-const STACK_ROUTES = [
-  // One line per feature: the stack screens from its routes.js.
-  ...portalDocumentRoutes,
-  reportProblemRoute,
-];
+const STACK_ROUTES = [...portalDocumentRoutes, reportProblemRoute];
 
 export function ClientNavigator() {
   const initialTabName = useRoute().params?.tab === 'inbox' ? ROUTES.PortalMessages : undefined;

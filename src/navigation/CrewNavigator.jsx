@@ -4,18 +4,9 @@ import { notificationRoutes } from '../features/notifications/routes';
 import { scheduleTab, todayTab } from '../features/today/routes';
 import { RoleNavigator } from './RoleNavigator';
 
-const TABS = [
-  // In tab bar order.
-  todayTab,
-  scheduleTab,
-  moreTab,
-];
+const TABS = [todayTab, scheduleTab, moreTab];
 
-const STACK_ROUTES = [
-  // One line per feature: the stack screens from its routes.js.
-  ...notificationRoutes,
-  ...fieldRoutes,
-];
+const STACK_ROUTES = [...notificationRoutes, ...fieldRoutes];
 
 export function CrewNavigator() {
   return <RoleNavigator tabs={TABS} routes={STACK_ROUTES} />;

@@ -22,17 +22,9 @@ import { settingsRoutes } from '../features/settings/routes';
 import { videoRoutes } from '../features/video/routes';
 import { RoleNavigator } from './RoleNavigator';
 
-const TABS = [
-  // In tab bar order.
-  dashboardTab,
-  clientsTab,
-  pipelineTab,
-  calendarTab,
-  moreTab,
-];
+const TABS = [dashboardTab, clientsTab, pipelineTab, calendarTab, moreTab];
 
 const STACK_ROUTES = [
-  // One line per feature: the stack screens from its routes.js.
   ...dashboardRoutes,
   ...pipelineRoutes,
   ...measurementRoutes,

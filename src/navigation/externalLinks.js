@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
-import { showToast } from '../../design-system';
-import { formatPhone, normalizePhone } from '../../lib/phone';
+import { showToast } from '../design-system';
+import { formatPhone, normalizePhone } from '../lib/phone';
 
 /** Opens `url` in another app. `failureMessage` is shown when no app handles its scheme. */
 export async function openExternalUrl(url, failureMessage) {
@@ -11,20 +11,20 @@ export async function openExternalUrl(url, failureMessage) {
   }
 }
 
-export function callClient({ phone }) {
+export function callContact({ phone }) {
   return openExternalUrl(
     `tel:${normalizePhone(phone)}`,
     `This device can't call ${formatPhone(phone)}.`,
   );
 }
 
-export function textClient({ phone }) {
+export function textContact({ phone }) {
   return openExternalUrl(
     `sms:${normalizePhone(phone)}`,
     `This device can't text ${formatPhone(phone)}.`,
   );
 }
 
-export function emailClient({ email }) {
+export function emailContact({ email }) {
   return openExternalUrl(`mailto:${email}`, `Set up a mail app to write to ${email}.`);
 }

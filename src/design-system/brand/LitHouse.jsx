@@ -9,7 +9,7 @@ import Svg, {
   Rect,
   Stop,
 } from 'react-native-svg';
-import { useTheme } from '../../../design-system';
+import { useTheme } from '../theme/ThemeContext';
 
 // The scene is wider than any phone and is cropped at the sides, so it also fills a browser.
 const VIEW_BOX = '-600 0 1560 170';

@@ -15,7 +15,6 @@ const MENU_GROUPS = [
     title: 'Sales',
     roles: ['admin', 'staff'],
     rows: [
-      // Tools and documents, in the order of a job.
       {
         title: 'Design Studio',
         subtitle: 'A lit mockup from one photo',
@@ -58,7 +57,6 @@ const MENU_GROUPS = [
     title: 'Company',
     roles: ['admin', 'staff'],
     rows: [
-      // Set-up and administration.
       {
         title: 'Settings',
         subtitle: 'Company, prices, tax and staff',

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { openExternalUrl } from '../clients/contactActions';
+import { openExternalUrl } from '../../navigation/externalLinks';
 import { hasCoordinates } from './coordinates';
 
 /** Routes to the pin, or else to the address, in the maps app of `platform` (a `Platform.OS`). */

@@ -1,8 +1,14 @@
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle } from 'react-native-svg';
-import { createThemedStyles, Logo, NightGradient, Text, useTheme } from '../../../design-system';
-import { LitHouse } from './LitHouse';
+import {
+  createThemedStyles,
+  LitHouse,
+  Logo,
+  NightGradient,
+  Text,
+  useTheme,
+} from '../../../design-system';
 
 const MIN_TALL_WINDOW_HEIGHT = 760;
 

@@ -11,16 +11,16 @@ import {
   Text,
   useTheme,
 } from '../../../design-system';
+import { callContact, textContact } from '../../../navigation/externalLinks';
 import { ROUTES } from '../../../navigation/routeNames';
 import { describeAddresses, describeContact } from '../clientSummary';
-import { callClient, textClient } from '../contactActions';
 import { ClientPicture } from './ClientPicture';
 
 function createSwipeActions(client) {
   if (!client.phone) return [];
   return [
-    { label: 'Call', icon: Phone, tone: 'success', onPress: () => callClient(client) },
-    { label: 'Text', icon: MessageSquare, tone: 'info', onPress: () => textClient(client) },
+    { label: 'Call', icon: Phone, tone: 'success', onPress: () => callContact(client) },
+    { label: 'Text', icon: MessageSquare, tone: 'info', onPress: () => textContact(client) },
   ];
 }
 

@@ -3,7 +3,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import { View } from 'react-native';
 import { createThemedStyles, QuickAction } from '../../../design-system';
-import { callClient, emailClient, textClient } from '../contactActions';
+import { callContact, emailContact, textContact } from '../../../navigation/externalLinks';
 
 /** Call, Text and Email, followed by the further QuickActions in `children`. */
 export function ContactActionRow({ client, children }) {
@@ -15,21 +15,21 @@ export function ContactActionRow({ client, children }) {
         label="Call"
         tone="success"
         disabled={!client.phone}
-        onPress={() => callClient(client)}
+        onPress={() => callContact(client)}
       />
       <QuickAction
         icon={MessageSquare}
         label="Text"
         tone="info"
         disabled={!client.phone}
-        onPress={() => textClient(client)}
+        onPress={() => textContact(client)}
       />
       <QuickAction
         icon={Mail}
         label="Email"
         tone="warning"
         disabled={!client.email}
-        onPress={() => emailClient(client)}
+        onPress={() => emailContact(client)}
       />
       {children}
     </View>

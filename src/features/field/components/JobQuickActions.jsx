@@ -9,9 +9,9 @@ import { View } from 'react-native';
 import { useAdapters } from '../../../adapters/AdaptersContext';
 import { showErrorToast } from '../../../api/showErrorToast';
 import { createThemedStyles, FormTextField, QuickAction, showToast } from '../../../design-system';
+import { callContact } from '../../../navigation/externalLinks';
 import { useQueue } from '../../../offline/QueueProvider';
 import { QuickAddSheet } from '../../clients/components/QuickAddSheet';
-import { callClient } from '../../clients/contactActions';
 import { PhotoSourceSheet } from '../../properties/components/PhotoSourceSheet';
 import { openDirections } from '../../properties/directions';
 import { jobNoteSchema } from '../schemas';
@@ -91,7 +91,7 @@ export function JobQuickActions({ job }) {
         label="Call"
         tone="success"
         disabled={!job.client.phone}
-        onPress={() => callClient(job.client)}
+        onPress={() => callContact(job.client)}
       />
       <AddPhotoAction job={job} />
       <AddNoteAction job={job} />

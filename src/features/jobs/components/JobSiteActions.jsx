@@ -2,7 +2,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import { View } from 'react-native';
 import { Button, createThemedStyles } from '../../../design-system';
-import { callClient } from '../../clients/contactActions';
+import { callContact } from '../../../navigation/externalLinks';
 import { openDirections } from '../../properties/directions';
 
 /** Navigate and Call, sized for gloved hands. */
@@ -24,7 +24,7 @@ export function JobSiteActions({ job: { client, property } }) {
         size="large"
         variant="secondary"
         disabled={!client.phone}
-        onPress={() => callClient(client)}
+        onPress={() => callContact(client)}
         style={styles.call}
       />
     </View>

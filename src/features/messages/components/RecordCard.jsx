@@ -16,7 +16,7 @@ import {
   useTheme,
 } from '../../../design-system';
 import { formatCurrency } from '../../../lib/money';
-import { openExternalUrl } from '../../clients/contactActions';
+import { openExternalUrl } from '../../../navigation/externalLinks';
 import { getEstimateStatus, getInvoiceStatus, isInvoiceUnpaid } from '../../documents/statuses';
 import { getProposalStatus, isAwaitingSignature } from '../../portal/clientStatuses';
 import { ATTACHMENT_WIDTH } from './Bubble';

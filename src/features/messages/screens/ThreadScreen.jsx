@@ -4,8 +4,8 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useMemo } from 'react';
 import { useGetClientQuery } from '../../../api/api';
 import { IconButton, Notice, Screen, ScreenHeader } from '../../../design-system';
+import { callContact } from '../../../navigation/externalLinks';
 import { ROUTES } from '../../../navigation/routeNames';
-import { callClient } from '../../clients/contactActions';
 import { Conversation } from '../components/Conversation';
 import { OfficeAttachSheet } from '../components/OfficeAttachSheet';
 import { createOfficeThread } from '../threads';
@@ -30,7 +30,7 @@ export function ThreadScreen({ navigation, route }) {
         actions={
           <>
             {client?.phone && (
-              <IconButton icon={Phone} label="Call" onPress={() => callClient(client)} />
+              <IconButton icon={Phone} label="Call" onPress={() => callContact(client)} />
             )}
             <IconButton
               icon={UserRound}

@@ -3,11 +3,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import { MenuGroup, MenuRow, Section } from '../../../design-system';
 import { formatPhone } from '../../../lib/phone';
-import {
-  callClient as callCompany,
-  emailClient as emailCompany,
-  textClient as textCompany,
-} from '../../clients/contactActions';
+import { callContact, emailContact, textContact } from '../../../navigation/externalLinks';
 
 /** `children` are rows above the company's phone and email. Renders nothing if it has no row. */
 export function ContactSection({ company, children }) {
@@ -22,7 +18,7 @@ export function ContactSection({ company, children }) {
             icon={Phone}
             title="Call us"
             subtitle={formatPhone(phone)}
-            onPress={() => callCompany(company)}
+            onPress={() => callContact(company)}
           />
         )}
         {phone && (
@@ -30,7 +26,7 @@ export function ContactSection({ company, children }) {
             icon={MessageSquare}
             title="Text us"
             subtitle={formatPhone(phone)}
-            onPress={() => textCompany(company)}
+            onPress={() => textContact(company)}
           />
         )}
         {email && (
@@ -38,7 +34,7 @@ export function ContactSection({ company, children }) {
             icon={Mail}
             title="Email us"
             subtitle={email}
-            onPress={() => emailCompany(company)}
+            onPress={() => emailContact(company)}
           />
         )}
       </MenuGroup>

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useMediaUrl } from '../../../api/useMediaUrl';
-import { NightGradient } from '../../../design-system';
-import { LitHouse } from '../../auth/components/LitHouse';
+import { LitHouse, NightGradient } from '../../../design-system';
 
 // The share of a photo's overflow that is cropped from its top. Below half favors the roofline.
 const TOP_CROP_RATIO = 0.46;
