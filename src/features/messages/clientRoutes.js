@@ -1,8 +1,14 @@
 // Separate from routes.js so that the browser portal imports no staff screen.
+import { createLazyScreen } from '../../navigation/createLazyScreen';
 import { ROUTES } from '../../navigation/routeNames';
 import { MessagesTabIcon } from './components/MessagesTabIcon';
-import { PortalMessagesScreen } from './screens/PortalMessagesScreen';
-import { ReportProblemScreen } from './screens/ReportProblemScreen';
+
+const PortalMessagesScreen = createLazyScreen(
+  async () => (await import('./screens/PortalMessagesScreen')).PortalMessagesScreen,
+);
+const ReportProblemScreen = createLazyScreen(
+  async () => (await import('./screens/ReportProblemScreen')).ReportProblemScreen,
+);
 
 export const portalMessagesTab = {
   name: ROUTES.PortalMessages,

@@ -77,7 +77,7 @@ describe('the push service', () => {
 
     await emitPress(adapters.push);
 
-    expect(screen.getByText('Is Friday good?')).toBeOnTheScreen();
+    expect(await screen.findByText('Is Friday good?')).toBeOnTheScreen();
   });
 
   it('is not fed a message whose thread is on screen', async () => {
