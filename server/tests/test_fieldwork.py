@@ -162,3 +162,22 @@ def test_photo_of_another_job_cannot_be_shared(company, job):
     other_photo = add_job_photo(company.crew, create_assigned_job(company))
 
     assert share_photos(company.staff, job, [other_photo]).status_code == 422
+
+
+def test_portal_lists_only_shared_photos(company, job):
+    shared_photo, _ = add_job_photo(company.crew, job), add_job_photo(company.crew, job)
+    share_photos(company.staff, job, [shared_photo]).raise_for_status()
+
+    home = company.sign_in_client(job["clientId"]).get("/portal/home")
+
+    assert [media["key"] for media in home["sharedPhotos"]] == [shared_photo["media"]["key"]]
+
+
+def test_mark_done_notifies_the_office(company, job):
+    staff = company.staff
+
+    mark_done(company.crew, job)
+
+    [notification] = [item for item in staff.list("/notifications") if item["kind"] == "job_done"]
+    assert notification["title"] == "Install for Sample Homeowner is done"
+    assert notification["recordId"] == job["id"]

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.demo.card_account import connect_card_account
+from dev.demo.fieldwork import load_fieldwork
 from dev.demo.households import HOUSEHOLDS
 from dev.demo.inventory import load_inventory_items, load_stock
 from dev.demo.messages import load_messages
@@ -94,5 +95,6 @@ def load_demo_company(runtime: Runtime) -> None:
     load_timeline(runtime, admin.company_id, office.id)
     load_stock(runtime, admin.company_id, office.id, crew.id)
     load_schedule(runtime, admin.company_id, office.id, crew.id)
+    load_fieldwork(runtime, admin.company_id, crew.id)
     # Last, because it discards the notification tasks that the other loaders queue.
     load_messages(runtime, admin.company_id, office.id)

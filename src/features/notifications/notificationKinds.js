@@ -1,5 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Eye from 'lucide-react-native/icons/eye';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
@@ -28,6 +29,7 @@ const KINDS = {
   },
   payment_received: { icon: HandCoins, tone: 'success', ...INVOICE },
   refund_failed: { icon: HandCoins, tone: 'danger', ...INVOICE },
+  job_done: { icon: CircleCheck, tone: 'success', ...JOB },
   schedule_changed: { icon: CalendarClock, tone: 'info', ...JOB },
   // Its reader can no longer open the job.
   job_removed: { icon: CalendarX, tone: 'neutral' },

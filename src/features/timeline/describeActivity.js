@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Eye from 'lucide-react-native/icons/eye';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
@@ -72,6 +73,8 @@ const DESCRIBERS = {
     describeBooking(details, timeZone, 'unscheduled', { tone: 'neutral' }),
   job_cancelled: (details, timeZone) =>
     describeBooking(details, timeZone, 'cancelled', { icon: Ban, tone: 'danger' }),
+  job_done: (details, timeZone) =>
+    describeBooking(details, timeZone, 'done', { icon: CircleCheck, tone: 'success' }),
   stage_changed: describeStageChange,
   estimate_sent: (details) => describeEstimate(details, 'sent', { icon: Send, tone: 'info' }),
   estimate_viewed: (details) => describeEstimate(details, 'viewed', { icon: Eye, tone: 'primary' }),

@@ -15,8 +15,10 @@ from eavelight.fieldwork.models import JobCompletion, JobNote, JobPhoto, TimeEnt
 from eavelight.fieldwork.schemas import CrewJobOut, JobWorkOut
 from eavelight.jobs.models import Job, JobStatus
 from eavelight.jobs.route_order import build_route_sort_key
+from eavelight.media.models import Media
 
 SCHEDULE_DAY_COUNT = 14
+MAX_PORTAL_PHOTO_COUNT = 60
 
 
 def load_by_job(
@@ -72,3 +74,13 @@ def list_crew_jobs(session: Session, user: User) -> list[CrewJobOut]:
     ).all()
     work_by_job = load_work(session, user, [job.id for job in jobs])
     return [CrewJobOut.model_validate({"job": job, "work": work_by_job[job.id]}) for job in jobs]
+
+
+def list_shared_media(session: Session, client_id: UUID) -> Sequence[Media]:
+    return session.scalars(
+        select(Media)
+        .join(JobPhoto, JobPhoto.media_id == Media.id)
+        .where(Media.client_id == client_id, JobPhoto.shared_at.is_not(None))
+        .order_by(JobPhoto.recorded_at.desc())
+        .limit(MAX_PORTAL_PHOTO_COUNT)
+    ).all()

@@ -140,5 +140,10 @@ def notify_of_activity(runtime: Runtime, session: Session, activity_id: UUID) ->
         notify_users(session, office_ids, describe_payment(activity, client), email=is_online)
     elif activity.kind == ActivityKind.REFUND_FAILED:
         notify_users(session, office_ids, describe_failed_refund(activity, client), email=True)
+    elif activity.kind == ActivityKind.JOB_DONE:
+        job = session.get_one(Job, activity.record_id)
+        time_zone = get_company(session).time_zone
+        content = describe_job(job, NotificationKind.JOB_DONE, "is done", time_zone)
+        notify_users(session, office_ids, content, email=False)
     else:
         notify_schedule_change(session, activity, office_ids)

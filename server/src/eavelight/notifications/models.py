@@ -20,6 +20,7 @@ class NotificationKind(StrEnum):
     PAYMENT_RECEIVED = "payment_received"
     REFUND_FAILED = "refund_failed"
     SCHEDULE_CHANGED = "schedule_changed"
+    JOB_DONE = "job_done"
     JOB_REMOVED = "job_removed"
     MAIL_FAILED = "mail_failed"
 

@@ -7,6 +7,7 @@ from eavelight.companies.service import get_company
 from eavelight.core.clock import get_now
 from eavelight.core.errors import ForbiddenError
 from eavelight.estimates.models import AWAITING_STATUSES, Estimate, EstimateStatus
+from eavelight.fieldwork.queries import list_shared_media
 from eavelight.invoices.models import Invoice
 from eavelight.invoices.queries import IS_UNPAID
 from eavelight.jobs.models import Job, JobStatus
@@ -58,6 +59,7 @@ def get_home(context: ClientContext) -> PortalHomeOut:
             "unsigned_proposals": session.scalars(unsigned_proposals).all(),
             "uninvoiced_deposits": session.scalars(uninvoiced_deposits).all(),
             "unpaid_invoices": session.scalars(unpaid_invoices).all(),
+            "shared_photos": list_shared_media(session, context.client_id),
             "next_visit": find_next_visit(context),
         }
     )

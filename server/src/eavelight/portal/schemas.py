@@ -66,3 +66,4 @@ class PortalHomeOut(Schema):
     )
     unpaid_invoices: list[PortalInvoiceSummaryOut]
     next_visit: PortalVisitOut | None
+    shared_photos: list[MediaOut] = Field(description="The latest job photos, newest first.")

@@ -1,3 +1,4 @@
+import { JobWork } from '../../field/office/JobWork';
 import { JobDocuments } from './JobDocuments';
 import { JobHero } from './JobHero';
 import { JobNotes } from './JobNotes';
@@ -7,6 +8,7 @@ import { JobVisit } from './JobVisit';
 /** The Job screen from top to bottom. Each component takes `{ job, isOffice }`. */
 export const JOB_SECTIONS = [
   { key: 'hero', Component: JobHero },
+  { key: 'work', Component: JobWork, isOfficeOnly: true },
   { key: 'visit', Component: JobVisit },
   { key: 'notes', Component: JobNotes },
   { key: 'site', Component: JobSite },

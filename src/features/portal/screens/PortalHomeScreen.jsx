@@ -9,6 +9,7 @@ import { PendingActions } from '../components/PendingActions';
 import { PortalHero } from '../components/PortalHero';
 import { PortalPage } from '../components/PortalPage';
 import { PortalQueryView } from '../components/PortalQueryView';
+import { SharedPhotos } from '../components/SharedPhotos';
 import { useDocumentTitle } from '../hooks/useDocumentTitle';
 
 export function PortalHomeScreen() {
@@ -38,6 +39,7 @@ export function PortalHomeScreen() {
         >
           <PendingActions home={home} />
           <NextVisit visit={home.nextVisit} timeZone={home.company.timeZone} />
+          <SharedPhotos photos={home.sharedPhotos} />
           <ApprovedDesigns designs={home.approvedDesigns} />
         </PortalPage>
       )}
