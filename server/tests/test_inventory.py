@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.fieldwork import create_assigned_job
 from tests.support.inventory import Stockroom
 from tests.support.records import create_approved_estimate, create_estimate, create_item
 from tests.support.schedule import create_crew, create_job
@@ -110,6 +111,15 @@ def test_usage_on_a_reassigned_job_is_kept_and_flagged(company, stockroom, job):
     usage = stockroom.log_usage(3, job, company.crew).json()
 
     assert (usage["qty"], usage["isJobChanged"], usage["needsReview"]) == (3, True, True)
+
+
+def test_crew_stock_has_the_usages_of_scheduled_jobs_only(company, stockroom):
+    scheduled_usage = stockroom.log_usage(1, create_assigned_job(company)).json()
+    stockroom.log_usage(1, create_job(company.admin))
+
+    usages = company.crew.get("/inventory/crew-stock")["usages"]
+
+    assert [usage["id"] for usage in usages] == [scheduled_usage["id"]]
 
 
 def test_history_hides_unassigned_jobs_from_crew(company, stockroom):

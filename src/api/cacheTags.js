@@ -40,10 +40,11 @@ const ENTITY_TAGS = {
       'search',
     ],
   },
-  measurement: { tag: 'measurements', dependents: ['properties'] },
+  measurement: { tag: 'measurements', dependents: ['installations', 'properties'] },
   design: {
     tag: 'designs',
     dependents: [
+      'installations',
       'properties',
       'clients',
       'opportunities',
@@ -63,6 +64,8 @@ const ENTITY_TAGS = {
   estimate: {
     tag: 'estimates',
     dependents: [
+      'installations',
+      'inventory',
       'clients',
       'projects',
       'opportunities',
@@ -106,6 +109,7 @@ const ENTITY_TAGS = {
   thread: { tag: 'messages', dependents: ['notifications'] },
   notification: { tag: 'notifications', dependents: [] },
   notificationsRead: { tag: 'notifications', dependents: [] },
+  installation: { tag: 'installations', dependents: [] },
   inventory: { tag: 'inventory', dependents: ['products', 'dashboard'] },
   note: { tag: 'timeline', dependents: [] },
   crew: { tag: 'crews', dependents: ['jobs', 'timeline'] },
@@ -113,7 +117,16 @@ const ENTITY_TAGS = {
   fieldwork: { tag: 'fieldwork', dependents: ['portal'] },
   job: {
     tag: 'jobs',
-    dependents: ['fieldwork', 'estimates', 'invoices', 'dashboard', 'portal', 'timeline'],
+    dependents: [
+      'installations',
+      'inventory',
+      'fieldwork',
+      'estimates',
+      'invoices',
+      'dashboard',
+      'portal',
+      'timeline',
+    ],
   },
   seasonPlan: { tag: 'seasonPlans', dependents: ['jobs', 'fieldwork', 'dashboard', 'timeline'] },
 };

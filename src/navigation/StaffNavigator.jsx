@@ -5,6 +5,8 @@ import { crewSettingsRoutes } from '../features/crews/routes';
 import { dashboardRoutes, dashboardTab } from '../features/dashboard/routes';
 import { designRoutes } from '../features/designs/routes';
 import { estimateRoutes } from '../features/estimates/routes';
+import { installationRoutes } from '../features/installations/routes';
+import { inventoryRoutes } from '../features/inventory/routes';
 import { invoiceRoutes } from '../features/invoices/routes';
 import { jobRoutes } from '../features/jobs/routes';
 import { measurementRoutes } from '../features/measurements/routes';
@@ -20,6 +22,7 @@ import { crewRouteRoutes } from '../features/routes/routes';
 import { searchRoutes } from '../features/search/routes';
 import { settingsRoutes } from '../features/settings/routes';
 import { videoRoutes } from '../features/video/routes';
+import { timesheetRoutes } from '../features/timesheets/routes';
 import { RoleNavigator } from './RoleNavigator';
 
 const TABS = [dashboardTab, clientsTab, pipelineTab, calendarTab, moreTab];
@@ -34,6 +37,9 @@ const STACK_ROUTES = [
   cardAccountRoute,
   pdfRoute,
   ...searchRoutes,
+  ...inventoryRoutes,
+  ...installationRoutes,
+  ...timesheetRoutes,
   ...messageRoutes,
   ...notificationRoutes,
   ...clientRoutes,

@@ -62,6 +62,26 @@ export const ROUTES = Object.freeze({
   Notifications: 'Notifications',
   Sync: 'Sync',
 
+  // Inventory
+  Inventory: 'Inventory', // { filter?: 'low' }; a tab for crews
+  InventoryItem: 'InventoryItem', // { itemId }
+  InventoryItemForm: 'InventoryItemForm', // { item? }
+  // { kind: 'receipt' | 'transfer' | 'adjustment', itemId?, locationId? }
+  StockMovement: 'StockMovement',
+  UsageReview: 'UsageReview',
+
+  // Installation records
+  Installation: 'Installation', // { propertyId, address }
+  CrewInstallation: 'CrewInstallation', // { job }
+  LoadList: 'LoadList',
+
+  // Timesheets
+  Timesheets: 'Timesheets',
+  WeekEntries: 'WeekEntries', // { weekStart, title, userId?, jobId? }
+  TimeReview: 'TimeReview',
+  TimeEntry: 'TimeEntry', // { entryId }
+  TimeCorrection: 'TimeCorrection', // { entry }
+
   // Settings
   Settings: 'Settings',
   CompanyProfile: 'CompanyProfile',

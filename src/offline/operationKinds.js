@@ -1,7 +1,9 @@
 import Camera from 'lucide-react-native/icons/camera';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Package from 'lucide-react-native/icons/package';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 
 /** The fields that the server's `FieldRecordCreate` reads. The id makes a replay harmless. */
@@ -59,6 +61,28 @@ export const OPERATION_KINDS = {
     lane: 'records',
     entityType: 'fieldwork',
     buildRequest: (operation) => ({ url: '/job-notes', body: getEventFields(operation) }),
+  },
+  // payload: { item: { id, name, unit }, location: { id, name }, qty }
+  logUsage: {
+    label: 'Materials used',
+    icon: Package,
+    lane: 'records',
+    entityType: 'inventory',
+    buildRequest: ({ payload: { item, location, qty }, ...operation }) => ({
+      url: '/inventory/usages',
+      body: { ...getEventFields(operation), itemId: item.id, locationId: location.id, qty },
+    }),
+  },
+  // payload: { propertyId, changes }
+  editInstallation: {
+    label: 'Site details',
+    icon: ClipboardList,
+    lane: 'records',
+    entityType: 'installation',
+    buildRequest: ({ payload, ...operation }) => ({
+      url: '/installation-edits',
+      body: { ...getEventFields(operation), ...payload.changes },
+    }),
   },
   addPhoto: {
     label: 'Photo',

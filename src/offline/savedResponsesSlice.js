@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { api } from '../api/api';
 
 /** The query endpoints whose responses are stored on the device. Read them with `useSavedQuery`. */
-export const SAVED_ENDPOINTS = ['getCrewSchedule'];
+export const SAVED_ENDPOINTS = ['getCrewSchedule', 'getCrewInstallations', 'getCrewStock'];
 
 const RETENTION_MS = 14 * 24 * 60 * 60 * 1000;
 

@@ -8,12 +8,14 @@ from sqlalchemy.orm import Session
 from dev.demo.card_account import connect_card_account
 from dev.demo.fieldwork import load_fieldwork
 from dev.demo.households import HOUSEHOLDS
+from dev.demo.installations import load_installations
 from dev.demo.inventory import load_inventory_items, load_stock
 from dev.demo.messages import load_messages
 from dev.demo.pipeline import load_pipeline_details
 from dev.demo.sales import load_household
 from dev.demo.schedule import load_schedule
 from dev.demo.timeline import load_timeline
+from dev.demo.timesheets import load_timesheets
 from eavelight.accounts.models import Role, User
 from eavelight.accounts.schemas import UserCreate
 from eavelight.accounts.service import create_member
@@ -96,5 +98,7 @@ def load_demo_company(runtime: Runtime) -> None:
     load_stock(runtime, admin.company_id, office.id, crew.id)
     load_schedule(runtime, admin.company_id, office.id, crew.id)
     load_fieldwork(runtime, admin.company_id, crew.id)
+    load_timesheets(runtime, admin.company_id, crew.id)
+    load_installations(runtime, admin.company_id, crew.id)
     # Last, because it discards the notification tasks that the other loaders queue.
     load_messages(runtime, admin.company_id, office.id)

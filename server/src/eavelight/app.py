@@ -25,6 +25,7 @@ from eavelight.estimates.design_router import router as estimate_designs_router
 from eavelight.estimates.router import router as estimates_router
 from eavelight.fieldwork.router import router as fieldwork_router
 from eavelight.fieldwork.router import time_entry_router
+from eavelight.installations.router import router as installations_router
 from eavelight.inventory.router import router as inventory_router
 from eavelight.invoices.router import router as invoices_router
 from eavelight.jobs.router import router as jobs_router
@@ -53,6 +54,7 @@ from eavelight.scheduling.crew_router import router as crews_router
 from eavelight.scheduling.router import router as schedule_router
 from eavelight.search.router import router as search_router
 from eavelight.timeline.router import router as timeline_router
+from eavelight.timesheets.router import router as timesheets_router
 
 health_router = APIRouter()
 
@@ -100,6 +102,8 @@ ROUTERS = [
     notifications_router,
     portal_designs_router,
     inventory_router,
+    installations_router,
+    timesheets_router,
     dashboard_router,
     search_router,
     timeline_router,

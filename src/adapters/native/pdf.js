@@ -17,8 +17,8 @@ async function downloadFile({ url, headers, fileName }) {
   return { uri: `file://${path}`, fileName };
 }
 
-async function shareFile({ uri }) {
-  await Share.open({ url: uri, type: 'application/pdf', failOnCancel: false });
+async function shareFile({ uri, type = 'application/pdf' }) {
+  await Share.open({ url: uri, type, failOnCancel: false });
 }
 
 export const pdf = { downloadFile, shareFile, Viewer: NativePdfViewer };

@@ -1,6 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import Hammer from 'lucide-react-native/icons/hammer';
+import Package from 'lucide-react-native/icons/package';
 import Signature from 'lucide-react-native/icons/signature';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { ROUTES } from '../../navigation/routeNames';
@@ -44,6 +47,28 @@ const ATTENTION_ITEMS = [
     icon: CalendarClock,
     tone: 'info',
     route: ROUTES.Unscheduled,
+  },
+  {
+    title: 'Clock-ins to review',
+    countField: 'timeReviewCount',
+    icon: ClockAlert,
+    tone: 'warning',
+    route: ROUTES.TimeReview,
+  },
+  {
+    title: 'Low stock',
+    countField: 'lowStockCount',
+    icon: Package,
+    tone: 'warning',
+    route: ROUTES.Inventory,
+    params: { filter: 'low' },
+  },
+  {
+    title: 'Materials to review',
+    countField: 'usageReviewCount',
+    icon: Hammer,
+    tone: 'warning',
+    route: ROUTES.UsageReview,
   },
 ];
 

@@ -10,6 +10,7 @@ const CUSTOM_ITEM = {
   selected: false,
   lightType: null,
   designId: null,
+  inventoryItemId: null,
 };
 
 export function createLineItem(fields) {
@@ -43,8 +44,8 @@ function isSameLine(item, other) {
 }
 
 /** A line copies its product, so later price book edits do not change saved documents. */
-export function getProductFields({ name, unit, unitPrice, taxable, lightType }) {
-  return { description: name, unit, unitPrice, taxable, lightType };
+export function getProductFields({ name, unit, unitPrice, taxable, lightType, inventoryItemId }) {
+  return { description: name, unit, unitPrice, taxable, lightType, inventoryItemId };
 }
 
 export function findFootageProduct(products, lightType) {

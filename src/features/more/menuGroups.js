@@ -1,4 +1,6 @@
+import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
+import Package from 'lucide-react-native/icons/package';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Route from 'lucide-react-native/icons/route';
 import Ruler from 'lucide-react-native/icons/ruler';
@@ -50,6 +52,18 @@ const MENU_GROUPS = [
         subtitle: 'Each crew’s stops, in the best order',
         icon: Route,
         route: ROUTES.Routes,
+      },
+      {
+        title: 'Inventory',
+        subtitle: 'Stock in the warehouse and on trucks',
+        icon: Package,
+        route: ROUTES.Inventory,
+      },
+      {
+        title: 'Timesheets',
+        subtitle: 'Hours by person and job',
+        icon: Clock,
+        route: ROUTES.Timesheets,
       },
     ],
   },

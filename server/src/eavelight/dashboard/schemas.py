@@ -32,5 +32,6 @@ class DashboardOut(Schema):
     due_follow_up_count: int
     low_stock_count: int
     usage_review_count: int
+    time_review_count: int
     revenue: list[MonthlyRevenueOut]
     setup: SetupOut | None = Field(description="Null once a proposal or an invoice has been sent.")

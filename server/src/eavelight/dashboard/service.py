@@ -22,6 +22,7 @@ from eavelight.jobs.service import IS_UNSCHEDULED, match_day
 from eavelight.opportunities.models import Opportunity
 from eavelight.opportunities.service import calculate_stage_totals, match_due_follow_up
 from eavelight.payments.revenue import add_months, calculate_revenue
+from eavelight.timesheets.entries import match_awaiting_review
 
 REVENUE_MONTH_COUNT = 6
 
@@ -44,6 +45,7 @@ def calculate_figures(session: Session, today: date, time_zone: str) -> dict[str
         select_count(match_due_follow_up(today)).label("due_follow_up_count"),
         select_count(IS_LOW).label("low_stock_count"),
         select_count(Movement.needs_review.expression).label("usage_review_count"),
+        select_count(match_awaiting_review()).label("time_review_count"),
     )
     return dict(session.execute(statement).mappings().one())
 

@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 from eavelight.accounts.models import Role, User
 from eavelight.core.errors import ConflictError
 from eavelight.core.events import Event, queue_event
-from eavelight.core.records import create_not_found_error, lock_record
+from eavelight.core.records import create_not_found_error, get_record, lock_record
 from eavelight.fieldwork.models import FieldRecord, JobChange
 from eavelight.fieldwork.schemas import FieldRecordCreate
 from eavelight.jobs.models import Job, JobStatus
@@ -19,12 +19,16 @@ from eavelight.jobs.models import Job, JobStatus
 FieldRecordT = TypeVar("FieldRecordT", bound=FieldRecord)
 
 
-def lock_worked_job(session: Session, user: User, job_id: UUID) -> Job:
-    """Lock a job that `user` may record work on. Crew must be assigned to it, now or earlier."""
-    job = lock_record(session, Job, job_id)
+def get_worked_job(session: Session, user: User, job_id: UUID) -> Job:
+    """Return a job that `user` may record work on. Crew must be assigned to it, now or earlier."""
+    job = get_record(session, Job, job_id)
     if user.role == Role.CREW and user.id not in job.crew_ids + job.former_crew_ids:
         raise create_not_found_error(Job)
     return job
+
+
+def lock_worked_job(session: Session, user: User, job_id: UUID) -> Job:
+    return get_worked_job(session, user, lock_record(session, Job, job_id).id)
 
 
 def find_job_change(job: Job, user: User, body: FieldRecordCreate) -> JobChange | None:

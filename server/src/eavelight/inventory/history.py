@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session, joinedload
 
 from eavelight.accounts.models import Role, User
@@ -12,6 +12,16 @@ from eavelight.inventory.models import Movement
 from eavelight.inventory.schemas import MovementOut, MovementQuery
 from eavelight.jobs.models import Job
 from eavelight.jobs.service import get_job
+
+
+def select_movements() -> Select[Movement]:
+    return select(Movement).options(
+        joinedload(Movement.item),
+        joinedload(Movement.from_location),
+        joinedload(Movement.to_location),
+        joinedload(Movement.user),
+        joinedload(Movement.job).joinedload(Job.client),
+    )
 
 
 def describe_movement(movement: Movement, viewer: User) -> MovementOut:
@@ -25,16 +35,8 @@ def list_movements(session: Session, user: User, query: MovementQuery) -> Record
     if query.job_id:
         # Raises NotFoundError for a job that the user may not see.
         get_job(session, user, query.job_id)
-    statement = (
-        select(Movement)
-        .filter_by(**query.get_filters("item_id", "job_id", "needs_review"))
-        .options(
-            joinedload(Movement.item),
-            joinedload(Movement.from_location),
-            joinedload(Movement.to_location),
-            joinedload(Movement.user),
-            joinedload(Movement.job).joinedload(Job.client),
-        )
+    statement = select_movements().filter_by(
+        **query.get_filters("item_id", "job_id", "needs_review")
     )
     page = paginate(session, statement, query, [Movement.at, Movement.id], descending=True)
     movements = [describe_movement(movement, user) for movement in page.items]

@@ -8,10 +8,11 @@ from eavelight.catalog.models import InventoryItem
 from eavelight.core.idempotency import Idempotency
 from eavelight.core.pagination import Page, PageQuery
 from eavelight.core.records import get_record
-from eavelight.inventory import demand, history, items, ledger, locations
+from eavelight.inventory import crew_stock, demand, history, items, ledger, locations
 from eavelight.inventory.models import Location, Movement
 from eavelight.inventory.schemas import (
     AdjustmentCreate,
+    CrewStockOut,
     DemandOut,
     InventoryItemCreate,
     InventoryItemOut,
@@ -144,3 +145,9 @@ def review_movement(context: Admin, id: UUID) -> MovementOut:
 def get_inventory_demand(context: Office) -> DemandOut:
     """Return what the open installs of approved estimates still need."""
     return DemandOut(items=demand.calculate_demand(context.session))
+
+
+@router.get("/crew-stock")
+def get_crew_stock(context: TeamMember) -> CrewStockOut:
+    """Return the items, locations and usages that the caller's device keeps for offline use."""
+    return crew_stock.build_crew_stock(context.session, context.user)

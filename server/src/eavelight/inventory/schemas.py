@@ -149,3 +149,9 @@ class ItemDemandOut(InventoryItemSummaryOut):
 
 class DemandOut(Schema):
     items: list[ItemDemandOut]
+
+
+class CrewStockOut(Schema):
+    items: list[InventoryItemOut]
+    locations: list[LocationOut]
+    usages: list[MovementOut] = Field(description="On the caller's scheduled jobs, oldest first.")

@@ -3,6 +3,8 @@ import { QueryView } from '../../../api/QueryView';
 import { useProfile } from '../../../app/useProfile';
 import { Notice, Screen, ScreenHeader, ScrollContent, StickyFooter } from '../../../design-system';
 import { useOperations } from '../../../offline/QueueProvider';
+import { InstallationSection } from '../../installations/components/InstallationSection';
+import { MaterialsSection } from '../../inventory/components/MaterialsSection';
 import { JobDetailScreen } from '../../jobs/screens/JobDetailScreen';
 import { ClockActions } from '../components/ClockActions';
 import { RunningClock } from '../components/RunningClock';
@@ -15,7 +17,14 @@ import { PhotosSection } from '../sections/PhotosSection';
 import { SummarySection } from '../sections/SummarySection';
 
 /** In screen order. Each gets an item of the crew schedule as props: `{ job, work, syncStatus }`. */
-const SECTIONS = [SummarySection, PhotosSection, NotesSection, HoursSection];
+const SECTIONS = [
+  SummarySection,
+  InstallationSection,
+  PhotosSection,
+  MaterialsSection,
+  NotesSection,
+  HoursSection,
+];
 
 /** A job that leaves the schedule stays open, so that input in progress is not lost. */
 function useScheduleItem(items, jobId) {

@@ -21,6 +21,7 @@ import {
 import { ROUTES } from '../../../navigation/routeNames';
 import { describeContact } from '../../clients/clientSummary';
 import { PropertyDesigns } from '../../designs/components/PropertyDesigns';
+import { PropertyInstallation } from '../../installations/components/PropertyInstallation';
 import { MeasurementList } from '../../measurements/components/MeasurementList';
 import { CoverPhoto } from '../components/CoverPhoto';
 import { PropertyHeaderActions } from '../components/PropertyHeaderActions';
@@ -55,6 +56,7 @@ function PropertyContent({ property, navigation, onEdit, onRefresh }) {
         <Section title="Measurements">
           <MeasurementList propertyId={propertyId} />
         </Section>
+        <PropertyInstallation property={property} />
         <Section title="Location">
           <MenuGroup>
             {hasCoordinates(property) ? (
@@ -98,7 +100,7 @@ function PropertyContent({ property, navigation, onEdit, onRefresh }) {
 export function PropertyDetailScreen({ navigation, route }) {
   const { propertyId } = route.params;
   const query = useGetPropertyQuery({ id: propertyId });
-  const refreshQueries = useRefreshWithTags(query, ['designs', 'measurements']);
+  const refreshQueries = useRefreshWithTags(query, ['designs', 'installations', 'measurements']);
   const loadedProperty = query.currentData;
 
   function openForm() {

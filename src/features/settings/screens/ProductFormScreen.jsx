@@ -13,6 +13,7 @@ import {
 } from '../../../design-system';
 import { LIGHT_TYPES } from '../../../lib/lightTypes';
 import { formatCurrencyInput } from '../../../lib/money';
+import { FormItemField } from '../../inventory/components/FormItemField';
 import { SettingsForm } from '../components/SettingsForm';
 import { SettingsPage } from '../components/SettingsPage';
 import { productSchema } from '../schemas';
@@ -23,11 +24,12 @@ const NEW_PRODUCT_VALUES = {
   unitPrice: '',
   unit: 'each',
   lightType: null,
+  inventoryItemId: null,
   taxable: true,
 };
 
-function getDefaultValues({ name, unitPrice, unit, lightType, taxable, version }) {
-  return { name, unitPrice: formatCurrencyInput(unitPrice), unit, lightType, taxable, version };
+function getDefaultValues({ id, unitPrice, ...fields }) {
+  return { ...fields, unitPrice: formatCurrencyInput(unitPrice) };
 }
 
 export function ProductFormScreen({ route }) {
@@ -91,6 +93,13 @@ export function ProductFormScreen({ route }) {
               label="Light type"
               hint="Permanent lighting gets no takedown job."
               options={LIGHT_TYPE_OPTIONS}
+            />
+            <FormItemField
+              control={control}
+              name="inventoryItemId"
+              label="Inventory item"
+              hint="Each unit on a new estimate counts as one unit of this item."
+              clearLabel="Not tracked"
             />
             <FormSwitch
               control={control}

@@ -1,3 +1,4 @@
+import { useGetCrewStockQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
 import { useTimeZone } from '../../../app/useProfile';
 import { Screen, ScreenHeader, ScrollContent } from '../../../design-system';
@@ -6,6 +7,7 @@ import { SyncStatusButton } from '../../field/components/SyncStatusButton';
 import { useCrewSchedule } from '../../field/hooks/useCrewSchedule';
 import { useNow } from '../../field/hooks/useNow';
 import { NotificationsButton } from '../../notifications/components/NotificationsButton';
+import { LoadListRow } from '../../installations/components/LoadListRow';
 import { DayPlan } from '../components/DayPlan';
 import { SavedScheduleCaption } from '../components/SavedScheduleCaption';
 import { useStoredPictures } from '../hooks/useStoredPictures';
@@ -17,6 +19,8 @@ export function TodayScreen() {
   const query = useCrewSchedule();
   // Today is the crew's first tab, so it is mounted for the whole session.
   useStoredPictures();
+  // Stores the items before any job is opened, so that materials can be logged offline.
+  useGetCrewStockQuery();
 
   return (
     <Screen>
@@ -35,6 +39,7 @@ export function TodayScreen() {
         {(items) => (
           <ScrollContent onRefresh={query.refetch}>
             <DayPlan plan={planDay(items, now, timeZone)} />
+            {items.length > 0 && <LoadListRow />}
             <SavedScheduleCaption query={query} />
           </ScrollContent>
         )}

@@ -84,7 +84,7 @@ export function LineItemSheet({
   function applyProduct(_productId, { product }) {
     const fields = product
       ? { ...getProductFields(product), unitPrice: formatCurrencyInput(product.unitPrice) }
-      : { lightType: null };
+      : { lightType: null, inventoryItemId: null };
     Object.entries(fields).forEach(([name, value]) =>
       form.setValue(name, value, { shouldDirty: true, shouldValidate: true }),
     );

@@ -1,0 +1,42 @@
+"""CSV downloads that are safe to open in a spreadsheet."""
+
+import csv
+import io
+from collections.abc import Iterable, Sequence
+from datetime import date
+from decimal import Decimal
+
+from fastapi import Response
+
+# Pass numbers as int or Decimal. A str is always treated as text, even if it looks like a number.
+Cell = str | int | Decimal | date | None
+
+FORMULA_PREFIXES = ("=", "+", "-", "@")
+# Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
+ENCODING = "utf-8-sig"
+
+
+class CsvResponse(Response):
+    media_type = "text/csv"
+
+
+def escape_cell(cell: Cell) -> Cell:
+    """Prefix text that a spreadsheet would evaluate as a formula with an apostrophe."""
+    is_formula = isinstance(cell, str) and cell.lstrip().startswith(FORMULA_PREFIXES)
+    return f"'{cell}" if is_formula else cell
+
+
+def encode_csv(header: Sequence[str], rows: Iterable[Sequence[Cell]]) -> bytes:
+    output = io.StringIO()
+    writer = csv.writer(output)
+    writer.writerow(header)
+    writer.writerows(map(escape_cell, row) for row in rows)
+    return output.getvalue().encode(ENCODING)
+
+
+def create_csv_response(
+    file_name: str, header: Sequence[str], rows: Iterable[Sequence[Cell]]
+) -> CsvResponse:
+    """`file_name` goes into a header unescaped, so it must hold no user's text."""
+    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
+    return CsvResponse(encode_csv(header, rows), headers=headers)

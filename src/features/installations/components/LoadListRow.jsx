@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import Truck from 'lucide-react-native/icons/truck';
+import { MenuGroup, MenuRow } from '../../../design-system';
+import { ROUTES } from '../../../navigation/routeNames';
+
+export function LoadListRow() {
+  const navigation = useNavigation();
+  return (
+    <MenuGroup>
+      <MenuRow
+        icon={Truck}
+        title="Load list"
+        subtitle="What the truck needs today and tomorrow"
+        onPress={() => navigation.navigate(ROUTES.LoadList)}
+      />
+    </MenuGroup>
+  );
+}

@@ -1,0 +1,25 @@
+import { useGetInstallationQuery, useUpdateInstallationMutation } from '../../../api/api';
+import { QueryView } from '../../../api/QueryView';
+import { Screen, ScreenHeader } from '../../../design-system';
+import { InstallationContent } from '../components/InstallationContent';
+
+export function InstallationScreen({ navigation, route }) {
+  const { propertyId: id, address } = route.params;
+  const query = useGetInstallationQuery({ id });
+  const [updateInstallation] = useUpdateInstallationMutation();
+
+  return (
+    <Screen>
+      <ScreenHeader title="Installation record" subtitle={address} onBack={navigation.goBack} />
+      <QueryView query={query}>
+        {(installation) => (
+          <InstallationContent
+            installation={installation}
+            onSaveDetails={(body) => updateInstallation({ id, body }).unwrap()}
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import Truck from 'lucide-react-native/icons/truck';
+import Warehouse from 'lucide-react-native/icons/warehouse';
+import { formatQuantity } from '../../lib/numbers';
+
+export const LOCATION_KINDS = {
+  warehouse: { label: 'Warehouse', icon: Warehouse },
+  truck: { label: 'Truck', icon: Truck },
+};
+
+/** "1,200 ft", or "12" for an item that is counted by the piece. */
+export function formatStock(qty, { unit }) {
+  return unit === 'each' ? formatQuantity(qty) : `${formatQuantity(qty)} ${unit}`;
+}
+
+export function getLocationQty(item, locationId) {
+  return item.stock.find((entry) => entry.locationId === locationId)?.qty ?? 0;
+}
+
+/** "Warehouse 2,000 · Truck 1 360" would misread, so each quantity precedes its location. */
+export function describeStockLocations(item) {
+  const parts = item.stock
+    .filter(({ qty }) => qty > 0)
+    .map(({ qty, location }) => `${formatQuantity(qty)} in ${location.name}`);
+  return parts.join(' · ');
+}
+
+/** Returns Badge props for an item that is out of stock or low, or else null. */
+export function getStockBadge({ onHand, isLow }) {
+  if (!isLow) return null;
+  return onHand === 0 ? { label: 'Out', tone: 'danger' } : { label: 'Low', tone: 'warning' };
+}
+
+/** Returns select options for `locations`, with the stock of `item` at each once it is chosen. */
+export function getLocationOptions(locations, item) {
+  return locations.map(({ id, name, kind }) => ({
+    value: id,
+    label: name,
+    icon: LOCATION_KINDS[kind].icon,
+    description: item && `${formatStock(getLocationQty(item, id), item)} on hand`,
+  }));
+}

@@ -1,0 +1,68 @@
+import { addCalendarDays, formatDate, formatTime, toCalendarDate } from '../../lib/dates';
+import { formatQuantity } from '../../lib/numbers';
+
+const METERS_PER_MILE = 1609.344;
+
+const FLAG_DESCRIPTIONS = {
+  too_far: ({ distanceMeters }) => `Clocked in ${formatDistance(distanceMeters)} from the job.`,
+  no_location: () => 'The phone had no location.',
+  no_pin: () => 'The property had no map pin.',
+  left_open: () => 'Clocked in again without clocking out.',
+  job_changed: ({ jobChange }) => `The job had been ${jobChange}.`,
+  future_time: () => "The phone's clock was ahead.",
+  late_clock_out: () => "The phone's clock-out arrived after a correction.",
+};
+
+/** The clock-in limit is in meters, so short distances are too. */
+export function formatDistance(meters) {
+  if (meters < METERS_PER_MILE) return `${formatQuantity(meters)} m`;
+  return `${formatQuantity(Math.round((meters / METERS_PER_MILE) * 10) / 10)} mi`;
+}
+
+/** "Nov 2 – Nov 8" */
+export function formatWeek(weekStart) {
+  const days = [weekStart, addCalendarDays(weekStart, 6)];
+  return days.map((day) => formatDate(day, undefined, 'MMM d')).join(' – ');
+}
+
+/** "Tue, Nov 4, 9:02 AM" */
+export function formatClockTime(instant, timeZone) {
+  return `${formatDate(instant, timeZone, 'EEE, MMM d')}, ${formatTime(instant, timeZone)}`;
+}
+
+/** "Tue, Nov 4, 9:02 AM – 11:40 AM". A clock-out on another day has its own date. */
+export function formatClockPeriod({ clockIn, clockOut }, timeZone) {
+  const start = formatClockTime(clockIn, timeZone);
+  if (!clockOut) return start;
+  const isSameDay = toCalendarDate(clockIn, timeZone) === toCalendarDate(clockOut, timeZone);
+  return `${start} – ${(isSameDay ? formatTime : formatClockTime)(clockOut, timeZone)}`;
+}
+
+export function isAwaitingReview({ needsReview, isForgotten }) {
+  return needsReview || isForgotten;
+}
+
+/** Returns Badge props, or null for a complete entry. */
+export function getEntryBadge({ isForgotten, needsReview, clockOut }) {
+  if (isForgotten) return { label: 'No clock-out', tone: 'danger' };
+  if (needsReview) return { label: 'Needs review', tone: 'warning' };
+  return clockOut ? null : { label: 'On the clock', tone: 'success' };
+}
+
+/** Returns why the entry was flagged, or an empty string. */
+export function describeFlags(entry) {
+  const sentences = entry.flags.map((flag) => FLAG_DESCRIPTIONS[flag](entry));
+  if (entry.isForgotten && !entry.flags.includes('left_open')) sentences.push('Never clocked out.');
+  return sentences.join(' ');
+}
+
+/** Returns one line for each time that a correction changed. */
+export function describeCorrection(audit, timeZone) {
+  const format = (instant) => (instant ? formatClockTime(instant, timeZone) : 'none');
+  return [
+    ['Clock-in', audit.previousClockIn, audit.clockIn],
+    ['Clock-out', audit.previousClockOut, audit.clockOut],
+  ]
+    .filter(([, previous, current]) => previous !== current)
+    .map(([label, previous, current]) => `${label}: ${format(current)} (was ${format(previous)})`);
+}

@@ -1,0 +1,14 @@
+import { ROUTES } from '../../navigation/routeNames';
+import { TimeCorrectionScreen } from './screens/TimeCorrectionScreen';
+import { TimeEntryScreen } from './screens/TimeEntryScreen';
+import { TimeReviewScreen } from './screens/TimeReviewScreen';
+import { TimesheetsScreen } from './screens/TimesheetsScreen';
+import { WeekEntriesScreen } from './screens/WeekEntriesScreen';
+
+export const timesheetRoutes = [
+  { name: ROUTES.Timesheets, component: TimesheetsScreen },
+  { name: ROUTES.WeekEntries, component: WeekEntriesScreen },
+  { name: ROUTES.TimeReview, component: TimeReviewScreen },
+  { name: ROUTES.TimeEntry, component: TimeEntryScreen },
+  { name: ROUTES.TimeCorrection, component: TimeCorrectionScreen },
+];

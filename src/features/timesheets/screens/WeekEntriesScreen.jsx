@@ -1,0 +1,30 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { useGetTimesheetQuery } from '../../../api/api';
+import { QueryView } from '../../../api/QueryView';
+import { PagedList, Screen, ScreenHeader } from '../../../design-system';
+import { EntryCard } from '../components/EntryCard';
+import { formatWeek } from '../describeEntry';
+
+const EMPTY = { icon: Clock, title: 'No hours this week' };
+
+/** One person's or one job's entries. */
+export function WeekEntriesScreen({ navigation, route }) {
+  const { weekStart, title, userId, jobId } = route.params;
+  const query = useGetTimesheetQuery({ date: weekStart });
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} subtitle={formatWeek(weekStart)} onBack={navigation.goBack} />
+      <QueryView query={query}>
+        {({ entries }) => (
+          <PagedList
+            items={entries.filter((entry) => entry.userId === userId || entry.jobId === jobId)}
+            renderItem={({ item }) => <EntryCard entry={item} />}
+            onRefresh={query.refetch}
+            empty={EMPTY}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
