@@ -15,7 +15,6 @@ export function createCrewItem({ id = 'job-1', clientName = 'Mia Chen', work, ..
       status: 'scheduled',
       start: '2026-11-02T15:00:00Z',
       end: '2026-11-02T17:00:00Z',
-      routePosition: null,
       notes: '',
       clientId: 'client-1',
       client: { id: 'client-1', name: clientName, phone: null },

@@ -16,6 +16,7 @@ from tests.support.fieldwork import (
     get_past_time,
     mark_done,
 )
+from tests.support.queries import count_queries
 from tests.support.schedule import TIME_ZONE, create_crew, create_job, create_window
 
 
@@ -181,3 +182,22 @@ def test_mark_done_notifies_the_office(company, job):
     [notification] = [item for item in staff.list("/notifications") if item["kind"] == "job_done"]
     assert notification["title"] == "Install for Sample Homeowner is done"
     assert notification["recordId"] == job["id"]
+
+
+def test_schedule_query_count_does_not_grow_with_its_jobs(company):
+    crew = create_crew(company.admin, memberIds=[company.admin.user_id])
+    query_counts = []
+
+    for _ in range(2):
+        job = create_assigned_job(company, crewId=crew["id"])
+        for record_work in RECORDERS.values():
+            record_work(company.admin, job)
+        query_counts.append(count_queries(company, "/crew-schedule"))
+
+    assert query_counts[0] == query_counts[1]
+
+
+def test_another_company_cannot_record_work_on_the_job(other_company, job):
+    body = create_work_body(job, text="Timer set")
+
+    assert other_company.admin.send("POST", "/job-notes", body).status_code == 404

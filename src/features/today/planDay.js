@@ -1,23 +1,14 @@
-/** Selects and orders the items of the crew schedule: `{ job, work, syncStatus }`. */
+/** Selects items of the crew schedule, `{ job, work, syncStatus }`, which come in route order. */
 import { toCalendarDate } from '../../lib/dates';
 import { findRunningEntry } from '../field/timeEntries';
-
-// A job that was added after its route was ordered comes after the ordered stops.
-const LAST_POSITION = Number.MAX_SAFE_INTEGER;
-
-function compareRouteOrder({ job: first }, { job: second }) {
-  const positionDifference =
-    (first.routePosition ?? LAST_POSITION) - (second.routePosition ?? LAST_POSITION);
-  return positionDifference || Date.parse(first.start) - Date.parse(second.start);
-}
 
 function getDay({ job }, timeZone) {
   return job.start && toCalendarDate(job.start, timeZone);
 }
 
-/** Returns the items of a calendar date, in route order. */
+/** Returns the items of a calendar date. */
 export function selectDay(items, day, timeZone) {
-  return items.filter((item) => getDay(item, timeZone) === day).sort(compareRouteOrder);
+  return items.filter((item) => getDay(item, timeZone) === day);
 }
 
 /** Returns `{ day, items }` for each day from `firstDay` on that has jobs. */

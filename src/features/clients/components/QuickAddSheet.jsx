@@ -5,7 +5,7 @@ import { DISCARD_CONFIRMATION } from '../../../forms/useDiscardConfirmation';
 import { useSubmit } from '../../../forms/useSubmit';
 
 /** A short form above a picker. `onSave(values)` returns a promise; the sheet then closes. */
-export function QuickAddSheet({ form, submitLabel, onSave, onClose, ...sheetProps }) {
+export function QuickAddSheet({ form, submitLabel, submitSize, onSave, onClose, ...sheetProps }) {
   const confirm = useConfirm();
   const { isDirty } = useFormState({ control: form.control });
 
@@ -30,7 +30,7 @@ export function QuickAddSheet({ form, submitLabel, onSave, onClose, ...sheetProp
       footer={
         <>
           <SubmitErrorNotice error={submitError} onRetry={submit} />
-          <Button label={submitLabel} loading={isSubmitting} onPress={submit} />
+          <Button label={submitLabel} size={submitSize} loading={isSubmitting} onPress={submit} />
         </>
       }
     />

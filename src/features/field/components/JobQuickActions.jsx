@@ -34,7 +34,7 @@ function AddPhotoAction({ job }) {
 
   return (
     <>
-      <QuickAction icon={Camera} label="Add photos" onPress={() => setIsOpen(true)} />
+      <QuickAction icon={Camera} label="Add photos" tone="info" onPress={() => setIsOpen(true)} />
       <PhotoSourceSheet isOpen={isOpen} onClose={() => setIsOpen(false)} onSelect={addPhoto} />
     </>
   );
@@ -58,6 +58,7 @@ function AddNoteAction({ job }) {
         title="Add a note"
         subtitle={job.client.name}
         submitLabel="Save note"
+        submitSize="large"
         isOpen={isOpen}
         onSave={addNote}
         onClose={() => setIsOpen(false)}
@@ -82,7 +83,6 @@ export function JobQuickActions({ job }) {
       <QuickAction
         icon={Navigation}
         label="Navigate"
-        tone="info"
         disabled={!job.property}
         onPress={() => openDirections(job.property)}
       />

@@ -15,6 +15,7 @@ export function ReasonSheet({ problem, noticeAction, submitLabel, onSubmit, onCl
       form={form}
       title={problem?.title}
       submitLabel={submitLabel}
+      submitSize="large"
       isOpen={Boolean(problem)}
       onSave={({ reason }) => onSubmit(reason)}
       onClose={onClose}

@@ -11,7 +11,7 @@ import {
   useSendMessageMutation,
 } from '../../../api/api';
 import { showErrorToast } from '../../../api/showErrorToast';
-import { Badge, MenuGroup, MenuRow, Section, showToast, useConfirm } from '../../../design-system';
+import { Badge, MenuGroup, MenuRow, showToast, useConfirm } from '../../../design-system';
 import { formatCurrency } from '../../../lib/money';
 import { ROUTES } from '../../../navigation/routeNames';
 import { SendPhotosSheet } from './SendPhotosSheet';
@@ -48,9 +48,10 @@ function useFollowUps(job, work) {
   return { sentTypes, send, confirmAndSend };
 }
 
-function OfferRow({ isSent, ...props }) {
+function OfferRow({ isSent, isAvailable = true, tone, onPress, ...props }) {
   const badge = isSent ? <Badge label="Sent" tone="success" icon={Check} /> : undefined;
-  return <MenuRow {...props} trailing={badge} />;
+  const offerProps = isAvailable ? { tone, onPress } : { tone: 'neutral' };
+  return <MenuRow {...props} {...offerProps} trailing={badge} />;
 }
 
 function BalanceOffer({ job, followUps }) {
@@ -68,10 +69,10 @@ function BalanceOffer({ job, followUps }) {
     <OfferRow
       icon={HandCoins}
       tone="success"
-      title="Send the balance request"
+      title={invoice ? 'Send the balance request' : 'Balance'}
       subtitle={describeBalance()}
       isSent={followUps.sentTypes.includes('payment_request')}
-      disabled={!invoice}
+      isAvailable={Boolean(invoice)}
       onPress={() =>
         followUps.confirmAndSend(`Request ${formatCurrency(invoice.balance)}?`, {
           type: 'payment_request',
@@ -109,15 +110,15 @@ export function FollowUpOffers({ job, work }) {
   const hasPhotos = work.photos.length > 0;
 
   return (
-    <Section title="Follow up">
-      <MenuGroup>
+    <>
+      <MenuGroup title="Follow up">
         <BalanceOffer job={job} followUps={followUps} />
         <OfferRow
           icon={Images}
-          title="Send the photos"
-          subtitle={hasPhotos ? 'They also appear in the portal' : 'No photos from the crew yet'}
+          title={hasPhotos ? 'Send the photos' : 'Photos'}
+          subtitle={hasPhotos ? 'They also appear in the portal' : 'None from the crew yet'}
           isSent={followUps.sentTypes.includes('photo')}
-          disabled={!hasPhotos}
+          isAvailable={hasPhotos}
           onPress={() => setIsPhotoSheetOpen(true)}
         />
         <ReviewOffer followUps={followUps} />
@@ -129,6 +130,6 @@ export function FollowUpOffers({ job, work }) {
         onSend={followUps.send}
         onClose={() => setIsPhotoSheetOpen(false)}
       />
-    </Section>
+    </>
   );
 }

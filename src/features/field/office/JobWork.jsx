@@ -2,9 +2,7 @@ import { useGetJobWorkQuery } from '../../../api/api';
 import { ErrorView } from '../../../design-system';
 import { HoursSection } from '../sections/HoursSection';
 import { NotesSection } from '../sections/NotesSection';
-import { CompletionNotice } from './CompletionNotice';
 import { CrewPhotos } from './CrewPhotos';
-import { FollowUpOffers } from './FollowUpOffers';
 import { PinProposal } from './PinProposal';
 
 /** What the crew recorded, on the office's Job screen. It is empty until work has begun. */
@@ -18,9 +16,7 @@ export function JobWork({ job }) {
 
   return (
     <>
-      <CompletionNotice work={work} />
       <PinProposal job={job} work={work} />
-      {job.status === 'done' && <FollowUpOffers job={job} work={work} />}
       <CrewPhotos job={job} work={work} />
       <NotesSection work={work} />
       <HoursSection work={work} />

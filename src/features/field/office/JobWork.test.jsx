@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { TEST_USERS } from '../../../../dev/inMemoryAccounts';
 import { createCrewItem, createTimeEntry, NO_WORK } from '../../../../dev/testing/crewRecords';
 import { flushUpdates, renderScreen } from '../../../../dev/testing/renderApp';
+import { JobFollowUp } from './JobFollowUp';
 import { JobWork } from './JobWork';
 
 const DONE_TIME = '2026-11-02T17:00:00Z';
@@ -15,7 +16,13 @@ function createPhoto(id) {
 
 function renderWork({ job: jobFields, work, messages = [], role = 'staff' } = {}) {
   const { job } = createCrewItem({ status: 'done', ...jobFields });
-  return renderScreen(() => <JobWork job={job} />, {
+  const sections = (
+    <>
+      <JobFollowUp job={job} />
+      <JobWork job={job} />
+    </>
+  );
+  return renderScreen(() => sections, {
     role,
     routes: {
       'GET /jobs/:id/work': { ...NO_WORK, completions: [COMPLETION], ...work },

@@ -62,7 +62,7 @@ export function SyncScreen({ navigation }) {
         {pending.length > 0 && (
           <Notice
             title={`${formatItemCount(pending.length)} saved on this phone`}
-            message="Eavelight sends your work, with its original times, whenever it's open and has signal."
+            message="Keep the app open when you have signal. Your original times are kept."
           />
         )}
         <OperationSection title="Waiting to send" operations={pending} />

@@ -39,9 +39,9 @@ it('excludes cancelled jobs from the progress count', async () => {
   expect(screen.getByText('1 of 2 done')).toBeOnTheScreen();
 });
 
-it('lists jobs in route order, and those without a position last', async () => {
-  await renderJobs([{}, { routePosition: 1 }, { routePosition: 0 }]);
-  expect(getClientNames()).toEqual(['Client 2', 'Client 1', 'Client 0']);
+it("keeps the server's route order, whatever the start times", async () => {
+  await renderJobs([{ start: '2026-11-02T16:00:00Z' }, { start: '2026-11-02T14:00:00Z' }]);
+  expect(getClientNames()).toEqual(['Client 0', 'Client 1']);
 });
 
 it('lists the job in progress before an earlier job that is not started', async () => {
