@@ -18,6 +18,7 @@ from eavelight.imaging.arrays import (
     resize_image,
     scale_size,
 )
+from eavelight.imaging.clouds import find_coloured_clouds
 from eavelight.imaging.segments import detect_segments, measure_lengths
 
 SEGMENTATION_LONG_EDGE_PX = 800
@@ -104,13 +105,14 @@ def calculate_sky_alpha(pixels: ByteArray, sky: BoolArray) -> FloatArray:
     distance = calculate_magnitude(full_lab - sky_colour)
     similarity = apply_smoothstep(distance, MATTE_CLEAR_DISTANCE, MATTE_OPAQUE_DISTANCE)
 
-    gap_px = _measure_gap(sky)
+    clouded_sky = sky | find_coloured_clouds(lab, sky)
+    gap_px = _measure_gap(clouded_sky)
     texture = blur_image(_calculate_gradient(lab), CANOPY_WINDOW_PX)
     canopy = apply_smoothstep(texture, *CANOPY_TEXTURE_RANGE) * _calculate_isotropy(lab)
     canopy *= apply_smoothstep(gap_px, CANOPY_REACH_PX, CANOPY_REACH_PX / 2)
     band = apply_smoothstep(gap_px, 2 * MATTE_BAND_PX, MATTE_BAND_PX)
     allowed = resize_image(np.maximum(band, canopy), size)
-    certain = resize_image(blur_image(sky.astype(np.float32), 0.7), size)
+    certain = resize_image(blur_image(clouded_sky.astype(np.float32), 0.7), size)
     alpha: FloatArray = np.maximum(certain, similarity * allowed)
     if np.median(lab[sky][::7, 2]) < DEEP_BLUE_RANGE[0]:
         upper = np.s_[: round(len(pixels) * MAX_DEEP_BLUE_DEPTH_FRACTION)]
