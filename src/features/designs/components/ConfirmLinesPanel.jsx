@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { ScrollView } from 'react-native';
 import { Button, createThemedStyles, Text } from '../../../design-system';
@@ -6,7 +5,7 @@ import { PanelRow } from '../../tracing/components/CanvasPanel';
 
 const INSTRUCTIONS = {
   select:
-    "The price comes from the dashed lines. Erase any that are wrong, such as a neighbor's roof, drag a point to fix it, or tap the roof to add a line.",
+    'The dashed lines set the price. Erase wrong ones, drag a point, or tap the roof to add a line.',
   erase: 'Tap each line that should not be lit.',
   move: 'Tap where the point should go.',
 };
@@ -35,7 +34,6 @@ export function ConfirmLinesPanel({ trace }) {
         />
         <Button
           label="Lines look right"
-          icon={Check}
           onPress={trace.confirmSuggestions}
           style={styles.mainButton}
         />

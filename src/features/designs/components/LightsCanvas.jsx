@@ -69,6 +69,7 @@ export function LightsCanvas({ photo, studio }) {
         photo={{ uri: getMediaUrl(photo.url), width: photo.width, height: photo.height }}
         trace={trace}
         newShape={getNewShape()}
+        isSelectable={getNewShape() !== NEW_EDGE}
         describeShape={describeShape}
         snapSegment={tools.snapSegment}
         tools={<RooflineToolButtons tools={tools} />}

@@ -9,7 +9,13 @@ import { TraceCanvas } from '../../tracing/components/TraceCanvas';
 import { useRooflineTools } from '../../tracing/hooks/useRooflineTools';
 import { useTrace } from '../../tracing/hooks/useTrace';
 import { useMeasurementActions } from '../hooks/useMeasurementActions';
-import { convertToShapes, getNewShape, NEW_LINE, summarizeShapes } from '../measurementShapes';
+import {
+  convertToShapes,
+  getNewShape,
+  NEW_EDGE,
+  NEW_LINE,
+  summarizeShapes,
+} from '../measurementShapes';
 import { FootagePanel } from './FootagePanel';
 import { LineSheet } from './LineSheet';
 import { ReferenceSheet } from './ReferenceSheet';
@@ -78,6 +84,7 @@ export function MeasurementEditor({ property, photo, initialMeasurement }) {
         photo={{ uri: getMediaUrl(photo.url), width: photo.width, height: photo.height }}
         trace={trace}
         newShape={getNewShape(summary)}
+        isSelectable={getNewShape(summary) !== NEW_EDGE}
         describeShape={describeShape}
         snapSegment={tools.snapSegment}
         tools={<RooflineToolButtons tools={tools} />}

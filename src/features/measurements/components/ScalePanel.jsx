@@ -1,4 +1,3 @@
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import Scan from 'lucide-react-native/icons/scan';
 import { ScrollView, View } from 'react-native';
 import { Button, createThemedStyles, Text, Touchable } from '../../../design-system';
@@ -11,7 +10,7 @@ import { ScaleIllustration } from './ScaleIllustration';
 const INSTRUCTIONS = {
   firstEdge: {
     title: 'Set the scale',
-    message: 'Tap both ends of an edge whose length you know, such as the top of the garage door.',
+    message: 'Tap both ends of a known edge, such as the top of the garage door.',
   },
   furtherEdge: {
     title: 'Scale for another wall',
@@ -36,7 +35,7 @@ function Instructions({ isRectangle, isFirst }) {
         </Text>
         <Text color="textSecondary">{message}</Text>
         <Text variant="caption" color="textTertiary" style={styles.tip}>
-          Pinch to zoom. Drag a point to adjust.
+          Pinch to zoom in.
         </Text>
       </View>
     </View>
@@ -106,7 +105,6 @@ export function ScalePanel({ trace, reference, isFirst, onSelectPreset, onTypeSi
         {isTraced && (
           <Button
             label={isRectangle ? 'Type a size' : 'Type a length'}
-            icon={Keyboard}
             variant="secondary"
             onPress={onTypeSize}
             style={styles.flexible}
@@ -134,6 +132,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     flexGrow: 1,
     minHeight: sizes.crewTarget,
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
     borderWidth: 1,

@@ -14,14 +14,23 @@ import { ShapeLayer } from './ShapeLayer';
 const PHOTO_ERROR = { message: 'Check your connection and try again.' };
 
 /** The content of `TraceCanvas`, mounted once its `size` is known. */
-export function CanvasSurface({ size, photo, trace, newShape, describeShape, snapSegment, tools }) {
+export function CanvasSurface({
+  size,
+  photo,
+  trace,
+  newShape,
+  isSelectable = true,
+  describeShape,
+  snapSegment,
+  tools,
+}) {
   const { colors } = useTheme();
   const [photoStatus, setPhotoStatus] = useState('loading');
   const photoSize = { width: photo.width, height: photo.height };
   const selectedId = trace.selectedShape?.id;
 
   const viewport = useViewport(photoSize, { ...size, height: size.height - TOOLBAR_HEIGHT });
-  const handleTap = useTapHandler({ trace, photoSize, newShape, snapSegment });
+  const handleTap = useTapHandler({ trace, photoSize, newShape, isSelectable, snapSegment });
   const { gesture, drag } = useCanvasGestures({
     photoSize,
     viewport,

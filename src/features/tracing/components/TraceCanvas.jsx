@@ -11,6 +11,8 @@ import { CanvasSurface } from './CanvasSurface';
  * @param {object} props.trace The result of `useTrace`.
  * @param {object} [props.newShape] The fields, such as `{ kind: 'line' }`, of the shape that a tap
  *   on an empty spot starts. Without it, such a tap clears the selection.
+ * @param {boolean} [props.isSelectable] When false, a tap near a shape starts `newShape` instead of
+ *   selecting it. A garage door is often within a finger's width of the eave above it.
  * @param {(shape) => { color: string, label?: string, isDashed?: boolean }} props.describeShape
  * @param {(segment, shape) => Promise} [props.snapSegment] Called with `[start, end]` for each
  *   tapped segment. It resolves to the adjusted `[start, end]`, which is applied as one undo step,

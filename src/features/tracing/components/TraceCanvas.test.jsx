@@ -6,13 +6,14 @@ import { TraceCanvas } from './TraceCanvas';
 
 const PHOTO = { uri: 'house.jpg', width: 800, height: 600 };
 
-async function renderCanvas({ kind = 'line', snapSegment } = {}) {
+async function renderCanvas({ kind = 'line', isSelectable, snapSegment } = {}) {
   function CanvasScreen() {
     return (
       <TraceCanvas
         photo={PHOTO}
         trace={useTrace([])}
         newShape={{ kind }}
+        isSelectable={isSelectable}
         describeShape={({ points }) => ({ color: 'white', label: points.join(' ') })}
         snapSegment={snapSegment}
       />
@@ -62,6 +63,14 @@ it('applies the segment that snapSegment resolves to', async () => {
   await tapCanvas([100, 100], [300, 100]);
 
   expect(screen.getByText('100,104 300,104')).toBeOnTheScreen();
+});
+
+it('starts a shape next to another one when shapes are not selectable', async () => {
+  await renderCanvas({ isSelectable: false });
+
+  await tapCanvas([100, 100], [300, 100], [300, 100], [150, 108], [250, 108]);
+
+  expect(screen.getByText('150,108 250,108')).toBeOnTheScreen();
 });
 
 describe('with a selected line', () => {

@@ -8,7 +8,7 @@ const SELECT_RADIUS = 18;
 const FINISH_RADIUS = 10;
 
 /** Returns `handleTap(point, scale)`, which turns a tap in photo pixels into a trace action. */
-export function useTapHandler({ trace, photoSize, newShape, snapSegment }) {
+export function useTapHandler({ trace, photoSize, newShape, isSelectable, snapSegment }) {
   const haptics = useHaptics();
   const { shapes, selectedShape, mode } = trace;
 
@@ -44,7 +44,7 @@ export function useTapHandler({ trace, photoSize, newShape, snapSegment }) {
       if (isOnPhoto) trace.movePoint({ shapeId: selectedShape.id, pointIndex, point });
     } else if (tappedHandle) {
       trace.pickPoint(tappedHandle.pointIndex);
-    } else if (tappedShape) {
+    } else if (tappedShape && isSelectable) {
       trace.selectShape(tappedShape.id);
     } else if (newShape && isOnPhoto) {
       trace.startShape({ ...newShape, points: [point] });
