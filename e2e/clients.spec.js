@@ -45,6 +45,27 @@ test('acceptance check 1: a new company adds its first client', async ({ api, op
   await expect(page.getByRole('button', { name: 'Sample Homeowner' })).toBeVisible();
 });
 
+test('swiping a row with a mouse shows its actions without opening it', async ({
+  api,
+  openApp,
+  page,
+}) => {
+  await api.post('/clients', { name: 'Dana Whitfield', phone: '(555) 010-0199' });
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openApp(api);
+  await page.getByRole('tab', { name: 'Clients' }).click();
+  const row = page.getByRole('button', { name: 'Dana Whitfield' });
+  await row.hover();
+  const { x, y } = await row.boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(x + 10, y + 30, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('button', { name: 'Call', exact: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Dana Whitfield' })).toBeHidden();
+});
+
 test('acceptance check 9: an inactive client leaves the Active list and the picker', async ({
   api,
   openApp,

@@ -23,6 +23,11 @@ export function SwipeActions({ actions, children }) {
     setIsOpen(true);
   }
 
+  // With reduced motion the row settles before the browser dispatches the drag's click.
+  function endSwipe() {
+    setTimeout(() => setIsSwiping(false), 0);
+  }
+
   function renderActions(_progress, _translation, swipeable) {
     return (
       <View aria-hidden={!isOpen} inert={!isOpen} style={styles.actions}>
@@ -57,8 +62,8 @@ export function SwipeActions({ actions, children }) {
       onSwipeableWillClose={() => setIsOpen(false)}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableCloseStartDrag={() => setIsSwiping(true)}
-      onSwipeableOpen={() => setIsSwiping(false)}
-      onSwipeableClose={() => setIsSwiping(false)}
+      onSwipeableOpen={endSwipe}
+      onSwipeableClose={endSwipe}
       containerStyle={styles.container}
     >
       <SwipeContext value={isSwiping}>{children}</SwipeContext>
