@@ -61,5 +61,11 @@ export { Sheet } from './sheets/Sheet';
 export { EmptyView } from './states/EmptyView';
 export { ErrorView } from './states/ErrorView';
 export { OfflineNotice } from './states/OfflineNotice';
-export { DetailSkeleton, ListSkeleton, Skeleton } from './states/Skeleton';
+export {
+  CoverSkeleton,
+  DetailSkeleton,
+  FormSkeleton,
+  ListSkeleton,
+  Skeleton,
+} from './states/Skeleton';
 export { showToast } from './states/Toast';

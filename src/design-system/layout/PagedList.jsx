@@ -95,6 +95,7 @@ export function PagedList({
             <ActivityIndicator aria-label="Loading more" color={colors.primary} />
           ) : null
         }
+        scrollEnabled={!isLoading}
         onEndReached={handleEndReached}
         onEndReachedThreshold={0.5}
         refreshControl={refreshControl}

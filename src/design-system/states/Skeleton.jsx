@@ -4,6 +4,8 @@ import { Card } from '../components/Card';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/ThemeContext';
 
+const FORM_LABEL_WIDTHS = ['30%', '20%', '40%', '25%'];
+
 const pulseAnimation = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
   animationDuration: '800ms',
@@ -71,10 +73,41 @@ export function DetailSkeleton({ style }) {
   );
 }
 
+/** Like `DetailSkeleton`, for a screen that starts with a house picture or a summary card. */
+export function CoverSkeleton() {
+  const styles = useStyles();
+  const { radii } = useTheme();
+  return (
+    <LoadingRegion style={[styles.list, styles.detail]}>
+      <Skeleton height={180} radius={radii.card} />
+      <Skeleton width="55%" height={22} />
+      <SkeletonCards count={3} />
+    </LoadingRegion>
+  );
+}
+
+/** Replaces a screen's whole FormContent. */
+export function FormSkeleton() {
+  const styles = useStyles();
+  const { radii, sizes } = useTheme();
+  return (
+    <LoadingRegion style={[styles.form, styles.detail]}>
+      {FORM_LABEL_WIDTHS.map((width) => (
+        <View key={width} style={styles.field}>
+          <Skeleton width={width} height={12} />
+          <Skeleton height={sizes.field} radius={radii.control} />
+        </View>
+      ))}
+    </LoadingRegion>
+  );
+}
+
 const useStyles = createThemedStyles(({ contentColumn, spacing }) => ({
   list: { gap: spacing.md },
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
+  form: { gap: spacing.lg },
+  field: { gap: spacing.sm },
   detail: { ...contentColumn, padding: spacing.lg },
   hero: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.lg },
 }));

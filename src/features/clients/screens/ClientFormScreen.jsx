@@ -8,6 +8,7 @@ import {
 import { QueryView } from '../../../api/QueryView';
 import {
   FormContent,
+  FormSkeleton,
   FormTextField,
   Screen,
   ScreenHeader,
@@ -80,7 +81,7 @@ export function ClientFormScreen({ navigation, route }) {
     <Screen>
       <ScreenHeader title={clientId ? 'Edit client' : 'New client'} onBack={navigation.goBack} />
       {clientId ? (
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={<FormSkeleton />}>
           {(client) => <ClientForm client={client} navigation={navigation} />}
         </QueryView>
       ) : (

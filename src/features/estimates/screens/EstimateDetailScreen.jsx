@@ -1,6 +1,6 @@
 import { useGetEstimateQuery, useListInvoicesQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
-import { Screen, ScreenHeader } from '../../../design-system';
+import { CoverSkeleton, Screen, ScreenHeader } from '../../../design-system';
 import { combineQueries } from '../../documents/combineQueries';
 import { EstimateDetail } from '../components/EstimateDetail';
 
@@ -19,7 +19,7 @@ export function EstimateDetailScreen({ navigation, route }) {
         subtitle={loadedEstimate?.client.name}
         onBack={navigation.goBack}
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<CoverSkeleton />}>
         {({ estimate, invoices }) => (
           <EstimateDetail
             estimate={estimate}

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useGetEstimateQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
-import { Notice, Screen, ScreenHeader } from '../../../design-system';
+import { FormSkeleton, Notice, Screen, ScreenHeader } from '../../../design-system';
 import { DocumentEditor } from '../../documents/components/editor/DocumentEditor';
 import { useEditorData } from '../../documents/hooks/useEditorData';
 import { DesignsField } from '../components/DesignsField';
@@ -46,7 +46,7 @@ export function EstimateEditorScreen({ navigation, route }) {
         subtitle={source && `Estimate #${source.number}`}
         onBack={navigation.goBack}
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {(data) => (
           <DocumentEditor
             kind={ESTIMATE_KIND}

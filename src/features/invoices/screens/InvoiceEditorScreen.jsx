@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useGetInvoiceQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
-import { Notice, Screen, ScreenHeader } from '../../../design-system';
+import { FormSkeleton, Notice, Screen, ScreenHeader } from '../../../design-system';
 import { formatCurrency } from '../../../lib/money';
 import { DocumentEditor } from '../../documents/components/editor/DocumentEditor';
 import { useEditorData } from '../../documents/hooks/useEditorData';
@@ -22,7 +22,7 @@ export function InvoiceEditorScreen({ navigation, route }) {
         subtitle={invoice && `Invoice #${invoice.number}`}
         onBack={navigation.goBack}
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {(data) => (
           <DocumentEditor
             kind={INVOICE_KIND}

@@ -12,6 +12,7 @@ import { QueryView } from '../../../api/QueryView';
 import {
   FormContent,
   FormSelectField,
+  FormSkeleton,
   FormTextField,
   PickerField,
   Screen,
@@ -140,7 +141,7 @@ export function OpportunityFormScreen({ navigation, route }) {
         subtitle={query.currentData?.client.name}
         onBack={navigation.goBack}
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {(opportunity) => <OpportunityForm opportunity={opportunity} navigation={navigation} />}
       </QueryView>
     </Screen>

@@ -8,6 +8,7 @@ import { useRefreshWithTags } from '../../../api/useRefreshWithTags';
 import {
   Avatar,
   Button,
+  CoverSkeleton,
   createThemedStyles,
   MenuGroup,
   MenuRow,
@@ -116,7 +117,7 @@ export function PropertyDetailScreen({ navigation, route }) {
           loadedProperty && <PropertyHeaderActions property={loadedProperty} onEdit={openForm} />
         }
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<CoverSkeleton />}>
         {(property) => (
           <PropertyContent
             property={property}

@@ -9,6 +9,7 @@ import { QueryView } from '../../../api/QueryView';
 import {
   Field,
   FormContent,
+  FormSkeleton,
   Screen,
   ScreenHeader,
   showToast,
@@ -102,7 +103,7 @@ export function PropertyFormScreen({ navigation, route }) {
         onBack={navigation.goBack}
       />
       {propertyId ? (
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={<FormSkeleton />}>
           {(property) => <PropertyForm property={property} navigation={navigation} />}
         </QueryView>
       ) : (
