@@ -43,6 +43,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     gap: spacing.sm,
     marginBottom: spacing.xs,
   },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   name: { flexShrink: 1 },
 }));

@@ -14,7 +14,7 @@ export function OperationRow({ operation: { kind, job, createdAt, filePath, stat
   const timeZone = useTimeZone();
   const photoUri = useFileUri(filePath);
   const { label, icon } = OPERATION_KINDS[kind] ?? UNREADABLE_KIND;
-  const details = [job?.clientName, createdAt && formatRecordTime(createdAt, timeZone)];
+  const details = [createdAt && formatRecordTime(createdAt, timeZone), job?.clientName];
 
   return (
     <MenuRow
