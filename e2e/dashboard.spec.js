@@ -6,11 +6,12 @@ import {
 } from './support/sales';
 
 /** Opens the list behind a figure, checks its rows in order, and returns to the dashboard. */
-async function expectList(page, figureName, rowPattern, expectedRows) {
+async function expectList(page, figureName, rowPattern, expectedRows, rowRole = 'button') {
+  const rows = page.getByRole(rowRole, { name: rowPattern });
   await page.getByRole('button', { name: figureName }).click();
   await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
-  await expect(page.getByRole('button', { name: rowPattern })).toContainText(expectedRows);
-  await expect(page.getByRole('button', { name: rowPattern })).toHaveCount(expectedRows.length);
+  await expect(rows).toContainText(expectedRows);
+  await expect(rows).toHaveCount(expectedRows.length);
   await page.getByRole('button', { name: 'Back' }).click();
 }
 
@@ -47,7 +48,7 @@ test('agrees with the lists behind Needs attention', async ({ api, openApp, page
 
   await expectList(page, 'Follow-ups due, 1', /No address yet/, ['Mia Chen']);
   await expectList(page, 'Unsigned proposals, 1', /Estimate #/, ['Bea Kowalski']);
-  await expectList(page, 'Unscheduled jobs, 2', /Theo Okafor/, ['Install', 'Takedown']);
+  await expectList(page, 'Unscheduled jobs, 2', /Theo Okafor/, ['Install', 'Takedown'], 'checkbox');
 });
 
 test('opens the column behind each pipeline figure', async ({ api, openApp, page }) => {
