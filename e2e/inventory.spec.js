@@ -45,7 +45,7 @@ test('a crew member loads a truck from the Inventory tab', async ({
 
   await submitTransfer(page, '4');
 
-  await expect(page.getByText('6 in Warehouse · 4 in Truck 1')).toBeVisible();
+  await expect(page.getByText('6 at Warehouse · 4 on Truck 1')).toBeVisible();
 });
 
 test('receiving stock clears the low-stock warning', async ({ api, openApp, page }) => {

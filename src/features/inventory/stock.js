@@ -3,8 +3,8 @@ import Warehouse from 'lucide-react-native/icons/warehouse';
 import { formatQuantity } from '../../lib/numbers';
 
 export const LOCATION_KINDS = {
-  warehouse: { label: 'Warehouse', icon: Warehouse },
-  truck: { label: 'Truck', icon: Truck },
+  warehouse: { label: 'Warehouse', icon: Warehouse, preposition: 'at' },
+  truck: { label: 'Truck', icon: Truck, preposition: 'on' },
 };
 
 /** "1,200 ft", or "12" for an item that is counted by the piece. */
@@ -16,11 +16,13 @@ export function getLocationQty(item, locationId) {
   return item.stock.find((entry) => entry.locationId === locationId)?.qty ?? 0;
 }
 
-/** "Warehouse 2,000 · Truck 1 360" would misread, so each quantity precedes its location. */
+/** "2,000 at Warehouse · 360 on Truck 1" */
 export function describeStockLocations(item) {
   const parts = item.stock
     .filter(({ qty }) => qty > 0)
-    .map(({ qty, location }) => `${formatQuantity(qty)} in ${location.name}`);
+    .map(({ qty, location }) =>
+      [formatQuantity(qty), LOCATION_KINDS[location.kind].preposition, location.name].join(' '),
+    );
   return parts.join(' · ');
 }
 

@@ -26,7 +26,7 @@ export function DemandTab() {
             />
           ) : (
             <Text variant="footnote" color="textSecondary">
-              What approved installs still need, against all of your stock.
+              What approved installs still need.
             </Text>
           )}
           {items.map((demand) => (

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import Package from 'lucide-react-native/icons/package';
 import { View } from 'react-native';
-import { Badge, Card, createThemedStyles, IconTile, Text } from '../../../design-system';
+import { Badge, Card, createThemedStyles, Text } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
 import { describeStockLocations, formatStock, getLocationQty, getStockBadge } from '../stock';
 
@@ -17,36 +16,31 @@ export function ItemRow({ item, locationId }) {
       style={styles.card}
       onPress={() => navigation.navigate(ROUTES.InventoryItem, { itemId: item.id })}
     >
-      <IconTile icon={Package} tone={badge?.tone ?? 'primary'} size={44} />
-      <View style={styles.body}>
+      <View style={styles.line}>
+        <Text variant="bodyStrong" numberOfLines={2} style={styles.body}>
+          {item.name}
+        </Text>
+        <Text variant="subheading" color={badge?.tone ?? 'text'} tabular>
+          {formatStock(qty, item)}
+        </Text>
+      </View>
+      {(item.sku !== null || badge) && (
         <View style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.body}>
-            {item.name}
+          <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.body}>
+            {item.sku}
           </Text>
-          <Text variant="bodyStrong" tabular>
-            {formatStock(qty, item)}
-          </Text>
-        </View>
-        <View style={styles.line}>
-          <View style={styles.body}>
-            {Boolean(item.sku) && (
-              <Text variant="footnote" color="textSecondary" numberOfLines={1}>
-                {item.sku}
-              </Text>
-            )}
-            <Text variant="caption" color="textTertiary" numberOfLines={1}>
-              {describeStockLocations(item) || 'None on hand'}
-            </Text>
-          </View>
           {badge && <Badge {...badge} />}
         </View>
-      </View>
+      )}
+      <Text variant="caption" color="textTertiary" numberOfLines={2}>
+        {describeStockLocations(item) || 'None on hand'}
+      </Text>
     </Card>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  card: { gap: 2, paddingVertical: spacing.md },
   body: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

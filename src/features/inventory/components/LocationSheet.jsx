@@ -20,7 +20,11 @@ import { useCloseConfirmation } from '../../documents/hooks/useCloseConfirmation
 import { locationSchema } from '../schemas';
 import { LOCATION_KINDS } from '../stock';
 
-const KIND_OPTIONS = Object.entries(LOCATION_KINDS).map(([value, kind]) => ({ value, ...kind }));
+const KIND_OPTIONS = Object.entries(LOCATION_KINDS).map(([value, { label, icon }]) => ({
+  value,
+  label,
+  icon,
+}));
 
 /** Edits `location`, or adds one if it is null. */
 export function LocationSheet({ location, isOpen, onClose }) {
