@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.fieldwork import create_assigned_job
 from tests.support.inventory import Stockroom
+from tests.support.queries import count_queries
 from tests.support.records import create_approved_estimate, create_estimate, create_item
 from tests.support.schedule import create_crew, create_job
 
@@ -187,3 +188,17 @@ def test_demand_subtracts_what_the_job_used(company, stockroom):
     stockroom.log_usage(5, estimate["jobs"][0])
 
     assert company.admin.list("/inventory/demand")[0]["neededQty"] == 3
+
+
+@pytest.mark.parametrize("path", ["items", "movements", "demand"])
+def test_query_count_does_not_grow_with_rows(company, stockroom, path):
+    def add_used_item():
+        item_id = company.admin.post("/inventory/items", {"name": "Clips"})["id"]
+        estimate = create_approved_estimate(company, items=[create_item(inventoryItemId=item_id)])
+        stockroom.log_usage(1, estimate["jobs"][0], itemId=item_id)
+
+    add_used_item()
+    expected_count = count_queries(company, f"/inventory/{path}")
+    add_used_item()
+
+    assert count_queries(company, f"/inventory/{path}") == expected_count

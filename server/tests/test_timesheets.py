@@ -3,6 +3,7 @@ import csv
 import pytest
 
 from tests.support.fieldwork import clock_in, clock_out, create_assigned_job, get_past_time
+from tests.support.queries import count_queries
 
 FAR_CLOCK_IN = {"lat": 41.9, "reason": "Parked at the supplier"}
 
@@ -124,3 +125,11 @@ def test_export_has_local_times_hours_and_escaped_text(admin, record_shift):
 
     [row] = csv.DictReader(response.content.decode("utf-8-sig").splitlines())
     assert (row["Clock in"], row["Hours"], row["Reason"]) == ("2025-11-04 09:00", "2.50", "'=1+1")
+
+
+def test_query_count_does_not_grow_with_jobs(company, record_shift):
+    entry = record_shift()
+    expected_count = count_queries(company, "/timesheets", date="2025-11-04")
+    clock_in(company.crew, create_assigned_job(company), clockIn=entry["clockOut"])
+
+    assert count_queries(company, "/timesheets", date="2025-11-04") == expected_count
