@@ -36,7 +36,7 @@ export function DesignsField({ control }) {
   const getMediaUrl = useMediaUrl();
   const { designId: incomingId } = useRoute().params ?? {};
   const [clientId, propertyId] = useWatch({ control, name: ['clientId', 'propertyId'] });
-  const { field, fieldState } = useController({ control, name: 'designIds' });
+  const { field, fieldState, formState } = useController({ control, name: 'designIds' });
   const query = useFullList(api.endpoints.listDesigns, clientId ? { clientId } : skipToken);
   const clientDesigns = query.currentData?.items ?? [];
 
@@ -44,9 +44,11 @@ export function DesignsField({ control }) {
     field.onChange([incomingId, ...field.value.filter((id) => id !== incomingId)]);
     navigation.setParams({ designId: undefined });
   });
+  // A change made before the form is ready does not mark it dirty, so Save would skip it.
+  const { isReady } = formState;
   useEffect(() => {
-    if (incomingId) attachIncomingDesign();
-  }, [incomingId]);
+    if (isReady && incomingId) attachIncomingDesign();
+  }, [isReady, incomingId]);
 
   // A design that was deleted meanwhile has no row, so it could not be unticked.
   const dropDeletedDesigns = useEffectEvent(() => {

@@ -83,6 +83,20 @@ it('appends line items that arrive while it is open', async () => {
   expect(items.map((item) => item.description)).toEqual(['Front roofline', 'Wreath', 'Garland']);
 });
 
+it('updates the saved item of a design that is used again', async () => {
+  const savedItem = { ...ESTIMATE.items[0], designId: 'design-1' };
+  const { server } = await renderEditor(
+    { ...EDIT_PARAMS, lineItems: [{ ...savedItem, qty: 55 }] },
+    { 'GET /estimates/:id': { ...ESTIMATE, items: [savedItem] } },
+  );
+
+  await pressButton('Save draft');
+
+  expect(getLastBody(server, 'PATCH /estimates/:id').items).toMatchObject([
+    { qty: 55, designId: 'design-1' },
+  ]);
+});
+
 it("creates the estimate on the client's only property and its open lead", async () => {
   const { server } = await renderEditor(NEW_PARAMS);
 
@@ -194,4 +208,12 @@ it('attaches the design that Design Studio passes in', async () => {
   await pressButton('Save draft');
 
   expect(server.getRequests('POST /estimates')[0].body.designIds).toEqual(['design-1']);
+});
+
+it('saves a design that opens the editor of an existing estimate', async () => {
+  const { server } = await renderEditor({ ...EDIT_PARAMS, designId: 'design-1' });
+
+  await pressButton('Save draft');
+
+  expect(getLastBody(server, 'PATCH /estimates/:id').designIds).toEqual(['design-1']);
 });

@@ -28,7 +28,7 @@ export function LineItemsSection({ form, kind, products }) {
     replace(mergeLineItems(form.getValues('items'), items));
   }
 
-  useIncomingItems(products, addItems);
+  useIncomingItems(control, products, addItems);
 
   function saveItem(item) {
     if (editedIndex === undefined) addItems([item]);
