@@ -10,7 +10,7 @@ import { useControlStyles } from './useControlStyles';
 function Affix({ content }) {
   if (typeof content !== 'string') return content;
   return (
-    <Text variant="bodyLarge" color="textTertiary">
+    <Text variant="bodyLarge" color="textSecondary">
       {content}
     </Text>
   );
@@ -22,6 +22,7 @@ export function TextField({
   hint,
   error,
   optional,
+  placeholder,
   prefix,
   suffix,
   icon: Icon,
@@ -79,7 +80,9 @@ export function TextField({
           accessibilityHint={message}
           multiline={multiline}
           editable={editable}
-          placeholderTextColor={colors.textTertiary}
+          // An example in a read-only field would pass for its value.
+          placeholder={editable ? placeholder : 'Not set'}
+          placeholderTextColor={editable ? colors.textTertiary : colors.textSecondary}
           cursorColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           onFocus={handleFocus}

@@ -2,7 +2,6 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Fence from 'lucide-react-native/icons/fence';
 import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
 import House from 'lucide-react-native/icons/house';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import TreePine from 'lucide-react-native/icons/tree-pine';
 import { ScrollView, View } from 'react-native';
 import { Button, ChipGroup, createThemedStyles, Text } from '../../../design-system';
@@ -111,7 +110,7 @@ export function LightsPanel({ studio, tool, onSelectTool, onEdit }) {
         <ScaleRows trace={trace} references={references} onEdit={onEdit} />
       </ScrollView>
       <PanelRow>
-        <Button label="Preview" icon={Sparkles} variant="secondary" onPress={studio.showPreview} />
+        <Button label="Preview" variant="secondary" onPress={studio.showPreview} />
         <Button
           label="Use in estimate"
           disabled={studio.pricingGap === 'lights' || (references.length > 0 && totalFeet === null)}

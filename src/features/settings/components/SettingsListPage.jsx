@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { usePagedQuery } from '../../../api/usePagedQuery';
 import { Card, FloatingAddButton, MenuRow, PagedList, Text } from '../../../design-system';
 import { useIsAdmin } from '../hooks/useIsAdmin';
+import { ReadOnlyNotice } from './ReadOnlyNotice';
 import { SettingsPage } from './SettingsPage';
 
 /**
@@ -39,13 +40,14 @@ export function SettingsListPage({
     ? { label: addLabel, icon: Plus, onPress: () => openForm() }
     : undefined;
   const hasItems = list.items.length > 0;
+  const header = isAdmin ? <Text color="textSecondary">{description}</Text> : <ReadOnlyNotice />;
 
   return (
     <SettingsPage title={title}>
       <PagedList
         {...list}
         renderItem={renderItem}
-        header={hasItems && <Text color="textSecondary">{description}</Text>}
+        header={hasItems && header}
         empty={{ ...empty, action: addAction }}
       />
       {addAction && hasItems && <FloatingAddButton {...addAction} />}
