@@ -49,3 +49,11 @@ export function formatPercent(percent) {
 export function formatQuantity(quantity) {
   return decimalFormat.format(quantity);
 }
+
+const METERS_PER_MILE = 1609.344;
+
+/** The clock-in limit is in meters, so short distances are too. */
+export function formatDistance(meters) {
+  if (meters < METERS_PER_MILE) return `${formatQuantity(meters)} m`;
+  return `${formatQuantity(Math.round((meters / METERS_PER_MILE) * 10) / 10)} mi`;
+}

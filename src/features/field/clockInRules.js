@@ -1,10 +1,9 @@
+import { formatDistance } from '../../lib/numbers';
 import { hasCoordinates } from '../properties/coordinates';
 
 // The server applies the same limit and formula, and its result is the one that counts.
 const MAX_DISTANCE_METERS = 300;
 const EARTH_RADIUS_METERS = 6_371_000;
-const FEET_PER_METER = 3.28084;
-const FEET_PER_MILE = 5280;
 
 function toRadians(degrees) {
   return (degrees * Math.PI) / 180;
@@ -17,14 +16,6 @@ function calculateDistanceMeters(origin, destination) {
       Math.cos(toRadians(destination.lat)) *
       Math.sin(toRadians(destination.lng - origin.lng) / 2) ** 2;
   return Math.round(2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(Math.min(haversine, 1))));
-}
-
-/** "990 ft" or "1.4 mi" */
-export function formatDistance(meters) {
-  const feet = meters * FEET_PER_METER;
-  return feet < 1000
-    ? `${Math.round(feet / 10) * 10} ft`
-    : `${(feet / FEET_PER_MILE).toFixed(1)} mi`;
 }
 
 /**

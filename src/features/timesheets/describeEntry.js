@@ -1,7 +1,5 @@
 import { addCalendarDays, formatDate, formatTime, toCalendarDate } from '../../lib/dates';
-import { formatQuantity } from '../../lib/numbers';
-
-const METERS_PER_MILE = 1609.344;
+import { formatDistance } from '../../lib/numbers';
 
 const FLAG_DESCRIPTIONS = {
   too_far: ({ distanceMeters }) => `Clocked in ${formatDistance(distanceMeters)} from the job.`,
@@ -12,12 +10,6 @@ const FLAG_DESCRIPTIONS = {
   future_time: () => "The phone's clock was ahead.",
   late_clock_out: () => "The phone's clock-out arrived after a correction.",
 };
-
-/** The clock-in limit is in meters, so short distances are too. */
-export function formatDistance(meters) {
-  if (meters < METERS_PER_MILE) return `${formatQuantity(meters)} m`;
-  return `${formatQuantity(Math.round((meters / METERS_PER_MILE) * 10) / 10)} mi`;
-}
 
 /** "Nov 2 – Nov 8" */
 export function formatWeek(weekStart) {

@@ -21,18 +21,13 @@ import {
   Text,
 } from '../../../design-system';
 import { formatDuration } from '../../../lib/timeOfDay';
+import { formatDistance } from '../../../lib/numbers';
 import { ROUTES } from '../../../navigation/routeNames';
 import { JOB_TYPES } from '../../jobs/jobTypes';
 import { useIsAdmin } from '../../settings/hooks/useIsAdmin';
 import { AuditTrail } from '../components/AuditTrail';
 import { ClockInLocation } from '../components/ClockInLocation';
-import {
-  describeFlags,
-  formatClockTime,
-  formatDistance,
-  getEntryBadge,
-  isAwaitingReview,
-} from '../describeEntry';
+import { describeFlags, formatClockTime, getEntryBadge, isAwaitingReview } from '../describeEntry';
 
 function EntryTimes({ entry: { clockIn, clockOut, deviceClockOut, createdAt, distanceMeters } }) {
   const timeZone = useTimeZone();
