@@ -15,9 +15,8 @@ export function ClockInLocation({ entry }) {
   if (!hasCoordinates(entry)) return null;
 
   const { property } = entry.job;
-  const isPinned = Boolean(property) && hasCoordinates(property);
-  const pins = [{ id: 'clockIn', lat: entry.lat, lng: entry.lng, label: 'Clock-in' }];
-  if (isPinned) pins.push({ id: 'job', lat: property.lat, lng: property.lng, label: 'Job' });
+  const canSetPin = isAdmin && Boolean(property) && !hasCoordinates(property);
+  const pins = [{ id: 'clockIn', lat: entry.lat, lng: entry.lng }];
 
   async function savePin() {
     await confirmPin({ id: entry.id }).unwrap();
@@ -28,7 +27,7 @@ export function ClockInLocation({ entry }) {
     <Section title="Where they clocked in">
       <MenuGroup>
         <MapView pins={pins} interactive={false} style={styles.map} />
-        {isAdmin && property && !isPinned && (
+        {canSetPin && (
           <MenuRow
             icon={MapPin}
             title="Use as the property's map pin"
