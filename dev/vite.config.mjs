@@ -12,6 +12,10 @@ export default defineConfig((environment) =>
     clearScreen: false,
     server: listenOptions,
     preview: listenOptions,
-    build: { outDir: '../build/preview' },
+    build: {
+      outDir: '../build/preview',
+      // The staff screens import statically some modules that the portal imports on demand.
+      rolldownOptions: { checks: { ineffectiveDynamicImport: false } },
+    },
   }),
 );

@@ -17,8 +17,8 @@ const PORTAL_FIRST_MODULES = {
   'sign-in': ['src/app/PortalMainScreen.jsx'],
   Home: ['src/app/PortalMainScreen.jsx', 'src/navigation/ClientNavigator.jsx'],
 };
-// The target is 350 kB. docs/portal.md explains the difference.
-const MAX_FIRST_LOAD_KB = 530;
+// docs/portal.md lists what loads after the first paint.
+const MAX_FIRST_LOAD_KB = 350;
 
 function assertProductionModules(bundleName, modulePaths, entryPath) {
   // Without this, a change in the format of modulePaths would pass the next check unnoticed.

@@ -4,7 +4,7 @@ import { act, render } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { AppProviders } from '../../src/app/AppProviders';
 import { SESSION_STORAGE_KEY } from '../../src/app/persistence';
-import { Text } from '../../src/design-system';
+import { DesignSystemProvider, Text } from '../../src/design-system';
 import { NavigationRoot } from '../../src/navigation/NavigationRoot';
 import { ROUTES } from '../../src/navigation/routeNames';
 import { createInMemoryAccounts, TEST_USERS } from '../inMemoryAccounts';
@@ -114,7 +114,7 @@ export async function renderScreen(ScreenComponent, { params, ...options } = {})
   };
 
   render(
-    <AppProviders adapters={environment.adapters}>
+    <AppProviders adapters={environment.adapters} DesignProvider={DesignSystemProvider}>
       <NavigationRoot ref={navigationRef} initialState={initialState}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name={TESTED_ROUTE} component={ScreenComponent} />

@@ -1,3 +1,4 @@
+import { DesignSystemProvider } from '../design-system';
 import { PushListener } from '../features/notifications/components/PushListener';
 import { PortalLinkScreen } from '../features/portal/screens/PortalLinkScreen';
 import { ClientNavigator } from '../navigation/ClientNavigator';
@@ -32,7 +33,7 @@ function MainScreen() {
 /** The phone app. `adapters` holds everything that touches the device or the network. */
 export function App({ adapters }) {
   return (
-    <AppProviders adapters={adapters}>
+    <AppProviders adapters={adapters} DesignProvider={DesignSystemProvider}>
       <RootNavigator MainScreen={MainScreen} LinkScreen={PortalLinkScreen} />
     </AppProviders>
   );

@@ -3,7 +3,7 @@ import { Provider, useSelector } from 'react-redux';
 import { AdaptersProvider, useAdapters } from '../adapters/AdaptersContext';
 import { useNetworkStatus } from '../api/networkStatus';
 import { useRefetchListeners } from '../api/useRefetchListeners';
-import { DesignSystemProvider, OfflineNotice } from '../design-system';
+import { OfflineNotice } from '../design-system';
 import { QueueProvider } from '../offline/QueueProvider';
 import { useLiveUpdates } from '../realtime/useLiveUpdates';
 import { selectAppearance } from './appearanceSlice';
@@ -12,7 +12,7 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { restorePersistedState } from './persistence';
 import { selectSession } from './sessionSlice';
 
-function AppFrame({ children }) {
+function AppFrame({ DesignProvider, children }) {
   const { haptics, splash } = useAdapters();
   const appearance = useSelector(selectAppearance);
   const { isRestored } = useSelector(selectSession);
@@ -25,16 +25,19 @@ function AppFrame({ children }) {
   }, [isRestored, splash]);
 
   return (
-    <DesignSystemProvider mode={appearance} haptics={haptics}>
+    <DesignProvider mode={appearance} haptics={haptics}>
       <OfflineNotice isVisible={!isOnline}>
         <ErrorBoundary>{isRestored && children}</ErrorBoundary>
       </OfflineNotice>
-    </DesignSystemProvider>
+    </DesignProvider>
   );
 }
 
-/** Everything above navigation, shared by the phone app and the browser portal. */
-export function AppProviders({ adapters, children }) {
+/**
+ * Everything above navigation, shared by the phone app and the browser portal. `DesignProvider` is
+ * DesignSystemProvider or BrowserDesignSystemProvider.
+ */
+export function AppProviders({ adapters, DesignProvider, children }) {
   const [store] = useState(() => createStore(adapters));
   useRefetchListeners(store);
 
@@ -46,7 +49,7 @@ export function AppProviders({ adapters, children }) {
     <AdaptersProvider adapters={adapters}>
       <Provider store={store}>
         <QueueProvider>
-          <AppFrame>{children}</AppFrame>
+          <AppFrame DesignProvider={DesignProvider}>{children}</AppFrame>
         </QueueProvider>
       </Provider>
     </AdaptersProvider>

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { lazy, Suspense, useState } from 'react';
-import { DetailSkeleton, Screen } from '../design-system';
+import { BrowserDesignSystemProvider, DetailSkeleton, Screen } from '../design-system';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { AppProviders } from './AppProviders';
 
@@ -39,7 +39,7 @@ function LinkScreen(props) {
 /** The browser portal. It must import no staff or crew screen. */
 export function PortalApp({ adapters }) {
   return (
-    <AppProviders adapters={adapters}>
+    <AppProviders adapters={adapters} DesignProvider={BrowserDesignSystemProvider}>
       <RootNavigator MainScreen={MainScreen} LinkScreen={LinkScreen} />
     </AppProviders>
   );

@@ -1,4 +1,6 @@
-export { DesignSystemProvider } from './DesignSystemProvider';
+export { BrowserDesignSystemProvider } from './providers/BrowserDesignSystemProvider';
+export { DesignSystemProvider } from './providers/DesignSystemProvider';
+export { usePlatformViews } from './providers/PlatformViewsContext';
 
 export { createThemedStyles } from './theme/createThemedStyles';
 export { DarkThemeScope, useTheme } from './theme/ThemeContext';

@@ -1,14 +1,13 @@
 import { useRoute } from '@react-navigation/native';
 import { portalMessagesTab, reportProblemRoute } from '../features/messages/clientRoutes';
 import { moreTab } from '../features/more/routes';
-import { portalDocumentRoutes } from '../features/portal/documentRoutes';
-import { portalTabs } from '../features/portal/routes';
+import { lazyDocumentRoutes, portalTabs } from '../features/portal/clientRoutes';
 import { RoleNavigator } from './RoleNavigator';
 import { ROUTES } from './routeNames';
 
 const TABS = [...portalTabs, portalMessagesTab, moreTab];
 
-const STACK_ROUTES = [...portalDocumentRoutes, reportProblemRoute];
+const STACK_ROUTES = [...lazyDocumentRoutes, reportProblemRoute];
 
 export function ClientNavigator() {
   const initialTabName = useRoute().params?.tab === 'inbox' ? ROUTES.PortalMessages : undefined;

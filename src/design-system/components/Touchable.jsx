@@ -1,11 +1,7 @@
-import { createContext, useContext } from 'react';
-import { Pressable } from 'react-native';
-import Animated, {
-  interpolate,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { createContext, useContext, useMemo, useState } from 'react';
+import { Animated, Pressable } from 'react-native';
+import { createTiming, interpolateProgress } from '../animation';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { motion } from '../tokens/metrics';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -25,16 +21,21 @@ export function Touchable({
   ...props
 }) {
   const isSwiping = useContext(SwipeContext);
-  const pressProgress = useSharedValue(0);
-  const animatedStyle = useAnimatedStyle(() => ({
-    opacity: disabled
-      ? DISABLED_OPACITY
-      : interpolate(pressProgress.get(), [0, 1], [1, PRESSED_OPACITY]),
-    transform: [{ scale: interpolate(pressProgress.get(), [0, 1], [1, pressScale]) }],
-  }));
+  const isMotionReduced = useReducedMotion();
+  const [pressProgress] = useState(() => new Animated.Value(0));
+  // Opacity stays animated when disabled, since the native driver keeps a property that it has set.
+  const animatedStyle = useMemo(
+    () => ({
+      opacity: disabled
+        ? interpolateProgress(pressProgress, DISABLED_OPACITY, DISABLED_OPACITY)
+        : interpolateProgress(pressProgress, 1, PRESSED_OPACITY),
+      transform: [{ scale: interpolateProgress(pressProgress, 1, pressScale) }],
+    }),
+    [disabled, pressProgress, pressScale],
+  );
 
-  function animatePress(progress) {
-    pressProgress.set(withTiming(progress, { duration: motion.fastMs }));
+  function animatePress(toValue) {
+    createTiming(pressProgress, { toValue, duration: isMotionReduced ? 0 : motion.fastMs }).start();
   }
 
   // In a browser, Pressable answers the space bar only for buttons, not for switches or radios.

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Animated, View } from 'react-native';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useHaptics } from '../hooks/useHaptics';
+import { useTransitionValue } from '../hooks/useTransitionValue';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { motion } from '../tokens/metrics';
 
@@ -21,9 +21,7 @@ export function Switch({
   const styles = useStyles();
   const haptics = useHaptics();
   const isOn = Boolean(value);
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: motion.fastMs }) }],
-  }));
+  const translateX = useTransitionValue(isOn ? THUMB_TRAVEL : 0, motion.fastMs);
 
   function handlePress() {
     haptics.trigger('selection');
@@ -50,7 +48,7 @@ export function Switch({
         )}
       </View>
       <View style={[styles.track, isOn && styles.trackOn]}>
-        <Animated.View style={[styles.thumb, thumbStyle]} />
+        <Animated.View style={[styles.thumb, { transform: [{ translateX }] }]} />
       </View>
     </Touchable>
   );

@@ -1,6 +1,5 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, useId, useState } from 'react';
-import { Platform, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { Text } from '../components/Text';
 import { SheetContext } from '../sheets/contexts';
 import { useTheme } from '../theme/ThemeContext';
@@ -38,10 +37,7 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const messageId = useId();
   const [isFocused, setIsFocused] = useState(false);
-  // BottomSheetTextInput moves the sheet above the keyboard, but throws outside a sheet. A browser
-  // makes room for its keyboard itself, and has none of the node handles that this input looks up.
-  const Input =
-    useContext(SheetContext) && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
+  const Input = useContext(SheetContext)?.TextInput ?? TextInput;
   const message = error || hint;
 
   function handleFocus(event) {

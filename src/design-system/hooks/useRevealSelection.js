@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from './useReducedMotion';
 
 // Leaves part of the previous item visible, which shows that the row scrolls.
 const SCROLL_MARGIN = 72;

@@ -1,7 +1,7 @@
 import { ScrollView } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
+import { usePlatformViews } from '../providers/PlatformViewsContext';
 import { useTheme } from '../theme/ThemeContext';
 
 // Clears a StickyFooter with a total above its button, and the focused field's error text.
@@ -38,6 +38,7 @@ export function ScrollContent({ padded = true, gap, onRefresh, contentStyle, ...
 export function FormContent({ padded = true, gap, onRefresh, contentStyle, ...props }) {
   const columnStyle = useContentStyle({ padded, gap });
   const refreshControl = useRefreshControl(onRefresh);
+  const { KeyboardAwareScrollView } = usePlatformViews();
   return (
     <KeyboardAwareScrollView
       bottomOffset={FOCUSED_FIELD_CLEARANCE}

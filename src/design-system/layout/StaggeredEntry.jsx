@@ -1,11 +1,7 @@
 import { useEffect, useState } from 'react';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from 'react-native-reanimated';
+import { Animated } from 'react-native';
+import { createTiming, interpolateProgress } from '../animation';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { motion } from '../tokens/metrics';
 
 const ANIMATED_ROW_COUNT = 8;
@@ -17,19 +13,18 @@ export function StaggeredEntry({ index, children, style }) {
   // FlashList recycles rows with a new index, which must not restart the animation.
   const [mountIndex] = useState(index);
   const isAnimated = !isMotionReduced && mountIndex < ANIMATED_ROW_COUNT;
-  const progress = useSharedValue(isAnimated ? 0 : 1);
+  const [progress] = useState(() => new Animated.Value(isAnimated ? 0 : 1));
 
   useEffect(() => {
     if (!isAnimated) return;
-    progress.set(
-      withDelay(mountIndex * motion.staggerMs, withTiming(1, { duration: motion.standardMs })),
-    );
+    const delay = mountIndex * motion.staggerMs;
+    createTiming(progress, { toValue: 1, delay, duration: motion.standardMs }).start();
   }, [isAnimated, mountIndex, progress]);
 
-  const entryStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{ translateY: (1 - progress.get()) * ENTRY_DISTANCE }],
-  }));
+  const entryStyle = {
+    opacity: progress,
+    transform: [{ translateY: interpolateProgress(progress, ENTRY_DISTANCE, 0) }],
+  };
 
   return <Animated.View style={[style, entryStyle]}>{children}</Animated.View>;
 }

@@ -1,13 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { usePlatformViews } from '../providers/PlatformViewsContext';
 import { createThemedStyles } from '../theme/createThemedStyles';
 
 /** Render as the last child of Screen. Stays above the home indicator and the keyboard. */
 export function StickyFooter({ children, style }) {
   const styles = useStyles();
+  const { KeyboardStickyView } = usePlatformViews();
   const bottomInset = useBottomInset();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   return (

@@ -1,10 +1,10 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Animated, View } from 'react-native';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useHaptics } from '../hooks/useHaptics';
+import { useTransitionValue } from '../hooks/useTransitionValue';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/ThemeContext';
 import { motion, spacing } from '../tokens/metrics';
@@ -13,10 +13,8 @@ function TabBarItem({ label, icon: Icon, isFocused, onPress }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const colorName = isFocused ? 'primary' : 'textTertiary';
-  const pillStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isFocused ? 1 : 0, { duration: motion.fastMs }),
-    transform: [{ scaleX: withTiming(isFocused ? 1 : 0.6, { duration: motion.standardMs }) }],
-  }));
+  const opacity = useTransitionValue(isFocused ? 1 : 0, motion.fastMs);
+  const scaleX = useTransitionValue(isFocused ? 1 : 0.6, motion.standardMs);
 
   return (
     <Touchable
@@ -27,7 +25,7 @@ function TabBarItem({ label, icon: Icon, isFocused, onPress }) {
       style={styles.item}
     >
       <View style={styles.icon}>
-        <Animated.View style={[styles.pill, pillStyle]} />
+        <Animated.View style={[styles.pill, { opacity, transform: [{ scaleX }] }]} />
         <View>
           <Icon color={colors[colorName]} size={22} />
         </View>

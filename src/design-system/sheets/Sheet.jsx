@@ -2,10 +2,10 @@ import { Portal } from '@gorhom/portal';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useContext, useEffect, useId, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { usePlatformViews } from '../providers/PlatformViewsContext';
 import { ThemeContext, useTheme } from '../theme/ThemeContext';
 import { motion } from '../tokens/metrics';
 import { ConfirmContext } from './contexts';
-import { SheetPanel } from './SheetPanel';
 
 /** Keeps the panel mounted during its exit animation, and counts openings for use as a key. */
 function usePresence(isOpen) {
@@ -33,6 +33,7 @@ function usePresence(isOpen) {
  */
 export function Sheet({ isOpen, ...props }) {
   const { isMounted, openCount } = usePresence(Boolean(isOpen));
+  const { SheetPanel } = usePlatformViews();
   // The host renders all portals as one array, so each sheet needs a unique key there.
   const sheetId = useId();
   // These contexts are provided below the portal host, so they are forwarded explicitly.

@@ -1,6 +1,13 @@
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetTextInput, BottomSheetView } from '@gorhom/bottom-sheet';
 import { memo, useContext, useEffect, useEffectEvent, useId, useRef, useState } from 'react';
-import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  BackHandler,
+  Platform,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +19,10 @@ import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 const ANIMATION_CONFIG = { duration: motion.standardMs, easing: Easing.out(Easing.cubic) };
 // Room above the content for a handle with a two-line title and a strip of backdrop.
 const HANDLE_CLEARANCE = 104;
+
+// BottomSheetTextInput moves the sheet above the keyboard, but throws outside a sheet. A browser
+// makes room for its keyboard itself, and has none of the node handles that this input looks up.
+const SheetTextInput = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
 
 // Callers usually clear a sheet's data as they close it; this keeps the last content on exit.
 const Freeze = memo(
@@ -102,7 +113,7 @@ export function SheetPanel({
       style={[styles.host, !isOpen && styles.exiting]}
     >
       <Freeze isFrozen={!isOpen}>
-        <SheetContext value={{ title, subtitle, onClose: requestClose }}>
+        <SheetContext value={{ title, subtitle, onClose: requestClose, TextInput: SheetTextInput }}>
           <BottomSheet
             ref={sheetRef}
             accessible={false}

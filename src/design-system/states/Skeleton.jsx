@@ -1,29 +1,44 @@
-import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import { Animated, Easing, View } from 'react-native';
+import { createTiming } from '../animation';
 import { Card } from '../components/Card';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/ThemeContext';
 
 const FORM_LABEL_WIDTHS = ['30%', '20%', '40%', '25%'];
 
-const pulseAnimation = {
-  animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
-  animationDuration: '800ms',
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-  animationTimingFunction: 'ease-in-out',
+// One cycle fades out and back in. The native driver can loop a timing, but not a sequence.
+const PULSE_TIMING = { toValue: 1, duration: 1600, easing: Easing.linear };
+const PULSE_OPACITY = {
+  inputRange: [0, 0.5, 1],
+  outputRange: [1, 0.45, 1],
 };
+
+function usePulseOpacity() {
+  const isMotionReduced = useReducedMotion();
+  const [progress] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    if (isMotionReduced) return undefined;
+    const animation = Animated.loop(createTiming(progress, PULSE_TIMING));
+    animation.start();
+    return () => animation.stop();
+  }, [isMotionReduced, progress]);
+
+  return progress.interpolate(PULSE_OPACITY);
+}
 
 export function Skeleton({ width = '100%', height = 14, radius, style }) {
   const { colors, radii } = useTheme();
-  const isMotionReduced = useReducedMotion();
+  const opacity = usePulseOpacity();
   const blockStyle = {
     width,
     height,
     borderRadius: radius ?? radii.small,
     backgroundColor: colors.track,
   };
-  return <Animated.View style={[blockStyle, !isMotionReduced && pulseAnimation, style]} />;
+  return <Animated.View style={[blockStyle, { opacity }, style]} />;
 }
 
 function LoadingRegion({ children, style }) {

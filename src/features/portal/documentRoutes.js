@@ -6,7 +6,7 @@ import { PortalProposalScreen } from './screens/PortalProposalScreen';
 
 /**
  * These screens also open from a link, so they must work without a profile. They are not in
- * routes.js, so that a link does not load the tabs.
+ * clientRoutes.js, so that a link does not load the tabs.
  */
 export const portalDocumentRoutes = [
   { name: ROUTES.PortalProposal, component: PortalProposalScreen },

@@ -1,3 +1,5 @@
+export const SIGNATURE_PAD_HEIGHT = 168;
+
 /** A signature is a list of strokes, and a stroke is a list of `[x, y]` points. */
 
 // The server refuses a signature with more points.

@@ -1,6 +1,5 @@
 import { useEffect, useRef } from 'react';
 import { ActivityIndicator, FlatList, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSelector } from 'react-redux';
 import { usePagedQuery } from '../../../api/usePagedQuery';
 import { useTimeZone } from '../../../app/useProfile';
@@ -11,6 +10,7 @@ import {
   Notice,
   Skeleton,
   useBottomInset,
+  usePlatformViews,
   useTheme,
 } from '../../../design-system';
 import { useReadReceipts } from '../hooks/useReadReceipts';
@@ -108,6 +108,7 @@ function MessageList({ thread, empty }) {
 /** A thread's messages above its composer. `thread` comes from threads.js and must be memoized. */
 export function Conversation({ thread, empty, AttachSheet }) {
   const styles = useStyles();
+  const { KeyboardAvoidingView } = usePlatformViews();
   const bottomInset = useBottomInset();
   return (
     <KeyboardAvoidingView

@@ -1,5 +1,6 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Type from 'lucide-react-native/icons/type';
+import { lazy, Suspense } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import {
@@ -9,9 +10,13 @@ import {
   Field,
   FormTextField,
   Section,
+  Skeleton,
   Text,
 } from '../../../design-system';
-import { SignaturePad } from './SignaturePad';
+import { SIGNATURE_PAD_HEIGHT } from '../strokes';
+
+// Keeps Gesture Handler and Reanimated out of the portal's first load.
+const SignaturePad = lazy(async () => ({ default: (await import('./SignaturePad')).SignaturePad }));
 
 const METHOD_OPTIONS = [
   { value: 'draw', label: 'Draw', icon: PenLine },
@@ -38,11 +43,13 @@ export function SignatureForm({ form, hasTerms, ref }) {
           />
           {isDrawn && (
             <Field error={fieldState.error?.message}>
-              <SignaturePad
-                strokes={strokes.value}
-                hasError={fieldState.invalid}
-                onUpdate={(update) => strokes.onChange(update(getValues(strokes.name)))}
-              />
+              <Suspense fallback={<Skeleton height={SIGNATURE_PAD_HEIGHT} />}>
+                <SignaturePad
+                  strokes={strokes.value}
+                  hasError={fieldState.invalid}
+                  onUpdate={(update) => strokes.onChange(update(getValues(strokes.name)))}
+                />
+              </Suspense>
             </Field>
           )}
           <FormTextField

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { createThemedStyles, IconButton, Text, useTheme } from '../../../design-system';
-import { createPathData, extendStroke, startStroke } from '../strokes';
+import { createPathData, extendStroke, SIGNATURE_PAD_HEIGHT, startStroke } from '../strokes';
 
 /**
  * A drawing area. `onUpdate` receives a function from the current strokes to the next ones, because
@@ -64,7 +64,7 @@ export function SignaturePad({ strokes, hasError, onUpdate }) {
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   pad: {
-    height: 168,
+    height: SIGNATURE_PAD_HEIGHT,
     overflow: 'hidden',
     borderRadius: radii.control,
     borderWidth: 1,

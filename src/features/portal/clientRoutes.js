@@ -1,0 +1,50 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import House from 'lucide-react-native/icons/house';
+import Receipt from 'lucide-react-native/icons/receipt';
+import { createLazyScreen } from '../../navigation/createLazyScreen';
+import { ROUTES } from '../../navigation/routeNames';
+import { PortalHomeScreen } from './screens/PortalHomeScreen';
+
+// Home's first load holds no other screen.
+const PortalProposalsScreen = createLazyScreen(
+  async () => (await import('./screens/PortalProposalsScreen')).PortalProposalsScreen,
+);
+const PortalInvoicesScreen = createLazyScreen(
+  async () => (await import('./screens/PortalInvoicesScreen')).PortalInvoicesScreen,
+);
+const PortalProposalScreen = createLazyScreen(
+  async () => (await import('./screens/PortalProposalScreen')).PortalProposalScreen,
+);
+const PortalInvoiceScreen = createLazyScreen(
+  async () => (await import('./screens/PortalInvoiceScreen')).PortalInvoiceScreen,
+);
+const PortalDesignScreen = createLazyScreen(
+  async () => (await import('./screens/PortalDesignScreen')).PortalDesignScreen,
+);
+const PdfScreen = createLazyScreen(
+  async () => (await import('../pdf/screens/PdfScreen')).PdfScreen,
+);
+
+export const portalTabs = [
+  { name: ROUTES.PortalHome, component: PortalHomeScreen, title: 'Home', icon: House },
+  {
+    name: ROUTES.PortalProposals,
+    component: PortalProposalsScreen,
+    title: 'Proposals',
+    icon: FileText,
+  },
+  {
+    name: ROUTES.PortalInvoices,
+    component: PortalInvoicesScreen,
+    title: 'Invoices',
+    icon: Receipt,
+  },
+];
+
+/** The screens of `portalDocumentRoutes`, which a link loads at once and Home loads on demand. */
+export const lazyDocumentRoutes = [
+  { name: ROUTES.PortalProposal, component: PortalProposalScreen },
+  { name: ROUTES.PortalInvoice, component: PortalInvoiceScreen },
+  { name: ROUTES.PortalDesign, component: PortalDesignScreen },
+  { name: ROUTES.Pdf, component: PdfScreen },
+];
