@@ -20,7 +20,9 @@ const webServers = [
     name: 'api',
     command:
       'poetry run python -m dev.prepare --reset && ' +
-      `poetry run uvicorn dev.main:app --port ${settings.apiPort} --log-level warning`,
+      `poetry run uvicorn dev.main:app --port ${settings.apiPort} --log-level warning ` +
+      // Playwright's request client gets ECONNRESET if it reuses a connection as it times out.
+      '--timeout-keep-alive 600',
     cwd: serverDirectory,
     url: `${settings.apiUrl}/health`,
   },
