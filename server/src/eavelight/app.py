@@ -21,6 +21,7 @@ from eavelight.dashboard.router import router as dashboard_router
 from eavelight.designs.render_router import router as renders_router
 from eavelight.designs.roofline_router import router as rooflines_router
 from eavelight.designs.router import router as designs_router
+from eavelight.downloads.router import router as downloads_router
 from eavelight.estimates.design_router import router as estimate_designs_router
 from eavelight.estimates.router import router as estimates_router
 from eavelight.fieldwork.router import router as fieldwork_router
@@ -70,6 +71,7 @@ ROUTERS = [
     company_router,
     users_router,
     media_router,
+    downloads_router,
     clients_router,
     properties_router,
     measurements_router,

@@ -88,5 +88,10 @@ class Property(Versioned, CompanyRecord):
     def cover_photo(self) -> Media | None:
         return self.mockup or self.first_photo
 
+    @property
+    def client_cover_photo(self) -> Media | None:
+        """`cover_photo`, except for a mockup that has not been sent to the client."""
+        return self.mockup if self.mockup and self.mockup.client_id else self.first_photo
+
     def describe_change(self) -> Event:
         return Event(type="property", id=self.id)

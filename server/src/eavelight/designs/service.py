@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import select
@@ -69,6 +70,13 @@ def update_design(session: Session, design_id: UUID, body: DesignUpdate) -> Desi
     reload_record(session, design)
     refresh_property_mockup(session, design.property_id)
     return design
+
+
+def share_mockups(designs: Iterable[Design]) -> None:
+    """Let each design's client read the images of its current render."""
+    for design in designs:
+        for image in design.render.images:
+            image.client_id = design.property.client_id
 
 
 def approve_design(session: Session, design_id: UUID) -> Design:

@@ -16,6 +16,7 @@ from eavelight.core.runtime import Runtime
 from eavelight.core.settings import Settings
 from eavelight.designs.models import Design
 from eavelight.designs.schemas import DesignVideoAttach
+from eavelight.designs.service import share_mockups
 from eavelight.mail.compose import MailAction, MailContent
 from eavelight.media.models import Media, MediaKind
 from eavelight.media.service import attach_media
@@ -27,6 +28,7 @@ def send_design(session: Session, settings: Settings, design_id: UUID, email: bo
     """Show the design in its client's portal, and return a new link to it."""
     design = lock_record(session, Design, design_id)
     design.sent_at = get_now()
+    share_mockups([design])
     client = design.property.client
     link = create_link(session, settings, client.id, design_id=design.id)
     if email and client.email:

@@ -7,7 +7,12 @@ from sqlalchemy.orm import Session
 
 from eavelight.designs.models import Design
 from eavelight.designs.schemas import DesignUpdate
-from eavelight.designs.service import delete_design, lock_editable_design, update_design
+from eavelight.designs.service import (
+    delete_design,
+    lock_editable_design,
+    share_mockups,
+    update_design,
+)
 from eavelight.estimates.models import Estimate, EstimateDesign, EstimateStatus
 
 
@@ -31,6 +36,8 @@ def update_attached_design(session: Session, design_id: UUID, body: DesignUpdate
     if design.render_id != previous_render_id:
         for estimate in proposals:
             estimate.revision += 1
+    if proposals or design.sent_at:
+        share_mockups([design])
     return design
 
 

@@ -8,7 +8,7 @@ from eavelight.core.counters import allocate_number
 from eavelight.core.errors import ConflictError, InvalidFieldError
 from eavelight.core.pagination import RecordPage, paginate
 from eavelight.core.records import add_record, get_record, lock_record, reload_record
-from eavelight.designs.service import check_design_owner
+from eavelight.designs.service import check_design_owner, share_mockups
 from eavelight.documents.service import build_document, edit_document, select_documents
 from eavelight.estimates.models import AWAITING_STATUSES, Estimate, EstimateDesign, EstimateStatus
 from eavelight.estimates.schemas import (
@@ -107,6 +107,7 @@ def update_estimate(session: Session, estimate_id: UUID, body: EstimateUpdate) -
     if estimate.status != EstimateStatus.DRAFT:
         check_has_items(estimate)
         estimate.revision += 1
+        share_mockups(reload_record(session, estimate).designs)
     sync_opportunity(session, estimate)
     return reload_record(session, estimate)
 

@@ -40,7 +40,7 @@ def read_logo(runtime: Runtime, pdf: CompanyPdf) -> bytes | None:
 def get_proposal_picture(estimate: Estimate) -> Media | None:
     if estimate.designs:
         return estimate.designs[0].render.mockup
-    return estimate.property.cover_photo if estimate.property else None
+    return estimate.property.client_cover_photo if estimate.property else None
 
 
 def create_proposal_pdf(runtime: Runtime, session: Session, estimate: Estimate) -> PdfResponse:

@@ -55,7 +55,7 @@ class ClientNameOut(Schema):
 
 class PropertyPictureOut(Schema):
     address: str
-    cover_photo: MediaOut | None
+    cover_photo: MediaOut | None = Field(validation_alias="client_cover_photo")
 
 
 class ClientDocumentOut(DocumentNumberOut):

@@ -10,6 +10,7 @@ from eavelight.core.clock import get_now
 from eavelight.core.outbox import Queue, enqueue_task
 from eavelight.core.records import lock_record
 from eavelight.core.settings import Settings
+from eavelight.designs.service import share_mockups
 from eavelight.estimates.models import AWAITING_STATUSES, Estimate, EstimateStatus
 from eavelight.estimates.service import check_has_items, check_not_approved, sync_opportunity
 from eavelight.invoices.from_estimate import lock_revisable_invoice
@@ -37,6 +38,7 @@ def open_proposal(session: Session, estimate: Estimate) -> None:
     """Put a locked, unsigned `estimate` before its client, under the current terms."""
     check_has_items(estimate)
     lock_revisable_invoice(session, estimate)
+    share_mockups(estimate.designs)
     terms = get_company(session).terms
     if estimate.status != EstimateStatus.DRAFT and terms != estimate.terms:
         estimate.revision += 1
