@@ -9,6 +9,7 @@ import pytest
 from sqlalchemy import func, select, update
 
 from eavelight import imaging
+from eavelight.companies.lighting import INITIAL_LIGHTING_DEFAULTS
 from eavelight.core.clock import get_now
 from eavelight.core.outbox import OutboxTask, Queue
 from eavelight.designs.conversion import convert_scene
@@ -152,10 +153,10 @@ def test_line_overrides_the_designs_light_type_and_colours():
     own_line = EAVE | {"lightType": "icicle", "palette": {"colour": "blue"}}
     scene = DesignScene(colour="candy_cane", pattern="blocks", lines=[EAVE, own_line])
 
-    styles = [line.style for line in convert_scene(scene).lines]
+    styles = [line.style for line in convert_scene(scene, INITIAL_LIGHTING_DEFAULTS).lines]
 
     assert styles == [
-        imaging.LightStyle("c9", ("red", "cool_white"), "blocks"),
+        imaging.LightStyle("c9", ("red", "cool_white"), "blocks", spacing_inches=12),
         imaging.LightStyle("icicle", ("blue",), "solid"),
     ]
 
@@ -163,7 +164,7 @@ def test_line_overrides_the_designs_light_type_and_colours():
 def test_scale_reference_sizes_the_bulbs():
     scene = DesignScene(references=[GARAGE_DOOR], lines=[EAVE])
 
-    assert convert_scene(scene).feet_per_px == 0.5
+    assert convert_scene(scene, INITIAL_LIGHTING_DEFAULTS).feet_per_px == 0.5
 
 
 def test_renderer_knows_every_bulb_colour():

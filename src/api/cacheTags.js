@@ -5,7 +5,16 @@
 const ENTITY_TAGS = {
   company: {
     tag: 'company',
-    dependents: ['auth', 'estimates', 'invoices', 'jobs', 'dashboard', 'portal', 'search'],
+    dependents: [
+      'auth',
+      'estimates',
+      'installations',
+      'invoices',
+      'jobs',
+      'dashboard',
+      'portal',
+      'search',
+    ],
   },
   user: { tag: 'users', dependents: ['auth', 'opportunities', 'dashboard', 'jobs', 'timeline'] },
   client: {

@@ -89,6 +89,7 @@ export const ROUTES = Object.freeze({
   CardAccount: 'CardAccount',
   TermsSettings: 'TermsSettings',
   ReviewLinkSettings: 'ReviewLinkSettings',
+  TradeDefaults: 'TradeDefaults',
   BetaSettings: 'BetaSettings',
   PriceBook: 'PriceBook',
   ProductForm: 'ProductForm', // { product? }

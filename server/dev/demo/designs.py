@@ -10,6 +10,7 @@ from dev.demo.properties import HOUSES_DIRECTORY, get_house_file_name, load_geom
 from eavelight.adapters.opencv_renderer import OpenCvRenderer
 from eavelight.catalog.models import LightType
 from eavelight.clients.models import Property
+from eavelight.companies.lighting import INITIAL_LIGHTING_DEFAULTS
 from eavelight.core.ports import MediaStorage
 from eavelight.core.records import add_record, reload_record
 from eavelight.designs.models import Design, Render, TaskStatus
@@ -64,7 +65,7 @@ def draw_house(house_number: int, light_type: LightType) -> tuple[Render, list[b
     )
     template = Render(scene=scene.model_dump(mode="json"))
     photo = (HOUSES_DIRECTORY / get_house_file_name(house_number)).read_bytes()
-    return template, draw_images(template, OpenCvRenderer(), photo)
+    return template, draw_images(template, OpenCvRenderer(), photo, INITIAL_LIGHTING_DEFAULTS)
 
 
 def design_lights(

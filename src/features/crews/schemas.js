@@ -1,5 +1,5 @@
 import * as yup from 'yup';
-import { percentSchema, quantitySchema, textSchema } from '../../forms/fieldSchemas';
+import { textSchema } from '../../forms/fieldSchemas';
 import { parseIsoTime, toIsoTime } from '../../lib/timeOfDay';
 import { formatCoordinates, hasCoordinates, parseCoordinates } from '../properties/coordinates';
 import { propertySchema } from '../properties/schemas';
@@ -11,10 +11,7 @@ export const crewSchema = propertySchema.pick(['coordinates']).shape({
   workEnd: yup.number().moreThan(yup.ref('workStart'), 'The day must end after it starts'),
 });
 
-export const schedulingSettingsSchema = yup.object({
-  installMinutesPerFoot: quantitySchema.required('Enter the minutes').max(60, 'Enter 60 or less'),
-  takedownLabourPct: percentSchema.required('Enter a percentage'),
-});
+export const schedulingSettingsSchema = yup.object({ sendVisitEmails: yup.boolean() });
 
 export function createCrewFormValues(existingCrews) {
   const usedColours = existingCrews.map((crew) => crew.colour);

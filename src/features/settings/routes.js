@@ -11,6 +11,7 @@ import { ReviewLinkSettingsScreen } from './screens/ReviewLinkSettingsScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
 import { StaffScreen } from './screens/StaffScreen';
 import { TermsSettingsScreen } from './screens/TermsSettingsScreen';
+import { TradeDefaultsScreen } from './screens/TradeDefaultsScreen';
 
 export const settingsRoutes = [
   { name: ROUTES.Settings, component: SettingsScreen },
@@ -18,6 +19,7 @@ export const settingsRoutes = [
   { name: ROUTES.BillingSettings, component: BillingSettingsScreen },
   { name: ROUTES.TermsSettings, component: TermsSettingsScreen },
   { name: ROUTES.ReviewLinkSettings, component: ReviewLinkSettingsScreen },
+  { name: ROUTES.TradeDefaults, component: TradeDefaultsScreen },
   { name: ROUTES.BetaSettings, component: BetaSettingsScreen },
   { name: ROUTES.PriceBook, component: PriceBookScreen },
   { name: ROUTES.ProductForm, component: ProductFormScreen },

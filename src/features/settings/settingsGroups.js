@@ -3,6 +3,7 @@ import Car from 'lucide-react-native/icons/car';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Percent from 'lucide-react-native/icons/percent';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Star from 'lucide-react-native/icons/star';
@@ -69,9 +70,15 @@ export function getSettingsGroups(company) {
         },
         {
           title: 'Scheduling',
-          subtitle: `Job times · Visit emails ${company.sendVisitEmails ? 'on' : 'off'}`,
+          subtitle: `Visit emails ${company.sendVisitEmails ? 'on' : 'off'}`,
           icon: CalendarClock,
           route: ROUTES.SchedulingSettings,
+        },
+        {
+          title: 'Trade defaults',
+          subtitle: 'Bulb spacing, loads and job times',
+          icon: Lightbulb,
+          route: ROUTES.TradeDefaults,
         },
         {
           title: 'Drive time',

@@ -1,9 +1,12 @@
 from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ForeignKeyConstraint
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from eavelight.companies.lighting import INITIAL_LIGHTING_DEFAULTS
 from eavelight.core.events import Event
 from eavelight.core.models import Record, Versioned
 from eavelight.media.models import Media
@@ -39,6 +42,10 @@ class Company(Versioned, Record):
     # Minutes of one installer's work.
     install_minutes_per_foot: Mapped[Decimal] = mapped_column(default=Decimal(2))
     takedown_labour_pct: Mapped[Decimal] = mapped_column(default=Decimal(25))
+    # A serialized LightingDefaults.
+    lighting_defaults: Mapped[dict[str, Any]] = mapped_column(
+        JSONB, default=lambda: INITIAL_LIGHTING_DEFAULTS.model_dump(mode="json")
+    )
     # Drive time is straight-line distance times `road_factor`, at `drive_speed_mph`.
     road_factor: Mapped[Decimal] = mapped_column(default=Decimal("1.4"))
     drive_speed_mph: Mapped[int] = mapped_column(default=28)

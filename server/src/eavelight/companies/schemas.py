@@ -6,6 +6,7 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field, HttpUrl
 
+from eavelight.companies.lighting import LightingDefaults
 from eavelight.core.schemas import (
     AS_JSON_NUMBER,
     NUMBER_SCHEMA,
@@ -72,6 +73,7 @@ class CompanyUpdate(PatchSchema):
     send_visit_emails: Omittable[bool] = None
     install_minutes_per_foot: Omittable[MinutesPerFoot] = None
     takedown_labour_pct: Omittable[Percent] = None
+    lighting_defaults: Omittable[LightingDefaults] = None
     road_factor: Omittable[RoadFactor] = None
     drive_speed_mph: Omittable[DriveSpeed] = None
 
@@ -101,6 +103,7 @@ class CompanyOut(CompanyProfileOut):
     send_visit_emails: bool
     install_minutes_per_foot: MinutesPerFoot
     takedown_labour_pct: Percent
+    lighting_defaults: LightingDefaults
     road_factor: RoadFactor
     drive_speed_mph: int
 

@@ -1,5 +1,6 @@
 from sqlalchemy.orm import Session
 
+from eavelight.companies.lighting import LightingDefaults
 from eavelight.companies.models import Company
 from eavelight.companies.schemas import CompanyUpdate, get_time_zone_names
 from eavelight.core.database import get_company_id
@@ -25,6 +26,10 @@ def get_company(session: Session) -> Company:
     return company
 
 
+def get_lighting_defaults(session: Session) -> LightingDefaults:
+    return LightingDefaults.model_validate(get_company(session).lighting_defaults)
+
+
 def update_company(session: Session, body: CompanyUpdate) -> Company:
     company = lock_record(session, Company, get_company_id(session))
     changes = body.get_changes("logo_key")
@@ -33,6 +38,8 @@ def update_company(session: Session, body: CompanyUpdate) -> Company:
     if body.logo_key is not None:
         logo = get_photo(session, body.logo_key, field="logoKey")
         attach_media(logo, "company", company.id, client_id=None, field="logoKey")
+    if body.lighting_defaults is not None:
+        changes["lighting_defaults"] = body.lighting_defaults.model_dump(mode="json")
     apply_changes(company, changes, body.version)
     return reload_record(session, company)
 

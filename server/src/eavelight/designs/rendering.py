@@ -7,6 +7,8 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from eavelight import imaging
+from eavelight.companies.lighting import LightingDefaults
+from eavelight.companies.service import get_lighting_defaults
 from eavelight.core.background import TaskFailedError, run_background_task
 from eavelight.core.ports import MediaStorage, MockupRenderer
 from eavelight.core.runtime import Runtime
@@ -70,7 +72,9 @@ def run_roofline_search(runtime: Runtime, session: Session, search_id: UUID) -> 
     run_photo_task(runtime, session, session.get(RooflineSearch, search_id), find_lines)
 
 
-def draw_images(render: Render, renderer: MockupRenderer, photo: bytes) -> list[bytes]:
+def draw_images(
+    render: Render, renderer: MockupRenderer, photo: bytes, defaults: LightingDefaults
+) -> list[bytes]:
     """Return the still and its keyframes, and record their lines and timing on `render`."""
     scene = DesignScene.model_validate(render.scene)
     if scene.is_empty():
@@ -79,7 +83,7 @@ def draw_images(render: Render, renderer: MockupRenderer, photo: bytes) -> list[
             raise create_failure("no_roofline")
         render.scene = scene.model_dump(mode="json")
 
-    imaging_scene = convert_scene(scene)
+    imaging_scene = convert_scene(scene, defaults)
     mockup = renderer.render_mockup(photo, imaging_scene)
     if scene.animation == Animation.NONE:
         return [mockup]
@@ -98,7 +102,7 @@ def store_images(
 
 def run_render(runtime: Runtime, session: Session, render_id: UUID) -> None:
     def draw_and_store(render: Render, renderer: MockupRenderer, photo: bytes) -> None:
-        images = draw_images(render, renderer, photo)
+        images = draw_images(render, renderer, photo, get_lighting_defaults(session))
         store_images(session, runtime.adapters.media_storage, render, images)
 
     run_photo_task(runtime, session, session.get(Render, render_id), draw_and_store)

@@ -8,6 +8,8 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from eavelight.catalog.models import LightType
+from eavelight.companies.lighting import LightingDefaults
+from eavelight.companies.service import get_lighting_defaults
 from eavelight.designs.models import Design
 from eavelight.estimates.models import Estimate, EstimateStatus
 from eavelight.fieldwork.models import JobPhoto
@@ -71,11 +73,14 @@ def load_photos(
 
 
 def derive_cut_list(
-    design: Design | None, measurement: Measurement | None, light_type: LightType
+    design: Design | None,
+    measurement: Measurement | None,
+    light_type: LightType,
+    defaults: LightingDefaults,
 ) -> CutListOut | None:
-    if design and (cut_list := derive_from_design(design)):
+    if design and (cut_list := derive_from_design(design, defaults)):
         return cut_list
-    return derive_from_measurement(measurement, light_type) if measurement else None
+    return derive_from_measurement(measurement, light_type, defaults) if measurement else None
 
 
 def describe_installations(
@@ -83,6 +88,7 @@ def describe_installations(
 ) -> list[InstallationOut]:
     statement = select(Installation).where(Installation.property_id.in_(property_ids))
     installations = {record.property_id: record for record in session.scalars(statement)}
+    defaults = get_lighting_defaults(session)
     designs = load_designs(session, property_ids)
     measurements = load_measurements(session, property_ids)
     light_types = load_sold_light_types(session, property_ids)
@@ -97,7 +103,9 @@ def describe_installations(
                 "property_id": property_id,
                 "details": installations.get(property_id, InstallationDetailsOut()),
                 "mockup": design and design.render.mockup,
-                "cut_list": derive_cut_list(design, measurements.get(property_id), light_type),
+                "cut_list": derive_cut_list(
+                    design, measurements.get(property_id), light_type, defaults
+                ),
                 "photos": [photo.media for photo in photos],
                 "photos_taken_at": photos[0].recorded_at if photos else None,
             }

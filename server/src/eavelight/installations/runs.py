@@ -4,6 +4,7 @@ import math
 from itertools import pairwise
 
 from eavelight.catalog.models import LightType
+from eavelight.companies.lighting import LightingDefaults
 from eavelight.core.schemas import Point
 from eavelight.designs.models import Design
 from eavelight.designs.scene import DesignScene, SceneLine, SceneTree
@@ -70,7 +71,7 @@ def list_design_runs(scene: DesignScene) -> list[Run]:
     return line_runs + tree_runs
 
 
-def derive_from_design(design: Design) -> CutListOut | None:
+def derive_from_design(design: Design, defaults: LightingDefaults) -> CutListOut | None:
     """Return None unless a person confirmed the lines and each of them can be measured."""
     scene = DesignScene.model_validate(design.render.scene)
     if not design.lines_confirmed or any(measure_line(scene, line) is None for line in scene.lines):
@@ -79,12 +80,15 @@ def derive_from_design(design: Design) -> CutListOut | None:
         "approved_design" if design.approved_at else "design",
         list_design_runs(scene),
         [wreath.diameter_inches for wreath in scene.wreaths],
+        defaults,
     )
 
 
-def derive_from_measurement(measurement: Measurement, light_type: LightType) -> CutListOut:
+def derive_from_measurement(
+    measurement: Measurement, light_type: LightType, defaults: LightingDefaults
+) -> CutListOut:
     runs = [
         Run(line["name"] or f"Line {number}", light_type, line["feet"])
         for number, line in enumerate(measurement.lines, 1)
     ]
-    return build_cut_list("measurement", runs, [])
+    return build_cut_list("measurement", runs, [], defaults)

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from eavelight.catalog.models import LightType
-from eavelight.core.schemas import Omittable, Schema, Text
+from eavelight.core.schemas import Omittable, Percent, Schema, Text
 from eavelight.designs.scene import Colour
 from eavelight.fieldwork.schemas import JobEventCreate, WorkerOut
 from eavelight.media.schemas import MediaOut
@@ -59,6 +59,7 @@ class CutListOut(Schema):
     wreath_diameters: list[int] = Field(description="In inches, one for each wreath.")
     bulb_count: int
     clip_count: int
+    extra_cord_pct: Percent
     watts: int
     load_warnings: list[str]
 

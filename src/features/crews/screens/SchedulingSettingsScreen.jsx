@@ -1,13 +1,9 @@
-import { FormSwitch, FormTextField } from '../../../design-system';
+import { FormSwitch } from '../../../design-system';
 import { CompanyFormPage } from '../../settings/components/CompanyFormPage';
 import { schedulingSettingsSchema } from '../schemas';
 
 function getDefaultValues(company) {
-  return {
-    sendVisitEmails: company.sendVisitEmails,
-    installMinutesPerFoot: String(company.installMinutesPerFoot),
-    takedownLabourPct: String(company.takedownLabourPct),
-  };
+  return { sendVisitEmails: company.sendVisitEmails };
 }
 
 export function SchedulingSettingsScreen() {
@@ -18,31 +14,13 @@ export function SchedulingSettingsScreen() {
       getDefaultValues={getDefaultValues}
     >
       {(fieldProps) => (
-        <>
-          <FormSwitch
-            control={fieldProps.control}
-            disabled={!fieldProps.editable}
-            name="sendVisitEmails"
-            label="Email clients about visits"
-            description="When a visit is booked, moved or cancelled, and the day before."
-          />
-          <FormTextField
-            {...fieldProps}
-            name="installMinutesPerFoot"
-            label="Install time per foot"
-            hint="For one installer. A crew of two takes half as long."
-            suffix="min"
-            inputMode="decimal"
-          />
-          <FormTextField
-            {...fieldProps}
-            name="takedownLabourPct"
-            label="Takedown time"
-            hint="As a share of the install time."
-            suffix="%"
-            inputMode="decimal"
-          />
-        </>
+        <FormSwitch
+          control={fieldProps.control}
+          disabled={!fieldProps.editable}
+          name="sendVisitEmails"
+          label="Email clients about visits"
+          description="When a visit is booked, moved or cancelled, and the day before."
+        />
       )}
     </CompanyFormPage>
   );

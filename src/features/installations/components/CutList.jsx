@@ -10,7 +10,7 @@ import {
   Notice,
   Text,
 } from '../../../design-system';
-import { formatQuantity } from '../../../lib/numbers';
+import { formatPercent, formatQuantity } from '../../../lib/numbers';
 import { countWreaths, formatBulbCount, formatLights } from '../loadList';
 
 const SOURCE_LABELS = {
@@ -57,7 +57,7 @@ export function CutList({ cutList }) {
         ))}
       </MenuGroup>
       <Text variant="caption" color="textTertiary">
-        {`${SOURCE_LABELS[source]}. Cuts include 10% extra cord.`}
+        {`${SOURCE_LABELS[source]}. Cuts include ${formatPercent(cutList.extraCordPct)} extra cord.`}
       </Text>
     </>
   );
