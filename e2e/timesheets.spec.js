@@ -60,3 +60,54 @@ test('the week exports as a CSV file', async ({ api, clockIn, openApp, page }) =
 
   expect(await readFile(await download.path(), 'utf8')).toContain('Luis Ortega,Dana Whitfield');
 });
+
+test('an admin adds hours for someone who never clocked in', async ({
+  api,
+  signInAs,
+  openApp,
+  page,
+}) => {
+  const job = await createCrewJob(api, await signInAs('crew', 'Luis Ortega'));
+  const { weekStart } = await api.get('/timesheets');
+  const previousSaturday = new Date(Date.parse(weekStart) - MS_PER_DAY).toISOString().slice(0, 10);
+  await api.patch(`/jobs/${job.id}`, {
+    start: `${previousSaturday}T09:00`,
+    end: `${previousSaturday}T11:00`,
+  });
+  await openApp(api);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: /^Timesheets/ }).click();
+  await page.getByRole('button', { name: 'Previous week' }).click();
+  await page.getByRole('button', { name: 'Add hours' }).click();
+
+  await page.getByRole('button', { name: /^Person/ }).click();
+  await page.getByRole('radio', { name: /Luis Ortega/ }).click();
+  await page.getByRole('button', { name: /^Job/ }).click();
+  await page.getByRole('radio', { name: /Dana Whitfield/ }).click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Phone was dead');
+  await page.getByRole('button', { name: 'Save hours' }).click();
+
+  await expect(page.getByText(/Added: .*8:00 AM – 9:00 AM.*Phone was dead/s)).toBeVisible();
+});
+
+test("an admin uses a clock-in as the property's map pin", async ({
+  api,
+  signInAs,
+  openApp,
+  page,
+}) => {
+  const crewApi = await signInAs('crew', 'Luis Ortega');
+  const job = await createCrewJob(api, crewApi);
+  const propertyPath = `/properties/${job.propertyId}`;
+  await api.patch(propertyPath, { lat: null, lng: null });
+  await crewApi.post('/time-entries', { jobId: job.id, ...SITE, reason: 'At the house' });
+  await openApp(api);
+  await page.getByRole('button', { name: 'Clock-ins to review, 1' }).click();
+  await page.getByRole('button', { name: /no map pin/ }).click();
+  const pinButton = page.getByRole('button', { name: /^Use as the property's map pin/ });
+
+  await pinButton.click();
+
+  await expect(pinButton).toBeHidden();
+  expect(await api.get(propertyPath)).toMatchObject(SITE);
+});

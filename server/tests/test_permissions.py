@@ -55,6 +55,7 @@ ALLOWED_CALLERS = {
     "GET /timesheets": OFFICE,
     "GET /timesheets/csv": OFFICE,
     "GET /timesheets/reviews": OFFICE,
+    "POST /timesheets/entries": ADMIN,
     "GET /timesheets/entries/{id}": OFFICE,
     "POST /timesheets/entries/{id}/corrections": ADMIN,
     "POST /timesheets/entries/{id}/approve": ADMIN,

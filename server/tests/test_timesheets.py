@@ -133,3 +133,42 @@ def test_query_count_does_not_grow_with_jobs(company, record_shift):
     clock_in(company.crew, create_assigned_job(company), clockIn=entry["clockOut"])
 
     assert count_queries(company, "/timesheets", date="2025-11-04") == expected_count
+
+
+@pytest.fixture
+def send_addition(company, job):
+    body = {
+        "userId": company.crew.get("/auth/me")["user"]["id"],
+        "jobId": job["id"],
+        "clockIn": "2025-11-04T11:30",
+        "clockOut": "2025-11-04T13:00",
+        "reason": "Phone was dead",
+    }
+    return lambda **fields: company.admin.send("POST", "/timesheets/entries", body | fields)
+
+
+def test_added_entry_counts_toward_the_week_of_its_person(admin, send_addition):
+    send_addition()
+
+    [person] = admin.get("/timesheets", date="2025-11-04")["people"]
+
+    assert (person["user"]["name"], person["minutes"]) == ("Sample crew", 90)
+
+
+def test_added_entry_starts_its_audit_trail_with_the_admin_and_reason(send_addition):
+    [audit] = send_addition().json()["audits"]
+
+    assert (audit["kind"], audit["previousClockIn"]) == ("addition", None)
+    assert (audit["user"]["name"], audit["reason"]) == ("Sample Admin", "Phone was dead")
+
+
+@pytest.mark.parametrize(("start", "expected_status"), [("11:29", 422), ("11:30", 201)])
+def test_added_entry_must_not_overlap_another(record_shift, send_addition, start, expected_status):
+    record_shift()
+
+    assert send_addition(clockIn=f"2025-11-04T{start}").status_code == expected_status
+
+
+@pytest.mark.parametrize("end", ["2025-11-04T11:00", "2025-11-04T11:30", "2025-11-05T12:00"])
+def test_added_entry_needs_a_positive_duration_of_at_most_a_day(send_addition, end):
+    assert list(send_addition(clockOut=end).json()["fields"]) == ["clockOut"]

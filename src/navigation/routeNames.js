@@ -80,6 +80,7 @@ export const ROUTES = Object.freeze({
   WeekEntries: 'WeekEntries', // { weekStart, title, userId?, jobId? }
   TimeReview: 'TimeReview',
   TimeEntry: 'TimeEntry', // { entryId }
+  NewTimeEntry: 'NewTimeEntry', // { date }
   TimeCorrection: 'TimeCorrection', // { entry }
 
   // Settings

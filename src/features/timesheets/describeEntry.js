@@ -58,3 +58,12 @@ export function describeCorrection(audit, timeZone) {
     .filter(([, previous, current]) => previous !== current)
     .map(([label, previous, current]) => `${label}: ${format(current)} (was ${format(previous)})`);
 }
+
+export function describeAudit(audit, timeZone) {
+  if (audit.kind === 'approval') return 'Approved';
+  const changes =
+    audit.kind === 'addition'
+      ? [`Added: ${formatClockPeriod(audit, timeZone)}`]
+      : describeCorrection(audit, timeZone);
+  return [...changes, `“${audit.reason}”`].join('\n');
+}

@@ -1,4 +1,5 @@
 import { ROUTES } from '../../navigation/routeNames';
+import { NewTimeEntryScreen } from './screens/NewTimeEntryScreen';
 import { TimeCorrectionScreen } from './screens/TimeCorrectionScreen';
 import { TimeEntryScreen } from './screens/TimeEntryScreen';
 import { TimeReviewScreen } from './screens/TimeReviewScreen';
@@ -10,5 +11,6 @@ export const timesheetRoutes = [
   { name: ROUTES.WeekEntries, component: WeekEntriesScreen },
   { name: ROUTES.TimeReview, component: TimeReviewScreen },
   { name: ROUTES.TimeEntry, component: TimeEntryScreen },
+  { name: ROUTES.NewTimeEntry, component: NewTimeEntryScreen },
   { name: ROUTES.TimeCorrection, component: TimeCorrectionScreen },
 ];

@@ -9,6 +9,7 @@ from eavelight.core.models import CompanyRecord, create_enum_check, create_refer
 
 
 class AuditKind(StrEnum):
+    ADDITION = "addition"
     CORRECTION = "correction"
     APPROVAL = "approval"
 
@@ -26,7 +27,8 @@ class TimeEntryAudit(CompanyRecord):
     time_entry_id: Mapped[UUID] = mapped_column(index=True)
     user_id: Mapped[UUID]
     kind: Mapped[AuditKind]
-    previous_clock_in: Mapped[datetime]
+    # Null for an addition.
+    previous_clock_in: Mapped[datetime | None]
     previous_clock_out: Mapped[datetime | None]
     clock_in: Mapped[datetime]
     clock_out: Mapped[datetime | None]

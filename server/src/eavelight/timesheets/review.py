@@ -1,23 +1,26 @@
-"""An admin's corrections and approvals. Each appends to the entry's audit trail."""
+"""An admin's additions, corrections and approvals. Each appends to the entry's audit trail."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from eavelight.accounts.models import User
+from eavelight.accounts.models import Role, User
 from eavelight.companies.service import get_company
 from eavelight.core.clock import get_now
 from eavelight.core.errors import ConflictError, InvalidFieldError
-from eavelight.core.records import add_record, apply_changes, lock_record
+from eavelight.core.records import add_record, apply_changes, get_record, lock_record
 from eavelight.fieldwork.models import TimeEntry
+from eavelight.jobs.models import Job
 from eavelight.jobs.windows import convert_to_instant
 from eavelight.timesheets.entries import is_forgotten
 from eavelight.timesheets.models import AuditKind, TimeEntryAudit
-from eavelight.timesheets.schemas import CorrectionCreate
+from eavelight.timesheets.schemas import CorrectionCreate, TimesheetEntryCreate
 
 MAX_CORRECTED_DURATION = timedelta(hours=24)
 FUTURE_TIME_MESSAGE = "Choose a time that has already passed"
+TIME_ORDER_MESSAGE = "The clock-out must be after the clock-in"
 
 
 def check_times(clock_in: datetime, clock_out: datetime | None) -> None:
@@ -26,7 +29,7 @@ def check_times(clock_in: datetime, clock_out: datetime | None) -> None:
     if clock_out is None:
         return
     if clock_out < clock_in:
-        raise InvalidFieldError("clockOut", "The clock-out must be after the clock-in")
+        raise InvalidFieldError("clockOut", TIME_ORDER_MESSAGE)
     if clock_out > get_now():
         raise InvalidFieldError("clockOut", FUTURE_TIME_MESSAGE)
     if clock_out - clock_in > MAX_CORRECTED_DURATION:
@@ -45,6 +48,38 @@ def build_audit(entry: TimeEntry, admin: User, kind: AuditKind, reason: str) -> 
         clock_out=entry.clock_out,
         reason=reason,
     )
+
+
+def check_no_overlap(session: Session, user: User, clock_in: datetime, clock_out: datetime) -> None:
+    statement = select(TimeEntry.id).where(
+        TimeEntry.user_id == user.id, TimeEntry.clock_in < clock_out, TimeEntry.clock_out > clock_in
+    )
+    if session.scalar(statement.limit(1)):
+        raise InvalidFieldError("clockIn", f"{user.name} already has hours at this time")
+
+
+def add_entry(session: Session, admin: User, body: TimesheetEntryCreate) -> TimeEntry:
+    """Record a complete entry for which no device sent a clock-in."""
+    time_zone = get_company(session).time_zone
+    job = get_record(session, Job, body.job_id)
+    # The lock makes concurrent additions for one user check for overlap in turn.
+    user = lock_record(session, User, body.user_id)
+    if user.role == Role.CLIENT:
+        raise InvalidFieldError("userId", "Choose a member of your staff")
+    clock_in = convert_to_instant(body.clock_in, time_zone)
+    clock_out = convert_to_instant(body.clock_out, time_zone)
+    if clock_out == clock_in:
+        raise InvalidFieldError("clockOut", TIME_ORDER_MESSAGE)
+    check_times(clock_in, clock_out)
+    check_no_overlap(session, user, clock_in, clock_out)
+
+    entry = add_record(
+        session, TimeEntry(job_id=job.id, user_id=user.id, clock_in=clock_in, clock_out=clock_out)
+    )
+    audit = build_audit(entry, admin, AuditKind.ADDITION, body.reason)
+    audit.previous_clock_in = audit.previous_clock_out = None
+    add_record(session, audit)
+    return entry
 
 
 def correct_entry(

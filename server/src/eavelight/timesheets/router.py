@@ -8,10 +8,12 @@ from eavelight.companies.service import get_company
 from eavelight.core.csv_export import CsvResponse
 from eavelight.core.idempotency import Idempotency
 from eavelight.core.pagination import Page, PageQuery
+from eavelight.fieldwork.models import TimeEntry
 from eavelight.timesheets import entries, export, review, weeks
 from eavelight.timesheets.models import TimeEntryAudit
 from eavelight.timesheets.schemas import (
     CorrectionCreate,
+    TimesheetEntryCreate,
     TimesheetEntryDetailOut,
     TimesheetEntryOut,
     TimesheetOut,
@@ -41,6 +43,18 @@ def list_time_reviews(
 ) -> Page[TimesheetEntryOut]:
     """List flagged clock-ins and forgotten clock-outs, oldest first."""
     return Page[TimesheetEntryOut].model_validate(entries.list_reviews(context.session, query))
+
+
+@router.post("/entries", status_code=201)
+def add_timesheet_entry(
+    context: Admin, body: TimesheetEntryCreate, idempotency: Idempotency
+) -> TimesheetEntryDetailOut:
+    """Add hours for someone who never clocked in."""
+    session = context.session
+    entry = idempotency.create_once(
+        session, TimeEntry, lambda: review.add_entry(session, context.user, body)
+    )
+    return entries.get_entry_detail(session, entry.id)
 
 
 @router.get("/entries/{id}")

@@ -21,6 +21,14 @@ class CorrectionCreate(PatchSchema):
     reason: Name
 
 
+class TimesheetEntryCreate(Schema):
+    user_id: UUID
+    job_id: UUID
+    clock_in: WindowTime
+    clock_out: WindowTime
+    reason: Name
+
+
 class WorkedJobOut(Schema):
     id: UUID
     type: JobType
@@ -41,7 +49,7 @@ class AuditOut(Schema):
     id: UUID
     kind: AuditKind
     user: WorkerOut
-    previous_clock_in: datetime
+    previous_clock_in: datetime | None
     previous_clock_out: datetime | None
     clock_in: datetime
     clock_out: datetime | None

@@ -1,7 +1,7 @@
 import { useTimeZone } from '../../../app/useProfile';
 import { MenuGroup, Section } from '../../../design-system';
 import { RecordRow } from '../../field/components/RecordRow';
-import { describeCorrection, formatClockTime } from '../describeEntry';
+import { describeAudit, formatClockTime } from '../describeEntry';
 
 export function AuditTrail({ audits }) {
   const timeZone = useTimeZone();
@@ -14,11 +14,7 @@ export function AuditTrail({ audits }) {
             key={audit.id}
             record={audit}
             timeLabel={formatClockTime(audit.createdAt, timeZone)}
-            text={
-              audit.kind === 'approval'
-                ? 'Approved'
-                : [...describeCorrection(audit, timeZone), `“${audit.reason}”`].join('\n')
-            }
+            text={describeAudit(audit, timeZone)}
           />
         ))}
       </MenuGroup>

@@ -11,15 +11,11 @@ import {
   showToast,
   StickyFooter,
 } from '../../../design-system';
-import { FormDateField } from '../../../forms/DateField';
-import { FieldRow } from '../../../forms/FieldRow';
 import { SubmitErrorNotice } from '../../../forms/SubmitErrorNotice';
-import { FormTimeField } from '../../../forms/TimeField';
 import { useDiscardConfirmation } from '../../../forms/useDiscardConfirmation';
 import { useSubmit } from '../../../forms/useSubmit';
+import { ClockTimeFields } from '../components/ClockTimeFields';
 import { buildCorrection, correctionSchema, getCorrectionValues } from '../correctionForm';
-
-const DATE_PATTERN = 'EEE, MMM d';
 
 export function TimeCorrectionScreen({ navigation, route }) {
   const { entry } = route.params;
@@ -45,24 +41,7 @@ export function TimeCorrectionScreen({ navigation, route }) {
     <Screen>
       <ScreenHeader title="Correct times" subtitle={entry.user.name} onBack={navigation.goBack} />
       <FormContent>
-        <FieldRow>
-          <FormDateField
-            control={control}
-            name="clockInDate"
-            label="Start day"
-            pattern={DATE_PATTERN}
-          />
-          <FormTimeField control={control} name="clockIn" label="Clock-in" />
-        </FieldRow>
-        <FieldRow>
-          <FormDateField
-            control={control}
-            name="clockOutDate"
-            label="End day"
-            pattern={DATE_PATTERN}
-          />
-          <FormTimeField control={control} name="clockOut" label="Clock-out" />
-        </FieldRow>
+        <ClockTimeFields control={control} />
         <FormTextField
           control={control}
           name="reason"

@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -24,18 +25,26 @@ import { addCalendarDays, getToday } from '../../../lib/dates';
 import { formatDuration } from '../../../lib/timeOfDay';
 import { ROUTES } from '../../../navigation/routeNames';
 import { DAYS_PER_WEEK, getWeekDates } from '../../calendar/weeks';
+import { useIsAdmin } from '../../settings/hooks/useIsAdmin';
 import { WeekSummary } from '../components/WeekSummary';
 import { formatWeek } from '../describeEntry';
 import { useTimesheetExport } from '../hooks/useTimesheetExport';
 
 export function TimesheetsScreen({ navigation }) {
   const styles = useStyles();
-  const [currentWeekStart] = getWeekDates(getToday(useTimeZone()));
+  const isAdmin = useIsAdmin();
+  const today = getToday(useTimeZone());
+  const [currentWeekStart] = getWeekDates(today);
   const [weekStart, setWeekStart] = useState(currentWeekStart);
   const query = useGetTimesheetQuery({ date: weekStart });
   const reviews = usePagedQuery(api.endpoints.listTimeReviews);
   const exportTimesheet = useTimesheetExport();
   const loadedTimesheet = query.currentData;
+
+  function openNewEntry() {
+    const date = weekStart === currentWeekStart ? today : weekStart;
+    navigation.navigate(ROUTES.NewTimeEntry, { date });
+  }
 
   return (
     <Screen>
@@ -91,6 +100,9 @@ export function TimesheetsScreen({ navigation }) {
               </MenuGroup>
             )}
             <WeekSummary timesheet={timesheet} />
+            {isAdmin && (
+              <Button label="Add hours" icon={Plus} variant="secondary" onPress={openNewEntry} />
+            )}
           </ScrollContent>
         )}
       </QueryView>
