@@ -6,8 +6,20 @@ import { useTimeZone } from '../app/useProfile';
 import { Button, PickerField, Sheet } from '../design-system';
 import { formatDate, getToday } from '../lib/dates';
 
-/** Picks a calendar date. With `clearLabel`, it has a button that calls `onChange(null)`. */
-export function DateSheet({ title, isOpen, onClose, value, onChange, minimumDate, clearLabel }) {
+/**
+ * Picks a calendar date. With `clearLabel`, it has a button that calls `onChange(null)`.
+ * `confirmAction` (`{ label, onPress }`) replaces Done, and the caller then closes the sheet.
+ */
+export function DateSheet({
+  title,
+  isOpen,
+  onClose,
+  value,
+  onChange,
+  minimumDate,
+  clearLabel,
+  confirmAction,
+}) {
   const { DatePicker } = useAdapters();
   const timeZone = useTimeZone();
 
@@ -24,7 +36,11 @@ export function DateSheet({ title, isOpen, onClose, value, onChange, minimumDate
       footer={
         <>
           {/* Without a value, the phone's calendar shows today as selected. */}
-          <Button label="Done" onPress={() => closeWith(value ?? getToday(timeZone))} />
+          <Button
+            label="Done"
+            onPress={() => closeWith(value ?? getToday(timeZone))}
+            {...confirmAction}
+          />
           {clearLabel && value && (
             <Button label={clearLabel} variant="ghost" onPress={() => closeWith(null)} />
           )}

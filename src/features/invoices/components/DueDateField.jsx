@@ -1,9 +1,9 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useAdapters } from '../../../adapters/AdaptersContext';
 import { useTimeZone } from '../../../app/useProfile';
-import { Button, PickerField, Sheet } from '../../../design-system';
+import { PickerField } from '../../../design-system';
+import { DateSheet } from '../../../forms/DateField';
 import { formatDate } from '../../../lib/dates';
 
 function formatDefaultTerms(dayCount) {
@@ -13,16 +13,10 @@ function formatDefaultTerms(dayCount) {
 
 /** Without a date, the server sets one `defaultDayCount` days after the invoice is first sent. */
 export function DueDateField({ control, defaultDayCount, isRequired }) {
-  const { DatePicker } = useAdapters();
   const timeZone = useTimeZone();
   const { field, fieldState } = useController({ control, name: 'dueDate' });
   const [isOpen, setIsOpen] = useState(false);
   const defaultTerms = formatDefaultTerms(defaultDayCount);
-
-  function clearDate() {
-    field.onChange(null);
-    setIsOpen(false);
-  }
 
   return (
     <>
@@ -33,21 +27,14 @@ export function DueDateField({ control, defaultDayCount, isRequired }) {
         error={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet
+      <DateSheet
         title="Due date"
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        footer={
-          <>
-            <Button label="Done" onPress={() => setIsOpen(false)} />
-            {!isRequired && field.value && (
-              <Button label={defaultTerms} variant="ghost" onPress={clearDate} />
-            )}
-          </>
-        }
-      >
-        <DatePicker value={field.value} onChange={field.onChange} />
-      </Sheet>
+        value={field.value}
+        onChange={field.onChange}
+        clearLabel={isRequired ? undefined : defaultTerms}
+      />
     </>
   );
 }

@@ -3,11 +3,11 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { useAdapters } from '../../../adapters/AdaptersContext';
 import { useUpdateOpportunityMutation } from '../../../api/api';
 import { showErrorToast } from '../../../api/showErrorToast';
 import { useTimeZone } from '../../../app/useProfile';
-import { ActionSheet, Button, MenuRow, Sheet, showToast } from '../../../design-system';
+import { ActionSheet, MenuRow, showToast } from '../../../design-system';
+import { DateSheet } from '../../../forms/DateField';
 import { addCalendarDays, formatDate, getToday } from '../../../lib/dates';
 import { FollowUpBadge } from './FollowUpBadge';
 
@@ -18,7 +18,6 @@ const PRESETS = [
 ];
 
 export function FollowUpRow({ opportunity }) {
-  const { DatePicker } = useAdapters();
   const timeZone = useTimeZone();
   const [updateOpportunity] = useUpdateOpportunityMutation();
   const [openSheet, setOpenSheet] = useState(null);
@@ -75,14 +74,15 @@ export function FollowUpRow({ opportunity }) {
         subtitle={opportunity.client.name}
         actions={actions}
       />
-      <Sheet
+      <DateSheet
+        title="Follow-up date"
         isOpen={openSheet === 'date'}
         onClose={() => setOpenSheet(null)}
-        title="Follow-up date"
-        footer={<Button label="Set follow-up" onPress={() => saveDate(pickedDate)} />}
-      >
-        <DatePicker value={pickedDate} onChange={setPickedDate} minimumDate={today} />
-      </Sheet>
+        value={pickedDate}
+        onChange={setPickedDate}
+        minimumDate={today}
+        confirmAction={{ label: 'Set follow-up', onPress: () => saveDate(pickedDate) }}
+      />
     </>
   );
 }
