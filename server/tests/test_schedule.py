@@ -126,6 +126,13 @@ def test_batch_fills_free_hours_and_continues_on_the_next_day(admin, crew):
     assert list_slots(admin) == [(MONDAY, 9), (MONDAY, 11.25), (TUESDAY, 8)]
 
 
+def test_batch_beyond_the_last_supported_year_is_refused(admin, crew):
+    job = create_unscheduled_job(admin)
+    params = {"jobIds": [job["id"]], "crewId": crew["id"], "date": "2100-01-01"}
+    response = admin.send("GET", "/schedule/batch", params=params)
+    assert (response.status_code, list(response.json()["fields"])) == (422, ["date"])
+
+
 def test_batch_waits_for_the_earliest_date_of_the_client(admin, crew):
     job = create_unscheduled_job(admin, earliestDate=str(THURSDAY))
     apply_preview(admin, "/schedule/batch", jobIds=[job["id"]], crewId=crew["id"], date=MONDAY)

@@ -6,13 +6,13 @@ from datetime import datetime
 from sqlalchemy.orm import Session
 
 from eavelight.companies.service import get_company
-from eavelight.core.errors import ConflictError
+from eavelight.core.errors import ConflictError, InvalidFieldError
 from eavelight.core.records import create_not_found_error
 from eavelight.crews.models import Crew
 from eavelight.jobs.booking import change_job, lock_jobs
 from eavelight.jobs.conflicts import Visit, compare_visits, load_related_visits
 from eavelight.jobs.models import Job, JobStatus
-from eavelight.jobs.schemas import WarningKind
+from eavelight.jobs.schemas import WarningKind, validate_year
 from eavelight.jobs.windows import convert_to_instant, get_local_date
 from eavelight.scheduling.schemas import Move, MoveOut, MovesOut
 
@@ -45,7 +45,17 @@ def draft_visit(job: Job, crew: Crew | None, start: datetime, end: datetime) -> 
     return Visit(copy, start, end)
 
 
+def check_date_range(drafts: Sequence[Visit]) -> None:
+    try:
+        for draft in drafts:
+            validate_year(draft.start)
+            validate_year(draft.end)
+    except ValueError as error:
+        raise InvalidFieldError("date", str(error)) from error
+
+
 def preview_moves(session: Session, drafts: Sequence[Visit]) -> MovesOut:
+    check_date_range(drafts)
     company = get_company(session)
     visits = [*drafts, *load_related_visits(session, drafts)] if drafts else []
     described_days = set()
