@@ -19,7 +19,8 @@ const SOURCE_LABELS = {
   measurement: 'From the saved measurement',
 };
 
-export function CutList({ cutList }) {
+/** `onMeasure` is omitted for crews, who cannot save measurements. */
+export function CutList({ cutList, onMeasure }) {
   const styles = useStyles();
   if (!cutList) {
     return (
@@ -27,7 +28,8 @@ export function CutList({ cutList }) {
         compact
         icon={Ruler}
         title="Not measured yet"
-        message="The cut list appears once the office saves a measurement or a design with a scale."
+        message={`The cut list appears once ${onMeasure ? 'you save' : 'the office saves'} a measurement or a design with a scale.`}
+        action={onMeasure && { label: 'Measure the house', onPress: onMeasure }}
       />
     );
   }

@@ -15,7 +15,7 @@ function StoredPhoto({ photo, isThumbnail = false, ...props }) {
   return <Photo uri={usePictureUri(photo, isThumbnail ? 'thumbnailUrl' : 'url')} {...props} />;
 }
 
-export function InstallationContent({ installation, onSaveDetails, onRefresh }) {
+export function InstallationContent({ installation, onSaveDetails, onMeasure, onRefresh }) {
   const { details, mockup, cutList, photos, photosTakenAt, edits = [] } = installation;
   const timeZone = useTimeZone();
   const sheet = useSheetState();
@@ -46,7 +46,7 @@ export function InstallationContent({ installation, onSaveDetails, onRefresh }) 
           </SiteDetailsCard>
         </Section>
         <Section title="Cut list">
-          <CutList cutList={cutList} />
+          <CutList cutList={cutList} onMeasure={onMeasure} />
         </Section>
         {photos.length > 0 && (
           <Section title={`Last install, ${formatDate(photosTakenAt, timeZone, 'MMM yyyy')}`}>

@@ -1,6 +1,7 @@
 import { useGetInstallationQuery, useUpdateInstallationMutation } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
 import { Screen, ScreenHeader } from '../../../design-system';
+import { ROUTES } from '../../../navigation/routeNames';
 import { InstallationContent } from '../components/InstallationContent';
 
 export function InstallationScreen({ navigation, route }) {
@@ -16,6 +17,7 @@ export function InstallationScreen({ navigation, route }) {
           <InstallationContent
             installation={installation}
             onSaveDetails={(body) => updateInstallation({ id, body }).unwrap()}
+            onMeasure={() => navigation.navigate(ROUTES.QuickMeasure, { propertyId: id })}
             onRefresh={query.refetch}
           />
         )}
