@@ -35,6 +35,7 @@ export function TimeGrid({ dates, jobsByDate, crewsById, onOpenJob, onMoveJob, o
   return (
     <ScrollContent
       padded={false}
+      tabIndex={0}
       onRefresh={onRefresh}
       style={styles.scroll}
       contentStyle={styles.content}

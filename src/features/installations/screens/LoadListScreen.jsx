@@ -113,7 +113,10 @@ export function LoadListScreen({ navigation }) {
       </ScreenHeader>
       <QueryView query={query}>
         {(installations) => (
-          <ScrollContent onRefresh={() => Promise.all([schedule.refetch(), query.refetch()])}>
+          <ScrollContent
+            tabIndex={0}
+            onRefresh={() => Promise.all([schedule.refetch(), query.refetch()])}
+          >
             <LoadList loadList={buildLoadList(jobs, installations)} />
           </ScrollContent>
         )}
