@@ -5,6 +5,9 @@ import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { createThemedStyles } from '../theme/createThemedStyles';
 
+// Titles are already large, and a higher scale truncates them beside the actions on a small phone.
+const MAX_TITLE_FONT_SCALE = 1.1;
+
 /** `actions` is a node at the right; `children` (search, chips) render below the title. */
 export function ScreenHeader({
   title,
@@ -29,6 +32,7 @@ export function ScreenHeader({
                 role="heading"
                 variant={large ? largeVariant : 'heading'}
                 numberOfLines={titleLineCount}
+                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
                 style={styles.title}
               >
                 {title}

@@ -14,7 +14,9 @@ export function formatWorkDays(workDays) {
 
 export function formatWorkHours({ workDays, workStart, workEnd }) {
   const hours = formatTimeRange(parseIsoTime(workStart), parseIsoTime(workEnd));
-  return `${formatWorkDays(workDays)} · ${hours}`;
+  // Non-breaking spaces and a word joiner keep the range on one line when the text wraps.
+  const nonBreakingHours = hours.replaceAll(' ', '\u00A0').replace('–', '–\u2060');
+  return `${formatWorkDays(workDays)} · ${nonBreakingHours}`;
 }
 
 export function formatMemberCount({ memberIds }) {

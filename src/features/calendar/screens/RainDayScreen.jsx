@@ -16,7 +16,7 @@ const PUSH_HINT = 'Each booked day takes the next working day, up to the first f
 const EMPTY = {
   icon: CloudSun,
   title: 'Nothing to move',
-  message: 'No job is waiting to start on this day.',
+  message: 'This day has no jobs left to start. Choose another day or crew.',
 };
 
 export function RainDayScreen({ navigation, route }) {
@@ -30,7 +30,7 @@ export function RainDayScreen({ navigation, route }) {
   const header = (
     <>
       <FieldRow>
-        <DateField label="Rained out" pattern="EEE, MMM d" value={date} onChange={setDate} />
+        <DateField label="Rained out" pattern="MMM d" value={date} onChange={setDate} />
         <CrewSelectField nullLabel="All crews" value={crewId} onChange={setCrewId} />
       </FieldRow>
       <Field label="What to do" hint={mode === 'push' ? PUSH_HINT : undefined}>

@@ -26,7 +26,7 @@ export function ScheduleBatchScreen({ navigation, route }) {
       <FieldRow>
         <DateField
           label="Starting"
-          pattern="EEE, MMM d"
+          pattern="MMM d"
           value={date}
           minimumDate={today}
           onChange={setDate}

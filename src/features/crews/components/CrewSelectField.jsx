@@ -21,7 +21,7 @@ export function CrewSelectField({ nullLabel, error, ...props }) {
   return (
     <SelectField
       label="Crew"
-      placeholder="Choose a crew"
+      placeholder={props.value === null && nullLabel ? nullLabel : 'Choose a crew'}
       options={
         isLoading || (loadError && crews.length === 0) ? [] : createCrewOptions(crews, nullLabel)
       }

@@ -40,7 +40,7 @@ function PlanForm({ crews, jobType, navigation }) {
     // The user may have left during the wait.
     if (navigation.isFocused()) navigation.navigate(ROUTES.PlanReview, { planId: plan.id });
   });
-  const dateProps = { control: form.control, minimumDate: today, pattern: 'EEE, MMM d' };
+  const dateProps = { control: form.control, minimumDate: today, pattern: 'MMM d' };
 
   return (
     <>
@@ -74,7 +74,7 @@ function PlanForm({ crews, jobType, navigation }) {
         <Text variant="footnote" color="textSecondary" align="center" aria-live="polite">
           {isSubmitting
             ? 'Comparing routes. A full season takes about 15 seconds.'
-            : 'Nothing is booked until you’ve reviewed it.'}
+            : 'Nothing is booked until you confirm.'}
         </Text>
         <Button label="Propose a plan" loading={isSubmitting} onPress={submit} />
       </StickyFooter>
