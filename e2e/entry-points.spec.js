@@ -8,6 +8,30 @@ test('the API serves the portal build', async ({ page }) => {
   await expect(page.locator('#splash')).toHaveCount(0);
 });
 
+test('the portal reloads on reconnecting after a screen failed to download', async ({
+  context,
+  page,
+  signInAs,
+}) => {
+  const clientApi = await signInAs('client');
+  const session = { token: clientApi.token, profile: await clientApi.get('/auth/me') };
+  await page.addInitScript(
+    (value) => localStorage.setItem('session', value),
+    JSON.stringify(session),
+  );
+  await page.goto(settings.publicUrl);
+  const messagesTab = page.getByRole('tab', { name: 'Messages' });
+  await messagesTab.waitFor();
+  await context.setOffline(true);
+  await messagesTab.click();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+
+  await context.setOffline(false);
+
+  await messagesTab.click();
+  await expect(page.getByText('How can we help?')).toBeVisible();
+});
+
 test('a wide window shows the preview at phone width', async ({ openSecondBrowser }) => {
   const page = await openSecondBrowser({ viewport: { width: 1280, height: 900 } });
 
