@@ -172,3 +172,19 @@ def test_added_entry_must_not_overlap_another(record_shift, send_addition, start
 @pytest.mark.parametrize("end", ["2025-11-04T11:00", "2025-11-04T11:30", "2025-11-05T12:00"])
 def test_added_entry_needs_a_positive_duration_of_at_most_a_day(send_addition, end):
     assert list(send_addition(clockOut=end).json()["fields"]) == ["clockOut"]
+
+
+def test_shift_that_overlaps_a_finished_entry_awaits_review(admin, record_shift):
+    record_shift("2025-11-04T09:00-06:00", "2025-11-04T11:00-06:00")
+
+    record_shift("2025-11-04T10:00-06:00", "2025-11-04T12:00-06:00")
+
+    assert [entry["flags"] for entry in admin.list("/timesheets/reviews")] == [["overlap"]]
+
+
+def test_back_to_back_shifts_need_no_review(admin, record_shift):
+    record_shift("2025-11-04T09:00-06:00", "2025-11-04T11:00-06:00")
+
+    record_shift("2025-11-04T11:00-06:00", "2025-11-04T12:00-06:00")
+
+    assert admin.list("/timesheets/reviews") == []

@@ -9,6 +9,7 @@ const FLAG_DESCRIPTIONS = {
   job_changed: ({ jobChange }) => `The job had been ${jobChange}.`,
   future_time: () => "The phone's clock was ahead.",
   late_clock_out: () => "The phone's clock-out arrived after a correction.",
+  overlap: () => 'These hours overlap another entry.',
 };
 
 /** "Nov 2 – Nov 8" */

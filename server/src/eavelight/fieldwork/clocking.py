@@ -1,6 +1,6 @@
 """Clocking in and out, and the flags that send an entry to review."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import Select, select
@@ -85,6 +85,14 @@ def flag_open_entries(session: Session, user: User, body: TimeEntryCreate) -> No
         entry.add_flag(ReviewFlag.LEFT_OPEN)
 
 
+def has_hours_between(session: Session, user: User, start: datetime, end: datetime) -> bool:
+    """Return whether a finished entry of `user` overlaps the period from `start` to `end`."""
+    statement = select(TimeEntry.id).where(
+        TimeEntry.user_id == user.id, TimeEntry.clock_in < end, TimeEntry.clock_out > start
+    )
+    return session.scalar(statement.limit(1)) is not None
+
+
 def clock_in(session: Session, user: User, body: TimeEntryCreate) -> TimeEntry:
     def start_work(job: Job, job_change: JobChange | None) -> TimeEntry:
         entry = build_time_entry(body, job, job_change)
@@ -110,6 +118,8 @@ def clock_out(session: Session, user: User, entry_id: UUID, body: ClockOutCreate
         raise InvalidFieldError("clockOut", "The clock-out time is before the clock-in time")
     else:
         changes["clock_out"] = body.clock_out
+        if has_hours_between(session, user, entry.clock_in, body.clock_out):
+            entry.add_flag(ReviewFlag.OVERLAP)
     if body.clock_out > get_now() + MAX_CLOCK_SKEW:
         entry.add_flag(ReviewFlag.FUTURE_TIME)
     apply_changes(entry, changes)

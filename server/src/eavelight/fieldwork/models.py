@@ -37,6 +37,8 @@ class ReviewFlag(StrEnum):
     FUTURE_TIME = "future_time"
     # The office set `clock_out` before the device's own clock-out arrived.
     LATE_CLOCK_OUT = "late_clock_out"
+    # Its user has another finished entry at the same time, such as one that an admin added.
+    OVERLAP = "overlap"
 
 
 class FieldRecord(CompanyRecord):

@@ -3,7 +3,6 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from eavelight.accounts.models import Role, User
@@ -11,6 +10,7 @@ from eavelight.companies.service import get_company
 from eavelight.core.clock import get_now
 from eavelight.core.errors import ConflictError, InvalidFieldError
 from eavelight.core.records import add_record, apply_changes, get_record, lock_record
+from eavelight.fieldwork.clocking import has_hours_between
 from eavelight.fieldwork.models import TimeEntry
 from eavelight.jobs.models import Job
 from eavelight.jobs.windows import convert_to_instant
@@ -51,10 +51,7 @@ def build_audit(entry: TimeEntry, admin: User, kind: AuditKind, reason: str) -> 
 
 
 def check_no_overlap(session: Session, user: User, clock_in: datetime, clock_out: datetime) -> None:
-    statement = select(TimeEntry.id).where(
-        TimeEntry.user_id == user.id, TimeEntry.clock_in < clock_out, TimeEntry.clock_out > clock_in
-    )
-    if session.scalar(statement.limit(1)):
+    if has_hours_between(session, user, clock_in, clock_out):
         raise InvalidFieldError("clockIn", f"{user.name} already has hours at this time")
 
 
