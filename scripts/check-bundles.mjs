@@ -1,10 +1,13 @@
 // Builds each production bundle, prints the sizes, and fails if one contains a dev/ module or if
 // the portal's first load has grown.
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { gzipSync } from 'node:zlib';
 import { build } from 'vite';
+
+const runCommand = promisify(execFile);
 
 const OUTPUT_DIRECTORY = 'build/bundles';
 const DEV_DIRECTORY = path.resolve('dev') + path.sep;
@@ -35,7 +38,7 @@ function formatSize(byteCount) {
   return `${(byteCount / 1e6).toFixed(2)} MB`;
 }
 
-function checkPhoneBundle(platform) {
+async function checkPhoneBundle(platform) {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.js`;
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
@@ -48,9 +51,8 @@ function checkPhoneBundle(platform) {
     `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
     `--sourcemap-output=${sourceMapPath}`,
   ];
-  execFileSync('react-native', ['bundle', ...bundleOptions], {
+  await runCommand('react-native', ['bundle', ...bundleOptions], {
     env: { EAVELIGHT_API_URL: 'https://eavelight.invalid', ...process.env },
-    stdio: ['ignore', 'ignore', 'inherit'],
   });
   const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
   assertProductionModules(platform, sources, 'index.js');
@@ -63,7 +65,7 @@ function checkPhoneBundle(platform) {
   }
   // These are the flags of a release build, which keeps debug information in a source map.
   const hermesOptions = ['-O', '-w', '-emit-binary', '-output-source-map', '-out', bytecodePath];
-  execFileSync(HERMES_COMPILER, [...hermesOptions, bundlePath], { stdio: 'inherit' });
+  await runCommand(HERMES_COMPILER, [...hermesOptions, bundlePath]);
   console.log(`${platform}: ${formatSize(statSync(bytecodePath).size)} of Hermes bytecode`);
 }
 
@@ -100,6 +102,4 @@ async function checkPortalBundle() {
 }
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-checkPhoneBundle('android');
-checkPhoneBundle('ios');
-await checkPortalBundle();
+await Promise.all([checkPhoneBundle('android'), checkPhoneBundle('ios'), checkPortalBundle()]);
