@@ -48,10 +48,10 @@ def test_office_sees_the_edit_of_a_crew_member(company, job):
 def test_late_edit_keeps_newer_fields_and_sets_the_others(company, job):
     company.admin.patch(f"/properties/{job['propertyId']}/installation", {"gateCode": "new"})
 
-    send_edit(company.crew, job, gateCode="old", storageBin="B-12", recordedAt=get_past_time(2))
+    send_edit(company.crew, job, gateCode="old", ladderNotes="28 ft", recordedAt=get_past_time(2))
 
     details = get_installation(company.admin, job)["details"]
-    assert (details["gateCode"], details["storageBin"]) == ("new", "B-12")
+    assert (details["gateCode"], details["ladderNotes"]) == ("new", "28 ft")
 
 
 def test_unassigned_crew_member_can_neither_read_nor_edit(company, job):

@@ -1,4 +1,3 @@
-import Archive from 'lucide-react-native/icons/archive';
 import Clock from 'lucide-react-native/icons/clock';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -12,7 +11,6 @@ export const SITE_DETAILS = [
   { name: 'outletLocation', label: 'Outlets', icon: Plug, multiline: true },
   { name: 'timerLocation', label: 'Timer location', icon: Timer },
   { name: 'timerSchedule', label: 'Timer schedule', icon: Clock, placeholder: 'Dusk to 11 PM' },
-  { name: 'storageBin', label: 'Storage bin', icon: Archive },
 ];
 
 export function pickSiteDetails(details) {

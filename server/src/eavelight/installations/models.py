@@ -24,7 +24,6 @@ class Installation(CompanyRecord):
     timer_location: Mapped[str] = mapped_column(default="")
     timer_schedule: Mapped[str] = mapped_column(default="")
     ladder_notes: Mapped[str] = mapped_column(default="")
-    storage_bin: Mapped[str] = mapped_column(default="")
     # When each of the fields above was last edited, as an ISO timestamp by column name.
     edit_times: Mapped[dict[str, str]] = mapped_column(JSONB)
     updated_at: Mapped[datetime]

@@ -21,14 +21,15 @@ class InstallationUpdate(Schema):
     timer_location: Omittable[Detail] = None
     timer_schedule: Omittable[Detail] = None
     ladder_notes: Omittable[Detail] = None
-    storage_bin: Omittable[Detail] = None
 
     def get_changes(self) -> dict[str, str]:
         return self.model_dump(include=set(InstallationUpdate.model_fields), exclude_unset=True)
 
 
 class InstallationEditCreate(InstallationUpdate, JobEventCreate):
-    pass
+    storage_bin: Detail = Field(
+        default="", description="Adds a bin with this number. Earlier app versions queue it."
+    )
 
 
 class InstallationDetailsOut(Schema):
@@ -37,7 +38,6 @@ class InstallationDetailsOut(Schema):
     timer_location: str = ""
     timer_schedule: str = ""
     ladder_notes: str = ""
-    storage_bin: str = ""
     updated_at: datetime | None = None
     updated_by: WorkerOut | None = None
 

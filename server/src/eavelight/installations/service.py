@@ -5,6 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from eavelight.accounts.models import User
+from eavelight.bins.service import add_missing_bins
 from eavelight.clients.models import Property
 from eavelight.core.clock import get_now
 from eavelight.core.errors import ConflictError
@@ -49,3 +50,5 @@ def record_edit(session: Session, user: User, body: InstallationEditCreate) -> N
     # A device clock that is ahead must not block the edits that follow.
     edited_at = min(body.recorded_at, get_now())
     update_installation(session, user, job.property_id, body.get_changes(), edited_at)
+    if body.storage_bin:
+        add_missing_bins(session, [(job.property_id, body.storage_bin)])
