@@ -54,6 +54,8 @@ class Product(Versioned, CompanyRecord):
     name: Mapped[str]
     unit: Mapped[str]
     unit_price: Mapped[CentsColumn]
+    # The unit price for a returning client who owns the lights.
+    renewal_price: Mapped[CentsColumn | None]
     taxable: Mapped[bool] = mapped_column(default=True)
     light_type: Mapped[LightType | None]
     inventory_item_id: Mapped[UUID | None]

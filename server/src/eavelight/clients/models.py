@@ -6,6 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from eavelight.core.events import Event
 from eavelight.core.models import (
+    CentsColumn,
     CompanyRecord,
     Versioned,
     create_company_key,
@@ -70,6 +71,8 @@ class Property(Versioned, CompanyRecord):
     cover_photo_id: Mapped[UUID | None]
     # Set by the property's designs.
     mockup_id: Mapped[UUID | None]
+    # The imported price, before tax, of the last season before the company used Eavelight.
+    last_season_price: Mapped[CentsColumn | None]
 
     client: Mapped[Client] = relationship(viewonly=True)
     first_photo: Mapped[Media | None] = relationship(

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
 from eavelight.clients.models import Client, Property
 from eavelight.core.models import CentsColumn, CompanyRecord, Versioned
+from eavelight.core.season import SeasonColumn
 from eavelight.documents.schemas import LineItem
 from eavelight.projects.models import Project
 
@@ -16,6 +17,7 @@ class Document(Versioned, CompanyRecord):
     __abstract__ = True
 
     number: Mapped[int]
+    season: Mapped[SeasonColumn]
     client_id: Mapped[UUID] = mapped_column(index=True)
     property_id: Mapped[UUID | None] = mapped_column(index=True)
     project_id: Mapped[UUID | None]

@@ -19,6 +19,7 @@ from eavelight.core.schemas import (
     TaxRate,
     Text,
 )
+from eavelight.core.season import Season
 from eavelight.projects.schemas import ProjectOut
 
 MAX_ITEM_COUNT = 500
@@ -82,6 +83,7 @@ class DocumentUpdate(PatchSchema):
 class DocumentQuery(PageQuery):
     client_id: UUID | None = None
     opportunity_id: UUID | None = None
+    season: Season | None = None
     search: Line = Field(default="", description="A client's details or a document number.")
 
 
@@ -95,6 +97,7 @@ class DocumentNumberOut(Schema):
 
 
 class DocumentSummaryOut(DocumentNumberOut):
+    season: int
     client_id: UUID
     property_id: UUID | None
     project_id: UUID | None

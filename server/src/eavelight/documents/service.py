@@ -28,7 +28,7 @@ NUMBER_PATTERN = re.compile(r"#?(\d{1,9})")
 def select_documents(model: type[DocumentT], query: DocumentQuery) -> Select[DocumentT]:
     statement = (
         select(model)
-        .filter_by(**query.get_filters("client_id", "opportunity_id"))
+        .filter_by(**query.get_filters("client_id", "opportunity_id", "season"))
         .join(model.client)
         .options(
             defer(model.items),

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -24,6 +24,13 @@ class EstimateStatus(StrEnum):
     VIEWED = "viewed"
     APPROVED = "approved"
     DECLINED = "declined"
+
+
+class Ownership(StrEnum):
+    """Whether the company keeps the lights or the client buys them."""
+
+    LEASED = "leased"
+    SOLD = "sold"
 
 
 AWAITING_STATUSES = (EstimateStatus.SENT, EstimateStatus.VIEWED)
@@ -74,6 +81,8 @@ class Estimate(Document):
         create_reference("supersedes_estimate_id", "estimates"),
         create_reference("superseded_by_estimate_id", "estimates"),
         create_enum_check("status", EstimateStatus),
+        create_enum_check("ownership", Ownership),
+        Index(None, "company_id", "season"),
         UniqueConstraint("company_id", "number"),
         Index(None, "company_id", "status", "number"),
     )
@@ -81,6 +90,9 @@ class Estimate(Document):
     opportunity_id: Mapped[UUID] = mapped_column(index=True)
     status: Mapped[EstimateStatus] = mapped_column(default=EstimateStatus.DRAFT)
     revision: Mapped[int] = mapped_column(default=1)
+    ownership: Mapped[Ownership] = mapped_column(server_default=Ownership.LEASED)
+    # The last day, in the company's time zone, on which signing earns the discount.
+    discount_deadline: Mapped[date | None]
     # The company's terms when the estimate was last sent.
     terms: Mapped[str] = mapped_column(default="")
     supersedes_estimate_id: Mapped[UUID | None]

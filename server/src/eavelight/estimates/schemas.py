@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from eavelight.core.schemas import Omittable, Schema
+from eavelight.core.season import Season
 from eavelight.designs.schemas import DesignIds, DesignPictureOut
 from eavelight.documents.schemas import (
     DocumentCreate,
@@ -13,7 +14,7 @@ from eavelight.documents.schemas import (
     DocumentSummaryOut,
     DocumentUpdate,
 )
-from eavelight.estimates.models import EstimateStatus
+from eavelight.estimates.models import EstimateStatus, Ownership
 from eavelight.jobs.schemas import JobSummaryOut
 from eavelight.media.schemas import MediaOut
 
@@ -24,10 +25,18 @@ class EstimateCreate(DocumentCreate):
         default=None, description="The approved estimate that this one changes."
     )
     design_ids: DesignIds = Field(default_factory=list)
+    season: Season | None = Field(
+        default=None, description="Defaults to this year. A change keeps its original's season."
+    )
+    ownership: Ownership | None = Field(
+        default=None, description="Defaults to leased, or for a change to its original's."
+    )
 
 
 class EstimateUpdate(DocumentUpdate):
     design_ids: Omittable[DesignIds] = None
+    season: Omittable[Season] = None
+    ownership: Omittable[Ownership] = None
 
 
 class EstimateQuery(DocumentQuery):
@@ -60,6 +69,7 @@ class EstimateSummaryOut(DocumentSummaryOut):
 class EstimateOut(EstimateSummaryOut, DocumentPricingOut):
     version: int
     revision: int
+    ownership: Ownership
     tax_note: str | None
     terms: str
     viewed_at: datetime | None

@@ -8,9 +8,16 @@ from eavelight.core.counters import allocate_number
 from eavelight.core.errors import ConflictError, InvalidFieldError
 from eavelight.core.pagination import RecordPage, paginate
 from eavelight.core.records import add_record, get_record, lock_record, reload_record
+from eavelight.core.season import get_sales_season
 from eavelight.designs.service import check_design_owner, share_mockups
 from eavelight.documents.service import build_document, edit_document, select_documents
-from eavelight.estimates.models import AWAITING_STATUSES, Estimate, EstimateDesign, EstimateStatus
+from eavelight.estimates.models import (
+    AWAITING_STATUSES,
+    Estimate,
+    EstimateDesign,
+    EstimateStatus,
+    Ownership,
+)
 from eavelight.estimates.schemas import (
     EstimateCountsOut,
     EstimateCreate,
@@ -87,10 +94,26 @@ def set_designs(session: Session, estimate: Estimate, design_ids: list[UUID]) ->
         )
 
 
+def set_season_and_ownership(session: Session, estimate: Estimate, body: EstimateCreate) -> None:
+    if body.supersedes_estimate_id:
+        original = get_record(session, Estimate, body.supersedes_estimate_id)
+        estimate.season = original.season
+        estimate.ownership = body.ownership or original.ownership
+    else:
+        estimate.season = body.season or get_sales_season(get_company(session).time_zone)
+        estimate.ownership = body.ownership or Ownership.LEASED
+
+
+def check_season_change(estimate: Estimate, season: int | None) -> None:
+    if estimate.supersedes_estimate_id and season not in (None, estimate.season):
+        raise InvalidFieldError("season", "A change stays in the season of the signed estimate")
+
+
 def create_estimate(session: Session, body: EstimateCreate) -> Estimate:
     estimate = build_document(session, Estimate, body, get_company(session).default_deposit_pct)
     estimate.opportunity_id = resolve_opportunity_id(session, body)
     estimate.supersedes_estimate_id = body.supersedes_estimate_id
+    set_season_and_ownership(session, estimate, body)
     sync_opportunity(session, estimate)
     estimate.number = allocate_number(session, "estimate")
     add_record(session, estimate)
@@ -101,6 +124,7 @@ def create_estimate(session: Session, body: EstimateCreate) -> Estimate:
 def update_estimate(session: Session, estimate_id: UUID, body: EstimateUpdate) -> Estimate:
     estimate = lock_record(session, Estimate, estimate_id)
     check_not_approved(estimate)
+    check_season_change(estimate, body.season)
     edit_document(session, estimate, body)
     if body.design_ids is not None:
         set_designs(session, estimate, body.design_ids)

@@ -24,6 +24,7 @@ COPIED_COLUMNS = (
     "property_id",
     "project_id",
     "opportunity_id",
+    "season",
     "tax_rate",
     "tax_note",
     "deposit_pct",

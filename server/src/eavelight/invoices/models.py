@@ -43,6 +43,7 @@ class Invoice(Document):
         CheckConstraint("paid >= 0", name="paid"),
         UniqueConstraint("company_id", "number"),
         Index(None, "estimate_id", unique=True, postgresql_where=text("status <> 'void'")),
+        Index(None, "company_id", "season"),
         Index(None, "company_id", "status", "number"),
         Index(
             "ix_invoices_overpaid",

@@ -13,6 +13,7 @@ from eavelight.core.errors import ConflictError, InvalidFieldError
 from eavelight.core.money import format_currency
 from eavelight.core.outbox import Queue, enqueue_task
 from eavelight.core.records import add_record, get_record, lock_record, reload_record
+from eavelight.core.season import get_current_season
 from eavelight.core.settings import Settings
 from eavelight.documents.service import build_document, edit_document
 from eavelight.invoices.models import Invoice, InvoiceStatus
@@ -53,6 +54,12 @@ def check_job_owner(session: Session, job_id: UUID | None, client_id: UUID) -> N
         raise InvalidFieldError("jobId", "This job belongs to another client")
 
 
+def resolve_season(session: Session, job_id: UUID | None) -> int:
+    if job_id:
+        return get_record(session, Job, job_id).season
+    return get_current_season(get_company(session).time_zone)
+
+
 def issue_invoice(session: Session, invoice: Invoice) -> None:
     """Make `invoice` visible to its client and count it in the outstanding balance."""
     if invoice.sent_at is None:
@@ -85,6 +92,7 @@ def create_invoice(session: Session, body: InvoiceCreate) -> Invoice:
     invoice = build_document(session, Invoice, body, default_deposit_pct=Decimal(0))
     check_job_owner(session, body.job_id, body.client_id)
     invoice.job_id = body.job_id
+    invoice.season = resolve_season(session, body.job_id)
     invoice.due_date = body.due_date
     return add_invoice(session, invoice)
 
@@ -94,6 +102,8 @@ def update_invoice(session: Session, invoice_id: UUID, body: InvoiceUpdate) -> I
     check_not_void(invoice)
     check_job_owner(session, body.job_id, invoice.client_id)
     edit_document(session, invoice, body)
+    if body.job_id and invoice.estimate_id is None:
+        invoice.season = resolve_season(session, body.job_id)
     check_total_covers_paid(invoice, invoice.total)
     invoice.status = derive_status(invoice)
     enqueue_checkout_expiry(session, invoice)

@@ -12,13 +12,15 @@ from sqlalchemy.orm import Session, selectinload
 from eavelight.clients.models import Client
 from eavelight.clients.property_service import check_property_owner
 from eavelight.companies.service import get_company
+from eavelight.core.clock import get_now
 from eavelight.core.errors import ConflictError, InvalidFieldError
 from eavelight.core.events import queue_event
 from eavelight.core.outbox import Queue, enqueue_task
 from eavelight.core.records import add_record, apply_changes, get_record, lock_record, reload_record
+from eavelight.core.season import get_visit_season
 from eavelight.crews.service import get_active_crew
 from eavelight.jobs.durations import DEFAULT_DURATION_MINUTES
-from eavelight.jobs.models import Job, JobStatus
+from eavelight.jobs.models import Job, JobStatus, JobType
 from eavelight.jobs.schemas import MAX_DURATION_MINUTES, JobCreate, JobUpdate
 from eavelight.jobs.windows import convert_to_instant, count_minutes
 from eavelight.projects.service import resolve_project
@@ -91,6 +93,15 @@ def resolve_changes(session: Session, changes: Mapping[str, Any]) -> dict[str, A
     return resolved
 
 
+def update_season(session: Session, job: Job) -> None:
+    if job.opportunity_id is None:
+        job.season = get_visit_season(
+            job.start or get_now(),
+            get_company(session).time_zone,
+            is_takedown=job.type == JobType.TAKEDOWN,
+        )
+
+
 def lock_jobs(session: Session, *conditions: ColumnElement[bool]) -> Sequence[Job]:
     """Lock the matching jobs in id order, so that concurrent batches cannot deadlock."""
     session.flush()
@@ -119,6 +130,8 @@ def change_job(
     apply_changes(job, resolve_changes(session, changes), loaded_version)
     job.former_crew_ids = sorted(known_member_ids - set(job.crew_ids))
     check_job(job)
+    if job.start:
+        update_season(session, job)
 
     if get_booking(job) != previous and "route_position" not in changes:
         job.route_position = None
@@ -131,6 +144,7 @@ def create_job(session: Session, body: JobCreate) -> Job:
     resolve_project(session, body.client_id, body.project_id, project_type_id=None)
     job = Job(**resolve_changes(session, body.model_dump()))
     check_job(job)
+    update_season(session, job)
     if body.duration_minutes is None:
         job.duration_minutes = DEFAULT_DURATION_MINUTES[job.type]
         if job.start and job.end:

@@ -15,6 +15,7 @@ from eavelight.core.models import (
     create_enum_check,
     create_reference,
 )
+from eavelight.core.season import SeasonColumn
 from eavelight.crews.models import Crew
 from eavelight.projects.models import Project
 
@@ -57,6 +58,7 @@ class Job(Versioned, CompanyRecord):
         create_enum_check("status", JobStatus),
         CheckConstraint('(start IS NULL) = ("end" IS NULL) AND start < "end"', name="window"),
         Index(None, "company_id", "start"),
+        Index(None, "company_id", "season"),
     )
 
     client_id: Mapped[UUID] = mapped_column(index=True)
@@ -64,6 +66,8 @@ class Job(Versioned, CompanyRecord):
     project_id: Mapped[UUID | None]
     opportunity_id: Mapped[UUID | None] = mapped_column(index=True)
     type: Mapped[JobType]
+    # The approved estimate's season. A job without an opportunity takes that of its date.
+    season: Mapped[SeasonColumn]
     status: Mapped[JobStatus] = mapped_column(default=JobStatus.SCHEDULED)
     start: Mapped[datetime | None] = mapped_column()
     end: Mapped[datetime | None]

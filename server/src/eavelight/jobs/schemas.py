@@ -125,6 +125,7 @@ class JobOut(JobSummaryOut):
     project_id: UUID | None
     opportunity_id: UUID | None
     version: int
+    season: int
     duration_minutes: int
     footage: int | None
     crew_id: UUID | None

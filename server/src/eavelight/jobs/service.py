@@ -84,6 +84,7 @@ def create_missing_jobs(
     client_id: UUID,
     property_id: UUID | None,
     project_id: UUID | None,
+    season: int,
     footage: int | None,
 ) -> None:
     """Give a locked opportunity one unscheduled job of each type that it does not have yet.
@@ -101,6 +102,7 @@ def create_missing_jobs(
     jobs.extend(
         Job(
             type=job_type,
+            season=season,
             opportunity_id=opportunity_id,
             client_id=client_id,
             property_id=property_id,

@@ -97,6 +97,7 @@ def approve_proposal(
         client_id=estimate.client_id,
         property_id=estimate.property_id,
         project_id=estimate.project_id,
+        season=estimate.season,
         footage=calculate_footage(estimate),
     )
     # The designs are part of what was signed, so they must not change either.

@@ -1,0 +1,86 @@
+"""The season of estimates, jobs and invoices."""
+
+import pytest
+
+from eavelight.core.season import get_sales_season
+from tests.support.records import (
+    create_approved_estimate,
+    create_client,
+    create_estimate,
+    create_invoice,
+)
+
+
+def create_window(day):
+    return {"start": f"{day}T09:00", "end": f"{day}T11:00"}
+
+
+def create_job(api, job_type, day):
+    body = {"clientId": create_client(api)["id"], "type": job_type} | create_window(day)
+    return api.post("/jobs", body)
+
+
+def test_estimate_defaults_to_leased_lights_in_the_sales_season(admin):
+    estimate = create_estimate(admin)
+
+    assert estimate["season"] == get_sales_season("America/Chicago")
+    assert estimate["ownership"] == "leased"
+
+
+def test_jobs_and_invoice_take_the_season_of_their_estimate(company, admin):
+    estimate = create_approved_estimate(company, season=2040)
+
+    invoice = admin.post(f"/estimates/{estimate['id']}/invoice")
+
+    assert invoice["season"] == 2040
+    assert [job["season"] for job in admin.list("/jobs")] == [2040, 2040]
+
+
+def test_change_keeps_the_season_and_ownership_of_its_original(company, admin):
+    original = create_approved_estimate(company, season=2040, ownership="sold")
+
+    change = create_estimate(
+        admin, clientId=original["clientId"], supersedesEstimateId=original["id"], season=2041
+    )
+
+    assert (change["season"], change["ownership"]) == (2040, "sold")
+
+
+@pytest.mark.parametrize(
+    ("job_type", "day", "expected_season"),
+    [
+        ("install", "2030-11-10", 2030),
+        ("takedown", "2030-12-28", 2030),
+        ("takedown", "2031-01-10", 2030),
+        ("takedown", "2031-04-10", 2030),
+        ("service", "2031-01-02", 2030),
+        ("install", "2031-04-10", 2031),
+    ],
+)
+def test_job_without_estimate_takes_the_season_of_its_date(admin, job_type, day, expected_season):
+    assert create_job(admin, job_type, day)["season"] == expected_season
+
+
+def test_moving_a_job_without_estimate_changes_its_season(admin):
+    job = create_job(admin, "install", "2030-11-10")
+
+    assert admin.patch(f"/jobs/{job['id']}", create_window("2031-11-10"))["season"] == 2031
+
+
+def test_moving_a_sold_job_keeps_its_season(company, admin):
+    job = create_approved_estimate(company, season=2040)["jobs"][0]
+
+    assert admin.patch(f"/jobs/{job['id']}", create_window("2031-11-10"))["season"] == 2040
+
+
+def test_invoice_takes_the_season_of_its_job(admin):
+    job = create_job(admin, "takedown", "2031-01-10")
+
+    assert create_invoice(admin, clientId=job["clientId"], jobId=job["id"])["season"] == 2030
+
+
+def test_estimate_list_filters_by_season(admin):
+    expected = create_estimate(admin, season=2040)
+    create_estimate(admin, season=2041)
+
+    assert [item["id"] for item in admin.list("/estimates", season=2040)] == [expected["id"]]
