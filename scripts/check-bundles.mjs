@@ -17,7 +17,7 @@ const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_PLATFORM}
 // The lazy modules that each kind of first visit loads. See src/app/PortalApp.jsx.
 const PORTAL_FIRST_MODULES = {
   'a link': ['src/features/portal/screens/PortalLinkScreen.jsx'],
-  'sign-in': ['src/app/PortalMainScreen.jsx'],
+  'sign-in': ['src/app/PortalMainScreen.jsx', 'src/navigation/SignInNavigator.jsx'],
   Home: ['src/app/PortalMainScreen.jsx', 'src/navigation/ClientNavigator.jsx'],
 };
 // docs/portal.md lists what loads after the first paint.

@@ -5,6 +5,7 @@ import { ClientNavigator } from '../navigation/ClientNavigator';
 import { CrewNavigator } from '../navigation/CrewNavigator';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { SessionGate } from '../navigation/SessionGate';
+import { SignInNavigator } from '../navigation/SignInNavigator';
 import { StaffNavigator } from '../navigation/StaffNavigator';
 import { AppProviders } from './AppProviders';
 
@@ -27,7 +28,7 @@ const COMPONENTS_BY_ROLE = {
 };
 
 function MainScreen() {
-  return <SessionGate componentsByRole={COMPONENTS_BY_ROLE} />;
+  return <SessionGate SignInComponent={SignInNavigator} componentsByRole={COMPONENTS_BY_ROLE} />;
 }
 
 /** The phone app. `adapters` holds everything that touches the device or the network. */

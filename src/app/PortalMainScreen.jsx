@@ -2,6 +2,9 @@ import { lazy } from 'react';
 import { PhoneAppRequiredScreen } from '../features/auth/screens/PhoneAppRequiredScreen';
 import { SessionGate } from '../navigation/SessionGate';
 
+const LazySignInNavigator = lazy(async () => ({
+  default: (await import('../navigation/SignInNavigator')).SignInNavigator,
+}));
 const LazyClientNavigator = lazy(async () => ({
   default: (await import('../navigation/ClientNavigator')).ClientNavigator,
 }));
@@ -14,5 +17,7 @@ const COMPONENTS_BY_ROLE = {
 };
 
 export function PortalMainScreen() {
-  return <SessionGate componentsByRole={COMPONENTS_BY_ROLE} />;
+  return (
+    <SessionGate SignInComponent={LazySignInNavigator} componentsByRole={COMPONENTS_BY_ROLE} />
+  );
 }

@@ -3,7 +3,6 @@ import { useGetProfileQuery } from '../api/api';
 import { selectSession } from '../app/sessionSlice';
 import { ChooseAccountScreen } from '../features/auth/screens/ChooseAccountScreen';
 import { LoadingProfileScreen } from '../features/auth/screens/LoadingProfileScreen';
-import { SignInNavigator } from './SignInNavigator';
 
 function SignedInContent({ componentsByRole }) {
   const { profile, isAccountUnconfirmed } = useSelector(selectSession);
@@ -17,10 +16,10 @@ function SignedInContent({ componentsByRole }) {
   return <RoleComponent />;
 }
 
-/** Shows sign-in, or the component for the signed-in user's role. */
-export function SessionGate({ componentsByRole }) {
+/** Shows `SignInComponent`, or the component for the signed-in user's role. */
+export function SessionGate({ SignInComponent, componentsByRole }) {
   const { token } = useSelector(selectSession);
 
-  if (!token) return <SignInNavigator />;
+  if (!token) return <SignInComponent />;
   return <SignedInContent key={token} componentsByRole={componentsByRole} />;
 }
