@@ -50,7 +50,8 @@ def test_member_who_is_taken_off_a_job_receives_its_event(company, admin):
     job = create_job(admin, crewId=create_crew(admin, memberIds=[company.crew.user_id])["id"])
     with open_socket(company.crew) as socket:
         admin.patch(f"/jobs/{job['id']}", {"crewId": None})
-        assert {"type": "job", "id": job["id"]} in receive_events(socket, company)
+        expected_event = {"type": "job", "id": job["id"], "clientId": job["clientId"]}
+        assert expected_event in receive_events(socket, company)
 
 
 def test_jobs_of_a_removed_crew_keep_their_windows(admin):

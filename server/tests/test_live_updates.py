@@ -12,6 +12,18 @@ def test_colleague_receives_a_change(company):
         assert receive_events(socket, company) == [{"type": "client", "id": client["id"]}]
 
 
+def test_event_names_the_client_of_the_record(company):
+    with open_socket(company.staff) as socket:
+        estimate = create_estimate(company.admin)
+
+        expected_event = {
+            "type": "estimate",
+            "id": estimate["id"],
+            "clientId": estimate["clientId"],
+        }
+        assert expected_event in receive_events(socket, company)
+
+
 def test_refused_write_publishes_nothing(company):
     invoice = create_invoice(company.admin)
     with open_socket(company.admin) as socket:

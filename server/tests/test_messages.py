@@ -101,7 +101,7 @@ def test_client_socket_receives_the_thread_event(admin, client, portal):
 
         events = [socket.receive_json(), socket.receive_json()]
 
-    assert {"type": "thread", "id": client["id"]} in events
+    assert {"type": "thread", "id": client["id"], "clientId": client["id"]} in events
 
 
 @pytest.mark.parametrize("filters", [{"unread": True}, {"search": "homeowner"}])

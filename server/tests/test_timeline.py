@@ -157,7 +157,8 @@ def test_bad_note_text_is_named(admin, client_id, text):
 
 def test_colleague_receives_a_new_note(company, admin, client_id):
     with open_socket(company.staff) as socket:
-        expected_event = {"type": "note", "id": create_note(admin, client_id)["id"]}
+        note_id = create_note(admin, client_id)["id"]
+        expected_event = {"type": "note", "id": note_id, "clientId": client_id}
 
         assert expected_event in iter(socket.receive_json, None)
 

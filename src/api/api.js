@@ -1,4 +1,5 @@
 import { getTagsForMutation } from './cacheTags';
+import { findClientId, scopeInvalidatedTags, scopeProvidedTags } from './clientScope';
 import { api as generatedApi } from './generatedApi';
 
 export * from './generatedApi';
@@ -18,8 +19,15 @@ function enhanceDefinition(endpointName, definition) {
   const buildRequest = definition.query;
   definition.query = (args = {}) => buildRequest(args);
 
-  if (definition.invalidatesTags) {
-    definition.invalidatesTags = definition.invalidatesTags.flatMap(getTagsForMutation);
+  const { providesTags, invalidatesTags } = definition;
+  if (providesTags) {
+    definition.providesTags = (response, error, args) =>
+      scopeProvidedTags(providesTags, findClientId(endpointName, args, response));
+  }
+  if (invalidatesTags) {
+    const tags = invalidatesTags.flatMap(getTagsForMutation);
+    definition.invalidatesTags = (response, error, args) =>
+      scopeInvalidatedTags(tags, findClientId(endpointName, args, response));
   }
 }
 
@@ -34,8 +42,8 @@ function buildUploadRequest({ formDataPart, onUploadProgress }) {
   return { url: '/media', method: 'POST', body, onUploadProgress };
 }
 
-function getListTags(result, error, { endpointName }) {
-  return definitionsByName[endpointName].providesTags;
+function getListTags(response, error, { endpointName, args }) {
+  return definitionsByName[endpointName].providesTags(response, error, args);
 }
 
 async function fetchAllPages({ endpointName, args }, queryApi, extraOptions, baseQuery) {

@@ -4,6 +4,10 @@ import { createApi } from '@reduxjs/toolkit/query/react';
 export const baseApi = createApi({
   baseQuery: (request, { extra, signal }) => extra.apiClient.sendRequest(request, signal),
   endpoints: () => ({}),
+  // A screen that was seen before opens from the cache. A signed media URL outlasts this time.
+  keepUnusedDataFor: 30 * 60,
+  // Data of this age is shown and refetched, since "today" and "overdue" change with no event.
+  refetchOnMountOrArgChange: 5 * 60,
   refetchOnFocus: true,
   refetchOnReconnect: true,
   // With the default, 'delayed', one slow upload would postpone every live update.

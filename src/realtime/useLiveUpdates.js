@@ -3,20 +3,12 @@ import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAdapters } from '../adapters/AdaptersContext';
 import { addTagTypes as allTags, api } from '../api/api';
-import { getTagsForEntity } from '../api/cacheTags';
 import { publishLiveEvent } from '../api/liveEvents';
 import { subscribeToNetworkStatus } from '../api/networkStatus';
 import { selectToken, sessionExpired } from '../app/sessionSlice';
 import { feedPushService } from '../features/notifications/feedPushService';
 import { connectToEvents } from './connectToEvents';
-
-/** RTK Query does not restart a running query, whose response may predate the change. */
-function invalidateEntity(entityType) {
-  return async (dispatch) => {
-    await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
-    dispatch(api.util.invalidateTags(getTagsForEntity(entityType)));
-  };
-}
+import { createInvalidator } from './createInvalidator';
 
 /** While signed in, refetches the data that other users' changes make stale. */
 export function useLiveUpdates() {
@@ -28,10 +20,12 @@ export function useLiveUpdates() {
   useEffect(() => {
     if (!token) return undefined;
 
-    function handleEvent({ type, id }) {
-      publishLiveEvent({ type, id });
-      dispatch(invalidateEntity(type));
-      if (push && type === 'notification') dispatch(feedPushService(push, id));
+    const invalidateQueries = createInvalidator(dispatch);
+
+    function handleEvent(event) {
+      publishLiveEvent(event);
+      invalidateQueries(event);
+      if (push && event.type === 'notification') dispatch(feedPushService(push, event.id));
     }
 
     const connection = connectToEvents({

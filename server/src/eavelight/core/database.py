@@ -62,4 +62,5 @@ def set_company_scope(
 def queue_change_events(session: Session, flush_context: UOWTransaction) -> None:
     for record in (*session.new, *session.dirty, *session.deleted):
         if isinstance(record, Record) and (change := record.describe_change()):
-            queue_event(session, change)
+            client_id = getattr(record, "client_id", None)
+            queue_event(session, change.model_copy(update={"owner_client_id": client_id}))

@@ -23,6 +23,15 @@ class Event(BaseModel):
     is_team_wide: bool = False
     # Limits the audience to user_ids.
     is_private: bool = False
+    # The client that the record belongs to. Apps then refetch nothing of other clients.
+    owner_client_id: UUID | None = None
+
+    def format_message(self) -> dict[str, str]:
+        """Return the JSON object that a socket receives."""
+        message = {"type": self.type, "id": str(self.id)}
+        if client_id := self.owner_client_id or self.client_id:
+            message["clientId"] = str(client_id)
+        return message
 
 
 class EventBatch(BaseModel):

@@ -46,7 +46,7 @@ async def forward_events(
         if is_session_end(message, user_session):
             return CLOSE_SESSION_ENDED
         if is_visible(message, user_session):
-            await websocket.send_json({"type": message.type, "id": str(message.id)})
+            await websocket.send_json(message.format_message())
 
 
 async def watch_for_disconnect(websocket: WebSocket, subscriber: Subscriber) -> None:
