@@ -50,6 +50,7 @@ from eavelight.projects.router import type_router as project_types_router
 from eavelight.proposals.router import router as proposals_router
 from eavelight.realtime.hub import EventHub
 from eavelight.realtime.router import router as events_router
+from eavelight.reports.router import router as reports_router
 from eavelight.routing.router import router as routes_router
 from eavelight.scheduling.crew_router import router as crews_router
 from eavelight.scheduling.router import router as schedule_router
@@ -107,6 +108,7 @@ ROUTERS = [
     installations_router,
     timesheets_router,
     dashboard_router,
+    reports_router,
     search_router,
     timeline_router,
     events_router,

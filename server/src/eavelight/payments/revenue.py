@@ -8,6 +8,8 @@ from sqlalchemy.orm import Session
 from eavelight.core.clock import get_day_bounds
 from eavelight.payments.models import Payment, PaymentStatus
 
+IS_REVENUE = Payment.status == PaymentStatus.SUCCEEDED
+
 
 def add_months(day: date, month_count: int) -> date:
     """Return the first day of the month that is `month_count` months after that of `day`."""
@@ -18,7 +20,7 @@ def add_months(day: date, month_count: int) -> date:
 def match_revenue_month(month: date, time_zone: str) -> ColumnElement[bool]:
     start, _ = get_day_bounds(add_months(month, 0), time_zone)
     end, _ = get_day_bounds(add_months(month, 1), time_zone)
-    return and_(Payment.at >= start, Payment.at < end, Payment.status == PaymentStatus.SUCCEEDED)
+    return and_(Payment.at >= start, Payment.at < end, IS_REVENUE)
 
 
 def calculate_revenue(session: Session, months: list[date], time_zone: str) -> dict[date, int]:
