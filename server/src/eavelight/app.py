@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -117,6 +118,8 @@ ROUTERS = [
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Without this, each full garbage collection traverses every module, route and schema.
+    gc.freeze()
     hub_task = asyncio.create_task(app.state.hub.run())
     yield
     hub_task.cancel()

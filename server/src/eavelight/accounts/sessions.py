@@ -5,11 +5,12 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from eavelight.accounts.models import User, UserSession
 from eavelight.core.clock import get_now
+from eavelight.core.database import OpeningQuery
 from eavelight.core.errors import UnauthenticatedError
 from eavelight.core.events import SESSION_ENDED, Event, queue_event
 from eavelight.core.records import add_record
@@ -18,6 +19,10 @@ from eavelight.core.settings import Settings
 SESSION_LIFETIME = timedelta(days=180)
 JWT_ALGORITHM = "HS256"
 SESSION_ENDED_MESSAGE = "You've been signed out. Sign in again."
+
+SESSION_QUERY = OpeningQuery(
+    UserSession, select(UserSession).where(UserSession.id == bindparam("session_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -59,7 +64,7 @@ def decode_session_token(settings: Settings, token: str) -> SessionClaims:
 
 
 def get_active_session(session: Session, session_id: UUID) -> UserSession:
-    user_session = session.get(UserSession, session_id)
+    user_session = SESSION_QUERY.find_record(session, session_id=session_id)
     if user_session is None or not user_session.user.active:
         raise UnauthenticatedError(SESSION_ENDED_MESSAGE)
     return user_session

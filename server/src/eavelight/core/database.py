@@ -1,19 +1,40 @@
 """Engine set-up and the company scope that PostgreSQL's row-level security enforces."""
 
+from typing import Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Connection, Engine, create_engine, event, make_url, text
+from pydantic_core import from_json
+from sqlalchemy import (
+    Connection,
+    Engine,
+    Select,
+    Text,
+    Uuid,
+    bindparam,
+    cast,
+    create_engine,
+    event,
+    func,
+    make_url,
+    select,
+    true,
+)
 from sqlalchemy.orm import Session, SessionTransaction, UOWTransaction
 
 from eavelight.core.events import queue_event
-from eavelight.core.models import Record
+from eavelight.core.models import CompanyRecord, Record
 
 # The login user owns the tables and so bypasses their policies; this role does not.
 APPLICATION_ROLE = "eavelight_app"
 
-SET_SCOPE = text(
-    "SELECT set_config('role', :role, true), set_config('eavelight.company_id', :company_id, true)"
+COMPANY_ID = bindparam("company_id", type_=Uuid)
+SCOPE_COLUMNS = (
+    func.set_config("role", APPLICATION_ROLE, true()),
+    func.set_config("eavelight.company_id", cast(COMPANY_ID, Text), true()),
 )
+SET_SCOPE = select(*SCOPE_COLUMNS)
+
+RecordT = TypeVar("RecordT", bound=CompanyRecord)
 
 
 class CompanySession(Session):
@@ -29,6 +50,7 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
         max_overflow=pool_size,
         pool_pre_ping=True,
         hide_parameters=True,
+        json_deserializer=from_json,
         connect_args={
             "connect_timeout": 5,
             "options": "-c timezone=UTC",
@@ -50,12 +72,34 @@ def get_company_id(session: Session) -> UUID:
     return company_id
 
 
+class OpeningQuery(Generic[RecordT]):
+    """A transaction's first query, which also sets the company scope and so saves a round trip.
+
+    Row-level security starts after it, so it filters `model` by company itself.
+    """
+
+    def __init__(self, model: type[RecordT], statement: Select[RecordT]) -> None:
+        self.statement = statement.where(model.company_id == COMPANY_ID).add_columns(*SCOPE_COLUMNS)
+
+    def find_record(self, session: Session, **parameters: object) -> RecordT | None:
+        scope = {"company_id": get_company_id(session)}
+        session.info["is_opening_query"] = True
+        try:
+            record: RecordT | None = session.scalar(self.statement, parameters | scope)
+        finally:
+            del session.info["is_opening_query"]
+        if record is None:
+            # PostgreSQL evaluates SCOPE_COLUMNS only for a returned row.
+            session.execute(SET_SCOPE, scope)
+        return record
+
+
 @event.listens_for(CompanySession, "after_begin")
 def set_company_scope(
     session: Session, transaction: SessionTransaction, connection: Connection
 ) -> None:
-    company_id = str(get_company_id(session))
-    connection.execute(SET_SCOPE, {"role": APPLICATION_ROLE, "company_id": company_id})
+    if "is_opening_query" not in session.info:
+        connection.execute(SET_SCOPE, {"company_id": get_company_id(session)})
 
 
 @event.listens_for(CompanySession, "after_flush")
