@@ -8,6 +8,18 @@ test('the API serves the portal build', async ({ page }) => {
   await expect(page.locator('#splash')).toHaveCount(0);
 });
 
+test('the portal blocks an inline script', async ({ page, pageErrors }) => {
+  await page.goto(settings.publicUrl);
+
+  await page.evaluate(() => {
+    const script = document.createElement('script');
+    script.textContent = 'window.hasRun = true';
+    document.body.append(script);
+  });
+
+  await expect.poll(() => pageErrors.pop()).toMatch(/script-src-elem blocked inline/);
+});
+
 test('the portal reloads on reconnecting after a screen failed to download', async ({
   context,
   page,

@@ -23,8 +23,17 @@ async function storeSession(page, session) {
   await page.unroute(setupUrl);
 }
 
+async function collectPageErrors(context, pageErrors) {
+  context.on('weberror', (webError) => pageErrors.push(webError.error().stack));
+  await context.addInitScript(() =>
+    document.addEventListener('securitypolicyviolation', (event) => {
+      throw new Error(`CSP directive ${event.effectiveDirective} blocked ${event.blockedURI}`);
+    }),
+  );
+}
+
 export const test = base.extend({
-  /** Fails the test if any of its pages throws an uncaught error. */
+  /** Fails the test if any of its pages throws an uncaught error or violates its CSP. */
   pageErrors: async ({}, use) => {
     const errors = [];
     await use(errors);
@@ -32,7 +41,7 @@ export const test = base.extend({
   },
 
   context: async ({ context, pageErrors }, use) => {
-    context.on('weberror', (webError) => pageErrors.push(webError.error().stack));
+    await collectPageErrors(context, pageErrors);
     await use(context);
   },
 
@@ -41,7 +50,7 @@ export const test = base.extend({
     const contexts = [];
     await use(async (contextOptions) => {
       const context = await browser.newContext(contextOptions);
-      context.on('weberror', (webError) => pageErrors.push(webError.error().stack));
+      await collectPageErrors(context, pageErrors);
       contexts.push(context);
       return context.newPage();
     });

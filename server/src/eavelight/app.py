@@ -4,7 +4,8 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
-from fastapi import APIRouter, FastAPI
+from fastapi import FastAPI
+from starlette.types import ASGIApp
 
 from eavelight.accounts.router import router as users_router
 from eavelight.auth.router import router as auth_router
@@ -16,7 +17,9 @@ from eavelight.companies.router import router as company_router
 from eavelight.core.body_limit import BodyLimitMiddleware
 from eavelight.core.error_handlers import ErrorBody, register_error_handlers
 from eavelight.core.ports import Adapters
+from eavelight.core.request_log import RequestLogMiddleware
 from eavelight.core.runtime import Runtime
+from eavelight.core.security_headers import SecurityHeadersMiddleware
 from eavelight.core.settings import Settings
 from eavelight.dashboard.router import router as dashboard_router
 from eavelight.designs.render_router import router as renders_router
@@ -27,6 +30,7 @@ from eavelight.estimates.design_router import router as estimate_designs_router
 from eavelight.estimates.router import router as estimates_router
 from eavelight.fieldwork.router import router as fieldwork_router
 from eavelight.fieldwork.router import time_entry_router
+from eavelight.health.router import router as health_router
 from eavelight.installations.router import router as installations_router
 from eavelight.inventory.router import router as inventory_router
 from eavelight.invoices.router import router as invoices_router
@@ -41,6 +45,7 @@ from eavelight.payments.router import router as payments_router
 from eavelight.pdf.router import router as pdf_router
 from eavelight.pipeline.router import router as pipeline_router
 from eavelight.planning.router import router as season_plans_router
+from eavelight.portal.app_link_router import router as app_links_router
 from eavelight.portal.design_router import router as portal_designs_router
 from eavelight.portal.message_router import router as portal_messages_router
 from eavelight.portal.pages import mount_portal
@@ -58,14 +63,6 @@ from eavelight.scheduling.router import router as schedule_router
 from eavelight.search.router import router as search_router
 from eavelight.timeline.router import router as timeline_router
 from eavelight.timesheets.router import router as timesheets_router
-
-health_router = APIRouter()
-
-
-@health_router.get("/health")
-async def get_health() -> dict[str, str]:
-    return {"status": "ok"}
-
 
 ROUTERS = [
     health_router,
@@ -113,7 +110,14 @@ ROUTERS = [
     search_router,
     timeline_router,
     events_router,
+    app_links_router,
 ]
+
+
+class Application(FastAPI):
+    def build_middleware_stack(self) -> ASGIApp:
+        # add_middleware would put these inside the handler that answers 500, so they would miss it.
+        return RequestLogMiddleware(SecurityHeadersMiddleware(super().build_middleware_stack()))
 
 
 @asynccontextmanager
@@ -129,7 +133,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
 
 def create_api() -> FastAPI:
     """Return the routes alone, which is enough to write the OpenAPI file."""
-    app = FastAPI(
+    app = Application(
         title="Eavelight",
         version=version("eavelight"),
         lifespan=run_lifespan,

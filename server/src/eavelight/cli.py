@@ -4,6 +4,8 @@ import json
 from typing import Annotated
 
 import typer
+from alembic import command
+from alembic.config import Config
 from pydantic import ValidationError
 from pydantic.alias_generators import to_snake
 
@@ -35,6 +37,15 @@ def create_company(
     engine = create_database_engine(DatabaseSettings().database_url)
     admin = onboarding.create_company(engine, body)
     typer.echo(f"Created {body.name}. {admin.email} can now sign in.")
+
+
+@app.command()
+def migrate() -> None:
+    """Apply the migrations that DATABASE_URL lacks, in one transaction."""
+    config = Config()
+    config.set_main_option("script_location", "migrations:")
+    command.upgrade(config, "head")
+    typer.echo("The database is up to date.")
 
 
 @app.command()

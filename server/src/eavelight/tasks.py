@@ -127,6 +127,7 @@ def run_task(runtime: Runtime, task_id: UUID) -> None:
             if task.run_at is None:
                 report_final_failure(runtime, task, error)
         else:
+            logger.info("Task name=%s finished for subject_id=%s", task.name, task.subject_id)
             outbox_session.delete(task)
 
 

@@ -5,6 +5,7 @@ from celery import Celery
 from kombu import Queue as BrokerQueue
 from kombu.exceptions import OperationalError
 
+from eavelight.core.logs import current_request_id
 from eavelight.core.outbox import Queue
 from eavelight.core.settings import Settings
 
@@ -36,6 +37,11 @@ class CeleryTaskQueue:
 
     def publish(self, task_id: UUID, queue: Queue) -> None:
         try:
-            self.celery.send_task(RUN_OUTBOX_TASK, args=[str(task_id)], queue=queue.value)
+            self.celery.send_task(
+                RUN_OUTBOX_TASK,
+                args=[str(task_id)],
+                queue=queue.value,
+                headers={"request_id": current_request_id.get()},
+            )
         except OperationalError:
             logger.exception("Failed to publish task_id=%s; the outbox sweep retries it", task_id)

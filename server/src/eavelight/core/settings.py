@@ -1,10 +1,12 @@
 import re
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 
 from pydantic import Field, SecretStr, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
+
+Sha256Fingerprint = Annotated[str, Field(pattern=r"^([0-9A-F]{2}:){31}[0-9A-F]{2}$")]
 
 
 class DatabaseSettings(BaseSettings):
@@ -25,6 +27,14 @@ class Settings(DatabaseSettings):
     portal_directory: Path = Path("../build/portal")
     database_pool_size: int = Field(default=10, ge=1, le=30)
     sign_in_requests_per_ip: int = Field(default=60, ge=1)
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+    android_certificate_fingerprints: Annotated[list[Sha256Fingerprint], NoDecode] = []
+    apple_team_id: str | None = Field(default=None, pattern=r"^[0-9A-Z]{10}$")
+
+    @field_validator("android_certificate_fingerprints", mode="before")
+    @classmethod
+    def split_fingerprints(cls, value: object) -> object:
+        return value.upper().replace(",", " ").split() if isinstance(value, str) else value
 
     @field_validator("public_url")
     @classmethod

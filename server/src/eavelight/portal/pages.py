@@ -2,20 +2,22 @@
 
 from pathlib import Path
 
-from fastapi import FastAPI
+from fastapi import FastAPI, Response
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.responses import FileResponse
 from fastapi.staticfiles import StaticFiles
+from starlette.types import Scope
 
 from eavelight.core.errors import NotFoundError
 
-PAGE_HEADERS = {
-    "Cache-Control": "no-cache",
-    # The path of a link holds its token.
-    "Referrer-Policy": "no-referrer",
-    "X-Robots-Tag": "noindex",
-    "Content-Security-Policy": "script-src 'self'; object-src 'none'; frame-ancestors 'none'",
-}
+
+class ImmutableFiles(StaticFiles):
+    """Vite names each asset after its content, so browsers can cache it without revalidation."""
+
+    async def get_response(self, path: str, scope: Scope) -> Response:
+        response = await super().get_response(path, scope)
+        response.headers["Cache-Control"] = "public, max-age=31536000, immutable"
+        return response
 
 
 def mount_portal(app: FastAPI, portal_directory: Path) -> None:
@@ -23,9 +25,9 @@ def mount_portal(app: FastAPI, portal_directory: Path) -> None:
         index_path = portal_directory / "index.html"
         if not index_path.is_file():
             raise NotFoundError("The portal is not built. Run `npm run build:portal`.")
-        return FileResponse(index_path, headers=PAGE_HEADERS)
+        return FileResponse(index_path, headers={"Cache-Control": "no-cache"})
 
     for path in ("/", "/inbox", "/p/{token}"):
         app.add_api_route(path, get_portal_page, methods=["GET", "HEAD"], include_in_schema=False)
-    assets = StaticFiles(directory=portal_directory / "assets", check_dir=False)
+    assets = ImmutableFiles(directory=portal_directory / "assets", check_dir=False)
     app.mount("/assets", GZipMiddleware(assets, compresslevel=6))

@@ -1,0 +1,1 @@
+"""Alembic environment and revisions. The wheel ships them for `eavelight migrate`."""
