@@ -1,26 +1,13 @@
-import { useDispatch } from 'react-redux';
-import { useAdapters } from '../../../adapters/AdaptersContext';
-import { showToast } from '../../../design-system';
+import { useCsvExport } from '../../../api/useCsvExport';
 
 /** Returns a function that opens the share sheet with a week's CSV file. */
 export function useTimesheetExport() {
-  // The `pdf` adapter downloads any authorized file into a directory that can be shared.
-  const { pdf, server } = useAdapters();
-  const dispatch = useDispatch();
+  const exportCsv = useCsvExport();
 
-  return async function exportTimesheet(weekStart) {
-    try {
-      const file = await dispatch((thunkDispatch, getState, { apiClient }) =>
-        pdf.downloadFile({
-          url: `${server.baseUrl}/timesheets/csv?date=${weekStart}`,
-          headers: apiClient.getAuthorizationHeader(),
-          fileName: `timesheet-${weekStart}.csv`,
-        }),
-      );
-      await pdf.shareFile({ ...file, type: 'text/csv' });
-    } catch {
-      const message = "We couldn't export this week. Check your connection and try again.";
-      showToast({ tone: 'danger', message });
-    }
-  };
+  return (weekStart) =>
+    exportCsv({
+      path: `/timesheets/csv?date=${weekStart}`,
+      fileName: `timesheet-${weekStart}.csv`,
+      subject: 'this week',
+    });
 }
