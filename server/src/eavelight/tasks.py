@@ -1,4 +1,8 @@
-"""Runs outbox tasks in the Celery worker. A handler may run twice, so each is idempotent."""
+"""Runs outbox tasks in the Celery worker.
+
+A handler's writes commit together with the deletion of its task, so they happen once. Its effects
+outside the database, such as a mail, repeat if the worker dies before that commit.
+"""
 
 import logging
 from collections.abc import Callable
@@ -25,7 +29,7 @@ from eavelight.checkouts.sync import (
 from eavelight.core.background import UNUSED_TASK_LIFETIME
 from eavelight.core.clock import get_now
 from eavelight.core.idempotency import KEY_LIFETIME, IdempotencyKey
-from eavelight.core.outbox import OutboxTask
+from eavelight.core.outbox import OutboxTask, lock_due_task
 from eavelight.core.ports import Adapters, MailError
 from eavelight.core.runtime import Runtime
 from eavelight.core.settings import Settings
@@ -41,6 +45,7 @@ from eavelight.jobs.mail import (
     send_visit_reminder,
     send_visit_update,
 )
+from eavelight.media.purge import purge_unattached_media
 from eavelight.media.service import DELETE_MEDIA_FILES, delete_media_files
 from eavelight.messages.mail import send_unread_messages_mail
 from eavelight.messages.service import SEND_UNREAD_MESSAGES_MAIL, post_sent_document
@@ -91,6 +96,7 @@ SWEEP_BATCH_SIZE = 500
 RECONCILIATION_INTERVAL = timedelta(minutes=5)
 PURGE_INTERVAL = timedelta(hours=1)
 REMINDER_INTERVAL = timedelta(minutes=15)
+MISSED_INTERVAL_COUNT = 4
 
 
 def schedule_retry(task: OutboxTask, error: Exception) -> None:
@@ -102,33 +108,33 @@ def schedule_retry(task: OutboxTask, error: Exception) -> None:
     task.run_at = None if is_final else get_now() + delay
 
 
-def report_final_failure(runtime: Runtime, task: OutboxTask, error: Exception) -> None:
-    if isinstance(error, MailError) and task.company_id:
-        with runtime.begin(task.company_id) as session:
+def record_failure(runtime: Runtime, failed_task: OutboxTask, error: Exception) -> None:
+    with runtime.begin(failed_task.company_id) as session:
+        task = lock_due_task(session, failed_task.id)
+        if task is None:
+            return
+        schedule_retry(task, error)
+        if task.run_at is None and task.company_id and isinstance(error, MailError):
             notify_of_failed_mail(session, error.mail, task.requested_by)
 
 
 def run_task(runtime: Runtime, task_id: UUID) -> None:
-    with runtime.begin(company_id=None) as outbox_session:
-        # The row lock makes a duplicate delivery skip a task that another worker is running.
-        task = outbox_session.scalar(
-            select(OutboxTask)
-            .where(OutboxTask.id == task_id, OutboxTask.run_at <= get_now())
-            .with_for_update(skip_locked=True)
-        )
-        if task is None:
-            return
-        try:
-            with runtime.begin(task.company_id) as session:
-                TASK_HANDLERS[task.name](runtime, session, task.subject_id)
-        except Exception as error:
-            logger.exception("Task name=%s failed for subject_id=%s", task.name, task.subject_id)
-            schedule_retry(task, error)
-            if task.run_at is None:
-                report_final_failure(runtime, task, error)
-        else:
-            logger.info("Task name=%s finished for subject_id=%s", task.name, task.subject_id)
-            outbox_session.delete(task)
+    with runtime.begin(company_id=None) as session:
+        task = session.get(OutboxTask, task_id)
+    if task is None:
+        return
+    try:
+        with runtime.begin(task.company_id) as session:
+            locked_task = lock_due_task(session, task_id)
+            if locked_task is None:
+                return
+            TASK_HANDLERS[task.name](runtime, session, task.subject_id)
+            session.delete(locked_task)
+    except Exception as error:
+        logger.exception("Task name=%s failed for subject_id=%s", task.name, task.subject_id)
+        record_failure(runtime, task, error)
+    else:
+        logger.info("Task name=%s finished for subject_id=%s", task.name, task.subject_id)
 
 
 def sweep_outbox(runtime: Runtime) -> None:
@@ -156,6 +162,7 @@ def purge_expired_rows(runtime: Runtime) -> None:
             is_old = task_model.created_at < now - UNUSED_TASK_LIFETIME
             session.execute(delete(task_model).where(is_old))
         purge_photo_tasks(session)
+        purge_unattached_media(session)
         purge_notifications(session)
 
 
@@ -183,8 +190,13 @@ def create_worker(settings: Settings, adapters: Adapters) -> Celery:
     def run_reconciliation() -> None:
         reconcile_checkouts(runtime)
 
+    # Without an expiry, a worker that returns from an outage would run every missed sweep.
     celery.conf.beat_schedule = {
-        task.name: {"task": task.name, "schedule": interval}
+        task.name: {
+            "task": task.name,
+            "schedule": interval,
+            "options": {"expires": MISSED_INTERVAL_COUNT * interval.total_seconds()},
+        }
         for task, interval in (
             (run_sweep, SWEEP_INTERVAL),
             (run_purge, PURGE_INTERVAL),

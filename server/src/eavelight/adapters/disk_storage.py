@@ -1,4 +1,6 @@
+import asyncio
 import io
+import os
 from contextlib import suppress
 from pathlib import Path
 from typing import IO
@@ -21,11 +23,18 @@ class DiskMediaStorage:
         await self.copy_file(name, io.BytesIO(content))
 
     async def copy_file(self, name: str, source: IO[bytes]) -> None:
+        """Return once the whole file is on the disk. A failed write leaves no file."""
         path = self.get_path(name)
         await aiofiles.os.makedirs(path.parent, exist_ok=True)
-        async with aiofiles.open(path, "wb") as file:
-            while chunk := source.read(CHUNK_BYTES):
-                await file.write(chunk)
+        try:
+            async with aiofiles.open(path, "wb") as file:
+                while chunk := source.read(CHUNK_BYTES):
+                    await file.write(chunk)
+                await file.flush()
+                await asyncio.to_thread(os.fsync, file.fileno())
+        except OSError:
+            await self.delete(name)
+            raise
 
     async def read(self, name: str) -> bytes:
         async with aiofiles.open(self.get_path(name), "rb") as file:

@@ -7,9 +7,11 @@ from enum import StrEnum
 from uuid import UUID
 
 from pydantic import Field
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from eavelight.core.clock import get_now
+from eavelight.core.errors import StorageFullError, is_disk_full
 from eavelight.core.models import CompanyRecord
 from eavelight.core.schemas import Schema
 
@@ -50,7 +52,7 @@ class TaskFailedError(Exception):
         self.message = message
 
 
-def mark_failed(task: BackgroundTask, error: TaskFailedError) -> None:
+def mark_failed(task: BackgroundTask, error: TaskFailedError | StorageFullError) -> None:
     task.status, task.code, task.message = TaskStatus.FAILED, error.code, error.message
 
 
@@ -71,8 +73,11 @@ def run_background_task(
             process()
     except TaskFailedError as error:
         mark_failed(task, error)
-    except Exception:
+    except OperationalError:
+        # The database failed, not the task, so the outbox runs the task again.
+        raise
+    except Exception as error:
         logger.exception("%s id=%s failed", type(task).__name__, task.id)
-        mark_failed(task, unexpected_error)
+        mark_failed(task, StorageFullError() if is_disk_full(error) else unexpected_error)
     else:
         task.status = TaskStatus.READY

@@ -10,9 +10,10 @@ from fastapi.responses import JSONResponse
 from pydantic.alias_generators import to_snake
 from redis.exceptions import RedisError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from eavelight.core.errors import ApiError
+from eavelight.core.errors import ApiError, StorageFullError, UnavailableError, is_disk_full
 from eavelight.core.schemas import Schema
 
 logger = logging.getLogger(__name__)
@@ -58,6 +59,15 @@ def create_error_response(
     return JSONResponse(body.model_dump(), status_code)
 
 
+def convert_api_error(error: ApiError) -> JSONResponse:
+    return create_error_response(error.status_code, error.code, error.message, error.fields)
+
+
+def report_service_failure(error: Exception) -> JSONResponse:
+    logger.error("PostgreSQL, Redis or the disk failed during a request", exc_info=error)
+    return convert_api_error(StorageFullError() if is_disk_full(error) else UnavailableError())
+
+
 def get_field_label(location: tuple[str | int, ...]) -> str:
     name = next(part for part in reversed(location) if isinstance(part, str))
     return FIELD_LABELS.get(name) or to_snake(name).replace("_", " ").capitalize()
@@ -71,7 +81,7 @@ def get_validation_message(error: dict[str, Any]) -> str:
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
-        return create_error_response(error.status_code, error.code, error.message, error.fields)
+        return convert_api_error(error)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(
@@ -88,16 +98,20 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        # FastAPI reports a failure to spool an upload to the temporary directory as a 400.
+        if is_disk_full(error):
+            return report_service_failure(error)
         code = HTTPStatus(error.status_code).name.lower()
         response = create_error_response(error.status_code, code, error.detail)
         response.headers.update(error.headers or {})
         return response
 
     @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
     @app.exception_handler(RedisError)
+    @app.exception_handler(OSError)
     async def handle_service_error(request: Request, error: Exception) -> JSONResponse:
-        logger.error("PostgreSQL or Redis failed during a request", exc_info=error)
-        return create_error_response(503, "unavailable", "The server is busy. Try again.")
+        return report_service_failure(error)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:

@@ -1,5 +1,9 @@
 """Errors that services raise. Their messages are shown to users as they are."""
 
+import errno
+
+from psycopg.errors import DiskFull
+
 
 class ApiError(Exception):
     status_code: int
@@ -46,3 +50,28 @@ class InvalidFieldError(ApiError):
 class RateLimitedError(ApiError):
     status_code = 429
     code = "rate_limited"
+
+
+class UnavailableError(ApiError):
+    status_code = 503
+    code = "unavailable"
+
+    def __init__(self) -> None:
+        super().__init__("The server is unavailable right now. Try again in a moment.")
+
+
+class StorageFullError(ApiError):
+    status_code = 507
+    code = "storage_full"
+
+    def __init__(self) -> None:
+        super().__init__("The server is out of storage space, so this wasn't saved. Try later.")
+
+
+def is_disk_full(error: BaseException | None) -> bool:
+    """Return whether `error`, or one of its causes, reports a full disk or an exceeded quota."""
+    if error is None:
+        return False
+    if isinstance(error, OSError):
+        return error.errno in (errno.ENOSPC, errno.EDQUOT)
+    return isinstance(error, DiskFull) or is_disk_full(error.__cause__)

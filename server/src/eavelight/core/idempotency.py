@@ -8,8 +8,10 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Header, Request
+from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import UniqueConstraint, func, select
 from sqlalchemy.orm import Mapped, Session
+from starlette.datastructures import FormData
 
 from eavelight.core.database import get_company_id
 from eavelight.core.errors import ConflictError
@@ -17,6 +19,8 @@ from eavelight.core.models import CompanyRecord
 from eavelight.core.records import RecordT, get_record
 
 KEY_LIFETIME = timedelta(days=7)
+HASH_CHUNK_BYTES = 1024 * 1024
+FORM_CONTENT_TYPES = ("multipart/form-data", "application/x-www-form-urlencoded")
 
 
 class IdempotencyKey(CompanyRecord):
@@ -57,15 +61,29 @@ class IdempotentRequest:
         return get_record(session, model, earlier.record_id)
 
 
+def hash_form(form: FormData) -> bytes:
+    digest = hashlib.sha256()
+    for name, value in form.multi_items():
+        if isinstance(value, str):
+            digest.update(repr((name, value)).encode())
+        else:
+            while chunk := value.file.read(HASH_CHUNK_BYTES):
+                digest.update(chunk)
+            value.file.seek(0)
+    return digest.digest()
+
+
 async def read_idempotent_request(
     request: Request,
     idempotency_key: Annotated[str | None, Header(max_length=200, include_in_schema=False)] = None,
 ) -> IdempotentRequest:
-    digest = hashlib.sha256(request.url.path.encode())
-    # A multipart body has a new random boundary on each retry, so it cannot identify a request.
-    if not request.headers.get("content-type", "").startswith("multipart/"):
-        digest.update(await request.body())
-    return IdempotentRequest(idempotency_key or None, digest.hexdigest())
+    # A multipart body has a new random boundary on each retry, so its fields are hashed instead.
+    if request.headers.get("content-type", "").lower().startswith(FORM_CONTENT_TYPES):
+        content = await run_in_threadpool(hash_form, await request.form())
+    else:
+        content = await request.body()
+    fingerprint = hashlib.sha256(request.url.path.encode() + content).hexdigest()
+    return IdempotentRequest(idempotency_key or None, fingerprint)
 
 
 Idempotency = Annotated[IdempotentRequest, Depends(read_idempotent_request)]

@@ -4,11 +4,13 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, delete, select
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from eavelight.core.clock import get_now
 from eavelight.core.models import Record
+
+ROLLBACK_TASK_DELAY = timedelta(seconds=15)
 
 
 class Queue(StrEnum):
@@ -62,3 +64,32 @@ def enqueue_task(
         task.run_at = get_now() + delay
     else:
         get_queued_tasks(session).append(task)
+
+
+def enqueue_rollback_task(session: Session, name: str, subject_id: UUID) -> None:
+    """Run the handler `name` for `subject_id` only if this transaction does not commit.
+
+    The task's row commits at once on a second connection, and this transaction deletes it. The
+    row is locked until the transaction ends, and remains after a rollback or a crash.
+    """
+    task_id = uuid4()
+    task = OutboxTask(
+        id=task_id,
+        company_id=session.info["company_id"],
+        name=name,
+        subject_id=subject_id,
+        queue=Queue.DEFAULT,
+        run_at=get_now() + ROLLBACK_TASK_DELAY,
+    )
+    with Session(session.get_bind()) as second_session, second_session.begin():
+        second_session.add(task)
+    session.execute(delete(OutboxTask).filter_by(id=task_id))
+
+
+def lock_due_task(session: Session, task_id: UUID) -> OutboxTask | None:
+    """Return None if the task has finished, is not due, or is locked by another transaction."""
+    return session.scalar(
+        select(OutboxTask)
+        .where(OutboxTask.id == task_id, OutboxTask.run_at <= get_now())
+        .with_for_update(skip_locked=True)
+    )

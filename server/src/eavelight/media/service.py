@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from eavelight.accounts.models import Role, User
 from eavelight.core.errors import InvalidFieldError
-from eavelight.core.outbox import Queue, enqueue_task
+from eavelight.core.outbox import Queue, enqueue_rollback_task, enqueue_task
 from eavelight.core.ports import MediaStorage
 from eavelight.core.records import add_record, get_record
 from eavelight.core.runtime import Runtime
@@ -24,6 +24,13 @@ def get_file_name(key: UUID, size: MediaSize) -> str:
     return f"{key}-{size}"
 
 
+def add_media(session: Session, media: Media) -> Media:
+    """Insert `media`. Its files, written after this call, are deleted unless the row commits."""
+    add_record(session, media)
+    enqueue_rollback_task(session, DELETE_MEDIA_FILES, media.id)
+    return media
+
+
 def store_image(
     session: Session, storage: MediaStorage, image: Image.Image, uploaded_by: UUID | None = None
 ) -> Media:
@@ -33,7 +40,7 @@ def store_image(
 def store_encoded_image(
     session: Session, storage: MediaStorage, encoded: EncodedImage, uploaded_by: UUID | None = None
 ) -> Media:
-    media = add_record(
+    media = add_media(
         session,
         Media(
             kind=MediaKind.PHOTO,
@@ -51,7 +58,7 @@ def store_encoded_image(
 def store_video(
     session: Session, storage: MediaStorage, file: IO[bytes], video: VideoFormat, uploaded_by: UUID
 ) -> Media:
-    media = add_record(
+    media = add_media(
         session,
         Media(
             kind=MediaKind.VIDEO,
