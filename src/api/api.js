@@ -39,7 +39,7 @@ const enhancers = Object.keys(generatedApi.endpoints).map((endpointName) => [
 function buildUploadRequest({ formDataPart, onUploadProgress }) {
   const body = new FormData();
   body.append('file', formDataPart);
-  return { url: '/media', method: 'POST', body, onUploadProgress };
+  return { url: '/media', method: 'POST', body, file: formDataPart, onUploadProgress };
 }
 
 function getListTags(response, error, { endpointName, args }) {

@@ -28,6 +28,8 @@ export function createApiClient({ server, getToken, onUnauthorized }) {
   // Idempotency keys of the POSTs whose outcome is unknown, by request fingerprint. An identical
   // retry reuses its key, so the server applies it at most once.
   const unsettledKeys = new Map();
+  // FormData cannot be compared, so an upload is identified by the object in `request.file`.
+  const unsettledUploadKeys = new WeakMap();
 
   async function sendHttpRequest(
     { url, method = 'GET', params, body, onUploadProgress, timeoutMs },
@@ -51,20 +53,21 @@ export function createApiClient({ server, getToken, onUnauthorized }) {
     }
   }
 
-  async function sendPost(request, options) {
-    // FormData cannot be compared, so every upload has a new key.
-    if (request.body instanceof FormData) {
-      const headers = { 'Idempotency-Key': generateUuid(), 'Content-Type': 'multipart/form-data' };
-      return sendHttpRequest(request, { ...options, headers });
-    }
-
-    const fingerprint = JSON.stringify([options.token, request]);
-    if (!unsettledKeys.has(fingerprint)) unsettledKeys.set(fingerprint, generateUuid());
-    const headers = { 'Idempotency-Key': unsettledKeys.get(fingerprint) };
+  async function sendWithKey(request, options, keys, identity) {
+    if (!keys.has(identity)) keys.set(identity, generateUuid());
+    const headers = { ...options.headers, 'Idempotency-Key': keys.get(identity) };
 
     const result = await sendHttpRequest(request, { ...options, headers });
-    if (!result.error || !isTransientError(result.error)) unsettledKeys.delete(fingerprint);
+    if (!result.error || !isTransientError(result.error)) keys.delete(identity);
     return result;
+  }
+
+  function sendPost(request, options) {
+    if (request.body instanceof FormData) {
+      const uploadOptions = { ...options, headers: { 'Content-Type': 'multipart/form-data' } };
+      return sendWithKey(request, uploadOptions, unsettledUploadKeys, request.file ?? request.body);
+    }
+    return sendWithKey(request, options, unsettledKeys, JSON.stringify([options.token, request]));
   }
 
   async function sendRequest(request, signal) {

@@ -76,4 +76,23 @@ describe('Idempotency-Key', () => {
 
     expect(countIdempotencyKeys()).toBe(2);
   });
+
+  it('is reused when the same file is uploaded again after a timeout', async () => {
+    const { sendRequest, countIdempotencyKeys } = createClient(createTimeoutError());
+    const file = { uri: 'file:///check.jpg' };
+
+    await sendRequest({ ...PAYMENT_REQUEST, body: new FormData(), file });
+    await sendRequest({ ...PAYMENT_REQUEST, body: new FormData(), file });
+
+    expect(countIdempotencyKeys()).toBe(1);
+  });
+
+  it('is replaced when another file is uploaded after a timeout', async () => {
+    const { sendRequest, countIdempotencyKeys } = createClient(createTimeoutError());
+
+    await sendRequest({ ...PAYMENT_REQUEST, body: new FormData(), file: { uri: 'file:///1.jpg' } });
+    await sendRequest({ ...PAYMENT_REQUEST, body: new FormData(), file: { uri: 'file:///2.jpg' } });
+
+    expect(countIdempotencyKeys()).toBe(2);
+  });
 });
