@@ -36,7 +36,9 @@ export function formatFeet(feet) {
 export function formatLength(feet) {
   const wholeFeet = Math.floor(feet);
   const inches = Number(((feet - wholeFeet) * INCHES_PER_FOOT).toFixed(2));
-  if (inches === 0 || feet === Number(feet.toFixed(2))) return formatFeet(feet);
+  if (inches === INCHES_PER_FOOT) return formatFeet(wholeFeet + 1);
+  if (inches === 0) return formatFeet(wholeFeet);
+  if (feet === Number(feet.toFixed(2))) return formatFeet(feet);
   return `${formatFeet(wholeFeet)} ${inches} in`;
 }
 

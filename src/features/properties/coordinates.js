@@ -1,7 +1,10 @@
 // A whole degree spans about 70 miles, so a number without decimals is not a house's coordinate.
 const DECIMAL = String.raw`(-?\d{1,3}\.\d+)`;
 const DECIMAL_PAIR = String.raw`${DECIMAL}\s*,\s*${DECIMAL}`;
-const ANGLE = String.raw`(\d{1,3}(?:\.\d+)?)\s*°?\s*(?:(\d{1,2}(?:\.\d+)?)\s*['′’]\s*)?(?:(\d{1,2}(?:\.\d+)?)\s*["″”]\s*)?`;
+const DEGREES = String.raw`(\d{1,3}(?:\.\d+)?)(?![\d.])`;
+// Minutes or seconds. Map sites round 59.99 up to 60.0.
+const SIXTIETHS = String.raw`([0-5]?\d(?:\.\d+)?|60(?:\.0+)?)`;
+const ANGLE = String.raw`${DEGREES}\s*°?\s*(?:${SIXTIETHS}\s*['′’]\s*)?(?:${SIXTIETHS}\s*["″”]\s*)?`;
 
 // In order of precedence. A link can hold both a marker and the center of the view.
 const DECIMAL_PATTERNS = [
