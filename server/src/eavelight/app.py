@@ -31,6 +31,9 @@ from eavelight.estimates.router import router as estimates_router
 from eavelight.fieldwork.router import router as fieldwork_router
 from eavelight.fieldwork.router import time_entry_router
 from eavelight.health.router import router as health_router
+from eavelight.imports.file_checks import MAX_FILE_MEGABYTES
+from eavelight.imports.router import export_router as client_export_router
+from eavelight.imports.router import router as imports_router
 from eavelight.installations.router import router as installations_router
 from eavelight.inventory.router import router as inventory_router
 from eavelight.invoices.router import router as invoices_router
@@ -73,6 +76,8 @@ ROUTERS = [
     downloads_router,
     clients_router,
     properties_router,
+    imports_router,
+    client_export_router,
     measurements_router,
     rooflines_router,
     renders_router,
@@ -152,7 +157,11 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.hub = EventHub(settings.redis_url, runtime.events_channel)
     app.add_middleware(
         BodyLimitMiddleware,
-        megabytes_by_path={"/media": MAX_VIDEO_MEGABYTES, "/job-photos": MAX_PHOTO_MEGABYTES},
+        megabytes_by_path={
+            "/media": MAX_VIDEO_MEGABYTES,
+            "/job-photos": MAX_PHOTO_MEGABYTES,
+            "/imports/clients": MAX_FILE_MEGABYTES,
+        },
     )
     register_error_handlers(app)
     mount_portal(app, settings.portal_directory)

@@ -14,6 +14,7 @@ from eavelight.app import create_api
 from eavelight.companies.schemas import CompanyCreate
 from eavelight.core.database import create_database_engine
 from eavelight.core.settings import DatabaseSettings
+from eavelight.imports.command import import_clients
 
 app = typer.Typer(add_completion=False, no_args_is_help=True)
 
@@ -37,6 +38,9 @@ def create_company(
     engine = create_database_engine(DatabaseSettings().database_url)
     admin = onboarding.create_company(engine, body)
     typer.echo(f"Created {body.name}. {admin.email} can now sign in.")
+
+
+app.command()(import_clients)
 
 
 @app.command()

@@ -36,6 +36,9 @@ from eavelight.core.settings import Settings
 from eavelight.designs.photo_tasks import RUN_RENDER, RUN_ROOFLINE_SEARCH, purge_photo_tasks
 from eavelight.designs.rendering import run_render, run_roofline_search
 from eavelight.designs.sharing import SEND_DESIGN_MAIL, send_design_mail
+from eavelight.imports.models import ClientImport
+from eavelight.imports.processing import run_client_import
+from eavelight.imports.service import RUN_CLIENT_IMPORT
 from eavelight.invoices.mail import send_invoice_mail
 from eavelight.invoices.service import EXPIRE_STALE_CHECKOUTS, SEND_INVOICE_MAIL
 from eavelight.jobs.booking import SEND_VISIT_UPDATE
@@ -70,6 +73,7 @@ TASK_HANDLERS: dict[str, Callable[[Runtime, Session, UUID], None]] = {
     DELETE_MEDIA_FILES: delete_media_files,
     NOTIFY_OF_ACTIVITY: notify_of_activity,
     POST_SENT_DOCUMENT: post_sent_document,
+    RUN_CLIENT_IMPORT: run_client_import,
     RUN_RENDER: run_render,
     RUN_ROOFLINE_SEARCH: run_roofline_search,
     EXPIRE_STALE_CHECKOUTS: expire_stale_checkouts,
@@ -158,7 +162,7 @@ def purge_expired_rows(runtime: Runtime) -> None:
         session.execute(
             delete(IdempotencyKey).where(IdempotencyKey.created_at < now - KEY_LIFETIME)
         )
-        for task_model in (RouteOptimization, SeasonPlan):
+        for task_model in (ClientImport, RouteOptimization, SeasonPlan):
             is_old = task_model.created_at < now - UNUSED_TASK_LIFETIME
             session.execute(delete(task_model).where(is_old))
         purge_photo_tasks(session)

@@ -7,6 +7,7 @@ from eavelight.accounts.access import Office
 from eavelight.clients import property_service as service
 from eavelight.clients.models import Property
 from eavelight.clients.schemas import (
+    PropertyCountsOut,
     PropertyCreate,
     PropertyOut,
     PropertyPhotoCreate,
@@ -23,6 +24,11 @@ router = APIRouter(prefix="/properties", tags=["properties"])
 @router.get("")
 def list_properties(context: Office, query: Annotated[PropertyQuery, Query()]) -> Page[PropertyOut]:
     return Page[PropertyOut].model_validate(service.list_properties(context.session, query))
+
+
+@router.get("/counts")
+def get_property_counts(context: Office) -> PropertyCountsOut:
+    return service.count_properties(context.session)
 
 
 @router.post("", status_code=201)

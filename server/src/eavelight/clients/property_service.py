@@ -1,16 +1,25 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session, joinedload, selectinload
 
-from eavelight.clients.models import Client, Property
-from eavelight.clients.schemas import PropertyCreate, PropertyQuery, PropertyUpdate
+from eavelight.clients.models import Client, ClientStatus, Property
+from eavelight.clients.schemas import (
+    PropertyCountsOut,
+    PropertyCreate,
+    PropertyQuery,
+    PropertyUpdate,
+)
 from eavelight.clients.service import refresh_search_columns
 from eavelight.core.errors import ConflictError, InvalidFieldError
 from eavelight.core.pagination import RecordPage, paginate
 from eavelight.core.records import add_record, apply_changes, get_record, lock_record, reload_record
 from eavelight.media.service import attach_media, detach_media, get_photo
+
+
+def match_needs_pin() -> ColumnElement[bool]:
+    return Property.lat.is_(None) & Property.client.has(status=ClientStatus.ACTIVE)
 
 
 def list_properties(session: Session, query: PropertyQuery) -> RecordPage[Property]:
@@ -19,7 +28,14 @@ def list_properties(session: Session, query: PropertyQuery) -> RecordPage[Proper
         .filter_by(**query.get_filters("client_id"))
         .options(joinedload(Property.client), selectinload(Property.photos))
     )
+    if query.needs_pin:
+        statement = statement.where(match_needs_pin())
     return paginate(session, statement, query, [Property.created_at, Property.id])
+
+
+def count_properties(session: Session) -> PropertyCountsOut:
+    statement = select(func.count()).select_from(Property).where(match_needs_pin())
+    return PropertyCountsOut(needs_pin=session.scalars(statement).one())
 
 
 def check_property_owner(session: Session, property_id: UUID | None, client_id: UUID) -> None:

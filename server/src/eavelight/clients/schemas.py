@@ -98,6 +98,11 @@ class PropertyPhotoCreate(Schema):
 
 class PropertyQuery(PageQuery):
     client_id: UUID | None = None
+    needs_pin: bool = Field(default=False, description="Only active clients' unpinned properties.")
+
+
+class PropertyCountsOut(Schema):
+    needs_pin: int
 
 
 class PropertyOut(PropertySummaryOut):

@@ -47,10 +47,18 @@ def count_clients(session: Session) -> ClientCountsOut:
     return ClientCountsOut.model_validate(session.execute(statement).one())
 
 
+def derive_search_columns(
+    name: str, email: str | None, phone: str | None, addresses: list[str]
+) -> tuple[str, str]:
+    """Return `sort_name` and `search_text`."""
+    terms = [name, email or "", normalize_phone(phone or ""), *addresses]
+    return normalize_text(name)[:200], normalize_text(" ".join(terms))
+
+
 def update_search_columns(client: Client, addresses: list[str]) -> None:
-    client.sort_name = normalize_text(client.name)[:200]
-    terms = [client.name, client.email or "", normalize_phone(client.phone or ""), *addresses]
-    client.search_text = normalize_text(" ".join(terms))
+    client.sort_name, client.search_text = derive_search_columns(
+        client.name, client.email, client.phone, addresses
+    )
 
 
 def refresh_search_columns(session: Session, client: Client) -> None:

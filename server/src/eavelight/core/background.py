@@ -2,7 +2,7 @@
 
 import logging
 from collections.abc import Callable
-from datetime import timedelta
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -37,6 +37,10 @@ class BackgroundTask(CompanyRecord):
     code: Mapped[str | None]
     message: Mapped[str | None]
 
+    def get_queue_time(self) -> datetime:
+        """Return when the pending work was requested."""
+        return self.created_at
+
 
 class BackgroundTaskOut(Schema):
     id: UUID
@@ -65,7 +69,7 @@ def run_background_task(
     """Call `process` if `task` is pending. A user waits, so a failure is reported, not retried."""
     if task.status != TaskStatus.PENDING:
         return
-    if get_now() - task.created_at > TASK_TIMEOUT:
+    if get_now() - task.get_queue_time() > TASK_TIMEOUT:
         mark_failed(task, TaskFailedError("timeout", "This took too long. Try again."))
         return
     try:

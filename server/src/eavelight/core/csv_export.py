@@ -2,6 +2,7 @@
 
 import csv
 import io
+import re
 from collections.abc import Iterable, Sequence
 from datetime import date
 from decimal import Decimal
@@ -11,7 +12,8 @@ from fastapi import Response
 # Pass numbers as int or Decimal. A str is always treated as text, even if it looks like a number.
 Cell = str | int | Decimal | date | None
 
-FORMULA_PREFIXES = ("=", "+", "-", "@")
+# Leading apostrophes are included, so that unescape_cell can tell them from the one it removes.
+FORMULA_PATTERN = re.compile(r"['\s]*[=+\-@]")
 # Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
 ENCODING = "utf-8-sig"
 
@@ -22,8 +24,13 @@ class CsvResponse(Response):
 
 def escape_cell(cell: Cell) -> Cell:
     """Prefix text that a spreadsheet would evaluate as a formula with an apostrophe."""
-    is_formula = isinstance(cell, str) and cell.lstrip().startswith(FORMULA_PREFIXES)
+    is_formula = isinstance(cell, str) and FORMULA_PATTERN.match(cell)
     return f"'{cell}" if is_formula else cell
+
+
+def unescape_cell(text: str) -> str:
+    """Reverse `escape_cell`."""
+    return text.removeprefix("'") if FORMULA_PATTERN.match(text) else text
 
 
 def encode_csv(header: Sequence[str], rows: Iterable[Sequence[Cell]]) -> bytes:

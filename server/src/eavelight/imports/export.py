@@ -1,0 +1,69 @@
+"""The client list as CSV, one row per property, in a layout that imports back unchanged."""
+
+from collections import defaultdict
+from collections.abc import Iterator
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from eavelight.bins.models import StorageBin
+from eavelight.clients.models import Client, Property
+from eavelight.core.csv_export import Cell, CsvResponse, create_csv_response
+
+HEADER = [
+    "Name",
+    "Email",
+    "Phone",
+    "Status",
+    "Address",
+    "Latitude",
+    "Longitude",
+    "Bin",
+    "Last season price",
+    "Notes",
+    "Eavelight ID",
+]
+
+
+def convert_degrees(degrees: float | None) -> Decimal | None:
+    return None if degrees is None else Decimal(repr(degrees))
+
+
+def get_bin_numbers(session: Session) -> dict[UUID, list[str]]:
+    numbers = defaultdict(list)
+    statement = select(StorageBin.property_id, StorageBin.number).order_by(StorageBin.sort_number)
+    for property_id, number in session.execute(statement):
+        numbers[property_id].append(number)
+    return numbers
+
+
+def iterate_client_rows(session: Session) -> Iterator[list[Cell]]:
+    bin_numbers = get_bin_numbers(session)
+    statement = (
+        select(Client.id, Client.name, Client.email, Client.phone, Client.status, Client.notes)
+        .add_columns(Property.id.label("property_id"), Property.address, Property.lat, Property.lng)
+        .add_columns(Property.last_season_price)
+        .outerjoin(Client.properties)
+        .order_by(Client.sort_name, Client.id, Property.created_at)
+    )
+    for row in session.execute(statement):
+        price_cents = row.last_season_price
+        yield [
+            row.name,
+            row.email,
+            row.phone,
+            row.status.capitalize(),
+            row.address,
+            convert_degrees(row.lat),
+            convert_degrees(row.lng),
+            "; ".join(bin_numbers.get(row.property_id, [])),
+            None if price_cents is None else Decimal(price_cents).scaleb(-2),
+            row.notes,
+            str(row.id),
+        ]
+
+
+def export_clients(session: Session) -> CsvResponse:
+    return create_csv_response("clients.csv", HEADER, iterate_client_rows(session))

@@ -1,0 +1,77 @@
+"""Inserts clients in batches. The statements bypass the ORM, so no row publishes a live event."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy import func, insert, select
+from sqlalchemy.orm import Session
+
+from eavelight.accounts.models import Role, User
+from eavelight.bins.service import add_missing_bins
+from eavelight.clients.models import Client, ClientStatus, Property
+from eavelight.clients.service import derive_search_columns
+from eavelight.core.database import get_company_id
+from eavelight.core.models import Record
+from eavelight.imports.drafts import ClientDraft
+from eavelight.timeline.models import Activity, ActivityKind
+
+BATCH_SIZE = 1_000
+
+RowValues = dict[str, Any]
+
+
+def lock_company_imports(session: Session) -> None:
+    """Wait for the company's other commit, so that the duplicate check sees its clients."""
+    lock_id = func.hashtextextended(f"import:{get_company_id(session)}", 0)
+    session.execute(select(func.pg_advisory_xact_lock(lock_id)))
+
+
+def insert_rows(session: Session, model: type[Record], rows: list[RowValues]) -> None:
+    if rows:
+        # Without render_nulls, rows with different null columns become separate statements.
+        session.execute(insert(model).execution_options(render_nulls=True), rows)
+
+
+def build_client_row(draft: ClientDraft) -> RowValues:
+    email, phone = next(iter(draft.emails), None), next(iter(draft.phones), None)
+    addresses = [property_.address for property_ in draft.properties]
+    sort_name, search_text = derive_search_columns(draft.name, email, phone, addresses)
+    return {
+        "id": uuid4(),
+        "name": draft.name,
+        "email": email,
+        "phone": phone,
+        "notes": draft.build_notes(),
+        "status": ClientStatus.INACTIVE if draft.is_inactive else ClientStatus.ACTIVE,
+        "sort_name": sort_name,
+        "search_text": search_text,
+    }
+
+
+def build_activity_row(client_id: UUID) -> RowValues:
+    kind = ActivityKind.CLIENT_ADDED
+    return {"client_id": client_id, "kind": kind, "text": "", "details": {}, "is_by_client": False}
+
+
+def insert_clients(session: Session, drafts: Sequence[ClientDraft]) -> None:
+    """Insert what `create_client` would for each draft, and its properties and bins."""
+    rows: dict[type[Record], list[RowValues]] = defaultdict(list)
+    bins: list[tuple[UUID, str]] = []
+    for draft in drafts:
+        client = build_client_row(draft)
+        owner = {"client_id": client["id"]}
+        rows[Client].append(client)
+        rows[Activity].append(build_activity_row(client["id"]))
+        if client["email"]:
+            account = {"role": Role.CLIENT, "name": draft.name, "email": client["email"]}
+            rows[User].append(owner | account)
+        for property_ in draft.properties:
+            property_id = uuid4()
+            values = property_.model_dump(exclude={"bin_numbers"})
+            rows[Property].append({"id": property_id} | owner | values)
+            bins.extend((property_id, number) for number in property_.bin_numbers or [])
+    for model, model_rows in rows.items():
+        insert_rows(session, model, model_rows)
+    add_missing_bins(session, bins)
