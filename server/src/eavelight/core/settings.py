@@ -27,7 +27,8 @@ class Settings(DatabaseSettings):
     portal_directory: Path = Path("../build/portal")
     database_pool_size: int = Field(default=10, ge=1, le=30)
     sign_in_requests_per_ip: int = Field(default=60, ge=1)
-    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+    # DEBUG is not offered: at that level, libraries log request and response bodies.
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     android_certificate_fingerprints: Annotated[list[Sha256Fingerprint], NoDecode] = []
     apple_team_id: str | None = Field(default=None, pattern=r"^[0-9A-Z]{10}$")
 
