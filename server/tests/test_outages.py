@@ -2,11 +2,13 @@
 
 import pytest
 from redis import Redis
-from sqlalchemy import event, func, make_url, select
+from sqlalchemy import event, func, make_url, select, text
+from sqlalchemy.orm import object_session
 
 from eavelight.core.database import create_database_engine
 from eavelight.core.outbox import OutboxTask
 from eavelight.notifications.models import Notification
+from eavelight.payments.models import Payment
 from tests.support.records import create_invoice, record_payment
 from tests.support.smtp import find_free_port
 
@@ -42,6 +44,20 @@ def test_request_without_postgresql_gets_503(admin, stop_postgresql):
     stop_postgresql()
 
     response = admin.send("GET", "/clients")
+
+    assert (response.status_code, response.json()["code"]) == (503, "unavailable")
+
+
+def test_connection_lost_while_building_the_response_gets_503(admin, monkeypatch):
+    def terminate_connection(payment):
+        # The application role may not terminate a backend, not even its own.
+        statement = "RESET ROLE; SELECT pg_terminate_backend(pg_backend_pid())"
+        object_session(payment).execute(text(statement))
+
+    path = f"/invoices/{create_invoice(admin)['id']}/payments"
+    monkeypatch.setattr(Payment, "is_reversed", property(terminate_connection))
+
+    response = admin.send("POST", path, {"amount": 100, "method": "cash"})
 
     assert (response.status_code, response.json()["code"]) == (503, "unavailable")
 

@@ -6,11 +6,13 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends
+from pydantic import ValidationError
 from redis import Redis, RedisError
 from sqlalchemy.orm import Session
 from starlette.requests import HTTPConnection
 
 from eavelight.core.database import create_database_engine, create_session
+from eavelight.core.errors import UnavailableError
 from eavelight.core.events import EVENTS_CHANNEL, EventBatch, get_queued_events
 from eavelight.core.outbox import get_queued_tasks
 from eavelight.core.ports import Adapters
@@ -46,7 +48,13 @@ class Runtime:
         company: sign-in, resolving a link or a signed URL, and the outbox.
         """
         with create_session(self.engine, company_id) as session, session.begin():
-            yield session
+            try:
+                yield session
+            except ValidationError as error:
+                # Pydantic hides the database error of a lazy load inside its own.
+                if session.connection().invalidated:
+                    raise UnavailableError from error
+                raise
         if company_id is not None and (events := get_queued_events(session)):
             self.publish_events(EventBatch(company_id=company_id, events=list(events)))
         for task in get_queued_tasks(session):

@@ -96,5 +96,8 @@ def decode_photo(file: IO[bytes]) -> tuple[Image.Image, GpsPosition | None]:
     except UnidentifiedImageError as error:
         message = "This file isn't a photo. Choose a JPEG, PNG, HEIC or WebP picture."
         raise InvalidFieldError("file", message) from error
-    except (OSError, ValueError, SyntaxError, EOFError) as error:
+    except (InvalidFieldError, MemoryError):
+        raise
+    except Exception as error:
+        # Pillow's decoders and EXIF reader raise many types, including IndexError and RuntimeError.
         raise InvalidFieldError("file", "This photo is damaged. Choose another one.") from error
