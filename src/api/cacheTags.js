@@ -14,6 +14,7 @@ const ENTITY_TAGS = {
       'dashboard',
       'portal',
       'search',
+      'reports',
     ],
   },
   user: { tag: 'users', dependents: ['auth', 'opportunities', 'dashboard', 'jobs', 'timeline'] },
@@ -31,6 +32,7 @@ const ENTITY_TAGS = {
       'search',
       'timeline',
       'messages',
+      'reports',
     ],
   },
   property: {
@@ -47,6 +49,7 @@ const ENTITY_TAGS = {
       'dashboard',
       'portal',
       'search',
+      'reports',
     ],
   },
   measurement: { tag: 'measurements', dependents: ['installations', 'properties'] },
@@ -69,7 +72,10 @@ const ENTITY_TAGS = {
   product: { tag: 'products', dependents: ['dashboard'] },
   projectType: { tag: 'projectTypes', dependents: ['projects', 'estimates', 'invoices'] },
   project: { tag: 'projects', dependents: ['estimates', 'invoices', 'jobs', 'search'] },
-  opportunity: { tag: 'opportunities', dependents: ['clients', 'dashboard', 'timeline'] },
+  opportunity: {
+    tag: 'opportunities',
+    dependents: ['clients', 'dashboard', 'timeline', 'reports'],
+  },
   estimate: {
     tag: 'estimates',
     dependents: [
@@ -85,6 +91,7 @@ const ENTITY_TAGS = {
       'search',
       'timeline',
       'messages',
+      'reports',
     ],
   },
   invoice: {
@@ -99,6 +106,7 @@ const ENTITY_TAGS = {
       'search',
       'timeline',
       'messages',
+      'reports',
     ],
   },
   payment: {
@@ -113,6 +121,7 @@ const ENTITY_TAGS = {
       'search',
       'timeline',
       'messages',
+      'reports',
     ],
   },
   thread: { tag: 'messages', dependents: ['notifications'] },
@@ -121,9 +130,9 @@ const ENTITY_TAGS = {
   installation: { tag: 'installations', dependents: [] },
   inventory: { tag: 'inventory', dependents: ['products', 'dashboard'] },
   note: { tag: 'timeline', dependents: [] },
-  crew: { tag: 'crews', dependents: ['jobs', 'timeline'] },
-  timeEntry: { tag: 'timeEntries', dependents: ['fieldwork', 'dashboard'] },
-  fieldwork: { tag: 'fieldwork', dependents: ['portal'] },
+  crew: { tag: 'crews', dependents: ['jobs', 'timeline', 'reports'] },
+  timeEntry: { tag: 'timeEntries', dependents: ['fieldwork', 'dashboard', 'reports'] },
+  fieldwork: { tag: 'fieldwork', dependents: ['portal', 'reports'] },
   job: {
     tag: 'jobs',
     dependents: [
@@ -135,6 +144,7 @@ const ENTITY_TAGS = {
       'dashboard',
       'portal',
       'timeline',
+      'reports',
     ],
   },
   seasonPlan: { tag: 'seasonPlans', dependents: ['jobs', 'fieldwork', 'dashboard', 'timeline'] },

@@ -18,6 +18,7 @@ import { pipelineRoutes, pipelineTab } from '../features/pipeline/routes';
 import { planningRoutes } from '../features/planning/routes';
 import { proposalPreviewRoute } from '../features/portal/routes';
 import { propertyRoutes } from '../features/properties/routes';
+import { reportRoutes } from '../features/reports/routes';
 import { crewRouteRoutes } from '../features/routes/routes';
 import { searchRoutes } from '../features/search/routes';
 import { settingsRoutes } from '../features/settings/routes';
@@ -40,6 +41,7 @@ const STACK_ROUTES = [
   ...inventoryRoutes,
   ...installationRoutes,
   ...timesheetRoutes,
+  ...reportRoutes,
   ...messageRoutes,
   ...notificationRoutes,
   ...clientRoutes,

@@ -83,6 +83,11 @@ export const ROUTES = Object.freeze({
   NewTimeEntry: 'NewTimeEntry', // { date }
   TimeCorrection: 'TimeCorrection', // { entry }
 
+  // Reports. A range is { fromDate?, toDate? }; a reportName is a key of REPORTS.
+  Reports: 'Reports',
+  Report: 'Report', // { reportName }
+  ReportRecords: 'ReportRecords', // { reportName, title, range, filters }
+
   // Settings
   Settings: 'Settings',
   CompanyProfile: 'CompanyProfile',

@@ -7,12 +7,18 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/ThemeContext';
+import { ChartHeadline } from './ChartHeadline';
 
 const PLOT_HEIGHT = 140;
 const VALUE_LABEL_HEIGHT = 22;
 const BAR_PADDING = 0.4;
 const BAR_RADIUS = 6;
 const MIN_BAR_HEIGHT = 3;
+const TICK_COUNT = 3;
+const TICK_LABEL_WIDTH = 44;
+// Wider than a column of a dense chart, whose labels overlap their unlabelled neighbours.
+const AXIS_LABEL_WIDTH = 64;
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 function Bars({ bars, width, yScale }) {
   const { colors } = useTheme();
@@ -22,12 +28,12 @@ function Bars({ bars, width, yScale }) {
 
   return (
     <Svg width={width} height={PLOT_HEIGHT}>
-      {yScale.ticks(3).map((tick) => (
+      {yScale.ticks(TICK_COUNT).map((tick) => (
         <Line key={tick} x2={width} y1={yScale(tick)} y2={yScale(tick)} stroke={colors.divider} />
       ))}
-      {bars.map(({ key, value, isHighlighted }, index) => {
+      {bars.map(({ key, value, color = 'primary', isHighlighted }, index) => {
         const height = Math.max(Math.abs(yScale(value) - yScale(0)), MIN_BAR_HEIGHT);
-        const signColor = value < 0 ? colors.danger : colors.primary;
+        const signColor = value < 0 ? colors.danger : colors[color];
         return (
           <Rect
             key={key}
@@ -35,7 +41,7 @@ function Bars({ bars, width, yScale }) {
             y={value < 0 ? yScale(0) : yScale(0) - height}
             width={xScale.bandwidth()}
             height={height}
-            rx={Math.min(BAR_RADIUS, height / 2)}
+            rx={Math.min(BAR_RADIUS, height / 2, xScale.bandwidth() / 3)}
             fill={value === 0 ? colors.track : signColor}
             fillOpacity={isHighlighted || value === 0 ? 1 : 0.6}
           />
@@ -45,11 +51,63 @@ function Bars({ bars, width, yScale }) {
   );
 }
 
+function TickLabels({ yScale, formatTick }) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.tickLabels}>
+      {yScale.ticks(TICK_COUNT).map((tick) => (
+        <Text
+          key={tick}
+          variant="caption"
+          color="textTertiary"
+          tabular
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          style={[styles.tickLabel, { top: yScale(tick) }]}
+        >
+          {formatTick(tick)}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+function Column({ bar, yScale, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={bar.accessibilityLabel} onPress={onPress} style={styles.column}>
+      {bar.value !== 0 && Boolean(bar.valueLabel) && (
+        <Text
+          variant="captionStrong"
+          align="center"
+          tabular
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={[styles.value, { top: yScale(Math.max(bar.value, 0)) - VALUE_LABEL_HEIGHT }]}
+        >
+          {bar.valueLabel}
+        </Text>
+      )}
+      {Boolean(bar.label) && (
+        <Text
+          variant={bar.isHighlighted ? 'captionStrong' : 'caption'}
+          color={bar.isHighlighted ? 'primary' : 'textSecondary'}
+          align="center"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          style={styles.axisLabel}
+        >
+          {bar.label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
 /**
- * `bars` is `[{ key, label, value, valueLabel, accessibilityLabel, isHighlighted? }]`. Each bar's
- * whole column is a button that calls `onPressBar(bar)`.
+ * `bars` is `[{ key, label?, value, valueLabel?, accessibilityLabel, color?, isHighlighted? }]`.
+ * Each bar's whole column is a button that calls `onPressBar(bar)`. For bars that are too narrow
+ * for a `valueLabel`, `formatTick(value)` labels the grid lines.
  */
-export function BarChartCard({ headline, caption, bars, onPressBar }) {
+export function BarChartCard({ headline, caption, bars, formatTick, onPressHeadline, onPressBar }) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const values = bars.map((bar) => bar.value);
@@ -60,57 +118,32 @@ export function BarChartCard({ headline, caption, bars, onPressBar }) {
 
   return (
     <Card style={styles.card}>
-      <View>
-        <Text variant="title" tabular>
-          {headline}
-        </Text>
-        <Text variant="footnote" color="textSecondary">
-          {caption}
-        </Text>
-      </View>
-      <View
-        style={styles.columns}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
-        <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Bars bars={bars} width={width} yScale={yScale} />
+      <ChartHeadline headline={headline} caption={caption} onPress={onPressHeadline} />
+      <View style={styles.plot}>
+        {formatTick && <TickLabels yScale={yScale} formatTick={formatTick} />}
+        <View
+          style={styles.columns}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
+          <View aria-hidden style={StyleSheet.absoluteFill}>
+            <Bars bars={bars} width={width} yScale={yScale} />
+          </View>
+          {bars.map((bar) => (
+            <Column key={bar.key} bar={bar} yScale={yScale} onPress={() => onPressBar(bar)} />
+          ))}
         </View>
-        {bars.map((bar) => (
-          <Touchable
-            key={bar.key}
-            aria-label={bar.accessibilityLabel}
-            onPress={() => onPressBar(bar)}
-            style={styles.column}
-          >
-            {bar.value !== 0 && (
-              <Text
-                variant="captionStrong"
-                align="center"
-                tabular
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={[styles.value, { top: yScale(Math.max(bar.value, 0)) - VALUE_LABEL_HEIGHT }]}
-              >
-                {bar.valueLabel}
-              </Text>
-            )}
-            <Text
-              variant={bar.isHighlighted ? 'captionStrong' : 'caption'}
-              color={bar.isHighlighted ? 'primary' : 'textSecondary'}
-              align="center"
-            >
-              {bar.label}
-            </Text>
-          </Touchable>
-        ))}
       </View>
     </Card>
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing, typography }) => ({
   card: { gap: spacing.md },
-  columns: { flexDirection: 'row' },
-  column: { flex: 1, paddingTop: PLOT_HEIGHT + spacing.sm },
+  plot: { flexDirection: 'row' },
+  tickLabels: { width: TICK_LABEL_WIDTH },
+  tickLabel: { position: 'absolute', marginTop: -typography.caption.lineHeight / 2 },
+  columns: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1, alignItems: 'center', paddingTop: PLOT_HEIGHT + spacing.sm },
   value: { position: 'absolute', left: 0, right: 0 },
+  axisLabel: { width: AXIS_LABEL_WIDTH, pointerEvents: 'none' },
 }));

@@ -1,3 +1,4 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Package from 'lucide-react-native/icons/package';
@@ -71,6 +72,12 @@ const MENU_GROUPS = [
     title: 'Company',
     roles: ['admin', 'staff'],
     rows: [
+      {
+        title: 'Reports',
+        subtitle: 'Revenue, tax, leads and hours',
+        icon: ChartColumn,
+        route: ROUTES.Reports,
+      },
       {
         title: 'Settings',
         subtitle: 'Company, prices, tax and staff',
