@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from dev.demo.bins import load_bins
 from dev.demo.card_account import connect_card_account
 from dev.demo.fieldwork import load_fieldwork
 from dev.demo.households import HOUSEHOLDS
@@ -100,5 +101,6 @@ def load_demo_company(runtime: Runtime) -> None:
     load_fieldwork(runtime, admin.company_id, crew.id)
     load_timesheets(runtime, admin.company_id, crew.id)
     load_installations(runtime, admin.company_id, crew.id)
+    load_bins(runtime, admin.company_id)
     # Last, because it discards the notification tasks that the other loaders queue.
     load_messages(runtime, admin.company_id, office.id)

@@ -5,7 +5,6 @@ from uuid import UUID
 from sqlalchemy import select
 
 from eavelight.accounts.models import User
-from eavelight.bins.service import add_missing_bins
 from eavelight.core.clock import get_now
 from eavelight.core.records import get_record
 from eavelight.core.runtime import Runtime
@@ -35,4 +34,3 @@ def load_installations(runtime: Runtime, company_id: UUID, crew_user_id: UUID) -
         for index, property_id in enumerate(property_ids):
             details = SITE_DETAILS[index % len(SITE_DETAILS)]
             update_installation(session, user, property_id, details, get_now())
-            add_missing_bins(session, [(property_id, f"B-{index + 11}")])

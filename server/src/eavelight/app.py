@@ -9,6 +9,7 @@ from starlette.types import ASGIApp
 
 from eavelight.accounts.router import router as users_router
 from eavelight.auth.router import router as auth_router
+from eavelight.bins.router import router as bins_router
 from eavelight.catalog.router import router as products_router
 from eavelight.checkouts.router import router as checkouts_router
 from eavelight.clients.property_router import router as properties_router
@@ -109,6 +110,7 @@ ROUTERS = [
     portal_designs_router,
     inventory_router,
     installations_router,
+    bins_router,
     timesheets_router,
     dashboard_router,
     reports_router,

@@ -38,3 +38,11 @@ def parse_bin_text(text: str) -> dict[str, str]:
         "sort_number": derive_sort_number(number),
         "search_text": derive_search_text(number, "", contents),
     }
+
+
+def increment_number(number: str) -> str:
+    """Return `number` with its final digits raised by one, or "1" if it does not end in digits."""
+    match = re.fullmatch(r"(?P<prefix>.*?)(?P<digits>[0-9]+)", number)
+    if match is None or len(number) >= MAX_NUMBER_LENGTH:
+        return "1"
+    return match["prefix"] + str(int(match["digits"]) + 1).zfill(len(match["digits"]))

@@ -1,4 +1,3 @@
-from importlib.resources import files
 from typing import Annotated
 from uuid import UUID
 
@@ -11,6 +10,7 @@ from eavelight.checkouts import accounts, service
 from eavelight.checkouts.models import Checkout
 from eavelight.checkouts.schemas import CardAccountOut, CheckoutOut, OnboardingOut
 from eavelight.checkouts.sync import receive_event
+from eavelight.core.app_link_page import create_app_link_page
 from eavelight.core.card_processor import AccountStatus, CheckoutStatus
 from eavelight.core.idempotency import Idempotency
 from eavelight.core.pagination import Page, PageQuery, paginate
@@ -46,7 +46,10 @@ def refresh_card_account(context: Admin) -> None:
 
 @router.get(accounts.ONBOARDING_RETURN_PATH, include_in_schema=False)
 def get_onboarding_return_page() -> HTMLResponse:
-    return HTMLResponse(files(__package__).joinpath("onboarding_return.html").read_bytes())
+    return create_app_link_page(
+        "Back to Eavelight",
+        "Card payments in Settings shows whether your account is ready, or lets you continue.",
+    )
 
 
 @router.get("/invoices/{id}/card-attempts", tags=["invoices"])

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from eavelight.bins.queries import load_property_bins
 from eavelight.catalog.models import LightType
 from eavelight.companies.lighting import LightingDefaults
 from eavelight.companies.service import get_lighting_defaults
@@ -93,6 +94,7 @@ def describe_installations(
     measurements = load_measurements(session, property_ids)
     light_types = load_sold_light_types(session, property_ids)
     photos_by_property_id = load_photos(session, property_ids)
+    bins_by_property_id = load_property_bins(session, property_ids)
 
     def describe_installation(property_id: UUID) -> InstallationOut:
         design = designs.get(property_id)
@@ -102,6 +104,7 @@ def describe_installations(
             {
                 "property_id": property_id,
                 "details": installations.get(property_id, InstallationDetailsOut()),
+                "bins": bins_by_property_id[property_id],
                 "mockup": design and design.render.mockup,
                 "cut_list": derive_cut_list(
                     design, measurements.get(property_id), light_type, defaults

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from eavelight.bins.schemas import BinSummaryOut
 from eavelight.catalog.models import LightType
 from eavelight.core.schemas import Omittable, Percent, Schema, Text
 from eavelight.designs.scene import Colour
@@ -67,6 +68,7 @@ class CutListOut(Schema):
 class InstallationOut(Schema):
     property_id: UUID
     details: InstallationDetailsOut
+    bins: list[BinSummaryOut]
     mockup: MediaOut | None
     cut_list: CutListOut | None
     photos: list[MediaOut] = Field(description="From the last finished install that has any.")

@@ -77,13 +77,17 @@ def format_phone(phone: str | None) -> str | None:
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.NATIONAL)
 
 
+def add_fonts(pdf: FPDF) -> None:
+    pdf.add_font(FONT_FAMILY, "", FONT_DIRECTORY / "Inter-Regular.ttf")
+    pdf.add_font(FONT_FAMILY, "B", FONT_DIRECTORY / "Inter-SemiBold.ttf")
+
+
 class CompanyPdf(FPDF):
     def __init__(self, company: Company, title: str) -> None:
         super().__init__(unit="pt", format="letter")
         self.company = company
         self.document_title = title
-        self.add_font(FONT_FAMILY, "", FONT_DIRECTORY / "Inter-Regular.ttf")
-        self.add_font(FONT_FAMILY, "B", FONT_DIRECTORY / "Inter-SemiBold.ttf")
+        add_fonts(self)
         self.set_title(title)
         self.set_author(company.name)
         self.set_lang("en-US")

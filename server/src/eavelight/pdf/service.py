@@ -1,6 +1,7 @@
 """Loads what a PDF shows and returns it as a response."""
 
 from fastapi import Response
+from fpdf import FPDF
 from sqlalchemy.orm import Session
 
 from eavelight.companies.service import get_company
@@ -21,7 +22,7 @@ class PdfResponse(Response):
     media_type = "application/pdf"
 
 
-def create_response(pdf: CompanyPdf, file_stem: str) -> PdfResponse:
+def create_response(pdf: FPDF, file_stem: str) -> PdfResponse:
     headers = {
         "Content-Disposition": f'inline; filename="{file_stem}.pdf"',
         "Cache-Control": "private, no-store",

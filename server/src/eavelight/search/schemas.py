@@ -1,5 +1,6 @@
 from pydantic import Field
 
+from eavelight.bins.schemas import StorageBinOut
 from eavelight.clients.schemas import ClientOut, ClientSummaryOut
 from eavelight.core.schemas import Line, Schema
 from eavelight.estimates.schemas import EstimateSummaryOut
@@ -19,5 +20,6 @@ class SearchResultsOut(Schema):
     estimates: list[EstimateSummaryOut] = Field(default_factory=list)
     invoices: list[InvoiceSummaryOut] = Field(default_factory=list)
     projects: list[ProjectResultOut] = Field(default_factory=list)
+    bins: list[StorageBinOut] = Field(default_factory=list)
     clients: list[ClientOut] = Field(default_factory=list)
     has_more_clients: bool = False

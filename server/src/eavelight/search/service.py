@@ -5,6 +5,8 @@ import re
 from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload
 
+from eavelight.bins.queries import find_bins_by_number
+from eavelight.bins.schemas import StorageBinOut
 from eavelight.clients.schemas import ClientOut, ClientQuery
 from eavelight.clients.service import list_clients
 from eavelight.companies.service import get_company
@@ -59,6 +61,7 @@ def search_records(session: Session, text: str) -> SearchResultsOut:
         if "project".startswith(prefix):
             results.projects = find_projects(session, number)
     if normalize_text(text).strip():
+        results.bins = list(map(StorageBinOut.model_validate, find_bins_by_number(session, text)))
         page = list_clients(session, ClientQuery(status="all", search=text, limit=MAX_CLIENT_COUNT))
         results.clients = [ClientOut.model_validate(client) for client in page.items]
         results.has_more_clients = page.next_cursor is not None

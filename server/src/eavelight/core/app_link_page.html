@@ -3,7 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <title>Back to Eavelight</title>
+    <title>{{ title }}</title>
     <style>
       body {
         display: grid;
@@ -32,8 +32,8 @@
     </style>
   </head>
   <body>
-    <h1>Back to Eavelight</h1>
-    <p>Card payments in Settings shows whether your account is ready, or lets you continue.</p>
-    <a href="eavelight://">Open Eavelight</a>
+    <h1>{{ title }}</h1>
+    <p>{{ message }}</p>
+    <a href="{{ url }}">Open Eavelight</a>
   </body>
 </html>
