@@ -25,7 +25,7 @@ def test_site_association_opens_link_paths_in_the_app(http, settings, monkeypatc
     association = http.get("/.well-known/apple-app-site-association").json()
 
     assert association["applinks"]["details"] == [
-        {"appIDs": ["ABCDE12345.com.eavelight.app"], "components": [{"/": "/p/*"}]}
+        {"appIDs": ["ABCDE12345.com.eavelight.app"], "components": [{"/": "/p/*"}, {"/": "/b/*"}]}
     ]
 
 

@@ -21,6 +21,7 @@ const ENTITY_TAGS = {
   client: {
     tag: 'clients',
     dependents: [
+      'storageBins',
       'properties',
       'projects',
       'opportunities',
@@ -38,6 +39,7 @@ const ENTITY_TAGS = {
   property: {
     tag: 'properties',
     dependents: [
+      'storageBins',
       'fieldwork',
       'clients',
       'measurements',
@@ -128,6 +130,7 @@ const ENTITY_TAGS = {
   notification: { tag: 'notifications', dependents: [] },
   notificationsRead: { tag: 'notifications', dependents: [] },
   installation: { tag: 'installations', dependents: [] },
+  storageBin: { tag: 'storageBins', dependents: ['installations', 'search'] },
   inventory: { tag: 'inventory', dependents: ['products', 'dashboard'] },
   note: { tag: 'timeline', dependents: [] },
   crew: { tag: 'crews', dependents: ['jobs', 'timeline', 'reports'] },

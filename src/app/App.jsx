@@ -1,4 +1,5 @@
 import { DesignSystemProvider } from '../design-system';
+import { BinLinkListener } from '../features/bins/components/BinLinkListener';
 import { PushListener } from '../features/notifications/components/PushListener';
 import { PortalLinkScreen } from '../features/portal/screens/PortalLinkScreen';
 import { ClientNavigator } from '../navigation/ClientNavigator';
@@ -9,22 +10,23 @@ import { SignInNavigator } from '../navigation/SignInNavigator';
 import { StaffNavigator } from '../navigation/StaffNavigator';
 import { AppProviders } from './AppProviders';
 
-function addPushListener(Navigator) {
-  return function NavigatorWithPush() {
+function addListeners(Navigator) {
+  return function NavigatorWithListeners() {
     return (
       <>
         <Navigator />
         <PushListener />
+        <BinLinkListener />
       </>
     );
   };
 }
 
 const COMPONENTS_BY_ROLE = {
-  admin: addPushListener(StaffNavigator),
-  staff: addPushListener(StaffNavigator),
-  crew: addPushListener(CrewNavigator),
-  client: addPushListener(ClientNavigator),
+  admin: addListeners(StaffNavigator),
+  staff: addListeners(StaffNavigator),
+  crew: addListeners(CrewNavigator),
+  client: addListeners(ClientNavigator),
 };
 
 function MainScreen() {

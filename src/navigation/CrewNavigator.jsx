@@ -1,3 +1,4 @@
+import { crewBinLinkRoute } from '../features/bins/routes';
 import { fieldRoutes } from '../features/field/routes';
 import { crewInstallationRoutes } from '../features/installations/routes';
 import { crewInventoryRoutes, inventoryTab } from '../features/inventory/routes';
@@ -13,6 +14,7 @@ const STACK_ROUTES = [
   ...fieldRoutes,
   ...crewInventoryRoutes,
   ...crewInstallationRoutes,
+  crewBinLinkRoute,
 ];
 
 export function CrewNavigator() {

@@ -1,3 +1,4 @@
+import { binRoutes } from '../features/bins/routes';
 import { calendarRoutes, calendarTab } from '../features/calendar/routes';
 import { cardAccountRoute } from '../features/card-payments/routes';
 import { clientRoutes, clientsTab } from '../features/clients/routes';
@@ -40,6 +41,7 @@ const STACK_ROUTES = [
   ...searchRoutes,
   ...inventoryRoutes,
   ...installationRoutes,
+  ...binRoutes,
   ...timesheetRoutes,
   ...reportRoutes,
   ...messageRoutes,

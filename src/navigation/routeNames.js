@@ -1,7 +1,7 @@
 /** Every route, with its params. A `?` marks an optional param. */
 export const ROUTES = Object.freeze({
   // Containers
-  Main: 'Main', // { tab?: 'inbox' }
+  Main: 'Main', // { tab?: 'inbox', binPropertyId? }
   Tabs: 'Tabs',
 
   // Signed out
@@ -74,6 +74,12 @@ export const ROUTES = Object.freeze({
   Installation: 'Installation', // { propertyId, address }
   CrewInstallation: 'CrewInstallation', // { job }
   LoadList: 'LoadList',
+
+  // Storage bins
+  StorageBins: 'StorageBins',
+  StorageBin: 'StorageBin', // { binId }
+  StorageBinForm: 'StorageBinForm', // { bin?, propertyId?, address? }
+  CrewBinLink: 'CrewBinLink', // { propertyId }
 
   // Timesheets
   Timesheets: 'Timesheets',

@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -82,6 +83,17 @@ export const OPERATION_KINDS = {
     buildRequest: ({ payload, ...operation }) => ({
       url: '/installation-edits',
       body: { ...getEventFields(operation), ...payload.changes },
+    }),
+  },
+  // payload: { propertyId, binId, number, changes: { status, shelf?, contents?, condition? } }
+  moveBin: {
+    label: 'Storage bin',
+    icon: Archive,
+    lane: 'records',
+    entityType: 'storageBin',
+    buildRequest: ({ payload: { binId, number, changes }, ...operation }) => ({
+      url: '/bin-movements',
+      body: { ...getEventFields(operation), binId, number, ...changes },
     }),
   },
   addPhoto: {

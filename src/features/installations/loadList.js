@@ -45,6 +45,17 @@ export function listOpenJobs(scheduleItems, date, timeZone) {
     .filter(({ start }) => start && toCalendarDate(start, timeZone) === date);
 }
 
+/** Returns each bin once with a job that needs it, in shelf order for one walk through storage. */
+function listBins(stops) {
+  return stops
+    .filter(({ job }) => job.type !== 'service')
+    .flatMap(({ job, bins = [] }) => bins.map((bin) => ({ bin, job })))
+    .filter(({ bin }, index, entries) => entries.findIndex((entry) => entry.bin === bin) === index)
+    .sort((first, second) =>
+      first.bin.shelf.localeCompare(second.bin.shelf, 'en', { numeric: true }),
+    );
+}
+
 /** Sums what a truck needs for `jobs`. Only installs take lights; a takedown takes its bin. */
 export function buildLoadList(jobs, installations) {
   const stops = jobs.map((job) => ({
@@ -59,7 +70,7 @@ export function buildLoadList(jobs, installations) {
     lights: sumLights(cutLists.flatMap(({ cuts }) => cuts)),
     clipCount: cutLists.reduce((sum, { clipCount }) => sum + clipCount, 0),
     wreaths: countWreaths(cutLists.flatMap(({ wreathDiameters }) => wreathDiameters)),
-    binStops: stops.filter(({ job, details }) => job.type !== 'service' && details?.storageBin),
+    bins: listBins(stops),
     ladderStops: stops.filter(({ details }) => details?.ladderNotes),
     unmeasuredJobs: installs.filter(({ cutList }) => !cutList).map(({ job }) => job),
   };

@@ -1,4 +1,5 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Archive from 'lucide-react-native/icons/archive';
 import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Package from 'lucide-react-native/icons/package';
@@ -59,6 +60,12 @@ const MENU_GROUPS = [
         subtitle: 'Stock in the warehouse and on trucks',
         icon: Package,
         route: ROUTES.Inventory,
+      },
+      {
+        title: 'Storage bins',
+        subtitle: 'Where each client’s lights are kept',
+        icon: Archive,
+        route: ROUTES.StorageBins,
       },
       {
         title: 'Timesheets',

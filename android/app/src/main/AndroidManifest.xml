@@ -79,6 +79,7 @@
                     android:scheme="https"
                     android:host="${linkHost}"
                     android:pathPrefix="/p/" />
+                <data android:pathPrefix="/b/" />
             </intent-filter>
         </activity>
     </application>

@@ -28,5 +28,5 @@ async def get_apple_site_association(request: Request) -> dict[str, object]:
     team_id = get_runtime(request).settings.apple_team_id
     if not team_id:
         raise NotFoundError("APPLE_TEAM_ID is not set.")
-    app = {"appIDs": [f"{team_id}.{APPLICATION_ID}"], "components": [{"/": "/p/*"}]}
+    app = {"appIDs": [f"{team_id}.{APPLICATION_ID}"], "components": [{"/": "/p/*"}, {"/": "/b/*"}]}
     return {"applinks": {"details": [app]}}

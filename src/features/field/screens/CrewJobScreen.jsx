@@ -3,6 +3,7 @@ import { QueryView } from '../../../api/QueryView';
 import { useProfile } from '../../../app/useProfile';
 import { Notice, Screen, ScreenHeader, ScrollContent, StickyFooter } from '../../../design-system';
 import { useOperations } from '../../../offline/QueueProvider';
+import { CrewBinsSection } from '../../bins/components/CrewBinsSection';
 import { InstallationSection } from '../../installations/components/InstallationSection';
 import { MaterialsSection } from '../../inventory/components/MaterialsSection';
 import { JobDetailScreen } from '../../jobs/screens/JobDetailScreen';
@@ -19,6 +20,7 @@ import { SummarySection } from '../sections/SummarySection';
 /** In screen order. Each gets an item of the crew schedule as props: `{ job, work, syncStatus }`. */
 const SECTIONS = [
   SummarySection,
+  CrewBinsSection,
   InstallationSection,
   PhotosSection,
   MaterialsSection,

@@ -1,4 +1,4 @@
-import Archive from 'lucide-react-native/icons/archive';
+import { useNavigation } from '@react-navigation/native';
 import Circle from 'lucide-react-native/icons/circle';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
@@ -19,6 +19,8 @@ import {
 } from '../../../design-system';
 import { addCalendarDays, getToday } from '../../../lib/dates';
 import { formatQuantity } from '../../../lib/numbers';
+import { ROUTES } from '../../../navigation/routeNames';
+import { BinRow } from '../../bins/components/BinRow';
 import { useCrewSchedule } from '../../field/hooks/useCrewSchedule';
 import { SiteDetailRow } from '../components/SiteDetailRow';
 import { useCrewInstallations } from '../hooks/useCrewInstallations';
@@ -29,16 +31,33 @@ const DAY_OPTIONS = [
   { value: 1, label: 'Tomorrow' },
 ];
 
-function StopGroup({ title, icon, stops, detailName }) {
+function BinGroup({ bins }) {
+  const navigation = useNavigation();
+  if (bins.length === 0) return null;
+  return (
+    <MenuGroup title="Storage bins">
+      {bins.map(({ bin, job }) => (
+        <BinRow
+          key={`${job.id} ${bin.number}`}
+          bin={bin}
+          subtitle={job.client.name}
+          onPress={() => navigation.navigate(ROUTES.JobDetail, { jobId: job.id })}
+        />
+      ))}
+    </MenuGroup>
+  );
+}
+
+function LadderGroup({ stops }) {
   if (stops.length === 0) return null;
   return (
-    <MenuGroup title={title}>
+    <MenuGroup title="Ladders">
       {stops.map(({ job, details }) => (
         <SiteDetailRow
           key={job.id}
-          icon={icon}
+          icon={HardHat}
           label={job.client.name}
-          text={details[detailName]}
+          text={details.ladderNotes}
         />
       ))}
     </MenuGroup>
@@ -46,8 +65,8 @@ function StopGroup({ title, icon, stops, detailName }) {
 }
 
 function LoadList({ loadList }) {
-  const { lights, clipCount, wreaths, binStops, ladderStops, unmeasuredJobs } = loadList;
-  if ([lights, wreaths, binStops, ladderStops, unmeasuredJobs].every(({ length }) => !length)) {
+  const { lights, clipCount, wreaths, bins, ladderStops, unmeasuredJobs } = loadList;
+  if ([lights, wreaths, bins, ladderStops, unmeasuredJobs].every(({ length }) => !length)) {
     return (
       <EmptyView
         icon={Truck}
@@ -92,8 +111,8 @@ function LoadList({ loadList }) {
           message={unmeasuredJobs.map(({ client }) => client.name).join(', ')}
         />
       )}
-      <StopGroup title="Storage bins" icon={Archive} stops={binStops} detailName="storageBin" />
-      <StopGroup title="Ladders" icon={HardHat} stops={ladderStops} detailName="ladderNotes" />
+      <BinGroup bins={bins} />
+      <LadderGroup stops={ladderStops} />
     </>
   );
 }

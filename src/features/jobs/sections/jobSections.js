@@ -1,3 +1,4 @@
+import { JobBins } from '../../bins/components/PropertyBins';
 import { JobFollowUp } from '../../field/office/JobFollowUp';
 import { JobWork } from '../../field/office/JobWork';
 import { JobDocuments } from './JobDocuments';
@@ -13,6 +14,7 @@ export const JOB_SECTIONS = [
   { key: 'visit', Component: JobVisit },
   { key: 'notes', Component: JobNotes },
   { key: 'site', Component: JobSite },
+  { key: 'bins', Component: JobBins, isOfficeOnly: true },
   { key: 'work', Component: JobWork, isOfficeOnly: true },
   { key: 'documents', Component: JobDocuments, isOfficeOnly: true },
 ];

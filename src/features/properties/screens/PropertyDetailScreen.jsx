@@ -20,6 +20,7 @@ import {
   Text,
 } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
+import { PropertyBins } from '../../bins/components/PropertyBins';
 import { describeContact } from '../../clients/clientSummary';
 import { PropertyDesigns } from '../../designs/components/PropertyDesigns';
 import { PropertyInstallation } from '../../installations/components/PropertyInstallation';
@@ -57,6 +58,7 @@ function PropertyContent({ property, navigation, onEdit, onRefresh }) {
         <Section title="Measurements">
           <MeasurementList propertyId={propertyId} />
         </Section>
+        <PropertyBins propertyId={propertyId} />
         <PropertyInstallation property={property} />
         <Section title="Location">
           <MenuGroup>
@@ -101,7 +103,12 @@ function PropertyContent({ property, navigation, onEdit, onRefresh }) {
 export function PropertyDetailScreen({ navigation, route }) {
   const { propertyId } = route.params;
   const query = useGetPropertyQuery({ id: propertyId });
-  const refreshQueries = useRefreshWithTags(query, ['designs', 'installations', 'measurements']);
+  const refreshQueries = useRefreshWithTags(query, [
+    'designs',
+    'installations',
+    'measurements',
+    'storageBins',
+  ]);
   const loadedProperty = query.currentData;
 
   function openForm() {

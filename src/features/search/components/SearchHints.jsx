@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Hash from 'lucide-react-native/icons/hash';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
@@ -23,6 +24,7 @@ export function SearchHints() {
         title={projectNumbersBeta ? 'Estimate, invoice or project' : 'Estimate or invoice'}
         subtitle="Its number, such as #12 or invoice 12"
       />
+      <MenuRow icon={Archive} title="Storage bin" subtitle="Its number, such as B-12 or bin 12" />
     </MenuGroup>
   );
 }

@@ -3,6 +3,7 @@ import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { Card, EmptyView, MenuRow, Section, Text } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
+import { BinCard } from '../../bins/components/BinRow';
 import { ClientRow } from '../../clients/components/ClientRow';
 import { EstimateRow } from '../../estimates/components/EstimateRow';
 import { InvoiceRow } from '../../invoices/components/InvoiceRow';
@@ -37,6 +38,11 @@ const GROUPS = [
     key: 'projects',
     title: 'Projects',
     renderRow: (item) => <ProjectRow key={item.id} project={item} />,
+  },
+  {
+    key: 'bins',
+    title: 'Storage bins',
+    renderRow: (item) => <BinCard key={item.id} bin={item} />,
   },
   {
     key: 'clients',

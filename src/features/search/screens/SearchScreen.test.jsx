@@ -7,6 +7,7 @@ const NO_RESULTS = {
   estimates: [],
   invoices: [],
   projects: [],
+  bins: [],
   clients: [],
   hasMoreClients: false,
 };

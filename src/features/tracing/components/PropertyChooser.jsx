@@ -4,8 +4,11 @@ import { EmptyView } from '../../../design-system';
 import { ClientPickerSheet } from '../../clients/components/ClientPickerSheet';
 import { PropertyPickerSheet } from '../../clients/components/PropertyPickerSheet';
 
-/** The first step of a canvas screen that was opened without a property. */
-export function PropertyChooser({ onSelect }) {
+/** The first step of a screen that was opened without a property. */
+export function PropertyChooser({
+  message = "Your work is saved on the client's property.",
+  onSelect,
+}) {
   const [openSheet, setOpenSheet] = useState('client');
   const [clientId, setClientId] = useState(null);
 
@@ -19,7 +22,7 @@ export function PropertyChooser({ onSelect }) {
       <EmptyView
         icon={House}
         title="Whose house is it?"
-        message="Your work is saved on the client's property."
+        message={message}
         action={{ label: 'Choose a client', onPress: () => setOpenSheet('client') }}
       />
       <ClientPickerSheet
