@@ -29,6 +29,7 @@ from eavelight.designs.router import router as designs_router
 from eavelight.downloads.router import router as downloads_router
 from eavelight.estimates.design_router import router as estimate_designs_router
 from eavelight.estimates.router import router as estimates_router
+from eavelight.exports.router import router as exports_router
 from eavelight.fieldwork.router import router as fieldwork_router
 from eavelight.fieldwork.router import time_entry_router
 from eavelight.health.router import router as health_router
@@ -111,6 +112,7 @@ ROUTERS = [
     inventory_router,
     installations_router,
     bins_router,
+    exports_router,
     timesheets_router,
     dashboard_router,
     reports_router,

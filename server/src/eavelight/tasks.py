@@ -36,6 +36,7 @@ from eavelight.core.settings import Settings
 from eavelight.designs.photo_tasks import RUN_RENDER, RUN_ROOFLINE_SEARCH, purge_photo_tasks
 from eavelight.designs.rendering import run_render, run_roofline_search
 from eavelight.designs.sharing import SEND_DESIGN_MAIL, send_design_mail
+from eavelight.exports.service import BUILD_ARCHIVE, DELETE_ARCHIVE, build_archive, delete_archive
 from eavelight.imports.models import ClientImport
 from eavelight.imports.processing import run_client_import
 from eavelight.imports.service import RUN_CLIENT_IMPORT
@@ -70,6 +71,8 @@ from eavelight.timeline.recording import NOTIFY_OF_ACTIVITY, POST_SENT_DOCUMENT
 logger = logging.getLogger(__name__)
 
 TASK_HANDLERS: dict[str, Callable[[Runtime, Session, UUID], None]] = {
+    BUILD_ARCHIVE: build_archive,
+    DELETE_ARCHIVE: delete_archive,
     DELETE_MEDIA_FILES: delete_media_files,
     NOTIFY_OF_ACTIVITY: notify_of_activity,
     POST_SENT_DOCUMENT: post_sent_document,

@@ -9,6 +9,6 @@ def count_queries(company, path, **params):
         statements.append(statement)
 
     event.listen(company.runtime.engine, "before_cursor_execute", add_statement)
-    company.admin.get(path, **params)
+    company.admin.send("GET", path, params=params or None).raise_for_status()
     event.remove(company.runtime.engine, "before_cursor_execute", add_statement)
     return len(statements)

@@ -1,11 +1,13 @@
 """CSV downloads that are safe to open in a spreadsheet."""
 
+import codecs
 import csv
 import io
 import re
 from collections.abc import Iterable, Sequence
 from datetime import date
 from decimal import Decimal
+from typing import IO
 
 from fastapi import Response
 
@@ -33,12 +35,16 @@ def unescape_cell(text: str) -> str:
     return text.removeprefix("'") if FORMULA_PATTERN.match(text) else text
 
 
-def encode_csv(header: Sequence[str], rows: Iterable[Sequence[Cell]]) -> bytes:
-    output = io.StringIO()
-    writer = csv.writer(output)
+def write_csv(file: IO[bytes], header: Sequence[str], rows: Iterable[Sequence[Cell]]) -> None:
+    writer = csv.writer(codecs.getwriter(ENCODING)(file))
     writer.writerow(header)
     writer.writerows(map(escape_cell, row) for row in rows)
-    return output.getvalue().encode(ENCODING)
+
+
+def encode_csv(header: Sequence[str], rows: Iterable[Sequence[Cell]]) -> bytes:
+    output = io.BytesIO()
+    write_csv(output, header, rows)
+    return output.getvalue()
 
 
 def create_csv_response(

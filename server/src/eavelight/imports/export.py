@@ -48,7 +48,7 @@ def iterate_client_rows(session: Session) -> Iterator[list[Cell]]:
         .outerjoin(Client.properties)
         .order_by(Client.sort_name, Client.id, Property.created_at)
     )
-    for row in session.execute(statement):
+    for row in session.execute(statement.execution_options(yield_per=1_000)):
         price_cents = row.last_season_price
         yield [
             row.name,

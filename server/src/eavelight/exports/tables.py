@@ -1,0 +1,44 @@
+"""Which tables and columns an archive holds.
+
+They come from the database's catalog, so a new table is exported without being registered.
+"""
+
+import re
+from collections.abc import Iterator
+
+from sqlalchemy import Select, Text, column, func, inspect, select, table
+from sqlalchemy.orm import Session
+
+from eavelight.core.database import get_company_id
+
+# Credentials and the server's own bookkeeping, which hold nothing that a company entered.
+EXCLUDED_TABLES = {
+    "access_links",
+    "export_archives",
+    "idempotency_keys",
+    "outbox_tasks",
+    "user_sessions",
+}
+SECRET_COLUMN_PATTERN = re.compile(r"(^|_)(secret|token|hash|password)(_|$)")
+# A checkout's URL opens its payment page without a sign-in.
+EXCLUDED_COLUMNS = {("checkouts", "url")}
+
+
+def is_exported_column(table_name: str, column_name: str) -> bool:
+    is_excluded = (table_name, column_name) in EXCLUDED_COLUMNS
+    return not is_excluded and not SECRET_COLUMN_PATTERN.search(column_name)
+
+
+def iterate_table_queries(session: Session) -> Iterator[tuple[str, Select[str]]]:
+    """Yield each table's name, with a query for the company's rows as JSON text."""
+    columns_by_table = inspect(session.connection()).get_multi_columns()
+    for (_, table_name), columns in sorted(columns_by_table.items()):
+        column_names = [entry["name"] for entry in columns]
+        owner_column = "id" if table_name == "companies" else "company_id"
+        if table_name in EXCLUDED_TABLES or owner_column not in column_names:
+            continue
+        exported = [column(name) for name in column_names if is_exported_column(table_name, name)]
+        source = table(table_name, *exported)
+        # Row-level security filters too. This also covers a table whose migration omitted it.
+        rows = select(source).where(source.c[owner_column] == get_company_id(session)).subquery()
+        yield table_name, select(func.row_to_json(rows.table_valued()).cast(Text))
