@@ -34,10 +34,10 @@ function MainScreen() {
 }
 
 /** The phone app. `adapters` holds everything that touches the device or the network. */
-export function App({ adapters }) {
+export function App({ adapters, navigationRef }) {
   return (
     <AppProviders adapters={adapters} DesignProvider={DesignSystemProvider}>
-      <RootNavigator MainScreen={MainScreen} LinkScreen={PortalLinkScreen} />
+      <RootNavigator ref={navigationRef} MainScreen={MainScreen} LinkScreen={PortalLinkScreen} />
     </AppProviders>
   );
 }

@@ -11,9 +11,9 @@ function getLinkId({ params }) {
 }
 
 /** Screens beside Main open with or without a session. */
-export function RootNavigator({ MainScreen, LinkScreen }) {
+export function RootNavigator({ ref, MainScreen, LinkScreen }) {
   return (
-    <NavigationRoot linking={linking}>
+    <NavigationRoot ref={ref} linking={linking}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name={ROUTES.Main} component={MainScreen} />
         <Stack.Screen name={ROUTES.PortalLink} component={LinkScreen} getId={getLinkId} />

@@ -1,0 +1,22 @@
+const FORM_STATES = ['filled', 'offline'];
+
+export const SETTINGS_SCREENS = [
+  { route: 'Settings' },
+  { route: 'CompanyProfile' },
+  { route: 'BillingSettings' },
+  { route: 'CardAccount' },
+  { route: 'TermsSettings' },
+  { route: 'ReviewLinkSettings' },
+  { route: 'TradeDefaults' },
+  { route: 'BetaSettings' },
+  { route: 'DriveTimeSettings' },
+  { route: 'SchedulingSettings' },
+  { route: 'PriceBook' },
+  { route: 'ProductForm', getParams: ({ product }) => ({ product }), states: FORM_STATES },
+  { route: 'ProjectTypes' },
+  { route: 'ProjectTypeForm', states: FORM_STATES },
+  { route: 'Staff' },
+  { route: 'MemberForm', states: FORM_STATES },
+  { route: 'Crews' },
+  { route: 'CrewForm', getParams: ({ crew }) => ({ crew }) },
+];
