@@ -61,11 +61,13 @@ from eavelight.projects.router import type_router as project_types_router
 from eavelight.proposals.router import router as proposals_router
 from eavelight.realtime.hub import EventHub
 from eavelight.realtime.router import router as events_router
+from eavelight.renewals.router import router as renewals_router
 from eavelight.reports.router import router as reports_router
 from eavelight.routing.router import router as routes_router
 from eavelight.scheduling.crew_router import router as crews_router
 from eavelight.scheduling.router import router as schedule_router
 from eavelight.search.router import router as search_router
+from eavelight.seasons.router import router as seasons_router
 from eavelight.timeline.router import router as timeline_router
 from eavelight.timesheets.router import router as timesheets_router
 
@@ -96,6 +98,8 @@ ROUTERS = [
     schedule_router,
     routes_router,
     season_plans_router,
+    seasons_router,
+    renewals_router,
     estimates_router,
     estimate_designs_router,
     proposals_router,

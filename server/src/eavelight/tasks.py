@@ -40,6 +40,7 @@ from eavelight.exports.service import BUILD_ARCHIVE, DELETE_ARCHIVE, build_archi
 from eavelight.imports.models import ClientImport
 from eavelight.imports.processing import run_client_import
 from eavelight.imports.service import RUN_CLIENT_IMPORT
+from eavelight.estimates.discount_deadline import remove_expired_discounts
 from eavelight.invoices.mail import send_invoice_mail
 from eavelight.invoices.service import EXPIRE_STALE_CHECKOUTS, SEND_INVOICE_MAIL
 from eavelight.jobs.booking import SEND_VISIT_UPDATE
@@ -63,6 +64,9 @@ from eavelight.planning.proposal import run_season_plan
 from eavelight.planning.service import RUN_SEASON_PLAN
 from eavelight.proposals.mail import send_proposal_mail
 from eavelight.proposals.service import SEND_PROPOSAL_MAIL
+from eavelight.renewals.mail import send_renewal_mail, send_renewal_reminder
+from eavelight.renewals.reminders import SEND_RENEWAL_REMINDER
+from eavelight.renewals.sending import SEND_RENEWAL_MAIL
 from eavelight.routing.models import RouteOptimization
 from eavelight.routing.optimization import run_route_optimization
 from eavelight.routing.service import RUN_ROUTE_OPTIMIZATION
@@ -88,6 +92,8 @@ TASK_HANDLERS: dict[str, Callable[[Runtime, Session, UUID], None]] = {
     SEND_NOTIFICATION_MAIL: send_notification_mail,
     SEND_PROPOSAL_MAIL: send_proposal_mail,
     SEND_RECEIPT_MAIL: send_receipt_mail,
+    SEND_RENEWAL_MAIL: send_renewal_mail,
+    SEND_RENEWAL_REMINDER: send_renewal_reminder,
     SEND_SIGN_IN_CODE: send_sign_in_code,
     SEND_UNREAD_MESSAGES_MAIL: send_unread_messages_mail,
     SEND_VISIT_REMINDER: send_visit_reminder,
@@ -102,6 +108,7 @@ SWEEP_INTERVAL = timedelta(seconds=15)
 SWEEP_BATCH_SIZE = 500
 RECONCILIATION_INTERVAL = timedelta(minutes=5)
 PURGE_INTERVAL = timedelta(hours=1)
+DISCOUNT_EXPIRY_INTERVAL = timedelta(minutes=15)
 REMINDER_INTERVAL = timedelta(minutes=15)
 MISSED_INTERVAL_COUNT = 4
 
@@ -193,6 +200,10 @@ def create_worker(settings: Settings, adapters: Adapters) -> Celery:
     def run_visit_reminders() -> None:
         queue_visit_reminders(runtime, get_now())
 
+    @celery.task(name="remove_expired_discounts", shared=False)
+    def run_discount_expiry() -> None:
+        remove_expired_discounts(runtime)
+
     @celery.task(name="reconcile_checkouts", shared=False)
     def run_reconciliation() -> None:
         reconcile_checkouts(runtime)
@@ -208,6 +219,7 @@ def create_worker(settings: Settings, adapters: Adapters) -> Celery:
             (run_sweep, SWEEP_INTERVAL),
             (run_purge, PURGE_INTERVAL),
             (run_visit_reminders, REMINDER_INTERVAL),
+            (run_discount_expiry, DISCOUNT_EXPIRY_INTERVAL),
             (run_reconciliation, RECONCILIATION_INTERVAL),
         )
     }

@@ -31,8 +31,7 @@ def get_link_url(settings: Settings, link: AccessLink) -> str:
     return f"{settings.public_url}/p/{derive_link_token(settings, link.id)}"
 
 
-def create_link(
-    session: Session,
+def build_link(
     settings: Settings,
     client_id: UUID,
     *,
@@ -41,7 +40,7 @@ def create_link(
     design_id: UUID | None = None,
 ) -> AccessLink:
     link_id = uuid4()
-    link = AccessLink(
+    return AccessLink(
         id=link_id,
         token_hash=hash_token(derive_link_token(settings, link_id)),
         client_id=client_id,
@@ -50,7 +49,13 @@ def create_link(
         design_id=design_id,
         expires_at=get_now() + LINK_LIFETIME,
     )
-    return add_record(session, link)
+
+
+def create_link(
+    session: Session, settings: Settings, client_id: UUID, **document_id: UUID
+) -> AccessLink:
+    """Save a link to the given `estimate_id`, `invoice_id` or `design_id`."""
+    return add_record(session, build_link(settings, client_id, **document_id))
 
 
 def get_valid_link(session: Session, token: str) -> AccessLink:

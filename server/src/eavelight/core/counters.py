@@ -13,14 +13,19 @@ class Counter(CompanyRecord):
     value: Mapped[int]
 
 
-def allocate_number(session: Session, counter_name: str) -> int:
-    """Return the company's next number. The row stays locked until commit, so none is skipped."""
+def allocate_numbers(session: Session, counter_name: str, count: int) -> range:
+    """Return the company's next numbers. The row stays locked until commit, so none is skipped."""
     statement = (
         insert(Counter)
-        .values(name=counter_name, value=1)
+        .values(name=counter_name, value=count)
         .on_conflict_do_update(
-            index_elements=["company_id", "name"], set_={"value": Counter.value + 1}
+            index_elements=["company_id", "name"], set_={"value": Counter.value + count}
         )
         .returning(Counter.value)
     )
-    return session.scalars(statement).one()
+    last_number = session.scalars(statement).one()
+    return range(last_number - count + 1, last_number + 1)
+
+
+def allocate_number(session: Session, counter_name: str) -> int:
+    return allocate_numbers(session, counter_name, 1)[0]

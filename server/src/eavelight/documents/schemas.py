@@ -36,6 +36,9 @@ class LineItem(Schema):
     light_type: LightType | None = None
     inventory_item_id: UUID | None = None
     design_id: UUID | None = Field(default=None, description="The design that added this line.")
+    has_renewal_price: bool = Field(
+        default=False, description="The price already leaves out lights that the client owns."
+    )
 
     @property
     def is_included(self) -> bool:

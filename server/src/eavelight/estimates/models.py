@@ -93,6 +93,8 @@ class Estimate(Document):
     ownership: Mapped[Ownership] = mapped_column(server_default=Ownership.LEASED)
     # The last day, in the company's time zone, on which signing earns the discount.
     discount_deadline: Mapped[date | None]
+    is_renewal: Mapped[bool] = mapped_column(server_default="false")
+    reminded_at: Mapped[datetime | None]
     # The company's terms when the estimate was last sent.
     terms: Mapped[str] = mapped_column(default="")
     supersedes_estimate_id: Mapped[UUID | None]

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
 
@@ -70,6 +70,9 @@ class EstimateOut(EstimateSummaryOut, DocumentPricingOut):
     version: int
     revision: int
     ownership: Ownership
+    is_renewal: bool
+    discount_deadline: date | None
+    reminded_at: datetime | None
     tax_note: str | None
     terms: str
     viewed_at: datetime | None

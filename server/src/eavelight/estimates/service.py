@@ -4,6 +4,7 @@ from sqlalchemy import ColumnElement, delete, func, select
 from sqlalchemy.orm import Session
 
 from eavelight.companies.service import get_company
+from eavelight.core.clock import get_today
 from eavelight.core.counters import allocate_number
 from eavelight.core.errors import ConflictError, InvalidFieldError
 from eavelight.core.pagination import RecordPage, paginate
@@ -121,11 +122,21 @@ def create_estimate(session: Session, body: EstimateCreate) -> Estimate:
     return estimate
 
 
+def clear_past_deadline(session: Session, estimate: Estimate) -> None:
+    """Keep a discount that is granted after the deadline from expiring at once."""
+    deadline = estimate.discount_deadline
+    if deadline and deadline < get_today(get_company(session).time_zone):
+        estimate.discount_deadline = None
+
+
 def update_estimate(session: Session, estimate_id: UUID, body: EstimateUpdate) -> Estimate:
     estimate = lock_record(session, Estimate, estimate_id)
     check_not_approved(estimate)
     check_season_change(estimate, body.season)
+    previous_discount = (estimate.discount_pct, estimate.discount_amount)
     edit_document(session, estimate, body)
+    if (estimate.discount_pct, estimate.discount_amount) != previous_discount:
+        clear_past_deadline(session, estimate)
     if body.design_ids is not None:
         set_designs(session, estimate, body.design_ids)
     if estimate.status != EstimateStatus.DRAFT:

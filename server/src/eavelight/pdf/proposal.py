@@ -60,7 +60,10 @@ def draw_signing_record(
 def draw_proposal(pdf: CompanyPdf, estimate: Estimate, images: ProposalImages) -> None:
     pdf.draw_letterhead(images.logo, f"Proposal #{estimate.number}", get_status_label(estimate))
     sent_on = pdf.format_date(estimate.sent_at or estimate.created_at)
-    draw_parties(pdf, estimate, "Prepared for", [("Date", sent_on)])
+    details = [("Date", sent_on)]
+    if estimate.discount and estimate.discount_deadline and estimate.signature is None:
+        details.append(("Discount until", pdf.format_date(estimate.discount_deadline)))
+    draw_parties(pdf, estimate, "Prepared for", details)
     if images.picture:
         draw_picture(pdf, images.picture)
     draw_items(pdf, estimate, "What's included", is_included=True)

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 
 from eavelight.companies.service import get_company
 from eavelight.core.runtime import Runtime
+from eavelight.estimates.discount_deadline import remove_expired_discount
 from eavelight.estimates.models import Estimate
 from eavelight.invoices.models import Invoice
 from eavelight.media.models import Media
@@ -45,6 +46,7 @@ def get_proposal_picture(estimate: Estimate) -> Media | None:
 
 
 def create_proposal_pdf(runtime: Runtime, session: Session, estimate: Estimate) -> PdfResponse:
+    remove_expired_discount(session, estimate)
     pdf = CompanyPdf(get_company(session), f"Proposal #{estimate.number}")
     signature_image = estimate.signature.image if estimate.signature else None
     images = ProposalImages(

@@ -9,6 +9,7 @@ from eavelight.core.ports import MediaStorage
 from eavelight.core.records import lock_record, reload_record
 from eavelight.designs.service import approve_design
 from eavelight.documents.service import set_items
+from eavelight.estimates.discount_deadline import has_expired_discount
 from eavelight.estimates.models import Estimate, EstimateStatus, Signature
 from eavelight.estimates.service import check_not_superseded, sync_opportunity
 from eavelight.invoices.from_estimate import revise_invoice
@@ -70,6 +71,9 @@ def approve_proposal(
     ip_address: str | None = None,
 ) -> Estimate:
     estimate = lock_record(session, Estimate, estimate_id)
+    if has_expired_discount(session, estimate):
+        message = "The early-booking discount has ended. Review the new total, then sign again."
+        raise ConflictError(message, code="stale_revision")
     if approval.revision != estimate.revision:
         message = "This proposal was just updated. Review the changes, then sign again."
         raise ConflictError(message, code="stale_revision")

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -8,7 +8,7 @@ from eavelight.companies.schemas import CompanyProfileOut
 from eavelight.core.schemas import MAX_POINT_COUNT, Name, Point, Schema, Text
 from eavelight.designs.schemas import DesignPictureOut
 from eavelight.documents.schemas import MAX_ITEM_COUNT, DocumentNumberOut, DocumentPricingOut
-from eavelight.estimates.models import EstimateStatus
+from eavelight.estimates.models import EstimateStatus, Ownership
 from eavelight.estimates.schemas import SignatureOut
 from eavelight.invoices.schemas import InvoiceBalanceOut
 from eavelight.jobs.schemas import JobSummaryOut, ProjectNumberOut
@@ -80,6 +80,10 @@ class ProposalInvoiceOut(DocumentNumberOut, InvoiceBalanceOut):
 
 class ProposalContentOut(ProposalSummaryOut, DocumentPricingOut):
     revision: int
+    season: int
+    ownership: Ownership
+    is_renewal: bool
+    discount_deadline: date | None
     terms: str
     signature: SignatureOut | None
     designs: list[DesignPictureOut]

@@ -11,6 +11,7 @@ from eavelight.core.outbox import Queue, enqueue_task
 from eavelight.core.records import lock_record
 from eavelight.core.settings import Settings
 from eavelight.designs.service import share_mockups
+from eavelight.estimates.discount_deadline import remove_expired_discount
 from eavelight.estimates.models import AWAITING_STATUSES, Estimate, EstimateStatus
 from eavelight.estimates.service import check_has_items, check_not_approved, sync_opportunity
 from eavelight.invoices.from_estimate import lock_revisable_invoice
@@ -24,6 +25,7 @@ SEND_PROPOSAL_MAIL = "send_proposal_mail"
 
 
 def get_proposal(session: Session, estimate: Estimate) -> ProposalOut:
+    remove_expired_discount(session, estimate)
     company = get_company(session)
     content = ProposalContentOut.model_validate(estimate)
     if estimate.status == EstimateStatus.DRAFT:
