@@ -23,7 +23,7 @@ prices = st.integers(0, 500_000)
 price_changes = st.decimals(-50, 100, places=2)
 discounts = st.decimals(0, 100, places=2)
 line_items = st.builds(
-    LineItem,
+    lambda **fields: LineItem(**fields),
     description=st.just("Roofline"),
     unit=st.just("ft"),
     light_type=st.sampled_from([LightType.C9, LightType.MINI, None]),
@@ -32,7 +32,6 @@ line_items = st.builds(
     taxable=st.booleans(),
     optional=st.booleans(),
     selected=st.booleans(),
-    has_renewal_price=st.just(False),
 )
 
 

@@ -11,6 +11,7 @@ from tests.support.records import (
     create_client,
     create_estimate,
     create_item,
+    create_lead,
     create_property,
     send_approval,
     send_estimate,
@@ -236,7 +237,7 @@ def test_total_that_changed_since_the_preview_sends_nothing(company, admin):
 
 def test_renewal_takes_over_the_homes_open_lead(company, admin):
     home = import_home(company, 100_000)
-    lead = admin.post("/leads", {"clientId": home["clientId"], "propertyId": home["id"]})
+    lead = create_lead(admin, clientId=home["clientId"])
 
     assert renew_all(admin)["opportunityId"] == lead["id"]
 

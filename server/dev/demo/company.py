@@ -11,6 +11,7 @@ from dev.demo.fieldwork import load_fieldwork
 from dev.demo.households import HOUSEHOLDS
 from dev.demo.installations import load_installations
 from dev.demo.inventory import load_inventory_items, load_stock
+from dev.demo.last_season import load_last_season, load_renewals
 from dev.demo.messages import load_messages
 from dev.demo.pipeline import load_pipeline_details
 from dev.demo.sales import load_household
@@ -91,6 +92,7 @@ def load_demo_company(runtime: Runtime) -> None:
             session, UserCreate(email=DEMO_LOGINS["crew"], name="Riley Demo", role=Role.CREW)
         )
         office.last_sign_in_at = crew.last_sign_in_at = get_now()
+        load_last_season(runtime, session, office.id, crew.id)
         for index, household in enumerate(HOUSEHOLDS):
             load_household(runtime, session, household, index, office.id, crew.id)
     backdate_history(runtime, admin.company_id)
@@ -102,5 +104,6 @@ def load_demo_company(runtime: Runtime) -> None:
     load_timesheets(runtime, admin.company_id, crew.id)
     load_installations(runtime, admin.company_id, crew.id)
     load_bins(runtime, admin.company_id)
+    load_renewals(runtime, admin.company_id, office.id)
     # Last, because it discards the notification tasks that the other loaders queue.
     load_messages(runtime, admin.company_id, office.id)

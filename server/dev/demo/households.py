@@ -29,6 +29,7 @@ class Household:
     install: tuple[int, int] | None = None
     email: str | None = None
     is_active: bool = True
+    seasons_ago: int = 0
 
 
 HOUSEHOLDS = [

@@ -17,6 +17,7 @@ from eavelight.companies.service import get_company
 from eavelight.core.clock import get_now, get_today
 from eavelight.core.ports import MediaStorage
 from eavelight.core.runtime import Runtime
+from eavelight.core.season import get_current_season
 from eavelight.documents.schemas import LineItem
 from eavelight.estimates.models import Estimate
 from eavelight.estimates.schemas import EstimateCreate
@@ -65,6 +66,7 @@ def draft_estimate(
         client_id=property_.client_id,
         property_id=property_.id,
         opportunity_id=opportunity.id,
+        season=get_current_season(get_company(session).time_zone) - household.seasons_ago,
         items=items,
         design_ids=[design.id for design in designs],
         notes="Lights along the front rooflines, on from dusk until midnight.",

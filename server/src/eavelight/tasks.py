@@ -36,11 +36,11 @@ from eavelight.core.settings import Settings
 from eavelight.designs.photo_tasks import RUN_RENDER, RUN_ROOFLINE_SEARCH, purge_photo_tasks
 from eavelight.designs.rendering import run_render, run_roofline_search
 from eavelight.designs.sharing import SEND_DESIGN_MAIL, send_design_mail
+from eavelight.estimates.discount_deadline import remove_expired_discounts
 from eavelight.exports.service import BUILD_ARCHIVE, DELETE_ARCHIVE, build_archive, delete_archive
 from eavelight.imports.models import ClientImport
 from eavelight.imports.processing import run_client_import
 from eavelight.imports.service import RUN_CLIENT_IMPORT
-from eavelight.estimates.discount_deadline import remove_expired_discounts
 from eavelight.invoices.mail import send_invoice_mail
 from eavelight.invoices.service import EXPIRE_STALE_CHECKOUTS, SEND_INVOICE_MAIL
 from eavelight.jobs.booking import SEND_VISIT_UPDATE

@@ -18,7 +18,7 @@ from sqlalchemy import (
     select,
     union_all,
 )
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Bundle, Session
 
 from eavelight.clients.models import Client, Property
@@ -80,7 +80,7 @@ def select_homes(season: int) -> Subquery:
     def select_first(column: ColumnElement[Any], condition: ColumnElement[bool]) -> Any:
         """Prefer a signed or awaiting proposal, then an open job, then the newest record."""
         ordering = (is_signed.desc(), is_awaiting.desc(), is_done, record.created_at.desc())
-        return array_agg(aggregate_order_by(column, *ordering)).filter(condition)[1]
+        return func.array_agg(aggregate_order_by(column, *ordering)).filter(condition)[1]
 
     has_signed, has_awaiting = func.bool_or(is_signed), func.bool_or(is_awaiting)
     is_installed = func.bool_or(and_(is_install, is_done))
