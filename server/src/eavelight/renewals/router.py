@@ -15,7 +15,7 @@ from eavelight.renewals.schemas import (
     RenewalTerms,
 )
 
-router = APIRouter(prefix="/renewals", tags=["renewals"])
+router = APIRouter(prefix="/renewals", tags=["seasons"])
 
 
 @router.get("/preview")
