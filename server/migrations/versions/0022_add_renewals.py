@@ -6,8 +6,8 @@ from alembic import op
 from eavelight.core.models import CURRENT_COMPANY_ID_SQL
 from eavelight.core.row_security import scope_table_to_company
 
-revision = "0021"
-down_revision = "0020"
+revision = "0022"
+down_revision = "0021"
 
 
 def upgrade() -> None:
