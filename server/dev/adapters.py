@@ -1,4 +1,5 @@
 from dev.console_mailer import ConsoleMailer
+from dev.fake_assistant import FakeAssistant
 from dev.fake_card_processor import FakeCardProcessor
 from eavelight.adapters.celery_queue import CeleryTaskQueue
 from eavelight.adapters.disk_storage import DiskMediaStorage
@@ -12,4 +13,5 @@ def create_dev_adapters(settings: Settings) -> Adapters:
         media_storage=DiskMediaStorage(settings.media_directory),
         task_queue=CeleryTaskQueue(settings),
         card_processor=FakeCardProcessor(settings),
+        language_model=FakeAssistant(),
     )

@@ -35,6 +35,8 @@ ALLOWED_CALLERS = {
     "POST /media": SIGNED_IN,
     "GET /media/{key}": SIGNED_IN,
     "GET /search": OFFICE,
+    "GET /assistant": OFFICE,
+    "POST /assistant": OFFICE,
     "GET /inventory/items": TEAM,
     "POST /inventory/items": OFFICE,
     "GET /inventory/items/{id}": TEAM,

@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from starlette.types import ASGIApp
 
 from eavelight.accounts.router import router as users_router
+from eavelight.assistant.router import router as assistant_router
 from eavelight.auth.router import router as auth_router
 from eavelight.bins.router import router as bins_router
 from eavelight.catalog.router import router as products_router
@@ -121,6 +122,7 @@ ROUTERS = [
     dashboard_router,
     reports_router,
     search_router,
+    assistant_router,
     timeline_router,
     events_router,
     app_links_router,

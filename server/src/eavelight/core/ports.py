@@ -6,6 +6,7 @@ from typing import IO, TYPE_CHECKING, Protocol
 from uuid import UUID
 
 from eavelight.core.card_processor import CardProcessor
+from eavelight.core.language_model import LanguageModel
 from eavelight.core.outbox import Queue
 from eavelight.core.route_problem import RouteProblem, Routes
 
@@ -83,3 +84,5 @@ class Adapters:
     route_solver: RouteSolver | None = None
     # None turns card payments off.
     card_processor: CardProcessor | None = None
+    # None limits the assistant to its suggested questions.
+    language_model: LanguageModel | None = None

@@ -76,3 +76,13 @@ class StripeSettings(BaseSettings):
         if not re.fullmatch(r"whsec_\S+", secret.get_secret_value()):
             raise ValueError("webhook_secret must be a signing secret that starts with whsec_")
         return secret
+
+
+class LanguageModelSettings(BaseSettings):
+    model_config = SettingsConfigDict(
+        env_prefix="LANGUAGE_MODEL_", env_ignore_empty=True, hide_input_in_errors=True
+    )
+
+    base_url: str = Field(pattern=r"^https?://")
+    name: str
+    api_key: SecretStr | None = None

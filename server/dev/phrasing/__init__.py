@@ -1,0 +1,1 @@
+"""The keyword rules with which the fake assistant reads a question."""
