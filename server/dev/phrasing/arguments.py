@@ -61,7 +61,8 @@ def read_client_arguments(question: Question) -> dict:
 def read_schedule_arguments(question: Question) -> dict:
     job_types = [name for name, pattern in JOB_TYPES.items() if question.has(pattern)]
     is_unscheduled = question.has(
-        r"unscheduled|(not|isnt|arent|havent) (\w+ ){0,2}(scheduled|booked)|(without|no|have) (a )?date"
+        r"unscheduled|(not|isnt|arent|havent) (\w+ ){0,2}(scheduled|booked)"
+        r"|(without|no|have) (a )?date"
         r"|needs? (to be )?(a date|schedul\w+|book\w+)"
     )
     return {

@@ -33,7 +33,7 @@ RULES = [
     (r"tax(es)?", Call("get_report", {"report": "sales-tax"})),
     (
         r"(win|close|closing|conversion) (rate|ratio|percentage)s?|convert\w*|sources?"
-        r"|leads? com\w+ from|marketing",
+        r"|leads? com\w+ from|marketing|(percent\w*|share) .*(win|won|close)",
         Call("get_report", {"report": "win-rate"}),
     ),
     (
@@ -42,7 +42,7 @@ RULES = [
     ),
     (
         r"openings?|slots?|gaps?|availab\w+|free|room|space|squeeze|fit|capacity|soonest|earliest"
-        r"|open (time|day|spot)s?|(anything|are we) open|when (can|could) we",
+        r"|open (time|day|spot)s?|(anything|are|wide) open|are we open|take on|when (can|could) we",
         Call("find_open_slots"),
     ),
     (
@@ -53,7 +53,8 @@ RULES = [
         r"owes?|owed|owing|unpaid|outstanding|overdue|past[ -]due|receivables?|balances?|debts?"
         r"|(not|hasnt|havent|didnt|yet to|needs? to|has to) (\w+ )?(paid|pay)|paid (up|yet)"
         r"|(late|behind) (\w+ ){0,2}pay\w*|invoices?|(their|a|the) bill|bills|to collect"
-        r"|settled|chase|money .*(out|due)|waiting (on|for) (money|payment)|paid$|(has|did) .* pa(y|id)",
+        r"|settled|chase|money .*(out|due)|waiting (on|for) (money|payment)|paid$"
+        r"|(has|did) .* pa(y|id)",
         Call("list_unpaid_invoices"),
     ),
     (
@@ -63,7 +64,8 @@ RULES = [
         Call("get_report", {"report": "revenue"}),
     ),
     (
-        r"pipeline|funnel|leads?|opportunit\w+|deals|prospects?|[ie]nquir\w+|follow[ -]?ups?|unsigned"
+        r"pipeline|funnel|leads?|opportunit\w+|deals|prospects?|[ie]nquir\w+|follow[ -]?ups?"
+        r"|unsigned"
         r"|(proposals|estimates|quotes)|won|lost",
         Call("get_pipeline"),
     ),
@@ -75,8 +77,9 @@ RULES = [
         Call("get_stock"),
     ),
     (
-        r"phone|number|cell|e-?mail|address|contact|reach|(hold|touch) (of|with)|lives?|look ?up|search"
-        r"|find(?! .*(job|install|takedown))|(named|called)",
+        r"phone|number|cell|e-?mail|address|contact|reach|(hold|touch) (of|with)|lives?|look ?up"
+        r"|search"
+        r"|find(?! .*(job|install|takedown))|named|called|which (client|customer) is",
         Call("find_clients"),
     ),
     (
@@ -87,7 +90,8 @@ RULES = [
     ),
     (
         r"(tell me|know|everything|info\w*|details) (about|on|for)|summar\w+|overview|rundown"
-        r"|history|account|status|pull up|who is|lowdown|latest (on|with)|catch me up|fill me in|(going on|up|stand) with"
+        r"|history|account|status|pull up|who is|lowdown|latest (on|with)|catch me up|fill me in"
+        r"|(going on|up|stand) with"
         r"|say|said|message",
         Call("get_client_summary"),
     ),

@@ -11,6 +11,7 @@ from eavelight.documents.schemas import DocumentPricingOut
 from eavelight.inventory.schemas import InventoryItemOut
 from eavelight.invoices.schemas import InvoiceSummaryOut
 from eavelight.jobs.schemas import JobOut
+from eavelight.reports.schemas import ReportName
 
 MAX_MESSAGE_LENGTH = 1_000
 MAX_TEXT_LENGTH = 4_000
@@ -72,12 +73,13 @@ class LinkTarget(StrEnum):
     PIPELINE = "pipeline"
     INVENTORY = "inventory"
     LOW_STOCK = "low_stock"
-    REPORTS = "reports"
+    REPORT = "report"
 
 
 class LinkOut(Schema):
     target: LinkTarget
     day: date | None = None
+    report: ReportName | None = None
 
 
 class DraftEstimateOut(DocumentPricingOut):

@@ -141,5 +141,5 @@ def get_report(context: ToolContext, arguments: ReportArguments) -> ToolResult:
     date_range = DateRange(from_date=days.first_day, to_date=days.last_day)
     when = describe_range(days, context.today)
     section = SUMMARIZERS[arguments.report](context.session, date_range, when)
-    section.link = LinkOut(target=LinkTarget.REPORTS)
+    section.link = LinkOut(target=LinkTarget.REPORT, report=arguments.report)
     return ToolResult(section)
