@@ -77,12 +77,16 @@ def find_client_user(session: Session, client_id: UUID) -> User | None:
     return session.scalar(select(User).filter_by(client_id=client_id))
 
 
+def add_client_user(session: Session, client_id: UUID, name: str, email: str | None) -> None:
+    if email is not None:
+        session.add(User(client_id=client_id, role=Role.CLIENT, name=name, email=email))
+
+
 def sync_client_user(session: Session, client_id: UUID, name: str, email: str | None) -> None:
     """Keep the client's portal account equal to the client's name and email."""
     user = find_client_user(session, client_id)
     if user is None:
-        if email is not None:
-            session.add(User(client_id=client_id, role=Role.CLIENT, name=name, email=email))
+        add_client_user(session, client_id, name, email)
     elif user.deleted_at is None:
         user.name = name
         user.email = email or user.email

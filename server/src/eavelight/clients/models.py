@@ -78,8 +78,11 @@ class Property(Versioned, CompanyRecord):
     first_photo: Mapped[Media | None] = relationship(
         primaryjoin="foreign(Property.cover_photo_id) == Media.id", viewonly=True, lazy="joined"
     )
-    mockup: Mapped[Media | None] = relationship(
-        primaryjoin="foreign(Property.mockup_id) == Media.id", viewonly=True, lazy="joined"
+    cover_photo: Mapped[Media | None] = relationship(
+        primaryjoin="func.coalesce(foreign(Property.mockup_id), foreign(Property.cover_photo_id))"
+        " == Media.id",
+        viewonly=True,
+        lazy="joined",
     )
     photos: Mapped[list[Media]] = relationship(
         primaryjoin="foreign(Media.owner_id) == Property.id",
@@ -88,13 +91,10 @@ class Property(Versioned, CompanyRecord):
     )
 
     @property
-    def cover_photo(self) -> Media | None:
-        return self.mockup or self.first_photo
-
-    @property
     def client_cover_photo(self) -> Media | None:
         """`cover_photo`, except for a mockup that has not been sent to the client."""
-        return self.mockup if self.mockup and self.mockup.client_id else self.first_photo
+        is_shared = self.cover_photo and self.cover_photo.client_id
+        return self.cover_photo if is_shared else self.first_photo
 
     def describe_change(self) -> Event:
         return Event(type="property", id=self.id)

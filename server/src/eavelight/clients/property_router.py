@@ -16,14 +16,13 @@ from eavelight.clients.schemas import (
 )
 from eavelight.core.idempotency import Idempotency
 from eavelight.core.pagination import Page
-from eavelight.core.records import get_record
 
 router = APIRouter(prefix="/properties", tags=["properties"])
 
 
 @router.get("")
 def list_properties(context: Office, query: Annotated[PropertyQuery, Query()]) -> Page[PropertyOut]:
-    return Page[PropertyOut].model_validate(service.list_properties(context.session, query))
+    return service.list_properties(context.session, query)
 
 
 @router.get("/counts")
@@ -41,7 +40,7 @@ def create_property(context: Office, body: PropertyCreate, idempotency: Idempote
 
 @router.get("/{id}")
 def get_property(context: Office, id: UUID) -> PropertyOut:
-    return PropertyOut.model_validate(get_record(context.session, Property, id))
+    return service.PROPERTY_PROJECTION.load(context.session, id)
 
 
 @router.patch("/{id}")

@@ -2,35 +2,36 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.exc import IntegrityError
-from sqlalchemy.orm import Session, joinedload, selectinload
+from sqlalchemy.orm import Session
 
 from eavelight.clients.models import Client, ClientStatus, Property
 from eavelight.clients.schemas import (
     PropertyCountsOut,
     PropertyCreate,
+    PropertyOut,
     PropertyQuery,
     PropertyUpdate,
 )
 from eavelight.clients.service import refresh_search_columns
 from eavelight.core.errors import ConflictError, InvalidFieldError
-from eavelight.core.pagination import RecordPage, paginate
+from eavelight.core.pagination import Page
+from eavelight.core.projection import Projection
 from eavelight.core.records import add_record, apply_changes, get_record, lock_record, reload_record
 from eavelight.media.service import attach_media, detach_media, get_photo
+
+PROPERTY_PROJECTION = Projection(Property, PropertyOut)
 
 
 def match_needs_pin() -> ColumnElement[bool]:
     return Property.lat.is_(None) & Property.client.has(status=ClientStatus.ACTIVE)
 
 
-def list_properties(session: Session, query: PropertyQuery) -> RecordPage[Property]:
-    statement = (
-        select(Property)
-        .filter_by(**query.get_filters("client_id"))
-        .options(joinedload(Property.client), selectinload(Property.photos))
-    )
+def list_properties(session: Session, query: PropertyQuery) -> Page[PropertyOut]:
+    statement = PROPERTY_PROJECTION.statement.filter_by(**query.get_filters("client_id"))
     if query.needs_pin:
         statement = statement.where(match_needs_pin())
-    return paginate(session, statement, query, [Property.created_at, Property.id])
+    sort_key = [Property.created_at, Property.id]
+    return PROPERTY_PROJECTION.paginate(session, statement, query, sort_key)
 
 
 def count_properties(session: Session) -> PropertyCountsOut:

@@ -15,14 +15,13 @@ from eavelight.clients.schemas import (
 )
 from eavelight.core.idempotency import Idempotency
 from eavelight.core.pagination import Page
-from eavelight.core.records import get_record
 
 router = APIRouter(prefix="/clients", tags=["clients"])
 
 
 @router.get("")
 def list_clients(context: Office, query: Annotated[ClientQuery, Query()]) -> Page[ClientOut]:
-    return Page[ClientOut].model_validate(service.list_clients(context.session, query))
+    return service.list_clients(context.session, query)
 
 
 @router.get("/counts")
@@ -34,17 +33,18 @@ def get_client_counts(context: Office) -> ClientCountsOut:
 def create_client(context: Office, body: ClientCreate, idempotency: Idempotency) -> ClientOut:
     session = context.session
     client = idempotency.create_once(session, Client, lambda: service.create_client(session, body))
-    return ClientOut.model_validate(client)
+    return service.CLIENT_PROJECTION.load(session, client.id)
 
 
 @router.get("/{id}")
 def get_client(context: Office, id: UUID) -> ClientOut:
-    return ClientOut.model_validate(get_record(context.session, Client, id))
+    return service.CLIENT_PROJECTION.load(context.session, id)
 
 
 @router.patch("/{id}")
 def update_client(context: Office, id: UUID, body: ClientUpdate) -> ClientOut:
-    return ClientOut.model_validate(service.update_client(context.session, id, body))
+    service.update_client(context.session, id, body)
+    return service.CLIENT_PROJECTION.load(context.session, id)
 
 
 @router.delete("/{id}", status_code=204)

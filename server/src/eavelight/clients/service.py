@@ -3,19 +3,28 @@ from uuid import UUID
 from psycopg.errors import ForeignKeyViolation
 from sqlalchemy import func, select
 from sqlalchemy.exc import IntegrityError
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy.orm import Session
 
-from eavelight.accounts.service import revoke_client_access, sync_client_user
+from eavelight.accounts.service import add_client_user, revoke_client_access, sync_client_user
 from eavelight.clients.models import Client, ClientStatus, Property
-from eavelight.clients.schemas import ClientCountsOut, ClientCreate, ClientQuery, ClientUpdate
+from eavelight.clients.schemas import (
+    ClientCountsOut,
+    ClientCreate,
+    ClientOut,
+    ClientQuery,
+    ClientUpdate,
+)
 from eavelight.clients.search import SORT_KEY, match_search_page
 from eavelight.core.errors import ConflictError
-from eavelight.core.pagination import RecordPage, paginate
+from eavelight.core.pagination import Page
+from eavelight.core.projection import Projection
 from eavelight.core.records import add_record, apply_changes, lock_record
 from eavelight.core.search import normalize_phone, normalize_text
 from eavelight.media.service import delete_client_media
 from eavelight.timeline.models import ActivityKind
 from eavelight.timeline.recording import record_activity
+
+CLIENT_PROJECTION = Projection(Client, ClientOut)
 
 # Tables whose foreign keys keep a client from being deleted, with their names for users.
 HISTORY_LABELS = {
@@ -30,13 +39,11 @@ HISTORY_LABELS = {
 }
 
 
-def list_clients(session: Session, query: ClientQuery) -> RecordPage[Client]:
-    statement = (
-        select(Client).where(match_search_page(query)).options(selectinload(Client.properties))
-    )
+def list_clients(session: Session, query: ClientQuery) -> Page[ClientOut]:
+    statement = CLIENT_PROJECTION.statement.where(match_search_page(query))
     if query.status != "all":
-        statement = statement.filter_by(status=query.status)
-    return paginate(session, statement, query, SORT_KEY)
+        statement = statement.where(Client.status == query.status)
+    return CLIENT_PROJECTION.paginate(session, statement, query, SORT_KEY)
 
 
 def count_clients(session: Session) -> ClientCountsOut:
@@ -71,7 +78,7 @@ def create_client(session: Session, body: ClientCreate) -> Client:
     update_search_columns(client, [body.address] if body.address else [])
     add_record(session, client)
     record_activity(session, ActivityKind.CLIENT_ADDED, client.id)
-    sync_client_user(session, client.id, client.name, client.email)
+    add_client_user(session, client.id, client.name, client.email)
     if body.address:
         add_record(session, Property(client_id=client.id, address=body.address))
     return client

@@ -3,7 +3,7 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any, Generic, TypeVar
+from typing import Any, Generic, TypeVar, TypeVarTuple
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
@@ -14,7 +14,8 @@ from eavelight.core.errors import InvalidFieldError
 from eavelight.core.schemas import Schema, reject_nul
 
 T = TypeVar("T")
-# A label needs a `query_expression` of the same name on the record.
+Ts = TypeVarTuple("Ts")
+# Only `Projection.paginate` takes a label.
 SortKey = Sequence[InstrumentedAttribute[Any] | Label[Any]]
 
 
@@ -53,6 +54,18 @@ def decode_cursor(cursor: str, sort_key: SortKey) -> list[Any]:
         raise InvalidFieldError("cursor", "The cursor is not from this list") from error
 
 
+def select_page(
+    statement: Select[*Ts], query: PageQuery, sort_key: SortKey, descending: bool
+) -> Select[*Ts]:
+    """Limit `statement` to the page of `query`, plus one row that signals a next page."""
+    if query.cursor:
+        position = tuple_(*map(literal, decode_cursor(query.cursor, sort_key)))
+        key = tuple_(*sort_key)
+        statement = statement.where(key < position if descending else key > position)
+    ordering = [column.desc() if descending else column.asc() for column in sort_key]
+    return statement.order_by(*ordering).limit(query.limit + 1)
+
+
 def paginate(
     session: Session,
     statement: Select[T],
@@ -62,12 +75,7 @@ def paginate(
     descending: bool = False,
 ) -> RecordPage[T]:
     """Return one page of `statement`. `sort_key` must be unique and hold no nullable column."""
-    if query.cursor:
-        position = tuple_(*map(literal, decode_cursor(query.cursor, sort_key)))
-        key = tuple_(*sort_key)
-        statement = statement.where(key < position if descending else key > position)
-    ordering = [column.desc() if descending else column.asc() for column in sort_key]
-    records = session.scalars(statement.order_by(*ordering).limit(query.limit + 1)).all()
+    records = session.scalars(select_page(statement, query, sort_key, descending)).all()
     items = records[: query.limit]
     has_next_page = len(records) > query.limit
     return RecordPage(items, encode_cursor(items[-1], sort_key) if has_next_page else None)

@@ -2,10 +2,10 @@ import re
 from collections.abc import Sequence
 from dataclasses import asdict
 from decimal import Decimal
-from typing import TypeVar
+from typing import Any, TypeVar
 
-from sqlalchemy import Select, or_, select
-from sqlalchemy.orm import Session, contains_eager, defer, joinedload
+from sqlalchemy import ColumnElement, Select, or_
+from sqlalchemy.orm import Session
 
 from eavelight.clients.models import Client
 from eavelight.clients.property_service import check_property_owner
@@ -25,24 +25,21 @@ DocumentT = TypeVar("DocumentT", bound=Document)
 NUMBER_PATTERN = re.compile(r"#?(\d{1,9})")
 
 
-def select_documents(model: type[DocumentT], query: DocumentQuery) -> Select[DocumentT]:
-    statement = (
-        select(model)
-        .filter_by(**query.get_filters("client_id", "opportunity_id", "season"))
-        .join(model.client)
-        .options(
-            defer(model.items),
-            contains_eager(model.client),
-            joinedload(model.property),
-            joinedload(model.project),
-        )
-    )
-    matches_client = match_search(Client.search_text, query.search)
-    if number := NUMBER_PATTERN.fullmatch(query.search):
+def match_document_search(model: type[Document], search: str) -> ColumnElement[bool]:
+    matches_client = model.client.has(match_search(Client.search_text, search))
+    if number := NUMBER_PATTERN.fullmatch(search):
         has_number = model.number == int(number[1])
-        is_number_only = query.search.startswith("#")
-        return statement.where(has_number if is_number_only else or_(has_number, matches_client))
-    return statement.where(matches_client)
+        return has_number if search.startswith("#") else or_(has_number, matches_client)
+    return matches_client
+
+
+def filter_documents(
+    statement: Select[Any], model: type[Document], query: DocumentQuery
+) -> Select[Any]:
+    statement = statement.filter_by(**query.get_filters("client_id", "opportunity_id"))
+    if query.search:
+        statement = statement.where(match_document_search(model, query.search))
+    return statement
 
 
 def get_project_tax_rate(session: Session, project: Project | None) -> Decimal | None:

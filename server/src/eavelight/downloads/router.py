@@ -8,7 +8,7 @@ from eavelight.accounts.sessions import decode_session_token, get_active_session
 from eavelight.core.records import create_not_found_error, get_record
 from eavelight.core.runtime import ReservedRuntime
 from eavelight.downloads.access import can_download_media
-from eavelight.media.models import Media
+from eavelight.media.models import Media, MediaKind
 from eavelight.media.service import get_file_name
 from eavelight.media.urls import SIGNING_PERIOD_SECONDS, MediaSize, is_valid_signature
 
@@ -35,7 +35,7 @@ def get_media_file(
             user = get_active_session(session, claims.session_id).user
             media = get_record(session, Media, key)
             is_allowed = can_download_media(session, user, media)
-    if not is_allowed or (size == MediaSize.THUMBNAIL and media.thumbnail_url is None):
+    if not is_allowed or (size == MediaSize.THUMBNAIL and media.kind == MediaKind.VIDEO):
         raise create_not_found_error(Media)
     return FileResponse(
         runtime.adapters.media_storage.get_path(get_file_name(key, size)),

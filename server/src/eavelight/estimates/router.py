@@ -25,7 +25,7 @@ router = APIRouter(prefix="/estimates", tags=["estimates"])
 def list_estimates(
     context: Office, query: Annotated[EstimateQuery, Query()]
 ) -> Page[EstimateSummaryOut]:
-    return Page[EstimateSummaryOut].model_validate(service.list_estimates(context.session, query))
+    return service.list_estimates(context.session, query)
 
 
 @router.get("/counts")

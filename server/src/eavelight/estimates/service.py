@@ -7,11 +7,12 @@ from eavelight.companies.service import get_company
 from eavelight.core.clock import get_today
 from eavelight.core.counters import allocate_number
 from eavelight.core.errors import ConflictError, InvalidFieldError
-from eavelight.core.pagination import RecordPage, paginate
+from eavelight.core.pagination import Page
+from eavelight.core.projection import Projection
 from eavelight.core.records import add_record, get_record, lock_record, reload_record
 from eavelight.core.season import get_sales_season
 from eavelight.designs.service import check_design_owner, share_mockups
-from eavelight.documents.service import build_document, edit_document, select_documents
+from eavelight.documents.service import build_document, edit_document, filter_documents
 from eavelight.estimates.models import (
     AWAITING_STATUSES,
     Estimate,
@@ -23,21 +24,26 @@ from eavelight.estimates.schemas import (
     EstimateCountsOut,
     EstimateCreate,
     EstimateQuery,
+    EstimateSummaryOut,
     EstimateUpdate,
 )
 from eavelight.opportunities.models import Opportunity, Stage
 from eavelight.opportunities.service import create_opportunity, follow_estimate
+
+ESTIMATE_SUMMARY_PROJECTION = Projection(Estimate, EstimateSummaryOut)
 
 
 def match_status(status: str) -> ColumnElement[bool]:
     return Estimate.status.in_(AWAITING_STATUSES if status == "awaiting" else [status])
 
 
-def list_estimates(session: Session, query: EstimateQuery) -> RecordPage[Estimate]:
-    statement = select_documents(Estimate, query)
+def list_estimates(session: Session, query: EstimateQuery) -> Page[EstimateSummaryOut]:
+    statement = filter_documents(ESTIMATE_SUMMARY_PROJECTION.statement, Estimate, query)
     if query.status:
         statement = statement.where(match_status(query.status))
-    return paginate(session, statement, query, [Estimate.number], descending=True)
+    return ESTIMATE_SUMMARY_PROJECTION.paginate(
+        session, statement, query, [Estimate.number], descending=True
+    )
 
 
 def count_estimates(session: Session) -> EstimateCountsOut:

@@ -1,10 +1,12 @@
 from datetime import date, datetime
 from enum import StrEnum
+from typing import TYPE_CHECKING, Any
 from uuid import UUID
 
+from pydantic import computed_field
 from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
 from sqlalchemy.ext.hybrid import hybrid_property
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, relationship, synonym
 
 from eavelight.core.events import Event
 from eavelight.core.models import (
@@ -29,7 +31,46 @@ class InvoiceStatus(StrEnum):
 UNPAID_STATUSES = (InvoiceStatus.SENT, InvoiceStatus.PARTIAL)
 
 
-class Invoice(Document):
+class InvoiceAmounts:
+    """The amounts that follow from an invoice's columns, for the model and for its schemas."""
+
+    if TYPE_CHECKING:
+        status: InvoiceStatus
+        total: Any
+        paid: int
+        credited: int
+        deposit_due: int
+
+    @hybrid_property
+    def settled(self) -> int:
+        return self.paid + self.credited
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def balance(self) -> int:
+        return 0 if self.status == InvoiceStatus.VOID else max(self.total - self.settled, 0)
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def overpaid(self) -> int:
+        """Card money beyond what is owed, for an admin to refund."""
+        if self.status == InvoiceStatus.VOID:
+            return self.paid
+        return min(max(self.settled - self.total, 0), self.paid)
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def is_deposit_outstanding(self) -> bool:
+        return self.status != InvoiceStatus.VOID and self.settled < self.deposit_due
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def due_now(self) -> int:
+        """The rest of the deposit until that is paid, and then the balance."""
+        return self.deposit_due - self.settled if self.is_deposit_outstanding else self.balance
+
+
+class Invoice(Document, InvoiceAmounts):
     __tablename__ = "invoices"
     __table_args__ = (
         create_company_key(),
@@ -63,6 +104,7 @@ class Invoice(Document):
     credited: Mapped[CentsColumn] = mapped_column(default=0, server_default="0")
     due_date: Mapped[date | None]
     voided_at: Mapped[datetime | None]
+    deposit_due: Mapped[int] = synonym("deposit")
 
     estimate: Mapped[Estimate | None] = relationship(viewonly=True)
     jobs: Mapped[list[Job]] = relationship(
@@ -72,34 +114,6 @@ class Invoice(Document):
         viewonly=True,
         uselist=True,
     )
-
-    @hybrid_property
-    def settled(self) -> int:
-        return self.paid + self.credited
-
-    @property
-    def balance(self) -> int:
-        return 0 if self.status == InvoiceStatus.VOID else max(self.total - self.settled, 0)
-
-    @property
-    def overpaid(self) -> int:
-        """Card money beyond what is owed. IS_OVERPAID selects the invoices that have any."""
-        if self.status == InvoiceStatus.VOID:
-            return self.paid
-        return min(max(self.settled - self.total, 0), self.paid)
-
-    @property
-    def deposit_due(self) -> int:
-        return self.deposit
-
-    @property
-    def is_deposit_outstanding(self) -> bool:
-        return self.status != InvoiceStatus.VOID and self.settled < self.deposit
-
-    @property
-    def due_now(self) -> int:
-        """The rest of the deposit until that is paid, and then the balance."""
-        return self.deposit - self.settled if self.is_deposit_outstanding else self.balance
 
     def describe_change(self) -> Event:
         return Event(type="invoice", id=self.id, client_id=self.client_id if self.sent_at else None)

@@ -6,10 +6,11 @@ from sqlalchemy.orm import Session
 
 from eavelight.companies.service import get_company
 from eavelight.core.clock import get_today
-from eavelight.core.pagination import RecordPage, paginate
-from eavelight.documents.service import select_documents
+from eavelight.core.pagination import Page
+from eavelight.core.projection import Projection
+from eavelight.documents.service import filter_documents
 from eavelight.invoices.models import UNPAID_STATUSES, Invoice, InvoiceStatus
-from eavelight.invoices.schemas import InvoiceCountsOut, InvoiceQuery
+from eavelight.invoices.schemas import InvoiceCountsOut, InvoiceOut, InvoiceQuery, InvoiceSummaryOut
 from eavelight.jobs.models import Job
 
 IS_UNPAID = Invoice.status.in_(UNPAID_STATUSES)
@@ -17,6 +18,9 @@ IS_OVERPAID = and_(
     Invoice.paid > 0, or_(Invoice.settled > Invoice.total, Invoice.status == InvoiceStatus.VOID)
 )
 UNPAID_BALANCE = Invoice.total - Invoice.settled
+
+INVOICE_PROJECTION = Projection(Invoice, InvoiceOut)
+INVOICE_SUMMARY_PROJECTION = Projection(Invoice, InvoiceSummaryOut)
 
 
 def match_status(status: str, today: date) -> ColumnElement[bool]:
@@ -29,8 +33,8 @@ def match_status(status: str, today: date) -> ColumnElement[bool]:
     return Invoice.status == status
 
 
-def list_invoices(session: Session, query: InvoiceQuery) -> RecordPage[Invoice]:
-    statement = select_documents(Invoice, query)
+def list_invoices(session: Session, query: InvoiceQuery) -> Page[InvoiceSummaryOut]:
+    statement = filter_documents(INVOICE_SUMMARY_PROJECTION.statement, Invoice, query)
     if query.estimate_id:
         statement = statement.where(Invoice.estimate_id == query.estimate_id)
     if query.job_id:
@@ -41,7 +45,9 @@ def list_invoices(session: Session, query: InvoiceQuery) -> RecordPage[Invoice]:
     if query.status:
         today = get_today(get_company(session).time_zone)
         statement = statement.where(match_status(query.status, today))
-    return paginate(session, statement, query, [Invoice.number], descending=True)
+    return INVOICE_SUMMARY_PROJECTION.paginate(
+        session, statement, query, [Invoice.number], descending=True
+    )
 
 
 def count_invoices(session: Session, client_id: UUID | None = None) -> InvoiceCountsOut:

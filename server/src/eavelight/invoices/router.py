@@ -30,7 +30,7 @@ router = APIRouter(tags=["invoices"])
 def list_invoices(
     context: Office, query: Annotated[InvoiceQuery, Query()]
 ) -> Page[InvoiceSummaryOut]:
-    return Page[InvoiceSummaryOut].model_validate(queries.list_invoices(context.session, query))
+    return queries.list_invoices(context.session, query)
 
 
 @router.get("/invoices/counts")
@@ -43,9 +43,10 @@ def get_invoice_counts(
 @router.post("/invoices", status_code=201)
 def create_invoice(context: Office, body: InvoiceCreate, idempotency: Idempotency) -> InvoiceOut:
     session = context.session
-    return InvoiceOut.model_validate(
-        idempotency.create_once(session, Invoice, lambda: service.create_invoice(session, body))
+    invoice = idempotency.create_once(
+        session, Invoice, lambda: service.create_invoice(session, body)
     )
+    return queries.INVOICE_PROJECTION.load(session, invoice.id)
 
 
 @router.post("/estimates/{id}/invoice")
@@ -56,7 +57,7 @@ def create_estimate_invoice(context: Office, id: UUID) -> InvoiceOut:
 
 @router.get("/invoices/{id}")
 def get_invoice(context: Office, id: UUID) -> InvoiceOut:
-    return InvoiceOut.model_validate(get_record(context.session, Invoice, id))
+    return queries.INVOICE_PROJECTION.load(context.session, id)
 
 
 @router.patch("/invoices/{id}")

@@ -13,7 +13,7 @@ from eavelight.documents.schemas import (
     DocumentSummaryOut,
     DocumentUpdate,
 )
-from eavelight.invoices.models import InvoiceStatus
+from eavelight.invoices.models import InvoiceAmounts, InvoiceStatus
 from eavelight.jobs.schemas import JobSummaryOut
 
 
@@ -50,16 +50,12 @@ class InvoiceCountsOut(Schema):
     outstanding_balance: int
 
 
-class InvoiceBalanceOut(Schema):
+class InvoiceBalanceOut(InvoiceAmounts, Schema):
     status: InvoiceStatus
     total: int
     paid: int
     credited: int = Field(description="Refunded money that the client is not asked to pay again.")
-    balance: int
-    overpaid: int = Field(description="Card money beyond what is owed, for an admin to refund.")
     deposit_due: int = Field(description="The whole deposit, paid or not.")
-    due_now: int
-    is_deposit_outstanding: bool
     due_date: date | None
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, Uuid, func
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, column_property, mapped_column, query_expression, relationship
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from eavelight.clients.models import Client, Property
 from eavelight.core.events import Event
@@ -94,8 +94,6 @@ class Job(Versioned, CompanyRecord):
     sort_time: Mapped[datetime] = column_property(func.coalesce(start, UNSCHEDULED_SORT_TIME))
     sort_deadline: Mapped[date] = column_property(func.coalesce(latest_date, date.max))
     sort_position: Mapped[int] = column_property(func.coalesce(route_position, LAST_POSITION))
-    # Loaded only by lists in route order. See `route_order.py`.
-    route_time: Mapped[datetime | None] = query_expression()
 
     client: Mapped[Client] = relationship(viewonly=True)
     property: Mapped[Property | None] = relationship(viewonly=True)

@@ -36,7 +36,7 @@ def list_jobs(context: TeamMember, query: Annotated[JobQuery, Query()]) -> Page[
 
     Crew members get their assigned jobs.
     """
-    return Page[JobOut].model_validate(service.list_jobs(context.session, context.user, query))
+    return service.list_jobs(context.session, context.user, query)
 
 
 @router.post("", status_code=201)
@@ -60,7 +60,8 @@ def suggest_job_duration(context: Office, query: Annotated[DurationQuery, Query(
 
 @router.get("/{id}")
 def get_job(context: TeamMember, id: UUID) -> JobOut:
-    return JobOut.model_validate(service.get_job(context.session, context.user, id))
+    job = service.get_job(context.session, context.user, id)
+    return service.JOB_PROJECTION.load(context.session, job.id)
 
 
 @router.patch("/{id}")

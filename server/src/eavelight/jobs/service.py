@@ -2,23 +2,25 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, select
-from sqlalchemy.orm import Session, joinedload, with_expression
+from sqlalchemy import ColumnElement, and_, select, true
+from sqlalchemy.orm import Session
 
 from eavelight.accounts.models import Role, User
 from eavelight.companies.service import get_company
 from eavelight.core.clock import get_day_bounds
-from eavelight.core.pagination import RecordPage, paginate
+from eavelight.core.pagination import Page
+from eavelight.core.projection import Projection
 from eavelight.core.records import create_not_found_error, get_record
 from eavelight.crews.service import get_active_crew
 from eavelight.jobs.durations import suggest_duration
 from eavelight.jobs.models import Job, JobStatus, JobType
-from eavelight.jobs.route_order import build_route_sort_key, build_route_time
-from eavelight.jobs.schemas import DurationOut, DurationQuery, JobQuery
+from eavelight.jobs.route_order import build_route_sort_key
+from eavelight.jobs.schemas import DurationOut, DurationQuery, JobOut, JobQuery
 
 FIRST_DAY = date(2000, 1, 1)
 LAST_DAY = date(2100, 1, 1)
 IS_UNSCHEDULED = and_(Job.start.is_(None), Job.status == JobStatus.SCHEDULED)
+JOB_PROJECTION = Projection(Job, JobOut)
 
 
 def match_days(first_day: date, last_day: date, time_zone: str) -> ColumnElement[bool]:
@@ -31,21 +33,13 @@ def match_day(day: date, time_zone: str) -> ColumnElement[bool]:
     return match_days(day, day, time_zone)
 
 
-def select_visible_jobs(user: User) -> Select[Job]:
-    statement = select(Job).options(
-        joinedload(Job.client),
-        joinedload(Job.property),
-        joinedload(Job.project),
-        joinedload(Job.crew),
-    )
-    if user.role == Role.CREW:
-        return statement.where(Job.crew_ids.contains([user.id]))
-    return statement
+def match_visible_jobs(user: User) -> ColumnElement[bool]:
+    return Job.crew_ids.contains([user.id]) if user.role == Role.CREW else true()
 
 
-def list_jobs(session: Session, user: User, query: JobQuery) -> RecordPage[Job]:
+def list_jobs(session: Session, user: User, query: JobQuery) -> Page[JobOut]:
     filters = query.get_filters("client_id", "opportunity_id", "crew_id")
-    statement = select_visible_jobs(user).filter_by(**filters)
+    statement = JOB_PROJECTION.statement.where(match_visible_jobs(user)).filter_by(**filters)
     first_day, last_day = query.date or query.from_date, query.date or query.to_date
     if first_day or last_day:
         time_zone = get_company(session).time_zone
@@ -56,14 +50,14 @@ def list_jobs(session: Session, user: User, query: JobQuery) -> RecordPage[Job]:
         statement = statement.where(IS_UNSCHEDULED)
     if query.date:
         time_zone = get_company(session).time_zone
-        route_time = with_expression(Job.route_time, build_route_time(query.date, 1, time_zone))
         sort_key = build_route_sort_key(query.date, 1, time_zone)
-        return paginate(session, statement.options(route_time), query, sort_key)
-    return paginate(session, statement, query, [Job.sort_time, Job.created_at, Job.id])
+        return JOB_PROJECTION.paginate(session, statement, query, sort_key)
+    sort_key = [Job.sort_time, Job.created_at, Job.id]
+    return JOB_PROJECTION.paginate(session, statement, query, sort_key)
 
 
 def get_job(session: Session, user: User, job_id: UUID) -> Job:
-    job = session.scalar(select_visible_jobs(user).filter_by(id=job_id))
+    job = session.scalar(select(Job).where(Job.id == job_id, match_visible_jobs(user)))
     if job is None:
         raise create_not_found_error(Job)
     return job

@@ -2,14 +2,13 @@ import secrets
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, synonym
 
 from eavelight.core.models import (
     CompanyRecord,
     create_company_key,
     create_enum_check,
 )
-from eavelight.media.urls import MediaSize, create_signed_url
 
 
 class MediaKind(StrEnum):
@@ -35,16 +34,4 @@ class Media(CompanyRecord):
     uploaded_by: Mapped[UUID | None]
     url_secret: Mapped[str] = mapped_column(default=secrets.token_urlsafe)
 
-    @property
-    def key(self) -> UUID:
-        return self.id
-
-    @property
-    def url(self) -> str:
-        return create_signed_url(self.id, self.url_secret, MediaSize.FULL)
-
-    @property
-    def thumbnail_url(self) -> str | None:
-        if self.kind == MediaKind.VIDEO:
-            return None
-        return create_signed_url(self.id, self.url_secret, MediaSize.THUMBNAIL)
+    key: Mapped[UUID] = synonym("id")

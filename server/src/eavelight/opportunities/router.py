@@ -5,9 +5,8 @@ from fastapi import APIRouter, Query
 
 from eavelight.accounts.access import Office
 from eavelight.core.pagination import Page
-from eavelight.core.records import get_record
 from eavelight.opportunities import service
-from eavelight.opportunities.models import Opportunity, Stage
+from eavelight.opportunities.models import Stage
 from eavelight.opportunities.schemas import (
     OpportunityDetailOut,
     OpportunityOut,
@@ -22,7 +21,7 @@ router = APIRouter(prefix="/opportunities", tags=["opportunities"])
 def list_opportunities(
     context: Office, query: Annotated[OpportunityQuery, Query()]
 ) -> Page[OpportunityOut]:
-    return Page[OpportunityOut].model_validate(service.list_opportunities(context.session, query))
+    return service.list_opportunities(context.session, query)
 
 
 @router.get("/totals")
@@ -32,4 +31,4 @@ def get_stage_totals(context: Office) -> dict[Stage, StageTotalOut]:
 
 @router.get("/{id}")
 def get_opportunity(context: Office, id: UUID) -> OpportunityDetailOut:
-    return OpportunityDetailOut.model_validate(get_record(context.session, Opportunity, id))
+    return service.OPPORTUNITY_DETAIL_PROJECTION.load(context.session, id)

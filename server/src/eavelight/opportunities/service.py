@@ -2,36 +2,43 @@ from datetime import date
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
-from sqlalchemy.orm import Session, joinedload
+from sqlalchemy.orm import Session
 
 from eavelight.companies.service import get_company
 from eavelight.core.clock import get_now, get_today
 from eavelight.core.database import get_company_id
-from eavelight.core.pagination import RecordPage, paginate
+from eavelight.core.pagination import Page
+from eavelight.core.projection import Projection
 from eavelight.core.records import add_record, lock_record
 from eavelight.opportunities.models import CLOSED_STAGES, Opportunity, Stage, StageChange
-from eavelight.opportunities.schemas import OpportunityQuery, StageTotalOut
+from eavelight.opportunities.schemas import (
+    OpportunityDetailOut,
+    OpportunityOut,
+    OpportunityQuery,
+    StageTotalOut,
+)
 from eavelight.timeline.models import ActivityKind
 from eavelight.timeline.recording import record_activity
 
 DECLINED_REASON = "Declined the proposal"
+
+OPPORTUNITY_PROJECTION = Projection(Opportunity, OpportunityOut)
+OPPORTUNITY_DETAIL_PROJECTION = Projection(Opportunity, OpportunityDetailOut)
 
 
 def match_due_follow_up(today: date) -> ColumnElement[bool]:
     return Opportunity.follow_up_date <= today
 
 
-def list_opportunities(session: Session, query: OpportunityQuery) -> RecordPage[Opportunity]:
-    statement = (
-        select(Opportunity)
-        .filter_by(**query.get_filters("client_id", "property_id", "stage"))
-        .options(joinedload(Opportunity.client), joinedload(Opportunity.property))
-    )
+def list_opportunities(session: Session, query: OpportunityQuery) -> Page[OpportunityOut]:
+    filters = query.get_filters("client_id", "property_id", "stage")
+    statement = OPPORTUNITY_PROJECTION.statement.filter_by(**filters)
     if query.follow_up_due:
         statement = statement.where(match_due_follow_up(get_today(get_company(session).time_zone)))
-        return paginate(session, statement, query, [Opportunity.follow_up_date, Opportunity.id])
+        sort_key = [Opportunity.follow_up_date, Opportunity.id]
+        return OPPORTUNITY_PROJECTION.paginate(session, statement, query, sort_key)
     sort_key = [Opportunity.stage_changed_at, Opportunity.id]
-    return paginate(session, statement, query, sort_key, descending=True)
+    return OPPORTUNITY_PROJECTION.paginate(session, statement, query, sort_key, descending=True)
 
 
 def calculate_stage_totals(session: Session) -> dict[Stage, StageTotalOut]:

@@ -7,11 +7,15 @@ from sqlalchemy.orm import Session
 
 from eavelight.companies.service import get_company
 from eavelight.core.clock import get_today
-from eavelight.core.pagination import RecordPage, paginate
-from eavelight.documents.schemas import DocumentQuery
-from eavelight.documents.service import select_documents
+from eavelight.core.pagination import Page
 from eavelight.invoices.models import Invoice
-from eavelight.invoices.queries import IS_UNPAID, UNPAID_BALANCE, match_status
+from eavelight.invoices.queries import (
+    INVOICE_SUMMARY_PROJECTION,
+    IS_UNPAID,
+    UNPAID_BALANCE,
+    match_status,
+)
+from eavelight.invoices.schemas import InvoiceSummaryOut
 from eavelight.reports.aggregates import add_figures
 from eavelight.reports.ranges import DateRange, match_range
 from eavelight.reports.schemas import (
@@ -66,13 +70,13 @@ def build_aging_report(session: Session, date_range: DateRange) -> AgingReportOu
     )
 
 
-def list_aging_records(session: Session, query: AgingRecordQuery) -> RecordPage[Invoice]:
+def list_aging_records(session: Session, query: AgingRecordQuery) -> Page[InvoiceSummaryOut]:
     """List the oldest invoice first."""
     time_zone = get_company(session).time_zone
     today = get_today(time_zone)
-    statement = select_documents(Invoice, DocumentQuery()).where(match_invoices(query, time_zone))
+    statement = INVOICE_SUMMARY_PROJECTION.statement.where(match_invoices(query, time_zone))
     if query.bucket == "overdue":
         statement = statement.where(match_status("overdue", today))
     elif query.bucket:
         statement = statement.where(select_bucket(today) == query.bucket)
-    return paginate(session, statement, query, [Invoice.number])
+    return INVOICE_SUMMARY_PROJECTION.paginate(session, statement, query, [Invoice.number])

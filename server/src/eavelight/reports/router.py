@@ -54,7 +54,7 @@ def get_aging_report(context: Office, query: RangeQuery) -> AgingReportOut:
 def list_aging_records(
     context: Office, query: Annotated[AgingRecordQuery, Query()]
 ) -> Page[InvoiceSummaryOut]:
-    return Page[InvoiceSummaryOut].model_validate(aging.list_aging_records(context.session, query))
+    return aging.list_aging_records(context.session, query)
 
 
 @router.get("/sales-tax")
@@ -82,9 +82,7 @@ def get_win_rate_report(context: Office, query: RangeQuery) -> WinRateReportOut:
 def list_win_rate_records(
     context: Office, query: Annotated[WinRateRecordQuery, Query()]
 ) -> Page[OpportunityOut]:
-    return Page[OpportunityOut].model_validate(
-        win_rate.list_win_rate_records(context.session, query)
-    )
+    return win_rate.list_win_rate_records(context.session, query)
 
 
 @router.get("/crew-hours")

@@ -1,11 +1,13 @@
 """The leads that were added in a range, by source and by their stage today."""
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import Session, joinedload
+from sqlalchemy.orm import Session
 
 from eavelight.companies.service import get_company
-from eavelight.core.pagination import RecordPage, paginate
+from eavelight.core.pagination import Page
 from eavelight.opportunities.models import CLOSED_STAGES, Opportunity, Stage
+from eavelight.opportunities.schemas import OpportunityOut
+from eavelight.opportunities.service import OPPORTUNITY_PROJECTION
 from eavelight.reports.aggregates import add_figures, sum_where
 from eavelight.reports.ranges import DateRange, match_range
 from eavelight.reports.schemas import (
@@ -43,11 +45,9 @@ def build_win_rate_report(session: Session, date_range: DateRange) -> WinRateRep
     return WinRateReportOut(rows=rows, total=add_figures(WinFiguresOut, rows))
 
 
-def list_win_rate_records(session: Session, query: WinRateRecordQuery) -> RecordPage[Opportunity]:
-    statement = (
-        select(Opportunity)
-        .where(match_range(Opportunity.created_at, query, get_company(session).time_zone))
-        .options(joinedload(Opportunity.client), joinedload(Opportunity.property))
+def list_win_rate_records(session: Session, query: WinRateRecordQuery) -> Page[OpportunityOut]:
+    statement = OPPORTUNITY_PROJECTION.statement.where(
+        match_range(Opportunity.created_at, query, get_company(session).time_zone)
     )
     if query.lead_source:
         lead_source = None if query.lead_source == UNSET else query.lead_source
@@ -55,4 +55,4 @@ def list_win_rate_records(session: Session, query: WinRateRecordQuery) -> Record
     if query.outcome:
         statement = statement.where(OUTCOMES[query.outcome])
     sort_key = [Opportunity.created_at, Opportunity.id]
-    return paginate(session, statement, query, sort_key, descending=True)
+    return OPPORTUNITY_PROJECTION.paginate(session, statement, query, sort_key, descending=True)

@@ -11,12 +11,13 @@ from eavelight.accounts.models import User
 from eavelight.clients.models import Property
 from eavelight.companies.service import get_company
 from eavelight.core.errors import InvalidFieldError
-from eavelight.core.pagination import Page, paginate
+from eavelight.core.pagination import Page
+from eavelight.core.projection import Projection
 from eavelight.estimates.models import Estimate, EstimateStatus
 from eavelight.invoices.models import Invoice, InvoiceStatus
 from eavelight.jobs.conflicts import Visit, get_visits
 from eavelight.jobs.models import Job
-from eavelight.jobs.service import IS_UNSCHEDULED, match_days, select_visible_jobs
+from eavelight.jobs.service import IS_UNSCHEDULED, match_days, match_visible_jobs
 from eavelight.jobs.windows import convert_to_wall_clock, count_minutes, get_local_date
 from eavelight.scheduling.schemas import (
     CalendarJobOut,
@@ -28,6 +29,7 @@ from eavelight.scheduling.schemas import (
 )
 
 MAX_DAY_COUNT = 42
+UNSCHEDULED_PROJECTION = Projection(Job, UnscheduledJobOut)
 
 
 def build_calendar_job(visit: Visit, time_zone: str) -> CalendarJobOut:
@@ -74,7 +76,9 @@ def get_schedule(session: Session, query: ScheduleQuery) -> ScheduleOut:
     )
 
 
-def get_deposit_statuses(session: Session, jobs: Sequence[Job]) -> dict[UUID | None, DepositStatus]:
+def get_deposit_statuses(
+    session: Session, jobs: Sequence[UnscheduledJobOut]
+) -> dict[UUID | None, DepositStatus]:
     """Return the deposit status by opportunity id, for the opportunities that have a deposit."""
     rows = session.execute(
         select(Estimate.opportunity_id, func.coalesce(Invoice.paid, 0) >= Estimate.deposit)
@@ -97,12 +101,11 @@ def get_deposit_statuses(session: Session, jobs: Sequence[Job]) -> dict[UUID | N
 def list_unscheduled_jobs(
     session: Session, user: User, query: UnscheduledQuery
 ) -> Page[UnscheduledJobOut]:
-    statement = (
-        select_visible_jobs(user).where(IS_UNSCHEDULED).filter_by(**query.get_filters("type"))
-    )
-    jobs = paginate(session, statement, query, [Job.sort_deadline, Job.created_at, Job.id])
-    statuses = get_deposit_statuses(session, jobs.items)
-    page = Page[UnscheduledJobOut].model_validate(jobs)
+    statement = UNSCHEDULED_PROJECTION.statement.where(IS_UNSCHEDULED, match_visible_jobs(user))
+    statement = statement.filter_by(**query.get_filters("type"))
+    sort_key = [Job.sort_deadline, Job.created_at, Job.id]
+    page = UNSCHEDULED_PROJECTION.paginate(session, statement, query, sort_key)
+    statuses = get_deposit_statuses(session, page.items)
     for item in page.items:
         item.deposit_status = statuses.get(item.opportunity_id)
     return page

@@ -25,13 +25,11 @@ NUMBER_PATTERN = re.compile(r"(?P<prefix>[a-z]*)[ #-]*(?P<number>[0-9]{1,9})")
 
 
 def find_estimates(session: Session, number: int) -> list[EstimateSummaryOut]:
-    page = list_estimates(session, EstimateQuery(search=f"#{number}"))
-    return [EstimateSummaryOut.model_validate(estimate) for estimate in page.items]
+    return list_estimates(session, EstimateQuery(search=f"#{number}")).items
 
 
 def find_invoices(session: Session, number: int) -> list[InvoiceSummaryOut]:
-    page = list_invoices(session, InvoiceQuery(search=f"#{number}"))
-    return [InvoiceSummaryOut.model_validate(invoice) for invoice in page.items]
+    return list_invoices(session, InvoiceQuery(search=f"#{number}")).items
 
 
 def find_projects(session: Session, number: int) -> list[ProjectResultOut]:
@@ -63,7 +61,7 @@ def search_records(session: Session, text: str) -> SearchResultsOut:
     if normalize_text(text).strip():
         results.bins = list(map(StorageBinOut.model_validate, find_bins_by_number(session, text)))
         page = list_clients(session, ClientQuery(status="all", search=text, limit=MAX_CLIENT_COUNT))
-        results.clients = [ClientOut.model_validate(client) for client in page.items]
+        results.clients = page.items
         results.has_more_clients = page.next_cursor is not None
         for client in results.clients:
             sort_properties_by_match(client, text)
