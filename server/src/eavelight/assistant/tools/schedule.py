@@ -2,7 +2,7 @@ from collections.abc import Sequence
 
 from pydantic import Field
 from sqlalchemy import ColumnElement, func, or_, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, joinedload
 
 from eavelight.assistant.access import ToolContext
 from eavelight.assistant.schemas import LinkOut, LinkTarget, SectionOut
@@ -28,7 +28,7 @@ from eavelight.crews.models import Crew
 from eavelight.crews.service import list_crews
 from eavelight.jobs.conflicts import JOB_TYPE_NOUNS
 from eavelight.jobs.models import Job, JobStatus, JobType
-from eavelight.jobs.service import IS_UNSCHEDULED, match_days, select_visible_jobs
+from eavelight.jobs.service import IS_UNSCHEDULED, match_days, match_visible_jobs
 from eavelight.jobs.windows import format_window, get_local_date
 
 STATUS_NOTES = {JobStatus.IN_PROGRESS: "in progress", JobStatus.DONE: "done"}
@@ -55,7 +55,11 @@ def find_crews(session: Session, name: str | None) -> Sequence[Crew]:
 def load_jobs(
     context: ToolContext, conditions: Sequence[ColumnElement[bool]], limit: int
 ) -> Sequence[Job]:
-    statement = select_visible_jobs(context.user).where(*conditions)
+    statement = (
+        select(Job)
+        .where(match_visible_jobs(context.user), *conditions)
+        .options(*map(joinedload, (Job.client, Job.property, Job.crew)))
+    )
     ordering = (Job.sort_time, Job.sort_position, Job.created_at)
     return context.session.scalars(statement.order_by(*ordering).limit(limit)).all()
 
