@@ -13,12 +13,11 @@ from eavelight.assistant.tools.base import (
     ToolArguments,
     join_details,
 )
-from eavelight.clients.models import Client, ClientStatus
-from eavelight.clients.schemas import ClientQuery
-from eavelight.clients.service import list_clients
+from eavelight.clients.models import ClientStatus
+from eavelight.clients.schemas import ClientOut, ClientQuery
+from eavelight.clients.service import CLIENT_PROJECTION, list_clients
 from eavelight.core.errors import NotFoundError
-from eavelight.core.pagination import RecordPage
-from eavelight.core.records import get_record
+from eavelight.core.pagination import Page
 from eavelight.core.schemas import Line
 from eavelight.core.search import normalize_text
 
@@ -32,26 +31,28 @@ class ClientArguments(ToolArguments):
     client_id: UUID | None = Field(default=None, description="Only an id from an earlier result.")
 
 
-def describe_contact(client: Client) -> str:
+def describe_contact(client: ClientOut) -> str:
     addresses = "; ".join(site.address for site in client.properties)
     status = "inactive" if client.status == ClientStatus.INACTIVE else None
     return join_details(addresses, client.phone, client.email, status)
 
 
-def search_clients(session: Session, search: str) -> RecordPage[Client]:
+def search_clients(session: Session, search: str) -> Page[ClientOut]:
     page = list_clients(session, ClientQuery(search=search, status="all", limit=MAX_RECORD_COUNT))
     if not page.items:
         raise NotFoundError(f"I couldn't find a client matching “{search}”.")
     return page
 
 
-def select_closest_matches(clients: Sequence[Client], search: str) -> Sequence[Client]:
+def select_closest_matches(clients: Sequence[ClientOut], search: str) -> Sequence[ClientOut]:
     """Prefer whole words of a name, so that "Ann" is not confused with Joanna or Anne Street."""
     words = set(normalize_text(search).split())
-    return [client for client in clients if words <= set(client.sort_name.split())] or clients
+    return [
+        client for client in clients if words <= set(normalize_text(client.name).split())
+    ] or clients
 
 
-def create_client_question(clients: Sequence[Client], search: str) -> ClarificationNeededError:
+def create_client_question(clients: Sequence[ClientOut], search: str) -> ClarificationNeededError:
     if len(clients) > MAX_OPTION_COUNT:
         return ClarificationNeededError(
             f"Many clients match “{search}”. What's the full name or the street?"
@@ -64,10 +65,10 @@ def create_client_question(clients: Sequence[Client], search: str) -> Clarificat
     return ClarificationNeededError(question, options)
 
 
-def find_client(session: Session, arguments: ClientArguments) -> Client | None:
+def find_client(session: Session, arguments: ClientArguments) -> ClientOut | None:
     """Return None if `arguments` name no client."""
     if arguments.client_id:
-        return get_record(session, Client, arguments.client_id)
+        return CLIENT_PROJECTION.load(session, arguments.client_id)
     if not arguments.client:
         return None
     page = search_clients(session, arguments.client)
@@ -80,7 +81,7 @@ def find_client(session: Session, arguments: ClientArguments) -> Client | None:
     return matches[0]
 
 
-def require_client(session: Session, arguments: ClientArguments) -> Client:
+def require_client(session: Session, arguments: ClientArguments) -> ClientOut:
     client = find_client(session, arguments)
     if client is None:
         raise ClarificationNeededError("Which client do you mean?")

@@ -12,8 +12,9 @@ from eavelight.assistant.tools.client_lookup import (
 from eavelight.assistant.tools.invoices import describe_invoice
 from eavelight.assistant.tools.periods import format_date
 from eavelight.assistant.tools.schedule import describe_job, load_jobs
-from eavelight.clients.models import Client
+from eavelight.clients.schemas import ClientOut
 from eavelight.core.money import format_currency
+from eavelight.core.search import normalize_text
 from eavelight.estimates.schemas import EstimateQuery
 from eavelight.estimates.service import list_estimates
 from eavelight.invoices.queries import count_invoices, list_invoices
@@ -27,14 +28,14 @@ from eavelight.messages.previews import create_preview
 SUMMARY_RECORD_COUNT = 3
 
 
-def describe_client(client: Client) -> str:
+def describe_client(client: ClientOut) -> str:
     return join_details(client.name, describe_contact(client))
 
 
 def find_clients(context: ToolContext, arguments: ClientArguments) -> ToolResult:
     if arguments.client and not arguments.client_id:
         page = search_clients(context.session, arguments.client)
-        if len({client.sort_name for client in page.items}) > 1:
+        if len({normalize_text(client.name) for client in page.items}) > 1:
             count = "Many" if page.next_cursor else len(page.items)
             summary = f"{count} clients match “{arguments.client}”."
             summary += describe_truncation(page.next_cursor is not None)
@@ -45,7 +46,7 @@ def find_clients(context: ToolContext, arguments: ClientArguments) -> ToolResult
     return ToolResult(section, [describe_client(client)], is_lookup=True)
 
 
-def list_estimate_figures(context: ToolContext, client: Client) -> list[FigureOut]:
+def list_estimate_figures(context: ToolContext, client: ClientOut) -> list[FigureOut]:
     query = EstimateQuery(client_id=client.id, limit=SUMMARY_RECORD_COUNT)
     return [
         FigureOut(
@@ -57,7 +58,7 @@ def list_estimate_figures(context: ToolContext, client: Client) -> list[FigureOu
     ]
 
 
-def find_message_figure(context: ToolContext, client: Client) -> FigureOut | None:
+def find_message_figure(context: ToolContext, client: ClientOut) -> FigureOut | None:
     message = context.session.scalar(
         select(Message)
         .where(Message.client_id == client.id, Message.is_from_client)

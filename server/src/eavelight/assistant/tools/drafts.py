@@ -19,7 +19,7 @@ from eavelight.assistant.tools.base import (
 )
 from eavelight.assistant.tools.client_lookup import ClientArguments, require_client
 from eavelight.catalog.models import Product
-from eavelight.clients.models import Client, Property
+from eavelight.clients.schemas import ClientOut, PropertySummaryOut
 from eavelight.companies.service import get_company
 from eavelight.core.errors import NotFoundError
 from eavelight.core.money import format_currency, format_percent
@@ -57,7 +57,7 @@ def split_stems(text: str) -> set[str]:
     return {word.removesuffix("s") for word in re.findall(r"\w+", normalize_text(text))}
 
 
-def choose_property(client: Client, arguments: DraftArguments) -> Property | None:
+def choose_property(client: ClientOut, arguments: DraftArguments) -> PropertySummaryOut | None:
     stems = split_stems(arguments.address or "")
     matches = [site for site in client.properties if site.id == arguments.property_id] or [
         site for site in client.properties if stems <= split_stems(site.address)
@@ -82,7 +82,7 @@ def find_product(products: Sequence[Product], name: str) -> Product:
     raise NotFoundError(f"Your price book has nothing matching “{name}”.")
 
 
-def get_default_qty(session: Session, product: Product, site: Property | None) -> Decimal:
+def get_default_qty(session: Session, product: Product, site: PropertySummaryOut | None) -> Decimal:
     if product.unit != "ft":
         return Decimal(1)
     if site and product.light_type:
@@ -96,7 +96,7 @@ def get_default_qty(session: Session, product: Product, site: Property | None) -
 
 
 def build_line_items(
-    session: Session, items: Sequence[DraftItem], site: Property | None
+    session: Session, items: Sequence[DraftItem], site: PropertySummaryOut | None
 ) -> list[LineItem]:
     products = session.scalars(select(Product).order_by(Product.created_at, Product.id)).all()
     line_items = []

@@ -14,14 +14,14 @@ from eavelight.assistant.tools.periods import format_date
 from eavelight.core.money import format_currency
 from eavelight.invoices.models import Invoice
 from eavelight.invoices.queries import UNPAID_BALANCE, list_invoices, match_status
-from eavelight.invoices.schemas import InvoiceQuery
+from eavelight.invoices.schemas import InvoiceQuery, InvoiceSummaryOut
 
 
 class UnpaidArguments(ClientArguments):
     overdue_only: bool = False
 
 
-def describe_invoice(context: ToolContext, invoice: Invoice) -> str:
+def describe_invoice(context: ToolContext, invoice: InvoiceSummaryOut) -> str:
     due = None
     if invoice.due_date:
         prefix = "overdue since" if invoice.due_date < context.today else "due"
