@@ -89,10 +89,24 @@ def test_message_names_the_field_and_the_cause(admin):
     assert response.json()["message"] == "Default tax rate: Must be 25 or less"
 
 
+def test_blank_text_is_reported_as_required(admin):
+    body = {"clientId": create_client(admin)["id"], "text": " "}
+
+    response = admin.send("POST", "/timeline/notes", body)
+
+    assert response.json()["message"] == "Text: This is required"
+
+
 def test_blank_email_and_phone_mean_none(admin):
     client = create_client(admin, email=" ", phone="")
 
     assert (client["email"], client["phone"]) == (None, None)
+
+
+def test_error_lists_at_most_1000_fields(admin):
+    response = admin.send("POST", "/measurements", {"lines": [{}] * 2_000})
+
+    assert len(response.json()["fields"]) == 1_000
 
 
 def test_malformed_json_is_refused(admin):

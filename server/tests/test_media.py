@@ -82,6 +82,14 @@ def test_photo_over_110_megapixels_is_refused(admin):
     assert "110 megapixels" in send_upload(admin, buffer.getvalue()).json()["message"]
 
 
+def test_webp_has_a_lower_pixel_limit(admin, monkeypatch):
+    monkeypatch.setattr("eavelight.media.photos.MAX_WEBP_PIXEL_COUNT", 1_000)
+
+    response = send_upload(admin, encode_photo(image_format="WEBP"))
+
+    assert "50 megapixels" in response.json()["message"]
+
+
 def test_file_over_30_megabytes_is_refused(admin):
     assert send_upload(admin, bytes(31 * 1024 * 1024)).status_code == 413
 

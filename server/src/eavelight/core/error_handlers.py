@@ -18,6 +18,8 @@ from eavelight.core.schemas import Schema
 
 logger = logging.getLogger(__name__)
 
+MAX_FIELD_ERROR_COUNT = 1_000
+
 FIELD_LABELS = {
     "qty": "Quantity",
     "lat": "Latitude",
@@ -64,7 +66,7 @@ def convert_api_error(error: ApiError) -> JSONResponse:
 
 
 def report_service_failure(error: Exception) -> JSONResponse:
-    logger.error("PostgreSQL, Redis or the disk failed during a request", exc_info=error)
+    logger.error("PostgreSQL, Redis, the disk or memory failed during a request", exc_info=error)
     return convert_api_error(StorageFullError() if is_disk_full(error) else UnavailableError())
 
 
@@ -74,6 +76,9 @@ def get_field_label(location: tuple[str | int, ...]) -> str:
 
 
 def get_validation_message(error: dict[str, Any]) -> str:
+    # A length rule that follows a validator reports blank text as "too_short", like a list.
+    if error["type"] == "too_short" and isinstance(error["input"], str):
+        return VALIDATION_MESSAGES["string_too_short"]
     template = VALIDATION_MESSAGES.get(error["type"])
     return template.format(**error.get("ctx", {})) if template else str(error["msg"])
 
@@ -87,7 +92,7 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_validation_error(
         request: Request, error: RequestValidationError
     ) -> JSONResponse:
-        details = error.errors()
+        details = error.errors()[:MAX_FIELD_ERROR_COUNT]
         # The first part of a location is its source: body, query, path or header.
         fields = {
             ".".join(map(str, detail["loc"][1:] or detail["loc"])): get_validation_message(detail)
@@ -110,6 +115,7 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(PoolTimeoutError)
     @app.exception_handler(RedisError)
     @app.exception_handler(OSError)
+    @app.exception_handler(MemoryError)
     async def handle_service_error(request: Request, error: Exception) -> JSONResponse:
         return report_service_failure(error)
 

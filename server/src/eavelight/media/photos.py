@@ -1,6 +1,7 @@
 """Decodes an uploaded photo and encodes the files that are stored for it."""
 
 import io
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from typing import IO
 
@@ -13,12 +14,19 @@ register_heif_opener()
 
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP", "HEIF", "AVIF"]
 MAX_PIXEL_COUNT = 110_000_000
+# The WebP decoder holds four copies of the picture, twice as many as the others.
+MAX_WEBP_PIXEL_COUNT = 50_000_000
+LARGE_PIXEL_COUNT = 13_000_000
 FULL_SIZE_PX = 2560
 THUMBNAIL_SIZE_PX = 480
 JPEG_QUALITY = 88
 TOO_MANY_PIXELS_MESSAGE = "This photo is over 110 megapixels. Choose a smaller one."
 
 Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
+
+# Decoding takes up to 1 GB, so a process decodes one large photo at a time. A lock would not bound
+# the memory, since malloc keeps each thread's freed memory for that thread.
+large_photo_executor = ThreadPoolExecutor(max_workers=1)
 
 
 @dataclass(frozen=True)
@@ -82,15 +90,25 @@ def add_thumbnail(jpeg: bytes) -> EncodedImage:
     return EncodedImage(Image.MIME["JPEG"], width, height, jpeg, thumbnail.getvalue())
 
 
+def reduce_photo(image: Image.Image) -> tuple[Image.Image, GpsPosition | None]:
+    position = read_gps_position(image)
+    image.thumbnail((FULL_SIZE_PX, FULL_SIZE_PX), reducing_gap=1.0)
+    return ImageOps.exif_transpose(image), position
+
+
 def decode_photo(file: IO[bytes]) -> tuple[Image.Image, GpsPosition | None]:
     """Return the photo upright and within FULL_SIZE_PX, and the position in its GPS tag."""
     try:
         image = Image.open(file, formats=ACCEPTED_FORMATS)
-        if image.width * image.height > MAX_PIXEL_COUNT:
+        pixel_count = image.width * image.height
+        if pixel_count > MAX_PIXEL_COUNT:
             raise InvalidFieldError("file", TOO_MANY_PIXELS_MESSAGE)
-        position = read_gps_position(image)
-        image.thumbnail((FULL_SIZE_PX, FULL_SIZE_PX), reducing_gap=1.0)
-        return ImageOps.exif_transpose(image), position
+        if image.format == "WEBP" and pixel_count > MAX_WEBP_PIXEL_COUNT:
+            message = "This WebP picture is over 50 megapixels. Choose a smaller one, or a JPEG."
+            raise InvalidFieldError("file", message)
+        if pixel_count > LARGE_PIXEL_COUNT:
+            return large_photo_executor.submit(reduce_photo, image).result()
+        return reduce_photo(image)
     except Image.DecompressionBombError as error:
         raise InvalidFieldError("file", TOO_MANY_PIXELS_MESSAGE) from error
     except UnidentifiedImageError as error:

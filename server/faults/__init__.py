@@ -1,0 +1,1 @@
+"""Commands that run the production server on loopback and break it. See docs/reliability.md."""
