@@ -89,7 +89,7 @@ export const ROUTES = Object.freeze({
   NewTimeEntry: 'NewTimeEntry', // { date }
   TimeCorrection: 'TimeCorrection', // { entry }
 
-  // Reports. A range is { fromDate?, toDate? }; a reportName is a key of REPORTS.
+  // Reports. A reportName is a key of REPORTS.
   Reports: 'Reports',
   Report: 'Report', // { reportName }
   ReportRecords: 'ReportRecords', // { reportName, title, range, filters }

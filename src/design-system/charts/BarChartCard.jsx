@@ -15,13 +15,14 @@ const BAR_PADDING = 0.4;
 const BAR_RADIUS = 6;
 const MIN_BAR_HEIGHT = 3;
 const TICK_COUNT = 3;
-const TICK_LABEL_WIDTH = 44;
+const TICK_LABEL_WIDTH = 50;
 // Wider than a column of a dense chart, whose labels overlap their unlabelled neighbours.
 const AXIS_LABEL_WIDTH = 64;
 const MAX_LABEL_FONT_SCALE = 1.15;
 
 function Bars({ bars, width, yScale }) {
   const { colors } = useTheme();
+  const hasHighlight = bars.some((bar) => bar.isHighlighted);
   const xScale = scaleBand(bars.keys(), [0, width])
     .paddingInner(BAR_PADDING)
     .paddingOuter(BAR_PADDING / 2);
@@ -43,7 +44,7 @@ function Bars({ bars, width, yScale }) {
             height={height}
             rx={Math.min(BAR_RADIUS, height / 2, xScale.bandwidth() / 3)}
             fill={value === 0 ? colors.track : signColor}
-            fillOpacity={isHighlighted || value === 0 ? 1 : 0.6}
+            fillOpacity={hasHighlight && !isHighlighted && value !== 0 ? 0.6 : 1}
           />
         );
       })}

@@ -1,4 +1,4 @@
-/** A range is `{ fromDate?, toDate? }`: calendar dates, both included. `{}` is all time. */
+/** A range is `{ fromDate, toDate }`, two calendar dates that are both included, or `{}` for all time. */
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -53,10 +53,9 @@ export function setToDate(range, toDate) {
   return { fromDate: range.fromDate > toDate ? toDate : range.fromDate, toDate };
 }
 
-/** "Nov 1 to Dec 31, 2026", "Since Nov 1, 2026" or "All time" */
+/** "Nov 1 to Dec 31, 2026" or "All time" */
 export function formatRange({ fromDate, toDate }) {
-  if (!fromDate) return toDate ? `Up to ${formatDate(toDate)}` : 'All time';
-  if (!toDate) return `Since ${formatDate(fromDate)}`;
+  if (!fromDate) return 'All time';
   if (fromDate === toDate) return formatDate(fromDate);
   const isOneYear = fromDate.slice(0, 4) === toDate.slice(0, 4);
   return `${formatDate(fromDate, undefined, isOneYear ? 'MMM d' : undefined)} to ${formatDate(toDate)}`;

@@ -53,7 +53,8 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
         json_deserializer=from_json,
         connect_args={
             "connect_timeout": 5,
-            "options": "-c timezone=UTC",
+            # Compiling a report's query takes longer than running it.
+            "options": "-c timezone=UTC -c jit=off",
             # The company scope is a setting, not a parameter, so a prepared statement would reuse
             # a small company's plan for a large company.
             "prepare_threshold": None,

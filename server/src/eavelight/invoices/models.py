@@ -86,6 +86,7 @@ class Invoice(Document, InvoiceAmounts):
         Index(None, "estimate_id", unique=True, postgresql_where=text("status <> 'void'")),
         Index(None, "company_id", "season"),
         Index(None, "company_id", "status", "number"),
+        Index(None, "company_id", "sent_at", "id"),
         Index(
             "ix_invoices_overpaid",
             "company_id",

@@ -70,6 +70,7 @@ class Opportunity(Versioned, CompanyRecord):
         create_enum_check("stage", Stage),
         create_enum_check("lead_source", LeadSource),
         Index(None, "company_id", "stage", "stage_changed_at", "id"),
+        Index(None, "company_id", "created_at", "id"),
         # Lets calculate_stage_totals use an index-only scan.
         Index(None, "company_id", "stage", "value"),
         Index(

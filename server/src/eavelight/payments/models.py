@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, Index, func, select
+from sqlalchemy import BigInteger, CheckConstraint, Index, func, select, text
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from eavelight.clients.models import Client
@@ -58,6 +58,7 @@ class Payment(CompanyRecord):
             "amount <> 0 AND (amount < 0) = (kind IN ('reversal', 'refund'))", name="amount"
         ),
         Index(None, "company_id", "at", "id"),
+        Index("ix_payments_credited", "company_id", "at", postgresql_where=text("credit > 0")),
     )
 
     invoice_id: Mapped[UUID] = mapped_column(index=True)

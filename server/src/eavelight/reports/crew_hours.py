@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Integer, Select, and_, extract, func, not_, select, true
+from sqlalchemy import ColumnElement, Integer, Select, and_, func, not_, select, true
 from sqlalchemy.orm import Bundle, Session
 
 from eavelight.clients.models import Client
@@ -11,7 +11,7 @@ from eavelight.core.pagination import RecordPage, paginate
 from eavelight.crews.models import Crew
 from eavelight.fieldwork.models import TimeEntry
 from eavelight.jobs.models import Job, JobStatus
-from eavelight.reports.aggregates import add_figures, sum_where
+from eavelight.reports.aggregates import add_figures, match_company, sum_where
 from eavelight.reports.ranges import DateRange, match_range
 from eavelight.reports.schemas import (
     UNSET,
@@ -24,7 +24,7 @@ from eavelight.reports.schemas import (
 # Job.duration_minutes is the time on site, which every assigned member spends.
 ESTIMATED_MINUTES = Job.duration_minutes * func.greatest(func.cardinality(Job.crew_ids), 1)
 # Each entry is rounded down to whole minutes, as on a timesheet. An open entry gives null.
-ENTRY_MINUTES = func.floor(extract("epoch", TimeEntry.clock_out - TimeEntry.clock_in) / 60)
+ENTRY_MINUTES = func.floor(func.date_part("epoch", TimeEntry.clock_out - TimeEntry.clock_in) / 60)
 
 # Aggregates over the time entries of one job.
 WORKED_MINUTES = func.coalesce(func.sum(ENTRY_MINUTES.cast(Integer)), 0).label("worked_minutes")
@@ -40,7 +40,8 @@ def build_crew_hours_report(session: Session, date_range: DateRange) -> CrewHour
     job = (
         select(Job.crew_id, ESTIMATED_MINUTES.label("estimated_minutes"), WORKED_MINUTES, IS_TIMED)
         # A job without entries joins one row of nulls, so it is not timed either.
-        .outerjoin(TimeEntry, TimeEntry.job_id == Job.id)
+        .outerjoin(TimeEntry, and_(TimeEntry.job_id == Job.id, match_company(session, TimeEntry)))
+        .where(match_company(session, Job))
         .where(match_jobs(date_range, get_company(session).time_zone))
         .group_by(Job.id)
         .subquery()

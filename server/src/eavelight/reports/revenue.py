@@ -13,7 +13,7 @@ from eavelight.jobs.windows import get_local_date
 from eavelight.payments.models import Payment, PaymentKind, PaymentMethod
 from eavelight.payments.revenue import IS_REVENUE, add_months
 from eavelight.payments.service import SORT_KEY, select_payments
-from eavelight.reports.aggregates import add_figures, sum_where
+from eavelight.reports.aggregates import add_figures, match_company, sum_where
 from eavelight.reports.ranges import DateRange, match_range
 from eavelight.reports.schemas import (
     RevenueFiguresOut,
@@ -73,7 +73,7 @@ def build_revenue_report(session: Session, date_range: DateRange) -> RevenueRepo
             sum_where(Payment.amount, IS_RETURNED).label("returned"),
             func.count().label("entry_count"),
         )
-        .where(match_entries(date_range, time_zone))
+        .where(match_company(session, Payment), match_entries(date_range, time_zone))
         .group_by(month_number)
     )
     figures = {row["month_number"]: dict(row) for row in session.execute(statement).mappings()}

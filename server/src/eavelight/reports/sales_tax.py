@@ -30,10 +30,11 @@ from sqlalchemy.orm import Bundle, Session, aliased
 
 from eavelight.clients.models import Client
 from eavelight.companies.service import get_company
-from eavelight.core.pagination import RecordPage, paginate
+from eavelight.core.pagination import RecordPage, encode_cursor, paginate
 from eavelight.invoices.models import Invoice, InvoiceStatus
 from eavelight.payments.models import Payment
 from eavelight.payments.revenue import IS_REVENUE
+from eavelight.payments.service import SORT_KEY
 from eavelight.reports.aggregates import add_figures
 from eavelight.reports.ranges import DateRange, match_range
 from eavelight.reports.schemas import (
@@ -91,7 +92,8 @@ def select_credit_share(amount: Cents) -> ColumnElement[int]:
     return share_after - select_share(amount, earlier_credit, Invoice.total)
 
 
-def select_entries(date_range: DateRange, time_zone: str) -> Subquery:
+def select_entry_parts(date_range: DateRange, time_zone: str) -> list[Select[*tuple[Any, ...]]]:
+    """Return a statement for the invoices and one for the credits, with the same columns."""
     non_taxable_sales = SALES - select_taxable_sales()
     invoice_columns = (
         Invoice.tax_rate,
@@ -112,17 +114,21 @@ def select_entries(date_range: DateRange, time_zone: str) -> Subquery:
     credits = (
         select(
             Payment.id,
-            true(),
+            true().label("is_credit"),
             Payment.at,
-            -Payment.credit,
-            -select_credit_share(non_taxable_sales),
-            -select_credit_share(Invoice.tax),
+            (-Payment.credit).label("total"),
+            (-select_credit_share(non_taxable_sales)).label("non_taxable_sales"),
+            (-select_credit_share(Invoice.tax)).label("tax"),
             *invoice_columns,
         )
         .join(Payment.invoice)
         .where(IS_BILLED, is_credit, match_range(Payment.at, date_range, time_zone))
     )
-    return union_all(invoices, credits).subquery("entries")
+    return [invoices, credits]
+
+
+def select_entries(date_range: DateRange, time_zone: str) -> Subquery:
+    return union_all(*select_entry_parts(date_range, time_zone)).subquery("entries")
 
 
 def build_sales_tax_report(session: Session, date_range: DateRange) -> SalesTaxReportOut:
@@ -144,9 +150,10 @@ def build_sales_tax_report(session: Session, date_range: DateRange) -> SalesTaxR
     return SalesTaxReportOut(rows=rows, total=add_figures(TaxFiguresOut, rows))
 
 
-def list_sales_tax_records(session: Session, query: SalesTaxRecordQuery) -> RecordPage[Any]:
-    """Return rows with the fields of TaxEntryOut."""
-    entry = select_entries(query, get_company(session).time_zone).c
+def paginate_entries(
+    session: Session, entries: Subquery, query: SalesTaxRecordQuery
+) -> RecordPage[Any]:
+    entry = entries.c
     taxable_sales = (entry.total - entry.non_taxable_sales - entry.tax).label("taxable_sales")
     client_name = select(Client.name).where(Client.id == entry.client_id).scalar_subquery()
     record: Bundle[Any] = Bundle("record", *entry, taxable_sales, client_name.label("client_name"))
@@ -155,3 +162,17 @@ def list_sales_tax_records(session: Session, query: SalesTaxRecordQuery) -> Reco
         statement = statement.where(entry.tax_rate == query.tax_rate)
     sort_key = [entry.at.label("at"), entry.id.label("id")]
     return paginate(session, statement, query, sort_key, descending=True)
+
+
+def list_sales_tax_records(session: Session, query: SalesTaxRecordQuery) -> RecordPage[Any]:
+    """Return rows with the fields of TaxEntryOut, the latest first.
+
+    Invoices and credits are paged apart and merged, because PostgreSQL would compute every row of
+    their union before it sorted them.
+    """
+    parts = select_entry_parts(query, get_company(session).time_zone)
+    pages = [paginate_entries(session, part.subquery(), query) for part in parts]
+    entries = [entry for page in pages for entry in page.items]
+    items = sorted(entries, key=lambda entry: (entry.at, entry.id), reverse=True)[: query.limit]
+    has_next_page = len(entries) > query.limit or any(page.next_cursor for page in pages)
+    return RecordPage(items, encode_cursor(items[-1], SORT_KEY) if has_next_page else None)

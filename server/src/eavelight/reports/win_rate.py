@@ -8,7 +8,7 @@ from eavelight.core.pagination import Page
 from eavelight.opportunities.models import CLOSED_STAGES, Opportunity, Stage
 from eavelight.opportunities.schemas import OpportunityOut
 from eavelight.opportunities.service import OPPORTUNITY_PROJECTION
-from eavelight.reports.aggregates import add_figures, sum_where
+from eavelight.reports.aggregates import add_figures, match_company, sum_where
 from eavelight.reports.ranges import DateRange, match_range
 from eavelight.reports.schemas import (
     UNSET,
@@ -37,6 +37,7 @@ def build_win_rate_report(session: Session, date_range: DateRange) -> WinRateRep
             func.count().filter(OUTCOMES["open"]).label("open_count"),
             sum_where(Opportunity.value, OUTCOMES["won"]).label("won_value"),
         )
+        .where(match_company(session, Opportunity))
         .where(match_range(Opportunity.created_at, date_range, time_zone))
         .group_by(Opportunity.lead_source)
         .order_by(Opportunity.lead_source.is_(None), func.count().desc(), Opportunity.lead_source)

@@ -17,7 +17,8 @@ import {
   setToDate,
 } from '../ranges';
 
-const DATE_PATTERN = 'MMM d, yyyy';
+// A month's name does not fit a half-width field on a small phone.
+const DATE_PATTERN = 'M/d/yyyy';
 
 /** `selection` is `{ preset, range }`. */
 export function RangePicker({ selection: { preset, range }, onChange }) {

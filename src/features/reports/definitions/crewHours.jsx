@@ -5,7 +5,7 @@ import { api } from '../../../api/api';
 import { useTimeZone } from '../../../app/useProfile';
 import { Badge, IconTile, MetricTile, Notice, Section } from '../../../design-system';
 import { ComparisonBars } from '../../../design-system/charts/ComparisonBars';
-import { formatDate } from '../../../lib/dates';
+import { formatRecentTime } from '../../../lib/dates';
 import { formatDuration } from '../../../lib/timeOfDay';
 import { ROUTES } from '../../../navigation/routeNames';
 import { CrewTile } from '../../crews/components/CrewMarks';
@@ -105,7 +105,7 @@ function JobHoursCard({ job }) {
       icon={icon}
       tone={tone}
       title={job.clientName}
-      subtitle={job.start ? `${label} · ${formatDate(job.start, timeZone, 'MMM d')}` : label}
+      subtitle={job.start ? `${label} · ${formatRecentTime(job.start, timeZone)}` : label}
       value={formatDuration(job.workedMinutes)}
       caption={`Est. ${formatDuration(job.estimatedMinutes)}`}
       routeName={ROUTES.JobDetail}

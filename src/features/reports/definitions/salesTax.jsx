@@ -58,7 +58,7 @@ function SalesTaxFigures({ report: { rows, total }, openRecords }) {
             title={`${formatPercent(row.taxRate)} rate`}
             subtitle={describeEntries(row)}
             value={formatCurrency(row.tax)}
-            meter={{ value: row.tax, max: maxTax }}
+            meter={rows.length > 1 ? { value: row.tax, max: maxTax } : undefined}
             onPress={() => openAmount('tax', row.taxRate)}
             figures={['taxableSales', 'nonTaxableSales'].map((amountName) => ({
               label: AMOUNT_LABELS[amountName],
