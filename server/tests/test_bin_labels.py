@@ -50,7 +50,7 @@ def test_label_names_the_bin_and_its_owner(company):
 
     text = read_label(get_label_pdf(company.admin)[0], 1)
 
-    expected = ["B-12", "Shelf A3", "Олена Коваль", "8 Larch Way", "Aurora", "Sample Lighting"]
+    expected = ["B-12", "Shelf: A3", "Олена Коваль", "8 Larch Way", "Aurora", "Sample Lighting"]
     assert text.splitlines() == expected
 
 

@@ -132,6 +132,7 @@ const ENTITY_TAGS = {
   installation: { tag: 'installations', dependents: [] },
   storageBin: { tag: 'storageBins', dependents: ['installations', 'search'] },
   inventory: { tag: 'inventory', dependents: ['products', 'dashboard'] },
+  exportArchive: { tag: 'exports', dependents: [] },
   note: { tag: 'timeline', dependents: [] },
   crew: { tag: 'crews', dependents: ['jobs', 'timeline', 'reports'] },
   timeEntry: { tag: 'timeEntries', dependents: ['fieldwork', 'dashboard', 'reports'] },

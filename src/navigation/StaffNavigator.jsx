@@ -6,6 +6,7 @@ import { crewSettingsRoutes } from '../features/crews/routes';
 import { dashboardRoutes, dashboardTab } from '../features/dashboard/routes';
 import { designRoutes } from '../features/designs/routes';
 import { estimateRoutes } from '../features/estimates/routes';
+import { exportRoute } from '../features/exports/routes';
 import { installationRoutes } from '../features/installations/routes';
 import { inventoryRoutes } from '../features/inventory/routes';
 import { invoiceRoutes } from '../features/invoices/routes';
@@ -42,6 +43,7 @@ const STACK_ROUTES = [
   ...inventoryRoutes,
   ...installationRoutes,
   ...binRoutes,
+  exportRoute,
   ...timesheetRoutes,
   ...reportRoutes,
   ...messageRoutes,

@@ -94,6 +94,9 @@ export const ROUTES = Object.freeze({
   Report: 'Report', // { reportName }
   ReportRecords: 'ReportRecords', // { reportName, title, range, filters }
 
+  // Export
+  Export: 'Export',
+
   // Settings
   Settings: 'Settings',
   CompanyProfile: 'CompanyProfile',

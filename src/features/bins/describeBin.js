@@ -13,12 +13,18 @@ export function listOptions(entriesByValue) {
   return Object.entries(entriesByValue).map(([value, { label }]) => ({ value, label }));
 }
 
-/** "Bin B-12". An imported number may already start with the word. */
+/** Puts `noun` before a code such as "B-12", but not before words such as "Back wall". */
+function addNoun(noun, text) {
+  return /^[a-z]{3}/i.test(text) ? text : `${noun} ${text}`;
+}
+
 export function formatBinTitle({ number }) {
-  return /^bins?\b/i.test(number) ? number : `Bin ${number}`;
+  return addNoun('Bin', number);
 }
 
 /** "Bin B-12 · Shelf A3" */
 export function formatBinLocation(bin) {
-  return [formatBinTitle(bin), bin.shelf && `Shelf ${bin.shelf}`].filter(Boolean).join(' · ');
+  return [formatBinTitle(bin), bin.shelf && addNoun('Shelf', bin.shelf)]
+    .filter(Boolean)
+    .join(' · ');
 }

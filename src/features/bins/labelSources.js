@@ -1,3 +1,5 @@
+import { addQuery } from '../../lib/urls';
+
 // Both equal the server's constants of the same names.
 export const LABELS_PER_SHEET = 10;
 const MAX_LABEL_COUNT = 300;
@@ -12,8 +14,5 @@ export function listLabelBatches(labelCount) {
 
 /** Returns a PDF source for the query `params` of `GET /storage-bins/labels`. */
 export function getLabelsPdf(params) {
-  const query = Object.entries(params)
-    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
-    .join('&');
-  return { title: 'Bin labels', path: `/storage-bins/labels?${query}` };
+  return { title: 'Bin labels', path: addQuery('/storage-bins/labels', params) };
 }

@@ -1,6 +1,7 @@
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Archive from 'lucide-react-native/icons/archive';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clock from 'lucide-react-native/icons/clock';
+import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import Package from 'lucide-react-native/icons/package';
 import Receipt from 'lucide-react-native/icons/receipt';
@@ -84,6 +85,12 @@ const MENU_GROUPS = [
         subtitle: 'Revenue, tax, leads and hours',
         icon: ChartColumn,
         route: ROUTES.Reports,
+      },
+      {
+        title: 'Export',
+        subtitle: 'Bookkeeper files and all your data',
+        icon: Download,
+        route: ROUTES.Export,
       },
       {
         title: 'Settings',

@@ -6,6 +6,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfQuarter } from 'date-fns/startOfQuarter';
 import { startOfYear } from 'date-fns/startOfYear';
 import { addCalendarDays, formatDate } from '../../lib/dates';
+import { addQuery } from '../../lib/urls';
 
 export const CUSTOM_PRESET = 'custom';
 export const ALL_TIME_PRESET = 'allTime';
@@ -61,11 +62,14 @@ export function formatRange({ fromDate, toDate }) {
   return `${formatDate(fromDate, undefined, isOneYear ? 'MMM d' : undefined)} to ${formatDate(toDate)}`;
 }
 
+/** Returns the `path` and `fileName` of a CSV file that covers the range in its query `params`. */
+export function getRangeFile(path, fileStem, params) {
+  const { fromDate, toDate } = params;
+  const nameParts = [fileStem, fromDate, toDate && `to-${toDate}`].filter(Boolean);
+  return { path: addQuery(path, params), fileName: `${nameParts.join('-')}.csv` };
+}
+
 /** Returns the `path` and `fileName` of a report's CSV file. */
 export function getExportFile(reportName, { fromDate, toDate }) {
-  const query = Object.entries({ report: reportName, fromDate, toDate })
-    .filter(([, value]) => value)
-    .map(([name, value]) => `${name}=${value}`);
-  const nameParts = [reportName, fromDate, toDate && `to-${toDate}`].filter(Boolean);
-  return { path: `/reports/csv?${query.join('&')}`, fileName: `${nameParts.join('-')}.csv` };
+  return getRangeFile('/reports/csv', reportName, { report: reportName, fromDate, toDate });
 }

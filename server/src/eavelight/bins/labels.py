@@ -4,6 +4,7 @@ Lengths are in points. The labels are black on white, for any printer.
 """
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 from io import BytesIO
 
 import segno
@@ -28,8 +29,21 @@ QR_SIZE = 124
 QR_INSET = (LABEL_HEIGHT - QR_SIZE) / 2
 QR_PIXELS_PER_MODULE = 8
 TEXT_WIDTH = LABEL_WIDTH - PADDING - QR_SIZE - QR_INSET
-MAX_NUMBER_FONT_SIZE = 34
-MIN_NUMBER_FONT_SIZE = 12
+
+
+@dataclass(frozen=True)
+class LineStyle:
+    """Long text shrinks to `min_size` before it is cut."""
+
+    min_size: int
+    max_size: int
+    is_bold: bool = False
+
+
+NUMBER = LineStyle(12, 34, is_bold=True)
+NAME = LineStyle(9, 12, is_bold=True)
+DETAIL = LineStyle(7, 10)
+FOOTNOTE = LineStyle(7, 8)
 
 
 def encode_qr_code(url: str) -> BytesIO:
@@ -48,32 +62,28 @@ def truncate_text(pdf: FPDF, text: str) -> str:
     return f"{text.rstrip()}…"
 
 
-def draw_line(pdf: FPDF, text: str, left: float, baseline: float, size: float, style: str) -> None:
-    pdf.set_font(FONT_FAMILY, style, size)
+def draw_line(pdf: FPDF, text: str, left: float, baseline: float, style: LineStyle) -> None:
+    pdf.set_font(FONT_FAMILY, "B" if style.is_bold else "", style.max_size)
+    fitting_size = int(style.max_size * TEXT_WIDTH / max(pdf.get_string_width(text), 1))
+    pdf.set_font_size(min(max(fitting_size, style.min_size), style.max_size))
     pdf.text(left, baseline, truncate_text(pdf, text))
-
-
-def fit_number_font_size(pdf: FPDF, number: str) -> int:
-    pdf.set_font(FONT_FAMILY, "B", MAX_NUMBER_FONT_SIZE)
-    fitting_size = int(MAX_NUMBER_FONT_SIZE * TEXT_WIDTH / max(pdf.get_string_width(number), 1))
-    return min(max(fitting_size, MIN_NUMBER_FONT_SIZE), MAX_NUMBER_FONT_SIZE)
 
 
 def draw_label(pdf: FPDF, position: int, bin_: StorageBin, company: Company, url: str) -> None:
     row_index, column_index = divmod(position, COLUMN_COUNT)
     left, top = SHEET_LEFT + column_index * COLUMN_PITCH, SHEET_TOP + row_index * LABEL_HEIGHT
     street, _, town = bin_.property.address.partition(",")
-    # Each is the text, its baseline below the label's top, the font size and the font style.
+    # Each is the text, its baseline below the label's top, and its style.
     lines = [
-        (bin_.number, 46, fit_number_font_size(pdf, bin_.number), "B"),
-        (bin_.shelf and f"Shelf {bin_.shelf}", 62, 10, ""),
-        (bin_.property.client.name, 83, 12, "B"),
-        (street, 97, 9.5, ""),
-        (town.strip(), 109, 9.5, ""),
-        (company.name, 128, 7.5, ""),
+        (bin_.number, 46, NUMBER),
+        (bin_.shelf and f"Shelf: {bin_.shelf}", 62, DETAIL),
+        (bin_.property.client.name, 83, NAME),
+        (street, 97, DETAIL),
+        (town.strip(), 109, DETAIL),
+        (company.name, 128, FOOTNOTE),
     ]
-    for text, baseline, size, style in lines:
-        draw_line(pdf, text, left + PADDING, top + baseline, size, style)
+    for text, baseline, style in lines:
+        draw_line(pdf, text, left + PADDING, top + baseline, style)
     qr_left = left + LABEL_WIDTH - QR_INSET - QR_SIZE
     pdf.image(encode_qr_code(url), qr_left, top + QR_INSET, QR_SIZE, QR_SIZE)
 
