@@ -279,3 +279,12 @@ def test_range_that_ends_before_it_starts_is_refused(admin):
 
     assert response.status_code == 422
     assert response.json()["fields"] == {"toDate": "Choose a last day on or after the first day"}
+
+
+@pytest.mark.parametrize(
+    ("name", "field"), [("aging", "bucket"), ("win-rate", "leadSource"), ("crew-hours", "crewId")]
+)
+def test_unknown_record_filter_is_refused_by_name(admin, name, field):
+    response = admin.send("GET", f"/reports/{name}/records", params={field: "unknown"})
+
+    assert list(response.json()["fields"]) == [field]

@@ -3,10 +3,16 @@
 from datetime import date, datetime
 from decimal import ROUND_HALF_UP, Decimal
 from enum import StrEnum
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, computed_field
+from pydantic import (
+    Field,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
+    computed_field,
+)
 
 from eavelight.core.pagination import PageQuery
 from eavelight.core.schemas import Schema, TaxRate
@@ -18,6 +24,17 @@ from eavelight.reports.ranges import DateRange
 
 # The filter value for records that have no lead source or no crew.
 UNSET: Literal["none"] = "none"
+
+
+def merge_union_errors(value: object, handler: ValidatorFunctionWrapHandler) -> object:
+    """Report one error for the field, where Pydantic reports one under each member's type name."""
+    try:
+        return handler(value)
+    except ValidationError as error:
+        raise ValueError("Use a value from one of the report's rows") from error
+
+
+ONE_ERROR = WrapValidator(merge_union_errors)
 
 
 class ReportName(StrEnum):
@@ -87,7 +104,7 @@ class AgingReportOut(Schema):
 
 
 class AgingRecordQuery(RecordQuery):
-    bucket: AgeBucket | Literal["overdue"] | None = None
+    bucket: Annotated[AgeBucket | Literal["overdue"] | None, ONE_ERROR] = None
 
 
 class TaxAmountsOut(Schema):
@@ -153,7 +170,7 @@ class WinRateReportOut(Schema):
 
 
 class WinRateRecordQuery(RecordQuery):
-    lead_source: LeadSource | Literal["none"] | None = None
+    lead_source: Annotated[LeadSource | Literal["none"] | None, ONE_ERROR] = None
     outcome: Literal["won", "lost", "open"] | None = None
 
 
@@ -181,7 +198,7 @@ class CrewHoursReportOut(Schema):
 
 
 class CrewHoursRecordQuery(RecordQuery):
-    crew_id: UUID | Literal["none"] | None = None
+    crew_id: Annotated[UUID | Literal["none"] | None, ONE_ERROR] = None
     is_timed: bool = Field(default=True, description="False lists the untimed jobs.")
 
 
