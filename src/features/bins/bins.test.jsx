@@ -87,9 +87,9 @@ describe('applyQueuedMovements', () => {
 });
 
 it('splits many labels into several PDFs', () => {
-  expect(listLabelBatches(301)).toEqual([
-    { offset: 0, labelCount: 300 },
-    { offset: 300, labelCount: 1 },
+  expect(listLabelBatches(201)).toEqual([
+    { offset: 0, labelCount: 200 },
+    { offset: 200, labelCount: 1 },
   ]);
 });
 

@@ -2,7 +2,7 @@ import { addQuery } from '../../lib/urls';
 
 // Both equal the server's constants of the same names.
 export const LABELS_PER_SHEET = 10;
-const MAX_LABEL_COUNT = 300;
+const MAX_LABEL_COUNT = 200;
 
 /** Splits `labelCount` labels into the PDFs that hold them: `[{ offset, labelCount }]`. */
 export function listLabelBatches(labelCount) {

@@ -13,7 +13,7 @@ from eavelight.core.schemas import Blankable, Line, Omittable, PatchSchema, Sche
 from eavelight.fieldwork.schemas import JobEventCreate, WorkerOut
 
 LABELS_PER_SHEET = 10
-MAX_LABEL_COUNT = 300
+MAX_LABEL_COUNT = 200
 
 BinNumber = Annotated[Line, Field(min_length=1, max_length=MAX_NUMBER_LENGTH)]
 Shelf = Annotated[Line, Field(max_length=40)]
