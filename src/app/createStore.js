@@ -1,6 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { api } from '../api/api';
 import { createApiClient } from '../api/apiClient';
+import { assistantSlice } from '../features/assistant/assistantSlice';
 import { messagesSlice } from '../features/messages/messagesSlice';
 import { savedResponsesSlice } from '../offline/savedResponsesSlice';
 import { appearanceSlice } from './appearanceSlice';
@@ -10,6 +11,7 @@ import { selectToken, sessionExpired, sessionSlice } from './sessionSlice';
 const rootReducer = combineSlices(
   api,
   appearanceSlice,
+  assistantSlice,
   messagesSlice,
   savedResponsesSlice,
   sessionSlice,

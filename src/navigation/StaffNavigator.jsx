@@ -1,3 +1,4 @@
+import { assistantRoute } from '../features/assistant/routes';
 import { binRoutes } from '../features/bins/routes';
 import { calendarRoutes, calendarTab } from '../features/calendar/routes';
 import { cardAccountRoute } from '../features/card-payments/routes';
@@ -40,6 +41,7 @@ const STACK_ROUTES = [
   cardAccountRoute,
   pdfRoute,
   ...searchRoutes,
+  assistantRoute,
   ...inventoryRoutes,
   ...installationRoutes,
   ...binRoutes,

@@ -57,6 +57,7 @@ export const ROUTES = Object.freeze({
   PlanReview: 'PlanReview', // { planId }
   RainDay: 'RainDay', // { date, crewId? }
   Search: 'Search',
+  Assistant: 'Assistant',
   Inbox: 'Inbox',
   Thread: 'Thread', // { clientId }
   Notifications: 'Notifications',

@@ -1,3 +1,4 @@
+import { AssistantCard } from '../assistant/components/AssistantCard';
 import { RecentMessagesCard } from '../messages/components/RecentMessagesCard';
 import { AttentionCard } from './components/AttentionCard';
 import { PipelineCard } from './components/PipelineCard';
@@ -12,6 +13,7 @@ export const DASHBOARD_CARDS = [
   { key: 'setup', Card: SetupCard },
   { key: 'summary', Card: SummaryTiles },
   { key: 'shortcuts', Card: Shortcuts },
+  { key: 'assistant', Card: AssistantCard },
   { key: 'attention', Card: AttentionCard },
   { key: 'pipeline', Card: PipelineCard },
   { key: 'todayJobs', Card: TodayJobsCard },

@@ -9,6 +9,7 @@ import Route from 'lucide-react-native/icons/route';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Settings from 'lucide-react-native/icons/settings';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { ROUTES } from '../../navigation/routeNames';
 
 /**
@@ -85,6 +86,12 @@ const MENU_GROUPS = [
         subtitle: 'Revenue, tax, leads and hours',
         icon: ChartColumn,
         route: ROUTES.Reports,
+      },
+      {
+        title: 'Ask Assistant',
+        subtitle: 'Quick answers and draft estimates',
+        icon: WandSparkles,
+        route: ROUTES.Assistant,
       },
       {
         title: 'Export',

@@ -6,10 +6,11 @@ from eavelight.assistant.access import OfficeCaller
 from eavelight.assistant.schemas import AnswerOut, AssistantOut, AssistantRequest
 from eavelight.assistant.suggestions import SUGGESTIONS
 
-router = APIRouter(prefix="/assistant", tags=["assistant"])
+router = APIRouter(prefix="/assistant")
 
 
-@router.get("")
+# With the tag of the POST route, the app would refetch this after every question.
+@router.get("", tags=["company"])
 def get_assistant(context: Office) -> AssistantOut:
     return AssistantOut(
         is_model_connected=context.runtime.adapters.language_model is not None,
@@ -17,7 +18,7 @@ def get_assistant(context: Office) -> AssistantOut:
     )
 
 
-@router.post("")
+@router.post("", tags=["assistant"])
 async def ask_assistant(caller: OfficeCaller, body: AssistantRequest) -> AnswerOut:
     """Answer a question from the company's records. Nothing is saved, sent or charged."""
     return await service.answer_question(caller, body)

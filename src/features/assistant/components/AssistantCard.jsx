@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import { MenuGroup, MenuRow } from '../../../design-system';
+import { ROUTES } from '../../../navigation/routeNames';
+
+/** The Dashboard's entry to the chat. */
+export function AssistantCard() {
+  const navigation = useNavigation();
+  return (
+    <MenuGroup>
+      <MenuRow
+        icon={WandSparkles}
+        title="Ask Assistant"
+        subtitle="Tomorrow’s jobs, who owes and more"
+        onPress={() => navigation.navigate(ROUTES.Assistant)}
+      />
+    </MenuGroup>
+  );
+}
