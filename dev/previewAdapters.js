@@ -1,5 +1,6 @@
 import { createBrowserAdapters } from '../src/adapters/browser';
 import { pdf } from '../src/adapters/browser/pdf';
+import { documents } from './standIns/documents';
 import { files } from './standIns/files';
 import { location } from './standIns/location';
 import { PreviewDatePicker } from './standIns/PreviewDatePicker';
@@ -15,6 +16,7 @@ export function createPreviewAdapters({ baseUrl }) {
   window.pushService = push;
   return {
     ...createBrowserAdapters({ baseUrl }),
+    documents,
     files,
     location,
     push,

@@ -99,7 +99,7 @@ test("agrees with the list of today's jobs", async ({ openApp, page, signIn }) =
 
 test('ticks a set-up step when it is done', async ({ api, openApp, page }) => {
   await openApp(api);
-  await expect(page.getByText('0 of 5 steps done')).toBeVisible();
+  await expect(page.getByText('0 of 6 steps done')).toBeVisible();
 
   await api.post('/leads', { name: 'Mia Chen', phone: '6305550142' });
 

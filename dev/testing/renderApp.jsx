@@ -31,6 +31,7 @@ function createTestAdapters(server, storedItems) {
       setItem: async (key, value) => items.set(key, value),
       removeItem: async (key) => items.delete(key),
     },
+    documents: { pickSpreadsheet: jest.fn(async () => null) },
     files: createInMemoryFiles(),
     photos: { pickPhoto: jest.fn(async () => null), pickVideo: jest.fn(async () => null) },
     location: { getCurrentPosition: jest.fn(), openSettings: jest.fn() },

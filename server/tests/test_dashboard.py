@@ -118,7 +118,13 @@ def test_setup_marks_finished_steps(admin):
     admin.patch("/company", {"defaultTaxRate": 7})
     create_lead(admin)
 
-    expected = {"hasContactDetails": False, "hasTaxRate": True, "hasTeam": False, "hasLead": True}
+    expected = {
+        "hasContactDetails": False,
+        "hasTaxRate": True,
+        "hasTeam": False,
+        "hasClient": True,
+        "hasLead": True,
+    }
     assert admin.get("/dashboard")["setup"] == expected
 
 

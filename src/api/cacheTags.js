@@ -54,6 +54,8 @@ const ENTITY_TAGS = {
       'reports',
     ],
   },
+  importPreview: { tag: 'imports', dependents: [] },
+  clientImport: { tag: 'imports', dependents: ['clients', 'properties', 'dashboard', 'search'] },
   measurement: { tag: 'measurements', dependents: ['installations', 'properties'] },
   design: {
     tag: 'designs',

@@ -8,6 +8,7 @@ import { dashboardRoutes, dashboardTab } from '../features/dashboard/routes';
 import { designRoutes } from '../features/designs/routes';
 import { estimateRoutes } from '../features/estimates/routes';
 import { exportRoute } from '../features/exports/routes';
+import { importRoutes } from '../features/imports/routes';
 import { installationRoutes } from '../features/installations/routes';
 import { inventoryRoutes } from '../features/inventory/routes';
 import { invoiceRoutes } from '../features/invoices/routes';
@@ -52,6 +53,7 @@ const STACK_ROUTES = [
   ...notificationRoutes,
   ...clientRoutes,
   ...propertyRoutes,
+  ...importRoutes,
   ...jobRoutes,
   ...calendarRoutes,
   ...crewSettingsRoutes,

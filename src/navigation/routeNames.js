@@ -24,6 +24,11 @@ export const ROUTES = Object.freeze({
   // Company screens
   ClientDetail: 'ClientDetail', // { clientId }
   ClientForm: 'ClientForm', // { clientId? }
+  ImportClients: 'ImportClients',
+  ImportReview: 'ImportReview', // { importId }
+  ImportColumns: 'ImportColumns', // { importId }
+  UnpinnedProperties: 'UnpinnedProperties',
+  PlacePin: 'PlacePin', // { propertyId }
   PropertyDetail: 'PropertyDetail', // { propertyId }
   PropertyForm: 'PropertyForm', // { clientId, propertyId? }
   // { propertyId?, designId?, photoKey?, estimateId? }. The last three need propertyId.

@@ -9,6 +9,7 @@ from dev.demo.bins import load_bins
 from dev.demo.card_account import connect_card_account
 from dev.demo.fieldwork import load_fieldwork
 from dev.demo.households import HOUSEHOLDS
+from dev.demo.imports import load_imported_clients
 from dev.demo.installations import load_installations
 from dev.demo.inventory import load_inventory_items, load_stock
 from dev.demo.last_season import load_last_season, load_renewals
@@ -105,5 +106,6 @@ def load_demo_company(runtime: Runtime) -> None:
     load_installations(runtime, admin.company_id, crew.id)
     load_bins(runtime, admin.company_id)
     load_renewals(runtime, admin.company_id, office.id)
+    load_imported_clients(runtime, admin.company_id)
     # Last, because it discards the notification tasks that the other loaders queue.
     load_messages(runtime, admin.company_id, office.id)

@@ -1,22 +1,9 @@
-/** Opens the file chooser, which on a phone offers both the camera and the photo library. */
-function pickFile(acceptedTypes) {
-  return new Promise((resolve) => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.accept = acceptedTypes;
-    input.hidden = true;
+import { chooseFile } from './chooseFile';
 
-    function resolveSelection() {
-      const [file] = input.files;
-      input.remove();
-      resolve(file ? { uri: URL.createObjectURL(file), formDataPart: file } : null);
-    }
-
-    input.addEventListener('change', resolveSelection);
-    input.addEventListener('cancel', resolveSelection);
-    document.body.append(input);
-    input.click();
-  });
+/** On a phone, the file chooser offers both the camera and the photo library. */
+async function pickFile(acceptedTypes) {
+  const file = await chooseFile(acceptedTypes);
+  return file && { uri: URL.createObjectURL(file), formDataPart: file };
 }
 
 export const photos = {

@@ -1,6 +1,7 @@
 import BootSplash from 'react-native-bootsplash';
 import { createServerAdapter } from '../createServerAdapter';
 import { browser } from './browser';
+import { documents } from './documents';
 import { files } from './files';
 import { haptics } from './haptics';
 import { location } from './location';
@@ -19,6 +20,7 @@ export const nativeAdapters = {
   // babel.config.js replaces this variable with its value at build time.
   server: createServerAdapter(resolveServerUrl(process.env.EAVELIGHT_API_URL)),
   secureStorage,
+  documents,
   files,
   photos,
   location,

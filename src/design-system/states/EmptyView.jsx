@@ -5,13 +5,14 @@ import { IconTile } from '../components/IconTile';
 import { Text } from '../components/Text';
 import { createThemedStyles } from '../theme/createThemedStyles';
 
-/** `action` holds Button props. `compact` is for use inside a card, tab or sheet. */
+/** `action` and `secondaryAction` hold Button props. `compact` is for use inside a card, tab or sheet. */
 export function EmptyView({
   icon = Inbox,
   tone = 'primary',
   title,
   message,
   action,
+  secondaryAction,
   compact = false,
   style,
   ...props
@@ -40,6 +41,7 @@ export function EmptyView({
           {...action}
         />
       )}
+      {secondaryAction && <Button variant="ghost" {...secondaryAction} />}
     </View>
   );
 }

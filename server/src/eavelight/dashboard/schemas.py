@@ -15,6 +15,7 @@ class SetupOut(Schema):
     has_contact_details: bool
     has_tax_rate: bool
     has_team: bool
+    has_client: bool
     has_lead: bool
 
 

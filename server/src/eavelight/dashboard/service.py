@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, ScalarSelect, exists, func, or_, select
 from sqlalchemy.orm import Session
 
 from eavelight.accounts.models import User
+from eavelight.clients.models import Client
 from eavelight.companies.models import Company
 from eavelight.companies.service import get_company
 from eavelight.core.clock import get_today
@@ -56,12 +57,17 @@ def get_setup(session: Session, company: Company) -> SetupOut | None:
     )
     if session.scalar(select(has_sent_document)):
         return None
-    statement = select(select_count(User.client_id.is_(None)), select(Opportunity.id).exists())
-    member_count, has_lead = session.execute(statement).one()
+    statement = select(
+        select_count(User.client_id.is_(None)),
+        select(Client.id).exists(),
+        select(Opportunity.id).exists(),
+    )
+    member_count, has_client, has_lead = session.execute(statement).one()
     return SetupOut(
         has_contact_details=bool(company.phone or company.email),
         has_tax_rate=company.default_tax_rate > 0,
         has_team=member_count > 1,
+        has_client=has_client,
         has_lead=has_lead,
     )
 

@@ -1,6 +1,7 @@
 """Parses single cells. A value that cannot be read raises CellError."""
 
 import re
+import unicodedata
 from decimal import Decimal
 
 import phonenumbers
@@ -69,6 +70,11 @@ def split_values(text: str) -> list[str]:
     return [value.strip() for value in text.split(VALUE_SEPARATOR)]
 
 
+def normalize_number(text: str) -> str:
+    """Replace full-width digits and typographic dashes with ASCII ones, in lower case."""
+    return re.sub("[\u2010-\u2015\u2212]", "-", unicodedata.normalize("NFKC", text)).lower()
+
+
 def parse_emails(text: str) -> list[str]:
     error = CellError(text, "isn't an email address.")
     if len(text) > MAX_LIST_LENGTH:
@@ -95,7 +101,7 @@ def parse_phones(text: str) -> list[str]:
     text = re.sub(r"^(\d{7,})[.,]0+$", r"\1", text)
     if not PHONE_LIST_PATTERN.search(text) and is_phone(text):
         return [collapse_whitespace(text)]
-    candidates = PHONE_PATTERN.findall(text[:MAX_LIST_LENGTH].replace("\u2013", "-"))
+    candidates = PHONE_PATTERN.findall(normalize_number(text[:MAX_LIST_LENGTH]))
     phones = [collapse_whitespace(candidate) for candidate in candidates if is_phone(candidate)]
     if not phones:
         raise CellError(text, "isn't a phone number.")
@@ -104,7 +110,7 @@ def parse_phones(text: str) -> list[str]:
 
 def parse_zip(text: str) -> str:
     """Restore the leading zeros that a spreadsheet drops when it reads a ZIP code as a number."""
-    match = re.fullmatch(r"'?([0-9]{3,5}|[0-9]{7,9})(?:[.,]0+)?", text)
+    match = re.fullmatch(r"'?([0-9]{3,5}|[0-9]{7,9})(?:[.,]0+)?", normalize_number(text))
     if match is None:
         return text
     digits = match[1]
@@ -121,7 +127,7 @@ def parse_bin_numbers(text: str) -> list[str]:
 
 def parse_price(text: str) -> int:
     """Return cents."""
-    number = re.sub(r"usd|[$\s]", "", text.lower())
+    number = re.sub(r"usd|[$\s]", "", normalize_number(text))
     if AMBIGUOUS_PRICE_PATTERN.fullmatch(number):
         raise CellError(text, "could be read two ways. Write it like 1200.00.")
     match = next(filter(None, (pattern.fullmatch(number) for pattern in PRICE_PATTERNS)), None)
@@ -135,7 +141,7 @@ def parse_price(text: str) -> int:
 
 
 def parse_degrees(text: str, limit: int, name: str) -> float:
-    match = DEGREES_PATTERN.fullmatch(text.lower().replace("\u2212", "-"))
+    match = DEGREES_PATTERN.fullmatch(normalize_number(text))
     if match is None or abs(degrees := float(match[1].replace(",", "."))) > limit:
         raise CellError(text, f"isn't a {name} between -{limit} and {limit}.")
     return -abs(degrees) if match[2] in ("s", "w") else degrees

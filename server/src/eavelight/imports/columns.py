@@ -13,7 +13,7 @@ from eavelight.imports.fields import (
     STREET_FIELDS,
     ImportField,
 )
-from eavelight.imports.headers import MAX_HEADER_LENGTH, is_billing_header, match_header
+from eavelight.imports.headers import ID_HEADER, MAX_HEADER_LENGTH, is_billing_header, match_header
 from eavelight.imports.schemas import ImportColumn
 from eavelight.imports.table import Table
 
@@ -37,6 +37,8 @@ class GroupKey(NamedTuple):
 @dataclass(frozen=True)
 class Layout:
     column_count: int
+    # The client export writes no placeholders, so its "N/A" is text that a user saved.
+    is_own_export: bool
     # In order of precedence.
     client_columns: dict[ImportField, list[ImportColumn]]
     service_groups: list[PropertyColumns]
@@ -124,6 +126,7 @@ def build_layout(table: Table, columns: list[ImportColumn]) -> Layout:
     groups = group_property_columns(columns)
     return Layout(
         column_count=len(table.headers),
+        is_own_export=ID_HEADER in table.headers,
         client_columns=dict(client_columns),
         service_groups=[group for key, group in groups.items() if not key.is_billing],
         billing_groups=[group for key, group in groups.items() if key.is_billing],

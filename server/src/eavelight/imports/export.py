@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 from eavelight.bins.models import StorageBin
 from eavelight.clients.models import Client, Property
 from eavelight.core.csv_export import Cell, CsvResponse, create_csv_response
+from eavelight.imports.headers import ID_HEADER
 
 HEADER = [
     "Name",
@@ -23,7 +24,7 @@ HEADER = [
     "Bin",
     "Last season price",
     "Notes",
-    "Eavelight ID",
+    ID_HEADER,
 ]
 
 

@@ -2,7 +2,7 @@
 
 import re
 
-from eavelight.imports.table import Row, Table, count_filled_cells, has_contact_details
+from eavelight.imports.table import Row, Table, has_contact_details
 
 COUNTED_NOUN = r"(?:clients?|customers?|contacts?|rows?|records?|items?)"
 TOTAL_PATTERN = re.compile(
@@ -23,11 +23,13 @@ MAX_FOOTER_LENGTH = 300
 def is_footer(table: Table, row: Row) -> bool:
     first_cell, *other_cells = filter(None, row.cells)
     first_cell = first_cell[:MAX_FOOTER_LENGTH]
-    if row.cells == table.headers:
+    is_rule = not other_cells and not re.search(r"\w", first_cell)
+    if is_rule or row.cells == table.headers:
         return True
     if TOTAL_PATTERN.fullmatch(first_cell):
         return not any(re.search(r"[^\W\d]", cell) for cell in other_cells)
     # An unquoted comma splits a date such as "Jul 06, 2026" over a few cells.
-    is_short = count_filled_cells(row) == 1 or len(row.cells) < len(table.headers)
-    other_row = Row(row.number, other_cells)
-    return is_short and bool(NOTE_PATTERN.match(first_cell)) and not has_contact_details(other_row)
+    is_short = not other_cells or len(row.cells) < len(table.headers)
+    return (
+        is_short and bool(NOTE_PATTERN.match(first_cell)) and not has_contact_details(other_cells)
+    )

@@ -7,6 +7,8 @@ from eavelight.core.search import normalize_text
 from eavelight.imports.fields import ImportField
 
 MAX_HEADER_LENGTH = 80
+# The last header of the client export.
+ID_HEADER = "Eavelight ID"
 
 OWNER = r"(?:(?:customer|client|contact|homeowner|owner)s? )?"
 SITE = (

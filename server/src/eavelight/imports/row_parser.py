@@ -53,6 +53,10 @@ class RowParser:
     def get_text(self, column: ImportColumn | None) -> str:
         return self.row.get_cell(column.index) if column else ""
 
+    def get_value(self, column: ImportColumn | None) -> str:
+        text = self.get_text(column)
+        return text if self.layout.is_own_export else cells.drop_placeholder(text)
+
     def list_texts(self, field: ImportField) -> list[str]:
         texts = map(self.get_text, self.layout.client_columns.get(field, []))
         return list(dict.fromkeys(filter(None, texts)))
@@ -61,7 +65,7 @@ class RowParser:
         return collapse_whitespace(next(iter(self.list_texts(field)), ""))
 
     def parse_cell(self, column: ImportColumn | None, parse: Callable[[str], T]) -> T | None:
-        text = cells.drop_placeholder(self.get_text(column))
+        text = self.get_value(column)
         if column is None or not text:
             return None
         try:
@@ -121,7 +125,7 @@ class RowParser:
         """Return each address with the columns of its details, which go to a cell's first one."""
         addresses = []
         for group in groups:
-            texts = (cells.drop_placeholder(self.get_text(group.get(f))) for f in ADDRESS_FIELDS)
+            texts = (self.get_value(group.get(field)) for field in ADDRESS_FIELDS)
             values = zip_longest(*map(cells.split_values, texts), fillvalue="")
             for index, parts in enumerate(values):
                 if address := format_address(*parts):

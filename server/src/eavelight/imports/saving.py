@@ -5,13 +5,15 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, insert, select
+from pydantic_core import to_json
+from sqlalchemy import JSON, cast, column, func, insert, literal, select
 from sqlalchemy.orm import Session
 
 from eavelight.accounts.models import Role, User
 from eavelight.bins.service import add_missing_bins
 from eavelight.clients.models import Client, ClientStatus, Property
 from eavelight.clients.service import derive_search_columns
+from eavelight.core.clock import get_now
 from eavelight.core.database import get_company_id
 from eavelight.core.models import Record
 from eavelight.imports.drafts import ClientDraft
@@ -29,9 +31,18 @@ def lock_company_imports(session: Session) -> None:
 
 
 def insert_rows(session: Session, model: type[Record], rows: list[RowValues]) -> None:
-    if rows:
-        # Without render_nulls, rows with different null columns become separate statements.
-        session.execute(insert(model).execution_options(render_nulls=True), rows)
+    """Insert `rows`, which have the same keys, with one statement and one JSON parameter.
+
+    Row-level security rules out COPY, and a statement for each row is several times slower.
+    """
+    if not rows:
+        return
+    rows = [{"id": uuid4(), "created_at": get_now()} | row for row in rows]
+    names = list(rows[0])
+    columns = [column(name, model.__table__.c[name].type) for name in names]
+    records = func.json_to_recordset(cast(literal(to_json(rows).decode()), JSON))
+    source = records.table_valued(*columns).render_derived(with_types=True)
+    session.execute(insert(model).from_select(names, select(source)))
 
 
 def build_client_row(draft: ClientDraft) -> RowValues:

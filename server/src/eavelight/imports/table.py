@@ -12,11 +12,17 @@ from eavelight.imports.headers import match_header
 
 MAX_ROW_COUNT = 50_000
 MAX_COLUMN_COUNT = 500
-# Counts blank cells too, since they cost time to read.
+# These two count blank rows and cells too, which cost time to read. The first is Excel's own.
+MAX_ROW_NUMBER = 1_048_576
 MAX_CELL_COUNT = 6_000_000
 HEADER_SEARCH_ROW_COUNT = 30
 
-CONTACT_PATTERN = re.compile(r"\w@\w|\d{3}\D?\d{4}|^\d+ [A-Za-z]+ [A-Za-z]+,")
+# An email address, a phone number or a street address.
+CONTACT_PATTERN = re.compile(
+    r"\w@\w|\d{3}[\s.-]?\d{4}"
+    r"|^\d+ .{1,40} (?:st|street|ave|avenue|rd|road|dr|drive|ln|lane|ct|way)\b",
+    re.IGNORECASE,
+)
 
 
 class Row(NamedTuple):
@@ -49,7 +55,11 @@ def create_cell_limit_error() -> TaskFailedError:
 def iterate_filled_rows(raw_rows: Iterable[Sequence[str]]) -> Iterator[Row]:
     cell_count = 0
     for number, raw_cells in enumerate(raw_rows, start=1):
-        cell_count += len(raw_cells) + 1
+        if number > MAX_ROW_NUMBER:
+            raise create_row_limit_error()
+        if not raw_cells:
+            continue
+        cell_count += len(raw_cells)
         if cell_count > MAX_CELL_COUNT or any(raw_cells[MAX_COLUMN_COUNT:]):
             raise create_cell_limit_error()
         cells = [cell and clean_cell(cell) for cell in raw_cells[:MAX_COLUMN_COUNT]]
@@ -61,13 +71,14 @@ def count_filled_cells(row: Row) -> int:
     return sum(map(bool, row.cells))
 
 
-def has_contact_details(row: Row) -> bool:
-    return any(CONTACT_PATTERN.search(cell) for cell in row.cells)
+def has_contact_details(cells: list[str]) -> bool:
+    return any(CONTACT_PATTERN.search(cell) for cell in cells)
 
 
 def score_header(row: Row) -> tuple[int, int]:
     """Return the number of distinct fields that `row` names, and of its filled cells."""
-    matches = [] if has_contact_details(row) else [match_header(cell) for cell in row.cells if cell]
+    labels = [] if has_contact_details(row.cells) else filter(None, row.cells)
+    matches = map(match_header, labels)
     return len({match.field for match in matches if match}), count_filled_cells(row)
 
 
@@ -79,7 +90,7 @@ def find_header(rows: list[Row]) -> Row | None:
     if field_count and (filled_count > 1 or widest_count == 1):
         return best_row
     first_row = next(row for row in rows if count_filled_cells(row) > 1 or widest_count == 1)
-    return None if has_contact_details(first_row) else first_row
+    return None if has_contact_details(first_row.cells) else first_row
 
 
 def build_table(rows: Iterator[Row], sheet_name: str | None = None) -> Table:

@@ -17,13 +17,13 @@ from eavelight.imports.table import (
 )
 
 DELIMITERS = ",\t;|"
-# What spreadsheets in North America save. A short list of names cannot tell more code pages apart.
-ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "utf_32", "cp1252", "mac_roman"]
+# With further code pages, a few accented names in cp1252 are often detected as one of those.
+ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "utf_32", "cp1252"]
 SAMPLE_LENGTH = 64_000
 
 
 def create_unreadable_error() -> TaskFailedError:
-    message = "This isn't a CSV, TSV or XLSX file. Save it as one of those and try again."
+    message = "This isn't a CSV, TSV or XLSX file. Save it as XLSX or CSV UTF-8."
     return TaskFailedError("unreadable_file", message)
 
 

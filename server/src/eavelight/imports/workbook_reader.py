@@ -54,12 +54,30 @@ def read_client_sheet(content: bytes, *, use_formula_results: bool) -> Table:
     return replace(table, headers=table.headers + [""] * missing_count)
 
 
+def is_formula(cell: str) -> bool:
+    return cell.startswith("=")
+
+
+def replace_formulas(table: Table, results: Table) -> Table:
+    result_rows = {row.number: row for row in results.rows}
+    rows = []
+    for number, cells in table.rows:
+        result_row = result_rows.get(number, Row(number, []))
+        values = [
+            result_row.get_cell(index) if is_formula(cell) else cell
+            for index, cell in enumerate(cells)
+        ]
+        if any(values):
+            rows.append(Row(number, values))
+    return replace(table, rows=rows)
+
+
 def read_workbook_table(content: bytes) -> Table:
     try:
-        # Exporters store no result for ="07601", so results are read only for other formulas.
+        # Exporters store no result for ="07601", which clean_cell reads from the formula itself.
         table = read_client_sheet(content, use_formula_results=False)
-        if any(cell.startswith("=") for row in table.rows for cell in row.cells):
-            return read_client_sheet(content, use_formula_results=True)
+        if any(is_formula(cell) for row in table.rows for cell in row.cells):
+            return replace_formulas(table, read_client_sheet(content, use_formula_results=True))
         return table
     except TaskFailedError:
         raise

@@ -13,6 +13,7 @@ import {
   SearchField,
 } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
+import { ClientListActions } from '../../imports/components/ClientListActions';
 import { ClientRow } from '../components/ClientRow';
 
 const STATUS_OPTIONS = [
@@ -60,12 +61,21 @@ export function ClientsScreen({ navigation }) {
       title: 'No clients yet. Add your first client.',
       style: BALANCED_TITLE_STYLE,
       action: { label: 'Add client', icon: Plus, onPress: openNewClient },
+      secondaryAction: {
+        label: 'Import a client list',
+        onPress: () => navigation.navigate(ROUTES.ImportClients),
+      },
     };
   }
 
   return (
     <Screen>
-      <ScreenHeader large title="Clients" count={countsByStatus[status]}>
+      <ScreenHeader
+        large
+        title="Clients"
+        count={countsByStatus[status]}
+        actions={<ClientListActions />}
+      >
         <SearchField
           label="Search clients"
           placeholder="Name, phone, email or address"

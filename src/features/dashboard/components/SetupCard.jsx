@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Check from 'lucide-react-native/icons/check';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Percent from 'lucide-react-native/icons/percent';
 import Send from 'lucide-react-native/icons/send';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -38,6 +39,12 @@ const STEPS = [
     icon: Users,
     route: ROUTES.Staff,
     isAdminOnly: true,
+  },
+  {
+    title: 'Import or add your clients',
+    field: 'hasClient',
+    icon: FileUp,
+    route: ROUTES.ImportClients,
   },
   { title: 'Add your first lead', field: 'hasLead', icon: UserPlus, route: ROUTES.NewLead },
   { title: 'Send your first proposal', icon: Send, route: ROUTES.EstimateEditor },

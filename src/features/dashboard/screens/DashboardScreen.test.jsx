@@ -21,7 +21,13 @@ const DASHBOARD = {
   ],
   setup: null,
 };
-const SETUP = { hasContactDetails: false, hasTaxRate: true, hasTeam: false, hasLead: false };
+const SETUP = {
+  hasContactDetails: false,
+  hasTaxRate: true,
+  hasTeam: false,
+  hasClient: false,
+  hasLead: false,
+};
 
 function renderDashboard(fields, role) {
   return renderScreen(DashboardScreen, {
@@ -59,8 +65,8 @@ it('says so when nothing needs attention', async () => {
 });
 
 it.each([
-  ['admin', '1 of 5 steps done'],
-  ['staff', '0 of 2 steps done'],
+  ['admin', '1 of 6 steps done'],
+  ['staff', '0 of 3 steps done'],
 ])('counts only the set-up steps that role %s may take', async (role, expectedProgress) => {
   await renderDashboard({ setup: SETUP }, role);
 

@@ -21,11 +21,16 @@ export function setFormCoordinates(form, coordinates) {
   form.setValue('coordinates', text, { shouldDirty: true, shouldValidate: true });
 }
 
-/** The `coordinates` text is the only state: the map shows it, and every other source writes it. */
+/**
+ * The `coordinates` text is the only state: the map shows it, and every other source writes it.
+ * Until there is a pin, the map shows `center`.
+ */
 export function MapPinField({
   form,
   label = 'Map pin',
   emptyHint = 'Zoom in and tap the house to drop a pin.',
+  center,
+  optional = true,
 }) {
   const styles = useStyles();
   const { Map, location } = useAdapters();
@@ -51,10 +56,15 @@ export function MapPinField({
 
   return (
     <>
-      <Field label={label} optional hint={pin ? 'Tap the map to move the pin.' : emptyHint}>
+      <Field
+        label={label}
+        optional={optional}
+        hint={pin ? 'Tap the map to move the pin.' : emptyHint}
+      >
         <Card padded={false}>
           <Map
             interactive
+            center={pin ? undefined : center}
             pins={pin ? [{ id: 'pin', ...pin }] : []}
             onPressCoordinate={setPin}
             style={styles.map}
@@ -89,7 +99,7 @@ export function MapPinField({
         control={form.control}
         name="coordinates"
         label="Coordinates or map link"
-        optional
+        optional={optional}
         placeholder="Paste from Google Maps or Apple Maps"
         autoCapitalize="none"
         autoCorrect={false}
