@@ -55,7 +55,10 @@ const ENTITY_TAGS = {
     ],
   },
   importPreview: { tag: 'imports', dependents: [] },
-  clientImport: { tag: 'imports', dependents: ['clients', 'properties', 'dashboard', 'search'] },
+  clientImport: {
+    tag: 'imports',
+    dependents: ['clients', 'properties', 'storageBins', 'seasons', 'dashboard', 'search'],
+  },
   measurement: { tag: 'measurements', dependents: ['installations', 'properties'] },
   design: {
     tag: 'designs',

@@ -241,3 +241,9 @@ def test_file_over_50000_rows_is_refused_on_upload(admin):
     response = send_file(admin, "Name\n" + "Ann\n" * 50_001)
 
     assert (response.status_code, response.json()["code"]) == (422, "too_many_rows")
+
+
+def test_bin_that_is_listed_twice_is_added_once(admin):
+    import_file(admin, "Name,Address,Bin\nAnn Lee,12 Elm St,7; 8; 7\n")
+
+    assert [storage_bin["number"] for storage_bin in admin.list("/storage-bins")] == ["7", "8"]

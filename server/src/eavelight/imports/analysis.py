@@ -114,7 +114,7 @@ def iterate_entries(client: ClientRows, saved_clients: SavedClients) -> Iterator
     if problem_row := next((row for row in client.rows if row.problems), None):
         shared_message = f"Row {problem_row.number} is the same client and has a problem."
         for row in client.rows:
-            message = " ".join(row.problems) or shared_message
+            message = "\n".join(row.problems) or shared_message
             yield Entry(row.number, EntryOutcome.PROBLEM, row.name, message)
     elif duplicate_message := saved_clients.describe_duplicate(draft):
         for row in client.rows:
@@ -144,7 +144,14 @@ def analyze_file(
     for row in table.rows:
         if is_footer(table, row):
             text = next(filter(None, row.cells))[:MAX_NAME_LENGTH]
-            entries.append(Entry(row.number, EntryOutcome.SKIPPED, text, "Not a client."))
+            entries.append(
+                Entry(
+                    row.number,
+                    EntryOutcome.SKIPPED,
+                    text,
+                    "Looks like a total, a footnote or a heading.",
+                )
+            )
         else:
             client_rows.append(row)
     for client in merge_rows(build_layout(table, columns), client_rows, on_progress):

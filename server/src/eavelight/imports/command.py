@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 from eavelight.companies.models import Company
 from eavelight.core.background import TaskFailedError
 from eavelight.core.database import create_database_engine, create_session
+from eavelight.core.schemas import collapse_whitespace
 from eavelight.core.settings import DatabaseSettings
 from eavelight.imports.analysis import Analysis, analyze_file
 from eavelight.imports.columns import ColumnFields
@@ -61,7 +62,8 @@ def print_preview(session: Session, content: bytes, corrections: ColumnFields) -
         raise create_name_column_error()
     for entry in analysis.entries:
         if entry.message:
-            typer.echo(f"Row {entry.row_number} ({entry.name}): {entry.outcome}. {entry.message}")
+            message = collapse_whitespace(entry.message)
+            typer.echo(f"Row {entry.row_number} ({entry.name}): {entry.outcome}. {message}")
     typer.echo(", ".join(f"{name}: {count}" for name, count in count_entries(analysis.entries)))
     return analysis
 

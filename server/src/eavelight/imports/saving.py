@@ -10,7 +10,8 @@ from sqlalchemy import JSON, cast, column, func, insert, literal, select
 from sqlalchemy.orm import Session
 
 from eavelight.accounts.models import Role, User
-from eavelight.bins.service import add_missing_bins
+from eavelight.bins.models import StorageBin
+from eavelight.bins.numbers import parse_bin_text
 from eavelight.clients.models import Client, ClientStatus, Property
 from eavelight.clients.service import derive_search_columns
 from eavelight.core.clock import get_now
@@ -66,10 +67,14 @@ def build_activity_row(client_id: UUID) -> RowValues:
     return {"client_id": client_id, "kind": kind, "text": "", "details": {}, "is_by_client": False}
 
 
+def build_bin_rows(property_id: UUID, bin_numbers: list[str]) -> list[RowValues]:
+    rows_by_number = {row["number"]: row for row in map(parse_bin_text, bin_numbers)}
+    return [{"property_id": property_id, **row} for row in rows_by_number.values()]
+
+
 def insert_clients(session: Session, drafts: Sequence[ClientDraft]) -> None:
     """Insert what `create_client` would for each draft, and its properties and bins."""
     rows: dict[type[Record], list[RowValues]] = defaultdict(list)
-    bins: list[tuple[UUID, str]] = []
     for draft in drafts:
         client = build_client_row(draft)
         owner = {"client_id": client["id"]}
@@ -82,7 +87,6 @@ def insert_clients(session: Session, drafts: Sequence[ClientDraft]) -> None:
             property_id = uuid4()
             values = property_.model_dump(exclude={"bin_numbers"})
             rows[Property].append({"id": property_id} | owner | values)
-            bins.extend((property_id, number) for number in property_.bin_numbers or [])
+            rows[StorageBin].extend(build_bin_rows(property_id, property_.bin_numbers or []))
     for model, model_rows in rows.items():
         insert_rows(session, model, model_rows)
-    add_missing_bins(session, bins)

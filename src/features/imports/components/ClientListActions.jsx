@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { IconButton } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
 import { useUnpinnedCount } from '../hooks/useUnpinnedProperties';
@@ -13,7 +13,7 @@ export function ClientListActions() {
     <>
       {unpinnedCount > 0 && (
         <IconButton
-          icon={MapPinOff}
+          icon={MapPinPlus}
           label="Needs a map pin"
           onPress={() => navigation.navigate(ROUTES.UnpinnedProperties)}
         />

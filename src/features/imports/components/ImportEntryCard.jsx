@@ -23,7 +23,7 @@ function listBadgeLabels({ isInactive, properties }) {
   return [
     isInactive && 'Inactive',
     properties.length > 1 && formatPropertyCount(properties.length),
-    lastSeasonPrice !== null && formatCurrency(lastSeasonPrice),
+    lastSeasonPrice !== null && `${formatCurrency(lastSeasonPrice)} last season`,
     binNumbers?.length && `Bin ${binNumbers.join(', ')}`,
   ].filter(Boolean);
 }

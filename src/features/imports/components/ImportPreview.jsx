@@ -14,7 +14,7 @@ const OUTCOMES = [
   { value: 'new', label: 'New' },
   { value: 'problem', label: 'Problems' },
   { value: 'duplicate', label: 'Duplicates' },
-  { value: 'skipped', label: 'Other rows' },
+  { value: 'skipped', label: 'Not clients' },
 ];
 
 const EMPTY = { icon: UserCheck, title: 'No rows to show' };
@@ -53,7 +53,15 @@ export function ImportPreview({ clientImport, onOpenColumns }) {
   const header = (
     <View style={styles.header}>
       <ColumnsRow columns={columns} onPress={onOpenColumns} />
-      <ChipGroup label="Rows" options={options} value={outcome} onChange={setSelectedOutcome} />
+      <View style={styles.chips}>
+        <ChipGroup
+          scrollable
+          label="Rows"
+          options={options}
+          value={outcome}
+          onChange={setSelectedOutcome}
+        />
+      </View>
     </View>
   );
 
@@ -67,4 +75,6 @@ export function ImportPreview({ clientImport, onOpenColumns }) {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   header: { gap: spacing.md },
+  // The chips scroll to the edges of the screen.
+  chips: { marginHorizontal: -spacing.lg },
 }));

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useUpdatePropertyMutation } from '../../../api/api';
 import {
   Button,
@@ -20,9 +20,14 @@ import { parseCoordinates } from '../../properties/coordinates';
 import { openAddressSearch } from '../../properties/directions';
 import { pinSchema } from '../schemas';
 
+// The height of everything on the screen except the map.
+const CONTROLS_HEIGHT = 480;
+const MIN_MAP_HEIGHT = 200;
+
 /** `onFinish` receives the saved pin, or nothing if the user skips the property. */
 export function PinForm({ property, center, hasNext, onFinish }) {
   const styles = useStyles();
+  const mapHeight = Math.max(useWindowDimensions().height - CONTROLS_HEIGHT, MIN_MAP_HEIGHT);
   const haptics = useHaptics();
   const [updateProperty] = useUpdatePropertyMutation();
   const form = useForm({ defaultValues: { coordinates: '' }, resolver: yupResolver(pinSchema) });
@@ -54,7 +59,7 @@ export function PinForm({ property, center, hasNext, onFinish }) {
             }
           />
         </Card>
-        <MapPinField form={form} center={center} optional={false} />
+        <MapPinField form={form} center={center} mapHeight={mapHeight} optional={false} />
       </FormContent>
       <StickyFooter>
         <SubmitErrorNotice error={submitError} onRetry={submit} />

@@ -30,6 +30,7 @@ export function MapPinField({
   label = 'Map pin',
   emptyHint = 'Zoom in and tap the house to drop a pin.',
   center,
+  mapHeight = 200,
   optional = true,
 }) {
   const styles = useStyles();
@@ -67,7 +68,7 @@ export function MapPinField({
             center={pin ? undefined : center}
             pins={pin ? [{ id: 'pin', ...pin }] : []}
             onPressCoordinate={setPin}
-            style={styles.map}
+            style={{ height: mapHeight }}
           />
           <View style={styles.mapActions}>
             <Button
@@ -111,7 +112,6 @@ export function MapPinField({
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  map: { height: 200 },
   mapActions: { flexDirection: 'row', gap: spacing.sm, padding: spacing.sm },
   locateButton: { flex: 1 },
 }));
