@@ -65,6 +65,7 @@ export function ReportScreen({ navigation, route }) {
     <Screen>
       <ScreenHeader
         title={title}
+        titleLineCount={2}
         onBack={navigation.goBack}
         actions={
           <Button
