@@ -80,6 +80,17 @@ def test_renewal_carries_over_design_and_footage(company, admin):
     assert [(job["propertyId"], job["footage"]) for job in jobs] == [(property_["id"], 120)] * 2
 
 
+def test_renewal_keeps_the_installation_record(company, admin):
+    property_ = create_property(admin)
+    sign_home(company, property_)
+    admin.patch(f"/properties/{property_['id']}/installation", {"gateCode": "4821"})
+
+    renewal = renew_all(admin)
+
+    installation = admin.get(f"/properties/{renewal['propertyId']}/installation")
+    assert installation["details"]["gateCode"] == "4821"
+
+
 def test_last_seasons_discount_is_not_carried_over(company, admin):
     sign_home(company, discountPct=20)
 

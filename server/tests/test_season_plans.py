@@ -4,6 +4,7 @@ from zoneinfo import ZoneInfo
 import pytest
 
 from eavelight.core.clock import get_now
+from tests.support.records import create_approved_estimate
 from tests.support.routes import (
     book_stop,
     create_site,
@@ -69,6 +70,14 @@ def test_plan_groups_neighbours_on_one_day(admin, crew):
     groups = {frozenset(day["newJobIds"]) for day in propose(admin, crew)["days"]}
 
     assert groups == {frozenset(ids[::2]), frozenset(ids[1::2])}
+
+
+def test_plan_leaves_out_next_seasons_jobs(company, admin, crew):
+    create_approved_estimate(company, season=MONDAY.year + 1)
+
+    plan = propose(admin, crew)
+
+    assert (plan["days"], plan["skipped"]) == ([], [])
 
 
 def test_plan_skips_days_off(admin):

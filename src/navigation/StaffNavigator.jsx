@@ -23,8 +23,10 @@ import { planningRoutes } from '../features/planning/routes';
 import { proposalPreviewRoute } from '../features/portal/routes';
 import { propertyRoutes } from '../features/properties/routes';
 import { reportRoutes } from '../features/reports/routes';
+import { renewalRoutes } from '../features/renewals/routes';
 import { crewRouteRoutes } from '../features/routes/routes';
 import { searchRoutes } from '../features/search/routes';
+import { seasonRoutes } from '../features/seasons/routes';
 import { settingsRoutes } from '../features/settings/routes';
 import { videoRoutes } from '../features/video/routes';
 import { timesheetRoutes } from '../features/timesheets/routes';
@@ -59,6 +61,8 @@ const STACK_ROUTES = [
   ...crewSettingsRoutes,
   ...crewRouteRoutes,
   ...planningRoutes,
+  ...seasonRoutes,
+  ...renewalRoutes,
   proposalPreviewRoute,
   ...estimateRoutes,
   ...invoiceRoutes,

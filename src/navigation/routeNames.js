@@ -45,7 +45,7 @@ export const ROUTES = Object.freeze({
   Estimates: 'Estimates', // { status? }
   EstimateDetail: 'EstimateDetail', // { estimateId }
   // { estimateId?, clientId?, propertyId?, opportunityId?, supersedesEstimateId?, designId?,
-  //   measuredItem?: { description, qty }, lineItems?: LineItem[] }
+  //   measuredItem?: { description, qty }, lineItems?: LineItem[], season? }
   EstimateEditor: 'EstimateEditor',
   ProposalPreview: 'ProposalPreview', // { estimateId }
   Invoices: 'Invoices', // { status? }
@@ -58,6 +58,10 @@ export const ROUTES = Object.freeze({
   ScheduleBatch: 'ScheduleBatch', // { jobIds }
   Routes: 'Routes', // { date?, crewId? }
   ReorderRoute: 'ReorderRoute', // { date, crewId }
+  SeasonBoard: 'SeasonBoard', // { season? }
+  SeasonHomes: 'SeasonHomes', // { season, stage }
+  RenewalTerms: 'RenewalTerms', // { season }
+  RenewalReview: 'RenewalReview', // { terms, notes }
   PlanSeason: 'PlanSeason', // { jobType? }
   PlanReview: 'PlanReview', // { planId }
   RainDay: 'RainDay', // { date, crewId? }

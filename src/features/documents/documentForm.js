@@ -32,6 +32,8 @@ export function toFormValues(document) {
     jobId: document.jobId ?? null,
     dueDate: document.dueDate ?? null,
     designIds: document.designIds ?? [],
+    season: document.season,
+    ownership: document.ownership,
     items: items.map(pickLineItemFields),
     discountType: discountAmount ? 'amount' : 'percent',
     discount: discountAmount ? formatCurrencyInput(discountAmount) : String(discountPct || ''),

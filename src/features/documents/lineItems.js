@@ -11,6 +11,7 @@ const CUSTOM_ITEM = {
   lightType: null,
   designId: null,
   inventoryItemId: null,
+  hasRenewalPrice: false,
 };
 
 export function createLineItem(fields) {

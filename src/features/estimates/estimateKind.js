@@ -20,6 +20,11 @@ export const ESTIMATE_KIND = {
   editorRoute: ROUTES.EstimateEditor,
   getDetailRoute: (estimateId) => [ROUTES.EstimateDetail, { estimateId }],
   getDefaultDepositPct: (company) => company.defaultDepositPct,
-  toRequestBody: (values) => ({ ...toRequestBody(values), designIds: values.designIds }),
+  toRequestBody: (values) => ({
+    ...toRequestBody(values),
+    designIds: values.designIds,
+    season: values.season,
+    ownership: values.ownership,
+  }),
   toLink: ({ proposalUrl, emailedTo }) => ({ url: proposalUrl, emailedTo }),
 };

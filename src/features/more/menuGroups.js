@@ -1,5 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -56,6 +57,12 @@ const MENU_GROUPS = [
         subtitle: 'Each crew’s stops, in the best order',
         icon: Route,
         route: ROUTES.Routes,
+      },
+      {
+        title: 'Season',
+        subtitle: 'Renewals and every home’s progress',
+        icon: CalendarRange,
+        route: ROUTES.SeasonBoard,
       },
       {
         title: 'Inventory',

@@ -49,6 +49,7 @@ export const projectTypeSchema = yup.object({ name: nameSchema, taxRate: taxRate
 export const productSchema = yup.object({
   name: nameSchema,
   unitPrice: moneySchema.required('Enter a price'),
+  renewalPrice: moneySchema,
   unit: textSchema.required('Enter a unit'),
 });
 

@@ -92,6 +92,8 @@ def load_candidates(session: Session, plan: SeasonPlan) -> list[Candidate]:
     jobs = session.scalars(
         select(Job)
         .where(IS_UNSCHEDULED, Job.type == plan.job_type)
+        # Renewals that were signed for a later year wait for that year's plan.
+        .where(Job.season <= plan.from_date.year)
         .options(joinedload(Job.client), joinedload(Job.property))
         .order_by(Job.latest_date, Job.created_at, Job.id)
     ).all()

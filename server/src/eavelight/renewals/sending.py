@@ -87,7 +87,8 @@ def add_sent_estimates(session: Session, estimates: Sequence[Estimate], notes: s
     numbers = allocate_numbers(session, "estimate", len(estimates))
     for estimate, number in zip(estimates, numbers, strict=True):
         estimate.number, estimate.notes, estimate.terms = number, notes, terms
-        estimate.status, estimate.sent_at = EstimateStatus.SENT, now
+        estimate.status = EstimateStatus.SENT
+        estimate.created_at = estimate.sent_at = now
     session.add_all(estimates)
     session.flush()
     for estimate in estimates:

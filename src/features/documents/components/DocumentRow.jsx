@@ -1,46 +1,17 @@
-import { View } from 'react-native';
-import { useMediaUrl } from '../../../api/useMediaUrl';
-import { Badge, Card, createThemedStyles, Photo, Text } from '../../../design-system';
-import { formatCurrency } from '../../../lib/money';
+import { HomeCard } from './HomeCard';
 
-/** The list card of an estimate or invoice. `status` holds Badge props. */
-export function DocumentRow({ document, noun, status, caption, showsClient = true, onPress }) {
-  const styles = useStyles();
-  const getMediaUrl = useMediaUrl();
+/** The list card of an estimate or invoice. Other props go to HomeCard. */
+export function DocumentRow({ document, noun, showsClient = true, ...cardProps }) {
   const { client, property, number, total } = document;
   const reference = `${noun} #${number}`;
 
   return (
-    <Card onPress={onPress} style={styles.card}>
-      <Photo uri={getMediaUrl(property?.coverPhoto?.thumbnailUrl)} style={styles.photo} />
-      <View style={styles.body}>
-        <View style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.flexible}>
-            {showsClient ? client.name : reference}
-          </Text>
-          <Text variant="bodyStrong" tabular>
-            {formatCurrency(total)}
-          </Text>
-        </View>
-        <Text variant="footnote" color="textSecondary" numberOfLines={1}>
-          {[showsClient && reference, property?.address].filter(Boolean).join(' · ')}
-        </Text>
-        <View style={[styles.line, styles.statusLine]}>
-          <Badge {...status} />
-          <Text variant="caption" color="textTertiary" numberOfLines={1} style={styles.flexible}>
-            {caption}
-          </Text>
-        </View>
-      </View>
-    </Card>
+    <HomeCard
+      property={property}
+      title={showsClient ? client.name : reference}
+      subtitle={[showsClient && reference, property?.address].filter(Boolean).join(' · ')}
+      amount={total}
+      {...cardProps}
+    />
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  photo: { width: 68, height: 68 },
-  body: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  statusLine: { marginTop: 6 },
-  flexible: { flex: 1 },
-}));

@@ -18,6 +18,7 @@ import { DocumentPricing } from '../../documents/components/DocumentPricing';
 import { LinkSheet } from '../../documents/components/LinkSheet';
 import { RelatedRecords } from '../../documents/components/RelatedRecords';
 import { getEstimateStatus, getInvoiceStatus } from '../../documents/statuses';
+import { SeasonDetails } from '../../seasons/components/SeasonDetails';
 import { ESTIMATE_KIND } from '../estimateKind';
 import { useEstimateActions } from '../hooks/useEstimateActions';
 import { EstimateDesigns } from './EstimateDesigns';
@@ -40,7 +41,9 @@ export function EstimateDetail({ estimate, invoice, onRefresh }) {
           status={getEstimateStatus(estimate)}
           amountLabel="Total"
           amount={estimate.total}
-        />
+        >
+          <SeasonDetails estimate={estimate} />
+        </DocumentHero>
         {supersededByEstimateId && (
           <Notice message="The client signed a change, which replaces this estimate." />
         )}

@@ -1,3 +1,4 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Eye from 'lucide-react-native/icons/eye';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -18,7 +19,15 @@ import {
 import { formatDateTime } from '../../../lib/dates';
 
 /** Returns what has happened to the estimate, newest first. */
-function listEvents({ signature, declinedAt, declineReason, viewedAt, sentAt, createdAt }) {
+function listEvents({
+  signature,
+  declinedAt,
+  declineReason,
+  viewedAt,
+  remindedAt,
+  sentAt,
+  createdAt,
+}) {
   const events = [
     {
       title: `Signed by ${signature?.name}`,
@@ -34,11 +43,14 @@ function listEvents({ signature, declinedAt, declineReason, viewedAt, sentAt, cr
       tone: 'danger',
       quote: declineReason,
     },
+    { title: 'Reminder sent', at: remindedAt, icon: BellRing, tone: 'info' },
     { title: 'Viewed by the client', at: viewedAt, icon: Eye, tone: 'primary' },
     { title: 'Proposal sent', at: sentAt, icon: Send, tone: 'info' },
     { title: 'Created', at: createdAt, icon: FileText, tone: 'neutral' },
   ];
-  return events.filter((event) => event.at);
+  return events
+    .filter((event) => event.at)
+    .sort((first, second) => Date.parse(second.at) - Date.parse(first.at));
 }
 
 export function EstimateHistory({ estimate }) {

@@ -5,6 +5,7 @@ import { QueryView } from '../../../api/QueryView';
 import { FormSkeleton, Notice, Screen, ScreenHeader } from '../../../design-system';
 import { DocumentEditor } from '../../documents/components/editor/DocumentEditor';
 import { useEditorData } from '../../documents/hooks/useEditorData';
+import { SeasonFields } from '../../seasons/components/SeasonFields';
 import { DesignsField } from '../components/DesignsField';
 import { ESTIMATE_KIND } from '../estimateKind';
 import { useOpportunityLookup } from '../hooks/useOpportunityLookup';
@@ -50,11 +51,17 @@ export function EstimateEditorScreen({ navigation, route }) {
         {(data) => (
           <DocumentEditor
             kind={ESTIMATE_KIND}
-            data={data}
+            data={{ ...data, season: params.season }}
             isEditing={Boolean(estimateId)}
             notice={noticeMessage && <Notice message={noticeMessage} />}
             getCreateFields={getCreateFields}
             renderAttachments={(control) => <DesignsField control={control} />}
+            renderExtraFields={(control) => (
+              <SeasonFields
+                control={control}
+                isSeasonFixed={Boolean(supersedesEstimateId ?? source?.supersedesEstimateId)}
+              />
+            )}
           />
         )}
       </QueryView>

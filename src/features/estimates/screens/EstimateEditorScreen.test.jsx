@@ -64,6 +64,15 @@ it('prices a measured item from the C9 product', async () => {
   expect(screen.getByText('40 ft × $8.00')).toBeOnTheScreen();
 });
 
+it('saves the chosen season and ownership', async () => {
+  const { server } = await renderEditor({ ...NEW_PARAMS, season: 2040 });
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Sold' }));
+  await pressButton(/^Save( draft)?$/);
+
+  expect(getLastBody(server, 'POST /estimates')).toMatchObject({ season: 2040, ownership: 'sold' });
+});
+
 it('appends line items that arrive while it is open', async () => {
   const lineItems = [{ description: 'Garland', qty: 2, unitPrice: 3000 }];
   function EditorWithSender(props) {

@@ -9,6 +9,7 @@ import { useExtras } from '../hooks/useExtras';
 import { AmountFooter } from './AmountFooter';
 import { DeclineSheet } from './DeclineSheet';
 import { ProposalPage } from './ProposalPage';
+import { RenewalNotice } from './RenewalNotice';
 import { SignatureForm } from './SignatureForm';
 
 const REVISED_NOTICE = {
@@ -61,6 +62,7 @@ export function UnsignedProposal({ proposal, ...pageProps }) {
               <Notice {...REVISED_NOTICE} />
             </View>
           )}
+          <RenewalNotice proposal={pricedProposal} />
           {proposal.supersedesEstimateId && <Notice {...CHANGE_NOTICE} />}
         </>
       }
@@ -85,7 +87,11 @@ export function UnsignedProposal({ proposal, ...pageProps }) {
         <AmountFooter
           label="Total"
           amount={pricedProposal.total}
-          action={{ label: 'Approve and sign', loading: isSubmitting, onPress: approve }}
+          action={{
+            label: proposal.isRenewal ? 'Renew and sign' : 'Approve and sign',
+            loading: isSubmitting,
+            onPress: approve,
+          }}
         >
           <SubmitErrorNotice error={submitError} onRetry={approve} />
         </AmountFooter>

@@ -186,6 +186,14 @@ describe('an approved proposal', () => {
   });
 });
 
+it('says when the early-booking discount of a renewal ended', async () => {
+  await renderProposal({ isRenewal: true, season: 2020, discountDeadline: '2020-09-30' });
+
+  expect(
+    await screen.findByText('The early-booking discount ended on September 30'),
+  ).toBeOnTheScreen();
+});
+
 it('sends no mutation from the staff preview', async () => {
   const { server } = await renderScreen(ProposalPreviewScreen, {
     params,

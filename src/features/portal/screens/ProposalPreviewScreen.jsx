@@ -5,6 +5,7 @@ import { Card, EmptyView, Notice, Section } from '../../../design-system';
 import { AmountFooter } from '../components/AmountFooter';
 import { PortalQueryView } from '../components/PortalQueryView';
 import { ProposalPage } from '../components/ProposalPage';
+import { RenewalNotice } from '../components/RenewalNotice';
 import { useExtras } from '../hooks/useExtras';
 
 function ProposalPreview({ proposal, onBack, onRefresh }) {
@@ -19,11 +20,14 @@ function ProposalPreview({ proposal, onBack, onRefresh }) {
       onBack={onBack}
       onRefresh={onRefresh}
       intro={
-        <Notice
-          icon={Eye}
-          title="Preview"
-          message="This is what your client sees. Nothing here is saved or counts as viewed."
-        />
+        <>
+          <Notice
+            icon={Eye}
+            title="Preview"
+            message="This is what your client sees. Nothing here is saved or counts as viewed."
+          />
+          {isUnsigned && <RenewalNotice proposal={pricedProposal} />}
+        </>
       }
       signing={
         isUnsigned && (

@@ -22,14 +22,19 @@ const LIGHT_TYPE_OPTIONS = [{ value: null, label: 'None' }, ...LIGHT_TYPES];
 const NEW_PRODUCT_VALUES = {
   name: '',
   unitPrice: '',
+  renewalPrice: '',
   unit: 'each',
   lightType: null,
   inventoryItemId: null,
   taxable: true,
 };
 
-function getDefaultValues({ id, unitPrice, ...fields }) {
-  return { ...fields, unitPrice: formatCurrencyInput(unitPrice) };
+function getDefaultValues({ id, unitPrice, renewalPrice = null, ...fields }) {
+  return {
+    ...fields,
+    unitPrice: formatCurrencyInput(unitPrice),
+    renewalPrice: renewalPrice === null ? '' : formatCurrencyInput(renewalPrice),
+  };
 }
 
 export function ProductFormScreen({ route }) {
@@ -87,6 +92,15 @@ export function ProductFormScreen({ route }) {
                 style={styles.column}
               />
             </View>
+            <FormTextField
+              control={control}
+              name="renewalPrice"
+              label="Renewal price"
+              optional
+              hint="What a returning client pays once they own the lights."
+              prefix="$"
+              inputMode="decimal"
+            />
             <FormSelectField
               control={control}
               name="lightType"

@@ -15,11 +15,12 @@ import { LineItemsSection } from './LineItemsSection';
 import { PricingSection } from './PricingSection';
 import { ProjectFields } from './ProjectFields';
 
-function getInitialValues(kind, { source, company, client, property }) {
+function getInitialValues(kind, { source, company, client, property, season }) {
   return toFormValues(
     source ?? {
       clientId: client?.id,
       propertyId: property?.id ?? getDefaultPropertyId(client),
+      season,
       taxRate: company.defaultTaxRate,
       depositPct: kind.getDefaultDepositPct(company),
     },
