@@ -11,9 +11,10 @@ from sqlalchemy.orm import Session
 
 from eavelight.core.database import get_company_id
 
-# Credentials and the server's own bookkeeping, which hold nothing that a company entered.
+# Credentials and temporary working rows. A row of client_imports holds a whole uploaded file.
 EXCLUDED_TABLES = {
     "access_links",
+    "client_imports",
     "export_archives",
     "idempotency_keys",
     "outbox_tasks",
@@ -37,8 +38,8 @@ def iterate_table_queries(session: Session) -> Iterator[tuple[str, Select[str]]]
         owner_column = "id" if table_name == "companies" else "company_id"
         if table_name in EXCLUDED_TABLES or owner_column not in column_names:
             continue
-        exported = [column(name) for name in column_names if is_exported_column(table_name, name)]
-        source = table(table_name, *exported)
+        exported_names = [name for name in column_names if is_exported_column(table_name, name)]
+        source = table(table_name, *map(column, exported_names))
         # Row-level security filters too. This also covers a table whose migration omitted it.
         rows = select(source).where(source.c[owner_column] == get_company_id(session)).subquery()
         yield table_name, select(func.row_to_json(rows.table_valued()).cast(Text))
