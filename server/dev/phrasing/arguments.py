@@ -21,6 +21,7 @@ ADDRESS_PATTERN = re.compile(
     r"\b(?:at|on) ((?:\d+ )?\w+) (?:st|street|ave|avenue|rd|road|dr|drive|ln|lane|ct|court)\b",
     re.IGNORECASE,
 )
+PRICE_PATTERN = re.compile(r"\$(\d+(?:\.\d+)?)(?:/\w+| (?:a|per) (?:ft|foot))?")
 JOB_TYPES = {
     "takedown": r"take ?downs?|removals?|(come|coming|taking) down",
     "install": r"install\w*",
@@ -121,10 +122,14 @@ def parse_items(text: str) -> list[dict]:
 
 def read_draft_arguments(question: Question) -> dict:
     address = ADDRESS_PATTERN.search(question.message)
+    items = parse_items(PRICE_PATTERN.sub("", question.text))
+    if price := PRICE_PATTERN.search(question.text):
+        first_item, *other_items = items or [{"product": None}]
+        items = [first_item | {"unit_price_dollars": parse_number(price[1])}, *other_items]
     return {
         "client": find_client_name(ADDRESS_PATTERN.sub("", question.message), is_required=True),
         "address": address[1] if address else None,
-        "items": parse_items(question.text) or None,
+        "items": items or None,
     }
 
 

@@ -9,7 +9,7 @@ from eavelight.core.search import normalize_text
 # Words that occur in questions but, unless capitalized, do not name anything.
 STOP_WORDS = set(Path(__file__).with_name("stop_words.txt").read_text().split())
 NEVER_NAME_PATTERN = re.compile(
-    rf"({MONTH}|{WEEKDAY})s?|i|im|id|ive|mrs?|ms|dr|c[79]s?|q[1-4]|ytd|led|ar|[\d/.-]+(st|nd|rd|th|ft)?"
+    rf"({MONTH}|{WEEKDAY})s?|i|im|id|ive|mrs?|ms|dr|c[79]s?|q[1-4]|ytd|led|ar|[$\d/.-]+(st|nd|rd|th|ft)?"
 )
 CONTACT_PATTERN = re.compile(r"[\w.+-]+@[\w-]+(\.[\w-]+)+|\(?\b\d{3}\)?[ .-]?(\d{3}[ .-]?)?\d{4}\b")
 # A lower-case word is taken for a name only after one of these, or as a possessive.
@@ -37,7 +37,8 @@ def is_capitalized_name(tokens: list[str], index: int) -> bool:
         return False
     # Capitals mean nothing at the start of a sentence, or when every word has one.
     has_lower_case_word = any(other[:1].islower() for other in tokens)
-    return not is_stop_word(token) or (index > 0 and has_lower_case_word)
+    is_bare_name = len(tokens) == 2 and not is_stop_word(tokens[0])
+    return not is_stop_word(token) or is_bare_name or (index > 0 and has_lower_case_word)
 
 
 def find_name_indexes(tokens: list[str], *, is_required: bool) -> list[int]:

@@ -75,6 +75,14 @@ def test_typed_answer_chooses_between_two_clients(admin, use_fake):
     assert answer["sections"][0]["clients"][0]["id"] == on_elm["id"]
 
 
+def test_follow_up_adds_a_line_to_the_draft(admin, use_fake):
+    create_client(admin, name="Dana Whitfield")
+
+    answer = ask(admin, "Add two wreaths", ask(admin, "Draft an estimate for Dana, 80 ft"))
+
+    assert [item["qty"] for item in answer["draftEstimate"]["items"]] == [80, 2]
+
+
 def test_footage_answers_the_drafts_question(admin, use_fake):
     create_client(admin, name="Dana Whitfield")
 

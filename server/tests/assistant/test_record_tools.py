@@ -72,6 +72,15 @@ def test_invoice_is_overdue_only_after_its_due_date_in_company_time(admin, dana,
     assert answer["text"].startswith("You're owed $1.00 on 1 overdue invoice.")
 
 
+def test_unpaid_invoices_are_listed_earliest_due_first(admin, dana):
+    for due_date in ("2026-03-01", "2026-01-01", "2026-02-01"):
+        create_sent_invoice(admin, dana, 100, dueDate=due_date)
+
+    [section] = ask(admin, "Who owes money?")["sections"]
+
+    assert [invoice["number"] for invoice in section["invoices"]] == [2, 3, 1]
+
+
 def test_client_summary_has_the_balance_and_contact_details(admin, dana):
     record_payment(admin, create_sent_invoice(admin, dana, 50_000), 20_000)
 
@@ -127,7 +136,7 @@ def test_pipeline_counts_open_leads_apart_from_won_ones(company):
 @pytest.mark.parametrize(
     ("report", "expected_text"),
     [
-        ("revenue", "You collected $200.00 from "),
+        ("revenue", "You collected $200.00 in 20"),
         ("aging", "you're owed $313.60, of which $0.00 is overdue"),
         ("sales-tax", "• At 7%: $33.60 (On $480.00 of taxable sales)"),
         ("win-rate", "• No source: 100% (1 won, 0 lost, 0 open)"),
@@ -162,6 +171,14 @@ def test_draft_is_saved_only_by_the_user_and_keeps_its_total(admin, dana):
 
     assert admin.list("/estimates") == []
     assert admin.post("/estimates", draft)["total"] == draft["total"] == 58_997
+
+
+def test_stated_price_replaces_the_price_books(admin, dana):
+    items = [{"product": "C9", "qty": 120, "unit_price_dollars": 4.1}]
+
+    draft = call_tool(admin, "draft_estimate", client="Dana", items=items)["draftEstimate"]
+
+    assert draft["subtotal"] == 49_200
 
 
 def test_draft_without_a_measurement_asks_for_the_footage(admin, dana):

@@ -30,7 +30,7 @@ def select_outcomes(steps: Sequence[Sequence[ToolOutcome]]) -> list[ToolOutcome]
     *earlier_steps, last_step = steps
     earlier = [item for step in earlier_steps for item in step if not item.result.is_lookup]
     outcomes_by_text = {item.result.text: item for item in (*earlier, *last_step)}
-    return list(outcomes_by_text.values())[-MAX_TURN_CALL_COUNT:]
+    return list(outcomes_by_text.values())
 
 
 def build_answer(message: str, outcomes: Sequence[ToolOutcome], reply: str = "") -> AnswerOut:
@@ -41,7 +41,7 @@ def build_answer(message: str, outcomes: Sequence[ToolOutcome], reply: str = "")
         texts.insert(0, reply)
     calls = [
         CompletedCall(**outcome.request.model_dump(), result=outcome.model_text[:MAX_TEXT_LENGTH])
-        for outcome in outcomes
+        for outcome in outcomes[-MAX_TURN_CALL_COUNT:]
     ]
     drafts = [section.draft_estimate for section in sections if section.draft_estimate]
     return AnswerOut(

@@ -14,6 +14,7 @@ import { getLinkLabel, openLink } from '../answerLinks';
 import { askQuestion } from '../assistantThunks';
 import { DraftCard } from './DraftCard';
 
+const MAX_UNCOLLAPSED_CARD_COUNT = 7;
 const COLLAPSED_CARD_COUNT = 5;
 
 function createRecordCards({ clients, jobs, invoices, items }) {
@@ -44,7 +45,7 @@ function FigureList({ figures }) {
   );
 }
 
-function ChoiceList({ choices, disabled }) {
+function ChoiceList({ choices }) {
   const dispatch = useDispatch();
   return (
     <MenuGroup>
@@ -53,7 +54,6 @@ function ChoiceList({ choices, disabled }) {
           key={index}
           title={label}
           subtitle={detail}
-          disabled={disabled}
           onPress={() => dispatch(askQuestion(detail ? `${label}, ${detail}` : label, toolRequest))}
         />
       ))}
@@ -61,14 +61,15 @@ function ChoiceList({ choices, disabled }) {
   );
 }
 
-/** One part of an answer. Only the newest answer's choices can be pressed. */
-export function AnswerSection({ section, isNewest }) {
+/** One part of an answer: its sentence, then its cards. */
+export function AnswerSection({ section }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
   const { summary, figures, choices, draftEstimate, link } = section;
   const cards = createRecordCards(section);
-  const visibleCards = isExpanded ? cards : cards.slice(0, COLLAPSED_CARD_COUNT);
+  const isCollapsed = !isExpanded && cards.length > MAX_UNCOLLAPSED_CARD_COUNT;
+  const visibleCards = isCollapsed ? cards.slice(0, COLLAPSED_CARD_COUNT) : cards;
   const hiddenCount = cards.length - visibleCards.length;
 
   return (
@@ -78,7 +79,7 @@ export function AnswerSection({ section, isNewest }) {
       </MessageColumn>
       {visibleCards}
       {figures.length > 0 && <FigureList figures={figures} />}
-      {choices.length > 0 && <ChoiceList choices={choices} disabled={!isNewest} />}
+      {choices.length > 0 && <ChoiceList choices={choices} />}
       {draftEstimate && <DraftCard draft={draftEstimate} />}
       {(hiddenCount > 0 || link) && (
         <View style={styles.actions}>

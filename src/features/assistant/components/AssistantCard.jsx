@@ -11,7 +11,7 @@ export function AssistantCard() {
       <MenuRow
         icon={WandSparkles}
         title="Ask Assistant"
-        subtitle="Tomorrow’s jobs, who owes and more"
+        subtitle="Jobs, clients, money and stock"
         onPress={() => navigation.navigate(ROUTES.Assistant)}
       />
     </MenuGroup>

@@ -12,9 +12,7 @@ function Reply({ exchange: { answer, error }, isNewest }) {
   const { colors } = useTheme();
 
   if (answer) {
-    return answer.sections.map((section, index) => (
-      <AnswerSection key={index} section={section} isNewest={isNewest} />
-    ));
+    return answer.sections.map((section, index) => <AnswerSection key={index} section={section} />);
   }
   if (error) {
     const retry = { label: 'Retry', onPress: () => dispatch(requestAnswer()) };

@@ -9,7 +9,7 @@ from eavelight.assistant.tools.client_lookup import (
     require_client,
     search_clients,
 )
-from eavelight.assistant.tools.invoices import describe_invoice
+from eavelight.assistant.tools.invoices import describe_invoice, load_invoices
 from eavelight.assistant.tools.periods import format_date
 from eavelight.assistant.tools.schedule import describe_job, load_jobs
 from eavelight.clients.schemas import ClientOut
@@ -17,8 +17,8 @@ from eavelight.core.money import format_currency
 from eavelight.core.search import normalize_text
 from eavelight.estimates.schemas import EstimateQuery
 from eavelight.estimates.service import list_estimates
-from eavelight.invoices.queries import count_invoices, list_invoices
-from eavelight.invoices.schemas import InvoiceQuery
+from eavelight.invoices.models import Invoice
+from eavelight.invoices.queries import IS_UNPAID, count_invoices
 from eavelight.jobs.models import Job
 from eavelight.jobs.service import IS_UNSCHEDULED, LAST_DAY, match_days
 from eavelight.jobs.windows import get_local_date
@@ -78,8 +78,8 @@ def get_client_summary(context: ToolContext, arguments: ClientArguments) -> Tool
     session = context.session
     client = require_client(session, arguments)
     balance = count_invoices(session, client.id).outstanding_balance
-    invoice_query = InvoiceQuery(client_id=client.id, status="unpaid", limit=SUMMARY_RECORD_COUNT)
-    invoices = list_invoices(session, invoice_query).items
+    is_owed = [Invoice.client_id == client.id, IS_UNPAID]
+    invoices = load_invoices(context, is_owed, SUMMARY_RECORD_COUNT)
     is_upcoming = or_(IS_UNSCHEDULED, match_days(context.today, LAST_DAY, context.time_zone))
     jobs = load_jobs(context, [Job.client_id == client.id, is_upcoming], SUMMARY_RECORD_COUNT)
     figures = [*list_estimate_figures(context, client), find_message_figure(context, client)]

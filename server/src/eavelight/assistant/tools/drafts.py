@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 from decimal import Decimal
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
@@ -22,8 +23,8 @@ from eavelight.catalog.models import Product
 from eavelight.clients.schemas import ClientOut, PropertySummaryOut
 from eavelight.companies.service import get_company
 from eavelight.core.errors import NotFoundError
-from eavelight.core.money import format_currency, format_percent
-from eavelight.core.schemas import Line, Quantity
+from eavelight.core.money import format_currency, format_percent, round_cents
+from eavelight.core.schemas import AS_JSON_NUMBER, NUMBER_SCHEMA, Line, Quantity
 from eavelight.core.search import normalize_text
 from eavelight.documents.schemas import DocumentCreate, LineItem, PricedLineItem
 from eavelight.documents.service import build_document
@@ -33,6 +34,10 @@ from eavelight.measurements.service import list_measurements
 
 MAX_ITEM_COUNT = 12
 
+Dollars = Annotated[
+    Decimal, Field(ge=0, le=1_000_000, decimal_places=2), AS_JSON_NUMBER, NUMBER_SCHEMA
+]
+
 
 class DraftItem(ToolArguments):
     product: str = Field(
@@ -40,6 +45,9 @@ class DraftItem(ToolArguments):
     )
     qty: Quantity | None = Field(
         default=None, description="Only if the user stated it. Feet default to the measurement."
+    )
+    unit_price_dollars: Dollars | None = Field(
+        default=None, description="Only if the user stated it. Defaults to the price book."
     )
 
 
@@ -102,12 +110,13 @@ def build_line_items(
     line_items = []
     for item in items:
         product = find_product(products, item.product)
+        dollars = item.unit_price_dollars
         line_items.append(
             LineItem(
                 description=product.name,
                 qty=item.qty or get_default_qty(session, product, site),
                 unit=product.unit,
-                unit_price=product.unit_price,
+                unit_price=product.unit_price if dollars is None else round_cents(dollars * 100),
                 taxable=product.taxable,
                 light_type=product.light_type,
                 inventory_item_id=product.inventory_item_id,

@@ -110,11 +110,21 @@ def format_date(day: date, today: date) -> str:
     return format_day(day) if day.year == today.year else f"{format_day(day)}, {day.year}"
 
 
+def format_full_date(day: date) -> str:
+    return f"{day:%b} {day.day}, {day.year}"
+
+
 def describe_range(dates: DayRange, today: date) -> str:
     """Return a phrase that ends a sentence, such as "tomorrow (Tue, Nov 3)"."""
     first_day, last_day = (format_date(day, today) for day in (dates.first_day, dates.last_day))
     if dates == resolve_period("upcoming", today):
         return "coming up"
+    if dates == resolve_period("this_year", dates.first_day):
+        return f"in {dates.first_day.year}"
+    if dates == resolve_period("this_month", dates.first_day):
+        return f"in {dates.first_day:%B %Y}"
+    if dates.first_day.year != dates.last_day.year:
+        return f"from {format_full_date(dates.first_day)} to {format_full_date(dates.last_day)}"
     if first_day != last_day:
         return f"from {first_day} to {last_day}"
     name = {-1: "yesterday", 0: "today", 1: "tomorrow"}.get((dates.first_day - today).days)
