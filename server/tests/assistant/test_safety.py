@@ -233,3 +233,13 @@ def test_bad_field_is_named(admin, body, expected_field):
     response = admin.send("POST", "/assistant", {"message": "Hi"} | body)
 
     assert (response.status_code, list(response.json()["fields"])) == (422, [expected_field])
+
+
+@pytest.mark.parametrize("arguments", ["", "[]"])
+def test_history_with_malformed_arguments_is_refused(admin, arguments):
+    call = {"name": "find_client", "arguments": arguments, "result": ""}
+    body = {"message": "And her?", "history": [{"message": "Who?", "calls": [call], "reply": ""}]}
+
+    response = admin.send("POST", "/assistant", body)
+
+    assert list(response.json()["fields"]) == ["history.0.calls.0.arguments"]

@@ -3,7 +3,8 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints, field_validator
+from pydantic_core import from_json
 
 from eavelight.clients.schemas import ClientOut, ClientSummaryOut, PropertySummaryOut
 from eavelight.core.schemas import Schema, reject_nul
@@ -31,6 +32,14 @@ class ToolRequest(Schema):
 
 class CompletedCall(ToolRequest):
     result: BoundedText
+
+    @field_validator("arguments")
+    @classmethod
+    def check_json_object(cls, arguments: str) -> str:
+        # Model servers parse the calls in the history.
+        if not isinstance(from_json(arguments), dict):
+            raise ValueError("Must be a JSON object")
+        return arguments
 
 
 class Turn(Schema):
