@@ -124,6 +124,20 @@ def prepare_render(point_count: int, company: SignedInCompany) -> Send:
     return partial(run_in_background, company, "/designs/generate", body)
 
 
+def encode_client_list(row_count: int) -> bytes:
+    """50,000 rows take just under 20 MB."""
+    rows = (
+        f"Client {index},client{index}@example.com,{index} Sample St,{'Likes warm white. ' * 19}\n"
+        for index in range(row_count)
+    )
+    return f"Name,Email,Address,Notes\n{''.join(rows)}".encode()
+
+
+def prepare_import(create_content: Callable[[], bytes], company: SignedInCompany) -> Send:
+    files = {"file": ("clients.csv", create_content())}
+    return partial(run_in_background, company, "/imports/clients", files=files)
+
+
 def create_json_case(name: str, expected_status: int, content: str, **options) -> LimitCase:
     return LimitCase(name, expected_status, partial(prepare_json, content, **options))
 
@@ -134,6 +148,7 @@ def create_upload_case(name: str, expected_status: int, create_content, **option
 
 CLIENT_JSON = '{"name": "Sample"}'
 PHOTO_BYTES = 30 * BYTES_PER_MEGABYTE
+IMPORT_BYTES = 20 * BYTES_PER_MEGABYTE
 VIDEO_BYTES = 200 * BYTES_PER_MEGABYTE
 
 CASES = [
@@ -169,6 +184,17 @@ CASES = [
     ),
     create_upload_case(
         "Video, over 200 MB", 413, lambda: encode_video(data_byte_count=VIDEO_BYTES)
+    ),
+    LimitCase(
+        "Import, 50,000 rows in 19 MB",
+        "ready",
+        partial(prepare_import, lambda: encode_client_list(50_000)),
+    ),
+    LimitCase(
+        "Import, 50,001 rows", 422, partial(prepare_import, lambda: encode_client_list(50_001))
+    ),
+    LimitCase(
+        "Import, over 20 MB", 413, partial(prepare_import, lambda: b"x" * (IMPORT_BYTES + 1))
     ),
     LimitCase("Estimate, 500 items", 201, partial(prepare_estimate, 500)),
     LimitCase("Estimate, 501 items", 422, partial(prepare_estimate, 501)),

@@ -24,6 +24,14 @@ hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, 
 hypothesis_settings.load_profile("seeded")
 
 
+def pytest_addoption(parser):
+    group = parser.getgroup("test_fuzzed_routes.py")
+    group.addoption("--fuzz-example-count", type=int, default=2, help="Examples per route.")
+    group.addoption("--fuzz-variant-count", type=int, default=4, help="Variants per route.")
+    group.addoption("--fuzz-seed", type=int, default=1)
+    group.addoption("--fuzz-route", default="", help="Only the routes that match this pattern.")
+
+
 @pytest.fixture(scope="session")
 def settings(tmp_path_factory):
     dev_settings = load_dev_settings()
