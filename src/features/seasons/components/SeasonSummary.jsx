@@ -18,7 +18,9 @@ function formatShare(part, whole) {
 
 function RevenueBadge({ revenue, previousRevenue }) {
   if (revenue <= previousRevenue) {
-    return <Badge tone="neutral" label={`${formatShare(revenue, previousRevenue)} of last`} />;
+    return (
+      <Badge tone="neutral" label={`${formatShare(revenue, previousRevenue)} of last season`} />
+    );
   }
   const growth = formatShare(revenue - previousRevenue, previousRevenue);
   return <Badge tone="success" icon={TrendingUp} label={`Up ${growth}`} />;

@@ -40,6 +40,15 @@ function SeasonBoard({ board, navigation, onRefresh }) {
           </>
         )}
       </ScrollContent>
+      {isEmpty && !renewable?.homeCount && (
+        <StickyFooter>
+          <Button
+            variant="secondary"
+            label="Import clients"
+            onPress={() => navigation.navigate(ROUTES.ImportClients)}
+          />
+        </StickyFooter>
+      )}
       {renewable?.homeCount > 0 && (
         <StickyFooter>
           <Button
