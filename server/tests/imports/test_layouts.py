@@ -57,6 +57,11 @@ def test_accents_survive_the_encoding(encoding):
     assert draft.name == "José Muñoz"
 
 
+@pytest.mark.parametrize("text", ["\u221296.7", "gate→left✓", "Ann王伟Юля"])
+def test_utf8_symbols_are_not_read_as_another_encoding(text):
+    assert list_drafts(f"Name,Notes\nAnn,{text}")[0].notes == [text]
+
+
 @pytest.mark.parametrize(
     ("content", "expected_addresses"),
     [

@@ -28,7 +28,9 @@ def create_unreadable_error() -> TaskFailedError:
 
 
 def decode_text(content: bytes) -> str:
-    match = from_bytes(content, cp_isolation=ENCODINGS).best()
+    # The default threshold and ranking reject valid UTF-8 that has symbols or mixed scripts.
+    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=1)
+    match = min(matches, key=lambda candidate: candidate.encoding != "utf_8", default=None)
     if match is None:
         raise create_unreadable_error()
     return str(match)
