@@ -6,8 +6,10 @@ setting and returns only ids, whose rows are then loaded under row-level securit
 """
 
 import re
+from collections.abc import Sequence
+from typing import Any
 
-from sqlalchemy import ColumnElement, Integer, Text, Uuid, cast, func, select, true
+from sqlalchemy import ColumnElement, Integer, Select, Text, Uuid, cast, func, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from eavelight.clients.models import Client
@@ -23,18 +25,31 @@ def create_contains_pattern(text: str) -> str:
     return f"%{escaped_text}%"
 
 
+def select_client_ids(
+    words: Sequence[str],
+    limit: int,
+    phone_digits: str = "",
+    status: str | None = None,
+    after: Sequence[Any] = (None, None),
+) -> Select[Any]:
+    """Select the first ids, by SORT_KEY, of the clients that have all `words` or `phone_digits`."""
+    sort_name, client_id = after
+    client_ids = func.search_client_ids(
+        cast([create_contains_pattern(word) for word in words], ARRAY(Text)),
+        cast(create_contains_pattern(phone_digits) if phone_digits else None, Text),
+        cast(status, Text),
+        cast(sort_name, Text),
+        cast(client_id, Uuid),
+        cast(limit, Integer),
+    )
+    return select(client_ids.column_valued())
+
+
 def match_search_page(query: ClientQuery) -> ColumnElement[bool]:
     """Match the search results on the page of `query`, plus one that signals a next page."""
     words, phone_digits = parse_search(query.search)
     if not words:
         return true()
-    sort_name, client_id = decode_cursor(query.cursor, SORT_KEY) if query.cursor else (None, None)
-    client_ids = func.search_client_ids(
-        cast([create_contains_pattern(word) for word in words], ARRAY(Text)),
-        cast(create_contains_pattern(phone_digits) if phone_digits else None, Text),
-        cast(None if query.status == "all" else query.status, Text),
-        cast(sort_name, Text),
-        cast(client_id, Uuid),
-        cast(query.limit + 1, Integer),
-    )
-    return Client.id.in_(select(client_ids.column_valued()))
+    status = None if query.status == "all" else query.status
+    after = decode_cursor(query.cursor, SORT_KEY) if query.cursor else (None, None)
+    return Client.id.in_(select_client_ids(words, query.limit + 1, phone_digits, status, after))

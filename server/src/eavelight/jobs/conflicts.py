@@ -43,6 +43,9 @@ class Visit:
     def fits_before(self, other: "Visit") -> bool:
         return self.start + self.duration + other.duration <= other.end
 
+    def is_within_a_day(self, other: "Visit") -> bool:
+        return other.start - self.end < LONGEST_DAY and self.start - other.end < LONGEST_DAY
+
 
 def get_visits(jobs: Sequence[Job]) -> list[Visit]:
     return [Visit(job, job.start, job.end) for job in jobs if job.start and job.end]
@@ -53,16 +56,20 @@ def describe_job(job: Job) -> str:
 
 
 def load_related_visits(session: Session, visits: Sequence[Visit]) -> list[Visit]:
-    """Return the other visits within a day of `visits`, or for the same clients."""
+    """Return the other visits of the same clients, and of the same workers within a day."""
     range_start = min(visit.start for visit in visits) - LONGEST_DAY
     range_end = max(visit.end for visit in visits) + LONGEST_DAY
+    has_same_workers = or_(
+        Job.crew_id.in_({visit.job.crew_id for visit in visits if visit.job.crew_id}),
+        Job.crew_ids.overlap(list({id_ for visit in visits for id_ in visit.job.crew_ids or ()})),
+    )
     statement = (
         select(Job)
         .where(
             Job.id.not_in([visit.job.id for visit in visits if visit.job.id]),
             Job.status != JobStatus.CANCELLED,
             or_(
-                (Job.start < range_end) & (Job.end > range_start),
+                (Job.start < range_end) & (Job.end > range_start) & has_same_workers,
                 Job.client_id.in_([visit.job.client_id for visit in visits]),
             ),
         )

@@ -62,7 +62,12 @@ def preview_moves(session: Session, drafts: Sequence[Visit]) -> MovesOut:
     moves = []
     for draft in sorted(drafts, key=lambda visit: visit.start):
         job = draft.job
-        others = [visit for visit in visits if visit is not draft]
+        others = [
+            visit
+            for visit in visits
+            if visit is not draft
+            and (visit.is_within_a_day(draft) or visit.job.client_id == job.client_id)
+        ]
         warnings = compare_visits(session, draft, others, job.crew)
         crew_day = (job.crew_id, get_local_date(draft.start, company.time_zone))
         if crew_day in described_days:
