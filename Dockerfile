@@ -24,13 +24,16 @@ RUN useradd --uid 10001 --user-group --create-home eavelight \
     && install -d -o eavelight -g eavelight /var/lib/eavelight/media
 COPY --from=server /opt/eavelight /opt/eavelight
 COPY --from=portal /source/build/portal /opt/portal
+# By default glibc gives each thread an arena, which keeps the memory of that thread's largest request.
 ENV PATH=/opt/eavelight/bin:$PATH \
+    MALLOC_ARENA_MAX=1 \
     MEDIA_DIRECTORY=/var/lib/eavelight/media \
     PORTAL_DIRECTORY=/opt/portal
 USER 10001:10001
 WORKDIR /home/eavelight
 EXPOSE 8000
 # Idle connections outlast the proxy's 60 seconds, so it never reuses one that is being closed.
-# A socket's only incoming message is its token.
+# A socket's only incoming message is its token. Events are too short to repay a compressor's memory.
 CMD ["uvicorn", "eavelight.main:app", "--host", "0.0.0.0", "--no-server-header", \
-     "--timeout-keep-alive", "75", "--timeout-graceful-shutdown", "20", "--ws-max-size", "4096"]
+     "--timeout-keep-alive", "75", "--timeout-graceful-shutdown", "20", "--ws-max-size", "4096", \
+     "--ws-per-message-deflate", "false"]

@@ -1,8 +1,8 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import CheckConstraint, Index, case
+from sqlalchemy.orm import Mapped, foreign, mapped_column, relationship
 
 from eavelight.core.events import Event
 from eavelight.core.models import (
@@ -78,9 +78,15 @@ class Property(Versioned, CompanyRecord):
     first_photo: Mapped[Media | None] = relationship(
         primaryjoin="foreign(Property.cover_photo_id) == Media.id", viewonly=True, lazy="joined"
     )
+    # Under row-level security, PostgreSQL can look up a CASE in an index, but not a COALESCE.
     cover_photo: Mapped[Media | None] = relationship(
-        primaryjoin="func.coalesce(foreign(Property.mockup_id), foreign(Property.cover_photo_id))"
-        " == Media.id",
+        primaryjoin=lambda: (
+            Media.id
+            == case(
+                (foreign(Property.mockup_id).is_(None), foreign(Property.cover_photo_id)),
+                else_=foreign(Property.mockup_id),
+            )
+        ),
         viewonly=True,
         lazy="joined",
     )
