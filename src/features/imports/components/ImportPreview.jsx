@@ -53,15 +53,13 @@ export function ImportPreview({ clientImport, onOpenColumns }) {
   const header = (
     <View style={styles.header}>
       <ColumnsRow columns={columns} onPress={onOpenColumns} />
-      <View style={styles.chips}>
-        <ChipGroup
-          scrollable
-          label="Rows"
-          options={options}
-          value={outcome}
-          onChange={setSelectedOutcome}
-        />
-      </View>
+      <ChipGroup
+        scrollable
+        label="Rows"
+        options={options}
+        value={outcome}
+        onChange={setSelectedOutcome}
+      />
     </View>
   );
 
@@ -75,6 +73,4 @@ export function ImportPreview({ clientImport, onOpenColumns }) {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   header: { gap: spacing.md },
-  // The chips scroll to the edges of the screen.
-  chips: { marginHorizontal: -spacing.lg },
 }));
