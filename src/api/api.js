@@ -36,7 +36,7 @@ const enhancers = Object.keys(generatedApi.endpoints).map((endpointName) => [
   (definition) => enhanceDefinition(endpointName, definition),
 ]);
 
-function buildUploadRequest({ formDataPart, onUploadProgress }) {
+export function buildUploadRequest({ formDataPart, onUploadProgress }) {
   const body = new FormData();
   body.append('file', formDataPart);
   return { url: '/media', method: 'POST', body, file: formDataPart, onUploadProgress };

@@ -5,7 +5,7 @@ import { getColumnTitle } from './importText';
 import { ImportClientsScreen } from './screens/ImportClientsScreen';
 import { ImportReviewScreen } from './screens/ImportReviewScreen';
 
-const FILE = { name: 'clients.csv', size: 296, formDataPart: 'Name\nAnn Lee' };
+const FILE = { name: 'clients.csv', size: 296, formDataPart: { uri: 'file:///clients.csv' } };
 const COUNTS = { new: 2, properties: 2, duplicate: 0, problem: 1, skipped: 0 };
 const PREVIEW = {
   id: 'import-1',

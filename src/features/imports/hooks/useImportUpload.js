@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useAdapters } from '../../../adapters/AdaptersContext';
-import { useCreateImportMutation } from '../../../api/api';
+import { useUploadClientListMutation } from '../importApi';
 
 const MAX_FILE_MEGABYTES = 20;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -8,7 +8,7 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 /** `onUploaded` receives the new import, whose preview is still pending. */
 export function useImportUpload(onUploaded) {
   const { documents } = useAdapters();
-  const [createImport, { isLoading: isUploading }] = useCreateImportMutation();
+  const [uploadClientList, { isLoading: isUploading }] = useUploadClientListMutation();
   const [file, setFile] = useState(null);
   const [error, setError] = useState(null);
 
@@ -20,9 +20,7 @@ export function useImportUpload(onUploaded) {
       return;
     }
     setError(null);
-    const body = new FormData();
-    body.append('file', formDataPart);
-    const result = await createImport({ body });
+    const result = await uploadClientList({ formDataPart });
     if (result.error) setError(result.error);
     else onUploaded(result.data);
   }

@@ -4,7 +4,7 @@ import { createMessage, THREAD_CLIENT } from '../../../../dev/testing/messageRec
 import { flushUpdates, renderScreen } from '../../../../dev/testing/renderApp';
 import { ThreadScreen } from './ThreadScreen';
 
-const PICKED_PHOTO = { uri: 'file:///roof.jpg', formDataPart: 'roof.jpg' };
+const PICKED_PHOTO = { uri: 'file:///roof.jpg', formDataPart: { uri: 'file:///roof.jpg' } };
 const SENT_MESSAGE = createMessage({ id: 'sent', isFromClient: false, body: 'Yes' });
 
 function createPage(...items) {

@@ -67,7 +67,7 @@ it('explains a map link that holds no coordinates', async () => {
 });
 
 it("fills the coordinates from an uploaded photo's GPS tag once confirmed", async () => {
-  const photos = { pickPhoto: async () => ({ formDataPart: 'photo' }) };
+  const photos = { pickPhoto: async () => ({ formDataPart: { uri: 'file:///house.jpg' } }) };
   await renderForm({ adapters: { photos } });
 
   await pressButton('Add photo');
