@@ -1,10 +1,11 @@
 from uuid import UUID
 
 import pytest
+from sqlalchemy import text
 
 from eavelight.clients.models import Property
 from eavelight.clients.service import CLIENT_PROJECTION
-from eavelight.core.projection import Projection
+from eavelight.core.projection import Projection, compile_sql
 from eavelight.invoices.queries import INVOICE_PROJECTION
 from eavelight.jobs.service import JOB_PROJECTION
 from eavelight.opportunities.service import OPPORTUNITY_DETAIL_PROJECTION
@@ -58,3 +59,11 @@ def test_media_response_omits_the_signing_secret(admin):
     photo = admin.get(f"/properties/{property_['id']}")["coverPhoto"]
 
     assert set(photo) == {"key", "kind", "width", "height", "url", "thumbnailUrl"}
+
+
+def test_cover_photo_is_looked_up_through_an_index(owner):
+    with owner.runtime.begin(owner.id) as session:
+        session.execute(text("SET LOCAL enable_seqscan = off"))
+        plan = session.scalars(text(f"EXPLAIN {compile_sql(CLIENT_PROJECTION.statement)}")).all()
+
+    assert any("Index Cond" in line and "mockup_id" in line for line in plan)

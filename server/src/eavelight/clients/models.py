@@ -62,15 +62,16 @@ class Property(Versioned, CompanyRecord):
         create_reference("cover_photo_id", "media"),
         create_reference("mockup_id", "media"),
         CheckConstraint("(lat IS NULL) = (lng IS NULL)", name="coordinates"),
+        Index(None, "company_id", "created_at", "id"),
     )
 
     client_id: Mapped[UUID] = mapped_column(index=True)
     address: Mapped[str]
     lat: Mapped[float | None]
     lng: Mapped[float | None]
-    cover_photo_id: Mapped[UUID | None]
+    cover_photo_id: Mapped[UUID | None] = mapped_column(index=True)
     # Set by the property's designs.
-    mockup_id: Mapped[UUID | None]
+    mockup_id: Mapped[UUID | None] = mapped_column(index=True)
     # The imported price, before tax, of the last season before the company used Eavelight.
     last_season_price: Mapped[CentsColumn | None]
 

@@ -8,16 +8,29 @@ setting and returns only ids, whose rows are then loaded under row-level securit
 import re
 from collections.abc import Sequence
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, Select, Text, Uuid, cast, func, select, true
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Select,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    cast,
+    func,
+    select,
+    true,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from eavelight.clients.models import Client
 from eavelight.clients.schemas import ClientQuery
 from eavelight.core.pagination import decode_cursor
-from eavelight.core.search import parse_search
+from eavelight.core.search import match_search, parse_search
 
 SORT_KEY = (Client.sort_name, Client.id)
+TRIGRAM_LENGTH = 3
 
 
 def create_contains_pattern(text: str) -> str:
@@ -27,7 +40,7 @@ def create_contains_pattern(text: str) -> str:
 
 def select_client_ids(
     words: Sequence[str],
-    limit: int,
+    limit: int | None,
     phone_digits: str = "",
     status: str | None = None,
     after: Sequence[Any] = (None, None),
@@ -53,3 +66,12 @@ def match_search_page(query: ClientQuery) -> ColumnElement[bool]:
     status = None if query.status == "all" else query.status
     after = decode_cursor(query.cursor, SORT_KEY) if query.cursor else (None, None)
     return Client.id.in_(select_client_ids(words, query.limit + 1, phone_digits, status, after))
+
+
+def match_client_search(client_id: SQLColumnExpression[UUID], search: str) -> ColumnElement[bool]:
+    """Match the rows of another table whose `client_id` is that of a client found by `search`."""
+    words, phone_digits = parse_search(search)
+    if any(len(word) >= TRIGRAM_LENGTH for word in words):
+        return client_id.in_(select_client_ids(words, None, phone_digits))
+    # Shorter words match so many clients that a scan in the list's order fills its page sooner.
+    return client_id.in_(select(Client.id).where(match_search(Client.search_text, search)))

@@ -15,6 +15,7 @@ from eavelight.clients.schemas import (
     ClientUpdate,
 )
 from eavelight.clients.search import SORT_KEY, match_search_page
+from eavelight.core.database import match_company
 from eavelight.core.errors import ConflictError
 from eavelight.core.pagination import Page
 from eavelight.core.projection import Projection
@@ -50,7 +51,7 @@ def count_clients(session: Session) -> ClientCountsOut:
     statement = select(
         func.count().filter(Client.status == ClientStatus.ACTIVE).label("active"),
         func.count().filter(Client.status == ClientStatus.INACTIVE).label("inactive"),
-    )
+    ).where(match_company(session, Client))
     return ClientCountsOut.model_validate(session.execute(statement).one())
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic_core import from_json
 from sqlalchemy import (
+    ColumnElement,
     Connection,
     Engine,
     Select,
@@ -53,8 +54,9 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
         json_deserializer=from_json,
         connect_args={
             "connect_timeout": 5,
-            # Compiling a report's query takes longer than running it.
-            "options": "-c timezone=UTC -c jit=off",
+            # Compiling a report's query takes longer than running it. The default page cost
+            # is a spinning disk's, and makes the planner scan tables where an index is faster.
+            "options": "-c timezone=UTC -c jit=off -c random_page_cost=1.1",
             # The company scope is a setting, not a parameter, so a prepared statement would reuse
             # a small company's plan for a large company.
             "prepare_threshold": None,
@@ -71,6 +73,11 @@ def create_session(engine: Engine, company_id: UUID | None) -> Session:
 def get_company_id(session: Session) -> UUID:
     company_id: UUID = session.info["company_id"]
     return company_id
+
+
+def match_company(session: Session, model: type[CompanyRecord]) -> ColumnElement[bool]:
+    """Repeat the row policy, so that a scan evaluates it once and not for each row."""
+    return model.company_id == get_company_id(session)
 
 
 class OpeningQuery(Generic[RecordT]):

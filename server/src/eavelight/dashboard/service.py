@@ -3,7 +3,7 @@
 from datetime import date
 from typing import Any
 
-from sqlalchemy import ColumnElement, ScalarSelect, exists, func, or_, select
+from sqlalchemy import ColumnElement, ScalarSelect, func, select
 from sqlalchemy.orm import Session
 
 from eavelight.accounts.models import User
@@ -52,10 +52,12 @@ def calculate_figures(session: Session, today: date, time_zone: str) -> dict[str
 
 
 def get_setup(session: Session, company: Company) -> SetupOut | None:
-    has_sent_document = or_(
-        exists().where(Estimate.sent_at.is_not(None)), exists().where(Invoice.sent_at.is_not(None))
-    )
-    if session.scalar(select(has_sent_document)):
+    # max() reads the company's index. EXISTS would scan the table up to the company's first row.
+    sent_numbers = [
+        select(func.max(model.number)).where(model.sent_at.is_not(None)).scalar_subquery()
+        for model in (Estimate, Invoice)
+    ]
+    if session.scalar(select(func.coalesce(*sent_numbers))) is not None:
         return None
     statement = select(
         select_count(User.client_id.is_(None)),

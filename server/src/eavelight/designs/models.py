@@ -2,6 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -91,6 +92,7 @@ class Design(Versioned, CompanyRecord):
         create_reference("property_id", "properties", "CASCADE"),
         create_reference("render_id", "renders"),
         create_reference("video_id", "media"),
+        Index(None, "company_id", "saved_at", "id"),
     )
 
     property_id: Mapped[UUID] = mapped_column(index=True)

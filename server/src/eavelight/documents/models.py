@@ -20,7 +20,7 @@ class Document(Versioned, CompanyRecord):
     season: Mapped[SeasonColumn]
     client_id: Mapped[UUID] = mapped_column(index=True)
     property_id: Mapped[UUID | None] = mapped_column(index=True)
-    project_id: Mapped[UUID | None]
+    project_id: Mapped[UUID | None] = mapped_column(index=True)
     # PricedLineItem objects. They are always read and written as a whole.
     items: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     tax_rate: Mapped[Decimal]

@@ -9,11 +9,11 @@ from sqlalchemy.orm import Session
 
 from eavelight.clients.models import Client
 from eavelight.clients.property_service import check_property_owner
+from eavelight.clients.search import match_client_search
 from eavelight.companies.service import get_company
 from eavelight.core.errors import InvalidFieldError
 from eavelight.core.money import MAX_CENTS, format_currency, format_percent
 from eavelight.core.records import apply_changes, get_record
-from eavelight.core.search import match_search
 from eavelight.documents.models import Document
 from eavelight.documents.schemas import DocumentCreate, DocumentQuery, DocumentUpdate, LineItem
 from eavelight.documents.totals import calculate_line_total, calculate_totals
@@ -26,7 +26,7 @@ NUMBER_PATTERN = re.compile(r"#?(\d{1,9})")
 
 
 def match_document_search(model: type[Document], search: str) -> ColumnElement[bool]:
-    matches_client = model.client.has(match_search(Client.search_text, search))
+    matches_client = match_client_search(model.client_id, search)
     if number := NUMBER_PATTERN.fullmatch(search):
         has_number = model.number == int(number[1])
         return has_number if search.startswith("#") else or_(has_number, matches_client)

@@ -97,9 +97,9 @@ class Estimate(Document):
     reminded_at: Mapped[datetime | None]
     # The company's terms when the estimate was last sent.
     terms: Mapped[str] = mapped_column(default="")
-    supersedes_estimate_id: Mapped[UUID | None]
+    supersedes_estimate_id: Mapped[UUID | None] = mapped_column(index=True)
     # Set when the change that supersedes this estimate is approved.
-    superseded_by_estimate_id: Mapped[UUID | None]
+    superseded_by_estimate_id: Mapped[UUID | None] = mapped_column(index=True)
     viewed_at: Mapped[datetime | None]
     declined_at: Mapped[datetime | None]
     decline_reason: Mapped[str] = mapped_column(default="")

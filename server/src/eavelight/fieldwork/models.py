@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKeyConstraint, Index, Text
+from sqlalchemy import CheckConstraint, ForeignKeyConstraint, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
@@ -76,6 +76,13 @@ class TimeEntry(Versioned, FieldRecord):
         CheckConstraint("clock_in <= clock_out", name="order"),
         Index(None, "company_id", "clock_in"),
         Index(None, "user_id", "clock_in"),
+        Index(
+            "ix_time_entries_reviewable",
+            "company_id",
+            "clock_in",
+            "id",
+            postgresql_where=text("needs_review OR clock_out IS NULL"),
+        ),
     )
 
     clock_in: Mapped[datetime]

@@ -86,6 +86,13 @@ class Invoice(Document, InvoiceAmounts):
         Index(None, "estimate_id", unique=True, postgresql_where=text("status <> 'void'")),
         Index(None, "company_id", "season"),
         Index(None, "company_id", "status", "number"),
+        Index(
+            "ix_invoices_unpaid",
+            "company_id",
+            "number",
+            postgresql_where=text("status IN ('sent', 'partial')"),
+        ),
+        Index("ix_invoices_all_by_estimate_id", "estimate_id"),
         Index(None, "company_id", "sent_at", "id"),
         Index(
             "ix_invoices_overpaid",

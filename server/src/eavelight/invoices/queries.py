@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 
 from eavelight.companies.service import get_company
 from eavelight.core.clock import get_today
+from eavelight.core.database import match_company
 from eavelight.core.pagination import Page
 from eavelight.core.projection import Projection
 from eavelight.documents.service import filter_documents
@@ -58,7 +59,7 @@ def count_invoices(session: Session, client_id: UUID | None = None) -> InvoiceCo
         func.count().label("all"),
         outstanding_balance.label("outstanding_balance"),
         *(func.count().filter(match_status(status, today)).label(status) for status in statuses),
-    )
+    ).where(match_company(session, Invoice))
     if client_id:
         statement = statement.where(Invoice.client_id == client_id)
     return InvoiceCountsOut.model_validate(session.execute(statement).one())

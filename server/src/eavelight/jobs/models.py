@@ -1,8 +1,8 @@
-from datetime import UTC, date, datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, Uuid, func
+from sqlalchemy import CheckConstraint, Computed, Index, Uuid, func, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
@@ -19,7 +19,6 @@ from eavelight.core.season import SeasonColumn
 from eavelight.crews.models import Crew
 from eavelight.projects.models import Project
 
-UNSCHEDULED_SORT_TIME = datetime(9999, 1, 1, tzinfo=UTC)
 LAST_POSITION = 2**31 - 1
 
 
@@ -58,23 +57,35 @@ class Job(Versioned, CompanyRecord):
         create_enum_check("status", JobStatus),
         CheckConstraint('(start IS NULL) = ("end" IS NULL) AND start < "end"', name="window"),
         Index(None, "company_id", "start"),
+        Index(None, "company_id", "end"),
+        Index(None, "company_id", "sort_time", "created_at", "id"),
+        Index(None, "crew_id", "start"),
+        Index("ix_jobs_in_progress", "company_id", postgresql_where=text("status = 'in_progress'")),
+        Index(
+            "ix_jobs_unscheduled",
+            "company_id",
+            "sort_deadline",
+            "created_at",
+            "id",
+            postgresql_where=text("start IS NULL AND status = 'scheduled'"),
+        ),
         Index(None, "company_id", "season"),
     )
 
     client_id: Mapped[UUID] = mapped_column(index=True)
     property_id: Mapped[UUID | None] = mapped_column(index=True)
-    project_id: Mapped[UUID | None]
+    project_id: Mapped[UUID | None] = mapped_column(index=True)
     opportunity_id: Mapped[UUID | None] = mapped_column(index=True)
     type: Mapped[JobType]
     # The approved estimate's season. A job without an opportunity takes that of its date.
     season: Mapped[SeasonColumn]
     status: Mapped[JobStatus] = mapped_column(default=JobStatus.SCHEDULED)
-    start: Mapped[datetime | None] = mapped_column()
+    start: Mapped[datetime | None]
     end: Mapped[datetime | None]
     duration_minutes: Mapped[int] = mapped_column(default=120)
     # Feet of lights on the approved estimate.
     footage: Mapped[int | None]
-    crew_id: Mapped[UUID | None] = mapped_column(index=True)
+    crew_id: Mapped[UUID | None]
     # The user ids of the crew's members.
     crew_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     # Users who were taken off the job. Work that their devices had queued is still accepted.
@@ -85,14 +96,19 @@ class Job(Versioned, CompanyRecord):
     route_position: Mapped[int | None] = mapped_column()
     # The range of days that the client asked for.
     earliest_date: Mapped[date | None]
-    latest_date: Mapped[date | None] = mapped_column()
+    latest_date: Mapped[date | None]
     notes: Mapped[str] = mapped_column(default="")
     # The window and the reminder day that the client was last emailed; they prevent repeats.
     emailed_start: Mapped[datetime | None]
     emailed_end: Mapped[datetime | None]
     reminded_date: Mapped[date | None]
-    sort_time: Mapped[datetime] = column_property(func.coalesce(start, UNSCHEDULED_SORT_TIME))
-    sort_deadline: Mapped[date] = column_property(func.coalesce(latest_date, date.max))
+    # Stored, since row-level security keeps a comparison with COALESCE from using an index.
+    sort_time: Mapped[datetime] = mapped_column(
+        Computed("coalesce(start, '9999-01-01 00:00+00')", persisted=True)
+    )
+    sort_deadline: Mapped[date] = mapped_column(
+        Computed("coalesce(latest_date, '9999-12-31')", persisted=True)
+    )
     sort_position: Mapped[int] = column_property(func.coalesce(route_position, LAST_POSITION))
 
     client: Mapped[Client] = relationship(viewonly=True)

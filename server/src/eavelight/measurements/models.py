@@ -1,6 +1,7 @@
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -14,10 +15,11 @@ class Measurement(Versioned, CompanyRecord):
     __table_args__ = (
         create_reference("property_id", "properties", "CASCADE"),
         create_reference("photo_id", "media"),
+        Index(None, "company_id", "created_at", "id"),
     )
 
     property_id: Mapped[UUID] = mapped_column(index=True)
-    photo_id: Mapped[UUID]
+    photo_id: Mapped[UUID] = mapped_column(index=True)
     references: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     lines: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     scale_feet_per_px: Mapped[float]

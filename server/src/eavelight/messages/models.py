@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from eavelight.accounts.models import User
@@ -105,6 +105,13 @@ class Thread(CompanyRecord):
         create_reference("client_id", "clients", "CASCADE"),
         create_reference("last_message_id", "messages", "CASCADE"),
         Index(None, "company_id", "last_message_at", "id"),
+        Index(
+            "ix_threads_unread",
+            "company_id",
+            "last_message_at",
+            "id",
+            postgresql_where=text("office_unread_count > 0"),
+        ),
     )
 
     client_id: Mapped[UUID] = mapped_column(unique=True)

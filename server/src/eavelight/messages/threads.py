@@ -8,16 +8,17 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, contains_eager, joinedload
 
 from eavelight.accounts.models import User
-from eavelight.clients.models import Client
+from eavelight.clients.search import match_client_search
 from eavelight.core.clock import get_now
 from eavelight.core.pagination import Page, paginate
 from eavelight.core.records import add_record
-from eavelight.core.search import normalize_text
 from eavelight.messages.models import Attachment, Message, Thread
 from eavelight.messages.previews import create_preview
 from eavelight.messages.schemas import ThreadOut, ThreadQuery
 from eavelight.notifications.models import Notification, NotificationKind
 from eavelight.notifications.service import mark_read
+
+IS_UNREAD = Thread.office_unread_count > 0
 
 
 def describe_thread(thread: Thread) -> ThreadOut:
@@ -40,16 +41,16 @@ def list_threads(session: Session, query: ThreadQuery) -> Page[ThreadOut]:
         .options(contains_eager(Thread.client), joinedload(Thread.last_message))
     )
     if query.unread:
-        statement = statement.where(Thread.office_unread_count > 0)
-    for word in normalize_text(query.search).split():
-        statement = statement.where(Client.search_text.contains(word, autoescape=True))
+        statement = statement.where(IS_UNREAD)
+    if query.search:
+        statement = statement.where(match_client_search(Thread.client_id, query.search))
     page = paginate(session, statement, query, [Thread.last_message_at, Thread.id], descending=True)
     items = [describe_thread(thread) for thread in page.items]
     return Page[ThreadOut](items=items, next_cursor=page.next_cursor)
 
 
 def count_office_unread(session: Session) -> int:
-    return session.scalar(select(func.sum(Thread.office_unread_count))) or 0
+    return session.scalar(select(func.sum(Thread.office_unread_count)).where(IS_UNREAD)) or 0
 
 
 def count_client_unread(session: Session, client_id: UUID) -> int:

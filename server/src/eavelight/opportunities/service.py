@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from eavelight.companies.service import get_company
 from eavelight.core.clock import get_now, get_today
-from eavelight.core.database import get_company_id
+from eavelight.core.database import match_company
 from eavelight.core.pagination import Page
 from eavelight.core.projection import Projection
 from eavelight.core.records import add_record, lock_record
@@ -45,8 +45,7 @@ def calculate_stage_totals(session: Session) -> dict[Stage, StageTotalOut]:
     totals = dict.fromkeys(Stage, StageTotalOut(count=0, value=0))
     statement = (
         select(Opportunity.stage, func.count(), func.sum(Opportunity.value))
-        # With a literal company_id, PostgreSQL evaluates the row policy once instead of per row.
-        .where(Opportunity.company_id == get_company_id(session))
+        .where(match_company(session, Opportunity))
         .group_by(Opportunity.stage)
     )
     for stage, count, value in session.execute(statement):
