@@ -101,7 +101,7 @@ export const ROUTES = Object.freeze({
 
   // Reports. A reportName is a key of REPORTS.
   Reports: 'Reports',
-  Report: 'Report', // { reportName }
+  Report: 'Report', // { reportName, range? }
   ReportRecords: 'ReportRecords', // { reportName, title, range, filters }
 
   // Export

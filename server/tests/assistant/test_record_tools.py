@@ -151,6 +151,18 @@ def test_report_states_its_figures(company, report, expected_text):
     assert expected_text in call_tool(admin, "get_report", report=report)["text"]
 
 
+@pytest.mark.parametrize(
+    ("report", "expected_range"),
+    [("revenue", ("2026-11-01", "2026-11-15")), ("aging", (None, None))],
+)
+def test_report_link_has_the_range_of_the_answer(admin, report, expected_range):
+    dates = {"from_date": "2026-11-01", "to_date": "2026-11-15"}
+
+    link = call_tool(admin, "get_report", report=report, **dates)["sections"][0]["link"]
+
+    assert (link["fromDate"], link["toDate"]) == expected_range
+
+
 def test_draft_prices_the_latest_measurement_from_the_price_book(admin, dana):
     admin.patch("/company", {"defaultTaxRate": 7})
     site = create_property(admin, clientId=dana["id"])

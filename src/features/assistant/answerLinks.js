@@ -29,7 +29,10 @@ const DESTINATIONS = {
   report: {
     label: 'Open the report',
     route: ROUTES.Report,
-    getParams: ({ report }) => ({ reportName: report }),
+    getParams: ({ report, fromDate, toDate }) => ({
+      reportName: report,
+      range: fromDate ? { fromDate, toDate } : undefined,
+    }),
   },
 };
 

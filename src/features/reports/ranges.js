@@ -44,6 +44,15 @@ export function getPresetRange(preset, today) {
   };
 }
 
+/** Returns the preset that spans exactly `range`, or else `CUSTOM_PRESET`. */
+export function findPreset(range, today) {
+  const matchingPreset = Object.keys(PRESETS).find((preset) => {
+    const { fromDate, toDate } = getPresetRange(preset, today);
+    return fromDate === range.fromDate && toDate === range.toDate;
+  });
+  return matchingPreset ?? CUSTOM_PRESET;
+}
+
 /** Returns `range` with a new first day. A last day before it moves along. */
 export function setFromDate(range, fromDate) {
   return { fromDate, toDate: range.toDate < fromDate ? fromDate : range.toDate };

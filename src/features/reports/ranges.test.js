@@ -1,4 +1,11 @@
-import { formatRange, getExportFile, getPresetRange, setFromDate, setToDate } from './ranges';
+import {
+  findPreset,
+  formatRange,
+  getExportFile,
+  getPresetRange,
+  setFromDate,
+  setToDate,
+} from './ranges';
 
 const NOVEMBER = { fromDate: '2026-11-01', toDate: '2026-11-30' };
 
@@ -12,6 +19,13 @@ it.each([
   ['lastTwelveMonths', '2027-01-10', '2026-02-01', '2027-01-31'],
 ])('resolves %s on %s', (preset, today, fromDate, toDate) => {
   expect(getPresetRange(preset, today)).toEqual({ fromDate, toDate });
+});
+
+it.each([
+  ['2026-12-10', 'lastMonth'],
+  ['2027-03-10', 'custom'],
+])('finds the preset of November on %s', (today, expectedPreset) => {
+  expect(findPreset(NOVEMBER, today)).toBe(expectedPreset);
 });
 
 it('moves the last day along with a later first day', () => {

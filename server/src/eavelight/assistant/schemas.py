@@ -89,6 +89,8 @@ class LinkOut(Schema):
     target: LinkTarget
     day: date | None = None
     report: ReportName | None = None
+    from_date: date | None = Field(default=None, description="With `toDate`, a report's range.")
+    to_date: date | None = None
 
 
 class DraftEstimateOut(DocumentPricingOut):

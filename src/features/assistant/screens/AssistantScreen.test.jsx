@@ -83,3 +83,16 @@ it('opens the list that an answer links to', async () => {
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Invoices', params: { status: 'overdue' } });
 });
+
+it('opens a report on the dates of the answer', async () => {
+  const range = { fromDate: '2026-11-01', toDate: '2026-11-30' };
+  const link = { target: 'report', report: 'revenue', ...range };
+  const { getCurrentRoute } = await renderAssistant({
+    answer: (message) => createAnswer(message, { link }),
+  });
+  await askQuestion('What did we collect in November?');
+
+  await userEvent.press(await screen.findByText('Open the report'));
+
+  expect(getCurrentRoute().params).toEqual({ reportName: 'revenue', range });
+});

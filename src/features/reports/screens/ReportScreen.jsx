@@ -16,14 +16,18 @@ import { getToday } from '../../../lib/dates';
 import { ROUTES } from '../../../navigation/routeNames';
 import { RangePicker } from '../components/RangePicker';
 import { REPORTS } from '../definitions';
-import { ALL_TIME_PRESET, getExportFile, getPresetRange } from '../ranges';
+import { ALL_TIME_PRESET, findPreset, getExportFile, getPresetRange } from '../ranges';
 
 export function ReportScreen({ navigation, route }) {
-  const { reportName } = route.params;
+  const { reportName, range: initialRange } = route.params;
   const { title, icon, basis, defaultPreset, endpoint, hasRecords, empty, Figures } =
     REPORTS[reportName];
   const today = getToday(useTimeZone());
-  const [selection, setSelection] = useState(() => selectPreset(defaultPreset));
+  const [selection, setSelection] = useState(() =>
+    initialRange
+      ? { preset: findPreset(initialRange, today), range: initialRange }
+      : selectPreset(defaultPreset),
+  );
   const query = endpoint.useQuery(selection.range);
   const exportCsv = useCsvExport();
 

@@ -62,6 +62,16 @@ it.each([
   });
 });
 
+it('starts with the range in its params', async () => {
+  const { server } = await renderScreen(ReportScreen, {
+    params: { reportName: 'revenue', range: NOVEMBER },
+    routes: ROUTES,
+  });
+  await flushUpdates();
+
+  expect(server.getRequests('GET /reports/revenue')).toMatchObject([{ query: NOVEMBER }]);
+});
+
 it('offers all time for dates without records', async () => {
   await renderReport('win-rate', {
     'GET /reports/win-rate': ({ query }) =>

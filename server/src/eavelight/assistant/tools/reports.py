@@ -142,4 +142,6 @@ def get_report(context: ToolContext, arguments: ReportArguments) -> ToolResult:
     when = describe_range(days, context.today)
     section = SUMMARIZERS[arguments.report](context.session, date_range, when)
     section.link = LinkOut(target=LinkTarget.REPORT, report=arguments.report)
+    if arguments.report != ReportName.AGING:
+        section.link.from_date, section.link.to_date = days.first_day, days.last_day
     return ToolResult(section)
