@@ -1,8 +1,9 @@
 """Decodes an uploaded photo and encodes the files that are stored for it."""
 
 import io
-from concurrent.futures import ThreadPoolExecutor
+from contextlib import nullcontext
 from dataclasses import dataclass
+from threading import Lock
 from typing import IO
 
 from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
@@ -23,10 +24,12 @@ JPEG_QUALITY = 88
 TOO_MANY_PIXELS_MESSAGE = "This photo is over 110 megapixels. Choose a smaller one."
 
 Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
+# The setting PILLOW_BLOCK_SIZE. glibc always returns a freed block of over 32 MB to the system,
+# but can keep the default 16 MB blocks for good.
+Image.core.set_block_size(64 * 1024 * 1024)  # type: ignore[attr-defined]
 
-# Decoding takes up to 1 GB, so a process decodes one large photo at a time. A lock would not bound
-# the memory, since malloc keeps each thread's freed memory for that thread.
-large_photo_executor = ThreadPoolExecutor(max_workers=1)
+# Decoding takes up to 1 GB, so a process decodes one large photo at a time.
+large_photo_lock = Lock()
 
 
 @dataclass(frozen=True)
@@ -90,12 +93,6 @@ def add_thumbnail(jpeg: bytes) -> EncodedImage:
     return EncodedImage(Image.MIME["JPEG"], width, height, jpeg, thumbnail.getvalue())
 
 
-def reduce_photo(image: Image.Image) -> tuple[Image.Image, GpsPosition | None]:
-    position = read_gps_position(image)
-    image.thumbnail((FULL_SIZE_PX, FULL_SIZE_PX), reducing_gap=1.0)
-    return ImageOps.exif_transpose(image), position
-
-
 def decode_photo(file: IO[bytes]) -> tuple[Image.Image, GpsPosition | None]:
     """Return the photo upright and within FULL_SIZE_PX, and the position in its GPS tag."""
     try:
@@ -106,9 +103,10 @@ def decode_photo(file: IO[bytes]) -> tuple[Image.Image, GpsPosition | None]:
         if image.format == "WEBP" and pixel_count > MAX_WEBP_PIXEL_COUNT:
             message = "This WebP picture is over 50 megapixels. Choose a smaller one, or a JPEG."
             raise InvalidFieldError("file", message)
-        if pixel_count > LARGE_PIXEL_COUNT:
-            return large_photo_executor.submit(reduce_photo, image).result()
-        return reduce_photo(image)
+        with large_photo_lock if pixel_count > LARGE_PIXEL_COUNT else nullcontext():
+            position = read_gps_position(image)
+            image.thumbnail((FULL_SIZE_PX, FULL_SIZE_PX), reducing_gap=1.0)
+        return ImageOps.exif_transpose(image), position
     except Image.DecompressionBombError as error:
         raise InvalidFieldError("file", TOO_MANY_PIXELS_MESSAGE) from error
     except UnidentifiedImageError as error:
