@@ -13,6 +13,7 @@ from threading import Event
 
 import typer
 
+from eavelight.media.service import DELETE_MEDIA_FILES
 from faults.checks import list_proposal_recipients, run_checks
 from faults.client import RetryingClient, SignedInCompany
 from faults.stack import Stack, run_stack, wait_until
@@ -24,6 +25,18 @@ DOWNTIME_RANGE_SECONDS = (0.5, 3)
 DRAIN_TIMEOUT_SECONDS = 180
 
 
+def wait_for_sweep(stack: Stack) -> None:
+    """Wait until the scheduler and the worker run a task that nothing has published."""
+    [(task_id,)] = stack.query(f"""
+        INSERT INTO outbox_tasks (id, created_at, name, subject_id, queue, attempt_count, run_at)
+        SELECT id, now(), '{DELETE_MEDIA_FILES}', id, 'default', 0, now()
+        FROM gen_random_uuid() AS id
+        RETURNING id
+    """)
+    statement = f"SELECT id FROM outbox_tasks WHERE id = '{task_id}'"
+    wait_until(lambda: not stack.query(statement), "the outbox sweep", DRAIN_TIMEOUT_SECONDS)
+
+
 def kill_and_restart_services(stack: Stack, random: Random) -> None:
     for service in random.sample(stack.services, len(stack.services)):
         time.sleep(random.uniform(*UPTIME_RANGE_SECONDS))
@@ -32,6 +45,9 @@ def kill_and_restart_services(stack: Stack, random: Random) -> None:
         time.sleep(random.uniform(*DOWNTIME_RANGE_SECONDS))
         service.start()
         service.wait_until_ready()
+        if service in (stack.postgresql, stack.redis):
+            # The other processes must reconnect by themselves, before their own restart hides it.
+            wait_for_sweep(stack)
 
 
 def run_workload_with_faults(stack: Stack, workload: Workload, seed: int, round_count: int) -> None:

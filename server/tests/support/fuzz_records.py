@@ -75,6 +75,7 @@ def add_sample(company):
     logo_key = upload_photo(admin)["key"]
     admin.patch("/company", {"logoKey": logo_key, "projectNumbersBeta": True})
     record_payment(company.add_member("staff"), create_invoice(admin, clientId=client_id), 10_000)
+    create_invoice(admin, clientId=client_id)
     create_approved_estimate(company, **owner)
     callers = {
         "admin": admin,

@@ -12,6 +12,7 @@ from schemathesis.core import NotSet
 
 from eavelight.core.clock import get_now
 from tests.support.company import create_email
+from tests.support.fieldwork import get_past_time
 from tests.support.fuzz_records import REFERENCE, find_table
 from tests.support.records import encode_photo
 
@@ -23,6 +24,9 @@ PLAUSIBLE_VALUES = {
     "cursor": [None],
     "revision": [1],
     "season": [get_now().year + offset for offset in (-1, 0, 1)],
+    "clockIn": [get_past_time(hours=5)],
+    "clockOut": [get_past_time(hours=1)],
+    "reason": ["Sample reason"],
     "phone": ["(630) 555-0100"],
     "timeZone": ["America/Denver"],
     "references": [[REFERENCE]],
