@@ -5,6 +5,7 @@ import pytest
 from sqlalchemy import text, update
 
 from eavelight.accounts.models import User
+from eavelight.accounts.sessions import SESSION_LIFETIME
 from eavelight.auth.models import SignInCode
 from eavelight.core.clock import get_now
 from tests.support.api import Api
@@ -149,3 +150,11 @@ def test_member_address_is_unique_in_a_company(company):
     response = company.admin.send("POST", "/users", body)
 
     assert (response.status_code, list(response.json()["fields"])) == (409, ["email"])
+
+
+def test_token_expires_after_it_has_been_verified(admin, time_machine):
+    admin.get("/auth/me")
+
+    time_machine.move_to(get_now() + SESSION_LIFETIME)
+
+    assert admin.send("GET", "/auth/me").status_code == 401

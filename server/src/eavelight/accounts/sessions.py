@@ -1,10 +1,12 @@
 """Sign-in sessions and the JWTs that name them."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
@@ -18,6 +20,7 @@ from eavelight.core.settings import Settings
 
 SESSION_LIFETIME = timedelta(days=180)
 JWT_ALGORITHM = "HS256"
+VERIFIED_TOKEN_COUNT = 1024
 SESSION_ENDED_MESSAGE = "You've been signed out. Sign in again."
 
 SESSION_QUERY = OpeningQuery(
@@ -29,10 +32,11 @@ SESSION_QUERY = OpeningQuery(
 class SessionClaims:
     session_id: UUID
     company_id: UUID
+    expires_at: datetime
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), JWT_ALGORITHM)
 
 
 def start_session(session: Session, settings: Settings, user: User) -> str:
@@ -52,15 +56,25 @@ def start_session(session: Session, settings: Settings, user: User) -> str:
         "cid": str(user.company_id),
         "exp": user_session.expires_at,
     }
-    return jwt.encode(claims, load_signing_key(settings), JWT_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings.secret_key), JWT_ALGORITHM)
+
+
+@lru_cache(maxsize=VERIFIED_TOKEN_COUNT)
+def verify_token(secret_key: SecretStr, token: str) -> SessionClaims:
+    """Cached, since a device repeats its token. The session and user are still loaded each time."""
+    try:
+        claims = jwt.decode(token, load_signing_key(secret_key), [JWT_ALGORITHM])
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError(SESSION_ENDED_MESSAGE) from error
+    expires_at = datetime.fromtimestamp(claims["exp"], UTC)
+    return SessionClaims(UUID(claims["sid"]), UUID(claims["cid"]), expires_at)
 
 
 def decode_session_token(settings: Settings, token: str) -> SessionClaims:
-    try:
-        claims = jwt.decode(token, load_signing_key(settings), [JWT_ALGORITHM])
-    except jwt.InvalidTokenError as error:
-        raise UnauthenticatedError(SESSION_ENDED_MESSAGE) from error
-    return SessionClaims(session_id=UUID(claims["sid"]), company_id=UUID(claims["cid"]))
+    claims = verify_token(settings.secret_key, token)
+    if claims.expires_at <= get_now():
+        raise UnauthenticatedError(SESSION_ENDED_MESSAGE)
+    return claims
 
 
 def get_active_session(session: Session, session_id: UUID) -> UserSession:

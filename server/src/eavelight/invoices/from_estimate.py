@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from eavelight.core.errors import ConflictError
-from eavelight.core.records import apply_changes, lock_record
+from eavelight.core.records import apply_changes, lock_record, reload_record
 from eavelight.documents.service import set_items
 from eavelight.estimates.models import Estimate, EstimateStatus
 from eavelight.estimates.service import check_not_superseded
@@ -55,7 +55,7 @@ def get_or_create_invoice(session: Session, estimate_id: UUID) -> Invoice:
         return invoice
     invoice = Invoice(paid=0, credited=0)
     copy_estimate(estimate, invoice)
-    add_invoice(session, invoice)
+    reload_record(session, add_invoice(session, invoice))
     issue_invoice(session, invoice)
     return invoice
 

@@ -85,7 +85,7 @@ def enqueue_checkout_expiry(session: Session, invoice: Invoice) -> None:
 
 def add_invoice(session: Session, invoice: Invoice) -> Invoice:
     invoice.number = allocate_number(session, "invoice")
-    return reload_record(session, add_record(session, invoice))
+    return add_record(session, invoice)
 
 
 def create_invoice(session: Session, body: InvoiceCreate) -> Invoice:
