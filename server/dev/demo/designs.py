@@ -5,7 +5,6 @@ from typing import Any
 
 from sqlalchemy.orm import Session
 
-from dev.demo.households import Household
 from dev.demo.properties import HOUSES_DIRECTORY, get_house_file_name, load_geometry
 from eavelight.adapters.opencv_renderer import OpenCvRenderer
 from eavelight.catalog.models import LightType
@@ -71,14 +70,14 @@ def draw_house(house_number: int, light_type: LightType) -> tuple[Render, list[b
 def design_lights(
     session: Session,
     storage: MediaStorage,
-    household: Household,
+    house_number: int | None,
     property_: Property,
-    light_type: LightType,
+    light_type: LightType = LightType.C9,
 ) -> list[Design]:
-    """Return the designs for the household's estimate: one, or none without a photo."""
-    if household.house_number is None:
+    """Return the property's new designs: one, or none if `house_number` is None."""
+    if house_number is None:
         return []
-    template, images = draw_house(household.house_number, light_type)
+    template, images = draw_house(house_number, light_type)
     render = add_record(
         session,
         Render(

@@ -30,6 +30,8 @@ class Household:
     email: str | None = None
     is_active: bool = True
     seasons_ago: int = 0
+    # Whether a lead has a mockup before its estimate.
+    has_early_mockup: bool = False
 
 
 HOUSEHOLDS = [
@@ -60,13 +62,13 @@ HOUSEHOLDS = [
     Household("Mei Tanaka", "15 Orchard Gate", Progress.DEPOSIT_PAID, 12, 6, install=(1, 9)),
     Household("Grant Ellison", "733 Stonebrook Pl", Progress.DEPOSIT_DUE, 8, 3, install=(2, 9)),
     Household("Nadia Haddad", "96 Aspen Trail", Progress.APPROVED, 5, 2, "C7 roofline lights"),
-    Household("Owen Castellano", "58 Heron Point", Progress.DECLINED, 10),
+    Household("Owen Castellano", "58 Heron Point", Progress.DECLINED, 10, 5),
     Household("Bea Kowalski", "1407 Prairie View Dr", Progress.VIEWED, 4, 4),
     Household("Jordan Sample", "124 Holly Ln", Progress.SENT, 1, 1, email="client@demo.example"),
     Household("Marcus Bell", "312 Linden Sq", Progress.DRAFT, 1, 6),
     Household("Ingrid Solberg", "27 Quarry Hill Rd", Progress.CONTACTED, 3, 5),
-    Household("Dev Malhotra", "840 Sycamore St", Progress.CONTACTED, 2),
+    Household("Dev Malhotra", "840 Sycamore St", Progress.CONTACTED, 2, 2, has_early_mockup=True),
     Household("Carmen Ortiz", "509 Meadowlark Way", Progress.NEW_LEAD, 1, 3),
-    Household("Sam Nguyen", "66 Copper Beech Cir", Progress.NEW_LEAD, 0),
-    Household("Alice Fairbanks", "1931 Garden Row", Progress.NEW_LEAD, 0),
+    Household("Sam Nguyen", "66 Copper Beech Cir", Progress.NEW_LEAD, 0, 4, has_early_mockup=True),
+    Household("Alice Fairbanks", "1931 Garden Row", Progress.NEW_LEAD, 0, 6, has_early_mockup=True),
 ]

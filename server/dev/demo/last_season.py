@@ -31,7 +31,7 @@ RENEWAL_PRICES = {"C9 roofline lights": 450, "Timer and extension cords": 0}
 HOMES = [
     ("Elena Vasquez", "214 Hawthorne Rd", 2, Progress.APPROVED),
     ("Tom Abernathy", "88 Millrace Ct", 5, Progress.APPROVED),
-    ("Ruth Adeyemi", "1630 Fieldstone Dr", None, Progress.APPROVED),
+    ("Ruth Adeyemi", "1630 Fieldstone Dr", 4, Progress.APPROVED),
     ("Victor Lindgren", "47 Old Orchard Ln", 3, Progress.APPROVED),
     ("June Nakamura", "902 Bluebell Way", 6, Progress.SENT),
     ("Patrick Doyle", "355 Canal St", None, Progress.DECLINED),

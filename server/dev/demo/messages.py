@@ -21,6 +21,8 @@ from eavelight.timeline.models import Activity, ActivityKind
 from eavelight.timeline.recording import NOTIFY_OF_ACTIVITY, POST_SENT_DOCUMENT
 
 UNREAD_PERIOD = timedelta(days=2)
+# Keeps the proposals that were sent while loading below the conversations in the inbox.
+MIN_PROPOSAL_AGE = timedelta(hours=27)
 # For each client: minutes ago, whether the client wrote it, and the text.
 CONVERSATIONS = {
     "Priya Raman": [
@@ -52,7 +54,8 @@ def replay_activities(runtime: Runtime, session: Session) -> None:
         start_time = get_now()
         if activity.kind == ActivityKind.ESTIMATE_SENT:
             post_sent_document(runtime, session, activity.id)
-            set_message_time(session, activity.client_id, start_time - activity.created_at)
+            age = max(start_time - activity.created_at, MIN_PROPOSAL_AGE)
+            set_message_time(session, activity.client_id, age)
             mark_thread_read(session, activity.client_id, by_client=True)
         elif activity.kind in (*PROPOSAL_EVENTS, ActivityKind.PAYMENT_RECEIVED):
             notify_of_activity(runtime, session, activity.id)

@@ -1,7 +1,9 @@
 import json
 import math
+from functools import cache
 from pathlib import Path
 from typing import Any
+from uuid import UUID
 
 from PIL import Image
 from sqlalchemy.orm import Session
@@ -14,7 +16,8 @@ from eavelight.clients.service import create_client
 from eavelight.core.ports import MediaStorage
 from eavelight.measurements.schemas import MeasurementCreate
 from eavelight.measurements.service import create_measurement
-from eavelight.media.service import store_image
+from eavelight.media.photos import EncodedImage, encode_image
+from eavelight.media.service import store_encoded_image
 
 HOUSES_DIRECTORY = Path(__file__).parent.parent / "houses"
 TOWN_CENTER = (41.7508, -88.1535)
@@ -28,6 +31,15 @@ def get_house_file_name(house_number: int) -> str:
 def load_geometry(house_number: int) -> dict[str, Any]:
     houses = json.loads((HOUSES_DIRECTORY / "geometry.json").read_text())
     return houses[get_house_file_name(house_number)]
+
+
+@cache
+def encode_house_photo(house_number: int) -> EncodedImage:
+    return encode_image(Image.open(HOUSES_DIRECTORY / get_house_file_name(house_number)))
+
+
+def store_house_photo(session: Session, storage: MediaStorage, house_number: int) -> UUID:
+    return store_encoded_image(session, storage, encode_house_photo(house_number)).id
 
 
 def create_demo_property(
@@ -44,8 +56,7 @@ def create_demo_property(
     )
     photo_keys = []
     if household.house_number:
-        image = Image.open(HOUSES_DIRECTORY / get_house_file_name(household.house_number))
-        photo_keys.append(store_image(session, storage, image).key)
+        photo_keys.append(store_house_photo(session, storage, household.house_number))
     # Houses lie on a spiral, up to about 5 km from the centre.
     radius_degrees, angle = 0.01 * math.sqrt(index + 1), 2.4 * index
     return create_property(

@@ -61,7 +61,9 @@ def draft_estimate(
         create_item(session, "Lit wreath, 36 in", 1, optional=True, selected=True),
         create_item(session, "Off-season storage", 1, optional=True, taxable=False),
     ]
-    designs = design_lights(session, storage, household, property_, items[0].light_type)
+    designs = design_lights(
+        session, storage, household.house_number, property_, items[0].light_type
+    )
     body = EstimateCreate(
         client_id=property_.client_id,
         property_id=property_.id,
@@ -114,6 +116,8 @@ def load_household(
     property_ = create_demo_property(session, storage, household, index)
     property_.client.created_at = started_at
     opportunity = create_opportunity(session, property_.client_id, property_.id, office_id)
+    if household.has_early_mockup:
+        design_lights(session, storage, household.house_number, property_)
     if progress >= Progress.CONTACTED:
         move_opportunity(session, opportunity, Stage.CONTACTED, user_id=office_id)
     if progress >= Progress.DRAFT:

@@ -8,7 +8,8 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from dev.demo.properties import TOWN_CENTER
+from dev.demo.designs import design_lights
+from dev.demo.properties import TOWN_CENTER, store_house_photo
 from eavelight.accounts.actor import Actor, set_actor
 from eavelight.accounts.models import Role
 from eavelight.accounts.schemas import UserCreate
@@ -18,6 +19,7 @@ from eavelight.clients.schemas import ClientCreate, PropertyCreate
 from eavelight.clients.service import create_client
 from eavelight.companies.service import get_company
 from eavelight.core.clock import get_today
+from eavelight.core.ports import MediaStorage
 from eavelight.core.runtime import Runtime
 from eavelight.crews.models import Crew, CrewColour
 from eavelight.crews.schemas import CrewCreate
@@ -58,6 +60,8 @@ LAST_NAMES = (
 )
 STREETS = ("Alder Ct", "Briar Ln", "Chestnut St", "Elm Ridge Dr", "Fern Way", "Hawthorn Rd")
 NOTES = ("", "", "Outlet is on the left of the garage.", "", "Bring the 32 ft ladder.")
+# House 1 belongs to the client login alone.
+HOUSE_NUMBERS = (3, 5, 2, 4, 6)
 DAY_OFFSETS = range(-2, 7)
 UNSCHEDULED_JOB_COUNT = 9
 DRIVE_TIME = timedelta(minutes=30)
@@ -88,8 +92,9 @@ def create_crews(session: Session, crew_user_id: UUID) -> list[Crew]:
 class JobFactory:
     """Creates jobs, each for a new client, in the same order on every run."""
 
-    def __init__(self, session: Session) -> None:
+    def __init__(self, session: Session, storage: MediaStorage) -> None:
         self.session = session
+        self.storage = storage
         self.random = Random(6)
         self.indexes = count()
 
@@ -101,9 +106,13 @@ class JobFactory:
         )
         address = f"{self.random.randint(10, 990)} {self.random.choice(STREETS)}, Demoville, IL"
         lat, lng = (round(value + self.random.uniform(-0.05, 0.05), 5) for value in TOWN_CENTER)
-        property_ = create_property(
-            self.session, PropertyCreate(client_id=client.id, address=address, lat=lat, lng=lng)
+        house_number = HOUSE_NUMBERS[index % len(HOUSE_NUMBERS)]
+        photo_key = store_house_photo(self.session, self.storage, house_number)
+        body = PropertyCreate(
+            client_id=client.id, address=address, lat=lat, lng=lng, photo_keys=[photo_key]
         )
+        property_ = create_property(self.session, body)
+        design_lights(self.session, self.storage, house_number, property_)
         site = {"client_id": client.id, "property_id": property_.id}
         notes = self.random.choice(NOTES)
         return create_job(
@@ -133,7 +142,7 @@ def load_schedule(runtime: Runtime, company_id: UUID, office_id: UUID, crew_user
             job.crew_id, job.crew_ids = north.id, north.member_ids
             job.duration_minutes = (job.end - job.start) // timedelta(minutes=1)
 
-        factory = JobFactory(session)
+        factory = JobFactory(session, runtime.adapters.media_storage)
         # Loading the demo queues no mail.
         company.send_visit_emails = False
         for offset in DAY_OFFSETS:
