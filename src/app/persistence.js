@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { api } from '../api/api';
+import { startSavingUnsentMessages } from '../features/messages/unsentStorage';
 import { loadSavedResponses, startSavingResponses } from '../offline/responseStorage';
 import { responsesRestored } from '../offline/savedResponsesSlice';
 import { appearanceChanged } from './appearanceSlice';
@@ -19,6 +20,7 @@ function createChangePredicate(selector) {
 export function createPersistenceMiddleware({ secureStorage, files }) {
   const { middleware, startListening } = createListenerMiddleware();
   startSavingResponses(startListening, { files });
+  startSavingUnsentMessages(startListening);
 
   startListening({
     predicate: createChangePredicate(selectToken),

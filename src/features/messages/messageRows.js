@@ -1,4 +1,10 @@
-import { formatRelativeDate, toCalendarDate } from '../../lib/dates';
+import {
+  countDaysUntil,
+  formatDate,
+  formatRelativeDate,
+  formatTime,
+  toCalendarDate,
+} from '../../lib/dates';
 
 const GROUP_INTERVAL_MS = 5 * 60_000;
 
@@ -8,6 +14,13 @@ function isSameGroup(older, newer) {
     older.sender?.id === newer.sender?.id &&
     new Date(newer.sentAt) - new Date(older.sentAt) < GROUP_INTERVAL_MS
   );
+}
+
+/** "1:30 PM" today, and "Nov 2, 1:30 PM" earlier, since the day's label may be off screen. */
+export function formatSentTime(sentAt, timeZone) {
+  const time = formatTime(sentAt, timeZone);
+  const isToday = countDaysUntil(sentAt, timeZone) === 0;
+  return isToday ? time : `${formatDate(sentAt, timeZone, 'MMM d')}, ${time}`;
 }
 
 /**

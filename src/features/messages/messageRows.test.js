@@ -1,5 +1,5 @@
 import { createMessage } from '../../../dev/testing/messageRecords';
-import { createMessageRows } from './messageRows';
+import { createMessageRows, formatSentTime } from './messageRows';
 
 function createOfficeRows(...messageFields) {
   const options = { isClientSide: false, timeZone: 'America/Chicago' };
@@ -28,4 +28,8 @@ it("gives a receipt only to the viewer's newest message", () => {
   const rows = createOfficeRows({}, readMessage, readMessage);
 
   expect(rows.map((row) => row.receipt)).toEqual([null, 'Read', null]);
+});
+
+it("names the day in an earlier day's caption", () => {
+  expect(formatSentTime('2020-11-02T20:00:00Z', 'America/Chicago')).toBe('Nov 2, 2:00 PM');
 });

@@ -4,7 +4,7 @@ import { accountSwitched, signedIn, signedOut } from '../../app/sessionSlice';
 const EMPTY_DRAFT = { body: '', attachments: [] };
 
 const initialState = {
-  /** `{ body, attachments }` by client id. They outlive the screen, so leaving loses nothing. */
+  /** `{ body, attachments }` by client id. unsentStorage.js keeps them and the outbox on the device. */
   drafts: {},
   /** Messages that the server has not confirmed: a draft plus `id`, `clientId`, `progress`, `error`. */
   outbox: [],
@@ -31,6 +31,10 @@ export const messagesSlice = createSlice({
     outgoingRemoved: (state, { payload: id }) => {
       state.outbox = state.outbox.filter((entry) => entry.id !== id);
     },
+    unsentMessagesRestored: (state, { payload: { drafts, outbox } }) => {
+      state.drafts = { ...drafts, ...state.drafts };
+      state.outbox.push(...outbox);
+    },
     threadShown: (state, { payload: clientId }) => {
       state.visibleClientId = clientId;
     },
@@ -43,6 +47,7 @@ export const messagesSlice = createSlice({
   },
   selectors: {
     selectDraft: (messages, clientId) => messages.drafts[clientId] ?? EMPTY_DRAFT,
+    selectDrafts: (messages) => messages.drafts,
     selectOutbox: (messages) => messages.outbox,
     selectVisibleClientId: (messages) => messages.visibleClientId,
   },
@@ -53,8 +58,10 @@ export const {
   draftSubmitted,
   outgoingChanged,
   outgoingRemoved,
+  unsentMessagesRestored,
   threadShown,
   threadHidden,
 } = messagesSlice.actions;
 
-export const { selectDraft, selectOutbox, selectVisibleClientId } = messagesSlice.selectors;
+export const { selectDraft, selectDrafts, selectOutbox, selectVisibleClientId } =
+  messagesSlice.selectors;

@@ -3,7 +3,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { View } from 'react-native';
 import { useTimeZone } from '../../../app/useProfile';
 import { Badge, createThemedStyles, Text } from '../../../design-system';
-import { formatTime } from '../../../lib/dates';
+import { formatSentTime } from '../messageRows';
 import { Bubble, MessageColumn } from './Bubble';
 import { PhotoGrid, VideoAttachment } from './MediaAttachments';
 import { RecordCard } from './RecordCard';
@@ -24,7 +24,7 @@ export function MessageRow({ row: { message, isOwn, dayLabel, hasCaption, receip
   const photos = listMedia(message, 'photo');
   const records = message.attachments.filter(({ media }) => !media);
   const text = message.body || (message.attachments.length === 0 && 'Attachment removed');
-  const captionParts = [message.sender?.name, formatTime(message.sentAt, timeZone), receipt];
+  const captionParts = [message.sender?.name, formatSentTime(message.sentAt, timeZone), receipt];
 
   return (
     <View>

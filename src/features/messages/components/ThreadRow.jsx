@@ -1,15 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { useTimeZone } from '../../../app/useProfile';
 import { Avatar, Card, CountBadge, createThemedStyles, Text } from '../../../design-system';
 import { formatRecentTime } from '../../../lib/dates';
 import { ROUTES } from '../../../navigation/routeNames';
+import { selectDraft } from '../messagesSlice';
+
+/** An unread message takes precedence over the user's draft. */
+function formatPreview({ preview, isLastFromClient }, { draftText, unreadCount }) {
+  if (draftText && unreadCount === 0) return `Draft: ${draftText}`;
+  return isLastFromClient ? preview : `You: ${preview}`;
+}
 
 export function ThreadRow({ thread: { client, unreadCount, ...thread } }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const time = formatRecentTime(thread.lastMessageAt, useTimeZone());
-  const preview = thread.isLastFromClient ? thread.preview : `You: ${thread.preview}`;
+  const draft = useSelector((state) => selectDraft(state, client.id));
+  const preview = formatPreview(thread, { draftText: draft.body.trim(), unreadCount });
   const isUnread = unreadCount > 0;
   const labelParts = [client.name, isUnread && `${unreadCount} unread`, preview, time];
 
