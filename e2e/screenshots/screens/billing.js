@@ -1,5 +1,19 @@
+import { createVariants, pressButtons } from './interactions';
+
 const getInvoiceParams = ({ invoice }) => ({ invoiceId: invoice.id });
 const getSentEstimateParams = ({ sentEstimate }) => ({ estimateId: sentEstimate.id });
+
+const ESTIMATE_EDITOR = {
+  route: 'EstimateEditor',
+  getParams: ({ draftEstimate }) => ({ estimateId: draftEstimate.id }),
+};
+const INVOICE_DETAIL = { route: 'InvoiceDetail', getParams: getInvoiceParams };
+
+async function submitExcessPayment(page) {
+  await pressButtons('Record payment')(page);
+  await page.getByRole('textbox', { name: 'Amount' }).fill('1234567.89');
+  await pressButtons('Save payment')(page);
+}
 
 export const BILLING_SCREENS = [
   { route: 'Estimates' },
@@ -11,11 +25,17 @@ export const BILLING_SCREENS = [
     states: ['filled'],
   },
   { route: 'EstimateEditor', variant: 'new', states: ['empty'] },
-  { route: 'EstimateEditor', getParams: ({ draftEstimate }) => ({ estimateId: draftEstimate.id }) },
+  ESTIMATE_EDITOR,
+  ...createVariants(ESTIMATE_EDITOR, {
+    add: pressButtons('Add item'),
+    item: pressButtons('Lit wreath'),
+  }),
   { route: 'ProposalPreview', getParams: getSentEstimateParams },
   { route: 'Invoices' },
-  { route: 'InvoiceDetail', getParams: getInvoiceParams },
+  INVOICE_DETAIL,
+  ...createVariants(INVOICE_DETAIL, { menu: pressButtons('More'), payment: submitExcessPayment }),
   { route: 'InvoiceEditor' },
+  ...createVariants({ route: 'InvoiceEditor' }, { invalid: pressButtons('Send payment link') }),
   {
     route: 'Pdf',
     getParams: ({ invoice }) => ({
