@@ -67,7 +67,10 @@ export {
   CoverSkeleton,
   DetailSkeleton,
   FormSkeleton,
+  HeroSkeleton,
   ListSkeleton,
+  LoadingRegion,
+  QuickActionsSkeleton,
   Skeleton,
 } from './states/Skeleton';
 export { showToast } from './states/Toast';

@@ -16,6 +16,7 @@ export function Touchable({
   role = 'button',
   pressScale = motion.pressScale,
   disabled = false,
+  disabledOpacity = DISABLED_OPACITY,
   style,
   onPress,
   ...props
@@ -27,11 +28,11 @@ export function Touchable({
   const animatedStyle = useMemo(
     () => ({
       opacity: disabled
-        ? interpolateProgress(pressProgress, DISABLED_OPACITY, DISABLED_OPACITY)
+        ? interpolateProgress(pressProgress, disabledOpacity, disabledOpacity)
         : interpolateProgress(pressProgress, 1, PRESSED_OPACITY),
       transform: [{ scale: interpolateProgress(pressProgress, 1, pressScale) }],
     }),
-    [disabled, pressProgress, pressScale],
+    [disabled, disabledOpacity, pressProgress, pressScale],
   );
 
   function animatePress(toValue) {

@@ -10,6 +10,7 @@ const MAX_TITLE_FONT_SCALE = 1.1;
 
 /** `actions` is a node at the right; `children` (search, chips) render below the title. */
 export function ScreenHeader({
+  overline,
   title,
   titleLineCount = 1,
   subtitle,
@@ -20,12 +21,17 @@ export function ScreenHeader({
   children,
 }) {
   const styles = useStyles();
-  const largeVariant = onBack ? 'title' : 'display';
+  const largeVariant = onBack || overline ? 'title' : 'display';
   return (
     <View style={styles.header}>
       <View style={styles.bar}>
         {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={() => onBack()} />}
         <View style={styles.titles}>
+          {Boolean(overline) && (
+            <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+              {overline}
+            </Text>
+          )}
           <View style={styles.titleRow}>
             {Boolean(title) && (
               <Text

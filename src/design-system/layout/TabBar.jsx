@@ -81,7 +81,8 @@ const useStyles = createThemedStyles(({ colors, contentColumn, radii }) => ({
     borderTopColor: colors.divider,
   },
   items: { ...contentColumn, flexDirection: 'row' },
-  item: { flex: 1, alignItems: 'center', gap: 3, borderRadius: radii.control },
+  // Items share the free space, so that a long label at a large text size widens its own item.
+  item: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 3, borderRadius: radii.control },
   icon: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center' },
   pill: {
     position: 'absolute',

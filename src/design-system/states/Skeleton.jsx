@@ -41,7 +41,8 @@ export function Skeleton({ width = '100%', height = 14, radius, style }) {
   return <Animated.View style={[blockStyle, { opacity }, style]} />;
 }
 
-function LoadingRegion({ children, style }) {
+/** Announces its `Skeleton` children as one loading element. */
+export function LoadingRegion({ children, style }) {
   return (
     <View accessible role="progressbar" aria-label="Loading" style={style}>
       {children}
@@ -51,14 +52,15 @@ function LoadingRegion({ children, style }) {
 
 function SkeletonCards({ count }) {
   const styles = useStyles();
+  const { radii } = useTheme();
   return Array.from({ length: count }, (_, index) => (
     <Card key={index} style={styles.card}>
-      <Skeleton width={44} height={44} radius={22} />
+      <Skeleton width={56} height={56} radius={radii.control} />
       <View style={styles.lines}>
-        <Skeleton width={index % 2 === 0 ? '70%' : '55%'} />
-        <Skeleton width="40%" height={12} />
+        <Skeleton width={index % 2 === 0 ? '60%' : '45%'} />
+        <Skeleton width="85%" height={10} />
+        <Skeleton width="35%" height={10} />
       </View>
-      <Skeleton width={56} height={22} radius={11} />
     </Card>
   ));
 }
@@ -101,6 +103,39 @@ export function CoverSkeleton() {
   );
 }
 
+/** Replaces a row of four `QuickAction`s. */
+export function QuickActionsSkeleton() {
+  const styles = useStyles();
+  const { radii } = useTheme();
+  return (
+    <View style={styles.actions}>
+      {Array.from({ length: 4 }, (_, index) => (
+        <View key={index} style={styles.action}>
+          <Skeleton width={48} height={48} radius={radii.card} />
+          <Skeleton width={44} height={10} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Like `DetailSkeleton`, for a house picture above a headline and quick actions. */
+export function HeroSkeleton({ isCentered = false }) {
+  const styles = useStyles();
+  const { radii } = useTheme();
+  return (
+    <LoadingRegion style={[styles.form, styles.detail]}>
+      <Skeleton height="auto" radius={radii.card} style={styles.picture} />
+      <View style={[styles.field, isCentered && styles.centered]}>
+        <Skeleton width="50%" height={24} />
+        <Skeleton width="35%" />
+      </View>
+      <QuickActionsSkeleton />
+      <SkeletonCards count={2} />
+    </LoadingRegion>
+  );
+}
+
 /** Replaces a screen's whole FormContent. */
 export function FormSkeleton() {
   const styles = useStyles();
@@ -119,10 +154,14 @@ export function FormSkeleton() {
 
 const useStyles = createThemedStyles(({ contentColumn, spacing }) => ({
   list: { gap: spacing.md },
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
   form: { gap: spacing.lg },
   field: { gap: spacing.sm },
-  detail: { ...contentColumn, padding: spacing.lg },
+  detail: { ...contentColumn, padding: spacing.lg, paddingTop: spacing.sm },
+  picture: { aspectRatio: 2 },
+  centered: { alignItems: 'center' },
+  actions: { flexDirection: 'row', paddingVertical: spacing.xs },
+  action: { flex: 1, alignItems: 'center', gap: spacing.sm },
   hero: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.lg },
 }));

@@ -1,8 +1,7 @@
 import { formatPhone } from '../../lib/phone';
 
-/** Returns the cover photo of the first property that has one. */
-export function findHousePhoto(client) {
-  return client.properties.find((property) => property.coverPhoto)?.coverPhoto;
+export function findPropertyWithPhoto(client) {
+  return client.properties.find((property) => property.coverPhoto);
 }
 
 /** "12 Elm St", "12 Elm St +2 more", or null for a client without properties. */

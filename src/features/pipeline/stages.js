@@ -10,6 +10,7 @@ export const STAGES = [
   {
     value: 'new',
     label: 'New Lead',
+    shortLabel: 'New',
     tone: 'primary',
     icon: UserPlus,
     isOpen: true,
@@ -18,6 +19,7 @@ export const STAGES = [
   {
     value: 'contacted',
     label: 'Contacted',
+    shortLabel: 'Contacted',
     tone: 'info',
     icon: PhoneCall,
     isOpen: true,
@@ -26,6 +28,7 @@ export const STAGES = [
   {
     value: 'estimate_sent',
     label: 'Estimate Sent',
+    shortLabel: 'Sent',
     tone: 'warning',
     icon: Send,
     isOpen: true,
@@ -34,6 +37,7 @@ export const STAGES = [
   {
     value: 'won',
     label: 'Won',
+    shortLabel: 'Won',
     tone: 'success',
     icon: Trophy,
     isOpen: false,
@@ -42,6 +46,7 @@ export const STAGES = [
   {
     value: 'lost',
     label: 'Lost',
+    shortLabel: 'Lost',
     tone: 'neutral',
     icon: CircleX,
     isOpen: false,

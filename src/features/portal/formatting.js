@@ -10,8 +10,3 @@ export function formatDocumentReference(noun, { number, project }) {
 export function formatVisitTime(job, timeZone) {
   return `${formatDate(job.start, timeZone, 'EEE, MMM d')}, ${formatTimeWindow(job, timeZone)}`;
 }
-
-/** "124 Holly Ln, Naperville, IL 60540" -> "124 Holly Ln" */
-export function formatStreet(address) {
-  return address.split(',')[0];
-}

@@ -11,6 +11,7 @@ import {
   Touchable,
   useTheme,
 } from '../../../design-system';
+import { formatStreet } from '../../../lib/addresses';
 import { ROUTES } from '../../../navigation/routeNames';
 import { formatBinLocation } from '../describeBin';
 import { BinBadges } from './BinBadges';
@@ -53,7 +54,7 @@ export function BinCard({ bin }) {
     <Card padded={false}>
       <BinRow
         bin={bin}
-        subtitle={`${client.name} · ${address.split(',')[0]}`}
+        subtitle={`${client.name} · ${formatStreet(address)}`}
         onPress={() => navigation.navigate(ROUTES.StorageBin, { binId: bin.id })}
       />
     </Card>

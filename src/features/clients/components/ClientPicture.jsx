@@ -1,13 +1,11 @@
-import { useMediaUrl } from '../../../api/useMediaUrl';
-import { Avatar, Photo, useTheme } from '../../../design-system';
-import { findHousePhoto } from '../clientSummary';
+import { Avatar, useTheme } from '../../../design-system';
+import { PropertyThumbnail } from '../../properties/components/PropertyThumbnail';
+import { findPropertyWithPhoto } from '../clientSummary';
 
 /** The client's house, or their initials when no property has a photo. */
 export function ClientPicture({ client, size }) {
   const { radii } = useTheme();
-  const getMediaUrl = useMediaUrl();
-  const photo = findHousePhoto(client);
-  if (!photo)
-    return <Avatar name={client.name} size={size} style={{ borderRadius: radii.control }} />;
-  return <Photo uri={getMediaUrl(photo.thumbnailUrl)} style={{ width: size, height: size }} />;
+  const property = findPropertyWithPhoto(client);
+  if (property) return <PropertyThumbnail property={property} size={size} />;
+  return <Avatar name={client.name} size={size} style={{ borderRadius: radii.control }} />;
 }

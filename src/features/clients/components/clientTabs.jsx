@@ -59,7 +59,7 @@ function OpportunitiesTab({ client }) {
       renderItem={(opportunity) => <OpportunityRow opportunity={opportunity} />}
       empty={{
         icon: SquareKanban,
-        title: 'No opportunities yet',
+        title: 'No leads yet',
         message: 'An estimate puts this client in your pipeline.',
         action: { label: 'Create estimate', onPress: openNewEstimate },
       }}
@@ -159,7 +159,7 @@ export const CLIENT_TABS = [
   { value: 'properties', label: 'Properties', Content: PropertiesTab },
   { value: 'timeline', label: 'Timeline', Content: ClientTimeline },
   { value: 'messages', label: 'Messages', Content: ClientMessages },
-  { value: 'opportunities', label: 'Opportunities', Content: OpportunitiesTab },
+  { value: 'opportunities', label: 'Leads', Content: OpportunitiesTab },
   { value: 'estimates', label: 'Estimates', Content: EstimatesTab },
   { value: 'invoices', label: 'Invoices', Content: InvoicesTab },
   { value: 'payments', label: 'Payments', Content: PaymentsTab },

@@ -7,6 +7,7 @@ import { QueryView } from '../../../api/QueryView';
 import { useRefreshWithTags } from '../../../api/useRefreshWithTags';
 import {
   createThemedStyles,
+  HeroSkeleton,
   Screen,
   ScreenHeader,
   ScrollContent,
@@ -72,7 +73,7 @@ export function ClientDetailScreen({ navigation, route }) {
         onBack={navigation.goBack}
         actions={loadedClient && <ClientHeaderActions client={loadedClient} />}
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<HeroSkeleton isCentered />}>
         {(client) => (
           <ClientContent
             key={client.id}

@@ -1,5 +1,6 @@
+import Building2 from 'lucide-react-native/icons/building-2';
 import { useProfile } from '../../../app/useProfile';
-import { ScreenHeader } from '../../../design-system';
+import { Badge, ScreenHeader } from '../../../design-system';
 import { getHour } from '../../../lib/dates';
 import { InboxButton } from '../../messages/components/InboxButton';
 import { NotificationsButton } from '../../notifications/components/NotificationsButton';
@@ -15,9 +16,9 @@ export function DashboardHeader() {
   const [firstName] = user.name.split(' ');
   return (
     <ScreenHeader
-      title={`${getGreeting(getHour(new Date(), company.timeZone))}, ${firstName}`}
-      subtitle={company.name}
-      titleLineCount={2}
+      large
+      overline={`${getGreeting(getHour(new Date(), company.timeZone))},`}
+      title={firstName}
       actions={
         <>
           <SearchButton />
@@ -25,6 +26,8 @@ export function DashboardHeader() {
           <NotificationsButton />
         </>
       }
-    />
+    >
+      <Badge icon={Building2} label={company.name} tone="primary" />
+    </ScreenHeader>
   );
 }

@@ -1,5 +1,11 @@
 import { View } from 'react-native';
-import { createThemedStyles, ListSkeleton, Skeleton, useTheme } from '../../../design-system';
+import {
+  createThemedStyles,
+  ListSkeleton,
+  QuickActionsSkeleton,
+  Skeleton,
+  useTheme,
+} from '../../../design-system';
 
 const TILE_HEIGHT = 146;
 
@@ -12,6 +18,7 @@ export function DashboardSkeleton() {
         <Skeleton width="48%" height={TILE_HEIGHT} radius={radii.card} />
         <Skeleton width="48%" height={TILE_HEIGHT} radius={radii.card} />
       </View>
+      <QuickActionsSkeleton />
       <ListSkeleton rowCount={4} />
     </View>
   );

@@ -2,6 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { ScreenHeader } from '../../../design-system';
+import { formatStreet } from '../../../lib/addresses';
 import { DesignShareMenu } from '../../video/components/DesignShareMenu';
 import { useStudio } from '../hooks/useStudio';
 import { DesignMenu } from './DesignMenu';
@@ -30,7 +31,11 @@ export function DesignEditor({ property, photo, design, measurement }) {
   if (studio.view !== 'preview') {
     return (
       <>
-        <ScreenHeader title="Edit lights" subtitle={property.address} onBack={studio.showPreview} />
+        <ScreenHeader
+          title="Edit lights"
+          subtitle={formatStreet(property.address)}
+          onBack={studio.showPreview}
+        />
         {Platform.OS === 'android' && <AndroidBackOverride onBack={studio.showPreview} />}
         <LightsCanvas photo={photo} studio={studio} />
       </>
@@ -41,7 +46,7 @@ export function DesignEditor({ property, photo, design, measurement }) {
     <>
       <ScreenHeader
         title="Design Studio"
-        subtitle={property.address}
+        subtitle={formatStreet(property.address)}
         onBack={navigation.goBack}
         actions={
           studio.hasMockup && (

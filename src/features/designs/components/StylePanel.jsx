@@ -2,11 +2,13 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { ScrollView, View } from 'react-native';
 import { Button, ChipGroup, createThemedStyles, Text } from '../../../design-system';
 import { CanvasPanel, PanelRow } from '../../tracing/components/CanvasPanel';
+import { SaveButton } from '../../tracing/components/SaveButton';
 import { ANIMATIONS } from '../lightOptions';
 import { LightTypePicker } from './LightTypePicker';
 import { PalettePicker } from './PalettePicker';
 
 const PANEL_HEIGHT_RATIO = 0.46;
+const APPROVED_LABELS = { label: 'Save copy', savedLabel: 'Approved' };
 const ANIMATION_OPTIONS = Object.entries(ANIMATIONS).map(([value, label]) => ({ value, label }));
 
 function StudioButtons({ studio }) {
@@ -25,17 +27,14 @@ function StudioButtons({ studio }) {
     );
   }
 
-  const saveLabel = actions.design?.approvedAt ? 'Save copy' : 'Save';
-  const savedLabel = actions.design?.approvedAt ? 'Approved' : 'Saved';
+  const approvedLabels = actions.design?.approvedAt && APPROVED_LABELS;
   return (
     <>
-      <Button
-        label={actions.isSaved ? savedLabel : saveLabel}
-        variant="secondary"
-        disabled={actions.isSaved}
+      <SaveButton
+        {...approvedLabels}
+        isSaved={actions.isSaved}
         loading={actions.pendingAction === 'save'}
         onPress={actions.save}
-        style={styles.saveButton}
       />
       <Button
         label="Use in estimate"
@@ -85,5 +84,4 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   scroll: { borderBottomWidth: 1, borderColor: colors.divider },
   content: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.xs },
   mainButton: { flex: 1 },
-  saveButton: { minWidth: 96 },
 }));

@@ -4,7 +4,9 @@ import { api, useGetDesignQuery, useGetPropertyQuery } from '../../../api/api';
 import { useFullList } from '../../../api/useFullList';
 import { QueryView } from '../../../api/QueryView';
 import { DarkThemeScope, Screen, ScreenHeader } from '../../../design-system';
+import { formatStreet } from '../../../lib/addresses';
 import { combineQueries } from '../../documents/combineQueries';
+import { CanvasSkeleton } from '../../tracing/components/CanvasSkeleton';
 import { PhotoChooser } from '../../tracing/components/PhotoChooser';
 import { PropertyChooser } from '../../tracing/components/PropertyChooser';
 import { DesignEditor } from '../components/DesignEditor';
@@ -36,9 +38,13 @@ function DesignStudioContent({ navigation, params: { designId, propertyId, photo
 
   return (
     <>
-      <ScreenHeader title="Design Studio" subtitle={property?.address} onBack={navigation.goBack} />
+      <ScreenHeader
+        title="Design Studio"
+        subtitle={property && formatStreet(property.address)}
+        onBack={navigation.goBack}
+      />
       {propertyId ? (
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={<CanvasSkeleton />}>
           {() => !requestedPhoto && <PhotoChooser property={property} onSelect={openPhoto} />}
         </QueryView>
       ) : (

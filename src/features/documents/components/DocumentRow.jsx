@@ -1,3 +1,4 @@
+import { formatStreet } from '../../../lib/addresses';
 import { HomeCard } from './HomeCard';
 
 /** The list card of an estimate or invoice. Other props go to HomeCard. */
@@ -9,7 +10,9 @@ export function DocumentRow({ document, noun, showsClient = true, ...cardProps }
     <HomeCard
       property={property}
       title={showsClient ? client.name : reference}
-      subtitle={[showsClient && reference, property?.address].filter(Boolean).join(' · ')}
+      subtitle={[showsClient && reference, property && formatStreet(property.address)]
+        .filter(Boolean)
+        .join(' · ')}
       amount={total}
       {...cardProps}
     />

@@ -1,16 +1,24 @@
 import { View } from 'react-native';
-import { useMediaUrl } from '../../../api/useMediaUrl';
-import { Badge, Card, createThemedStyles, Photo, Text } from '../../../design-system';
+import { Badge, Card, createThemedStyles, Text } from '../../../design-system';
 import { formatCurrency } from '../../../lib/money';
+import { PropertyThumbnail } from '../../properties/components/PropertyThumbnail';
 
 /** A list card with the picture of `property`. `status` holds Badge props; `amount` may be null. */
-export function HomeCard({ property, title, subtitle, amount, status, caption, onPress }) {
+export function HomeCard({
+  property,
+  title,
+  subtitle,
+  amount,
+  status,
+  caption,
+  captionColor = 'textTertiary',
+  onPress,
+}) {
   const styles = useStyles();
-  const getMediaUrl = useMediaUrl();
 
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Photo uri={getMediaUrl(property?.coverPhoto?.thumbnailUrl)} style={styles.photo} />
+      <PropertyThumbnail property={property} size={68} />
       <View style={styles.body}>
         <View style={styles.line}>
           <Text variant="bodyStrong" numberOfLines={1} style={styles.flexible}>
@@ -27,7 +35,7 @@ export function HomeCard({ property, title, subtitle, amount, status, caption, o
         </Text>
         <View style={[styles.line, styles.statusLine]}>
           <Badge {...status} />
-          <Text variant="caption" color="textTertiary" numberOfLines={1} style={styles.flexible}>
+          <Text variant="caption" color={captionColor} numberOfLines={1} style={styles.flexible}>
             {caption}
           </Text>
         </View>
@@ -38,7 +46,6 @@ export function HomeCard({ property, title, subtitle, amount, status, caption, o
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  photo: { width: 68, height: 68 },
   body: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   statusLine: { marginTop: 6 },

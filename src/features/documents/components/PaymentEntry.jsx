@@ -26,16 +26,22 @@ export function formatPaymentTitle({ method, checkNo, cardLabel, kind }) {
   return `${cardLabel ?? METHODS[method].label}${checkSuffix}${KIND_SUFFIXES[kind]}`;
 }
 
-/** A row for a `MenuGroup`. `detail` is further text after the date. */
-export function PaymentEntry({ payment, timeZone, detail, note, onPress }) {
+/** A row for a `MenuGroup`. `payer` replaces the method as the title; `detail` follows the date. */
+export function PaymentEntry({ payment, timeZone, payer, detail, note, onPress }) {
   const styles = useStyles();
   const isOutgoing = payment.amount < 0;
   const isReceived = !isOutgoing && !payment.isReversed;
-  const subtitleParts = [formatDate(payment.at, timeZone), payment.isDeposit && 'Deposit', detail];
+  const paymentTitle = formatPaymentTitle(payment);
+  const subtitleParts = [
+    payer && paymentTitle,
+    formatDate(payment.at, timeZone),
+    payment.isDeposit && 'Deposit',
+    detail,
+  ];
 
   return (
     <MenuRow
-      title={formatPaymentTitle(payment)}
+      title={payer ?? paymentTitle}
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
       note={note}
       icon={isOutgoing ? Undo2 : METHODS[payment.method].icon}

@@ -1,6 +1,6 @@
 import { useGetEstimateQuery, useListInvoicesQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
-import { CoverSkeleton, Screen, ScreenHeader } from '../../../design-system';
+import { HeroSkeleton, Screen, ScreenHeader } from '../../../design-system';
 import { combineQueries } from '../../documents/combineQueries';
 import { EstimateDetail } from '../components/EstimateDetail';
 
@@ -19,7 +19,7 @@ export function EstimateDetailScreen({ navigation, route }) {
         subtitle={loadedEstimate?.client.name}
         onBack={navigation.goBack}
       />
-      <QueryView query={query} skeleton={<CoverSkeleton />}>
+      <QueryView query={query} skeleton={<HeroSkeleton />}>
         {({ estimate, invoices }) => (
           <EstimateDetail
             estimate={estimate}

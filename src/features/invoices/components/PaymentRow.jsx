@@ -8,7 +8,6 @@ import { PaymentEntry } from '../../documents/components/PaymentEntry';
 export function PaymentRow({ payment, showClient = false, onPress }) {
   const navigation = useNavigation();
   const timeZone = useTimeZone();
-  const details = [showClient && payment.client.name, `Invoice #${payment.invoice.number}`];
 
   function openInvoice() {
     navigation.navigate(ROUTES.InvoiceDetail, { invoiceId: payment.invoiceId });
@@ -19,7 +18,8 @@ export function PaymentRow({ payment, showClient = false, onPress }) {
       <PaymentEntry
         payment={payment}
         timeZone={timeZone}
-        detail={details.filter(Boolean).join(' · ')}
+        payer={showClient ? payment.client.name : undefined}
+        detail={`Invoice #${payment.invoice.number}`}
         onPress={onPress ?? openInvoice}
       />
     </Card>

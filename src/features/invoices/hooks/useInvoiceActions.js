@@ -51,7 +51,12 @@ export function useInvoiceActions(invoice) {
       icon: Pencil,
       onPress: () => navigation.navigate(ROUTES.InvoiceEditor, { invoiceId: invoice.id }),
     },
-    { label: 'Send link', icon: Send, tone: 'info', onPress: send },
+    {
+      label: invoice.client.email ? 'Email link' : 'Get link',
+      icon: Send,
+      tone: 'info',
+      onPress: send,
+    },
     !isDraft && { label: 'Share link', icon: Share, tone: 'success', onPress: share },
   ];
   const moreActions = [
@@ -63,7 +68,12 @@ export function useInvoiceActions(invoice) {
         onPress: showQrCode,
       },
     { label: 'View PDF', icon: FileText, onPress: () => openPdf(getInvoicePdf(invoice)) },
-    !isDraft && { label: 'Turn off links', icon: Link2Off, onPress: revokeLinks },
+    !isDraft && {
+      label: 'Turn off links',
+      icon: Link2Off,
+      destructive: true,
+      onPress: revokeLinks,
+    },
     {
       label: 'Void invoice',
       description: hasPayments ? 'Refund or reverse its payments first' : undefined,

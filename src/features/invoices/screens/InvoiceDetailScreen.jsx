@@ -1,7 +1,7 @@
 import { api, useGetInvoiceQuery } from '../../../api/api';
 import { useFullList } from '../../../api/useFullList';
 import { QueryView } from '../../../api/QueryView';
-import { CoverSkeleton, Screen, ScreenHeader } from '../../../design-system';
+import { HeroSkeleton, Screen, ScreenHeader } from '../../../design-system';
 import { combineQueries } from '../../documents/combineQueries';
 import { InvoiceDetail } from '../components/InvoiceDetail';
 
@@ -20,7 +20,7 @@ export function InvoiceDetailScreen({ navigation, route }) {
         subtitle={loadedInvoice?.client.name}
         onBack={navigation.goBack}
       />
-      <QueryView query={query} skeleton={<CoverSkeleton />}>
+      <QueryView query={query} skeleton={<HeroSkeleton />}>
         {({ invoice, payments }) => (
           <InvoiceDetail invoice={invoice} payments={payments.items} onRefresh={query.refetch} />
         )}

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { Button, Text } from '../../../design-system';
 import { PanelRow } from '../../tracing/components/CanvasPanel';
+import { SaveButton } from '../../tracing/components/SaveButton';
 import { formatFeet, formatLineCount } from '../lengths';
 import { getNewShape } from '../measurementShapes';
 import { ShapeControls } from './ShapeControls';
@@ -46,13 +47,11 @@ export function FootagePanel({ trace, summary, actions, onEdit }) {
       </PanelRow>
       <ShapeList trace={trace} summary={summary} onEdit={onEdit} />
       <PanelRow>
-        <Button
-          label={isSaved ? 'Saved' : 'Save'}
-          variant="secondary"
-          disabled={!hasFootage || isSaved || hasSuggestions}
+        <SaveButton
+          isSaved={isSaved}
+          disabled={!hasFootage || hasSuggestions}
           loading={actions.pendingAction === 'save'}
           onPress={actions.save}
-          style={styles.saveButton}
         />
         {hasSuggestions ? (
           <Button
@@ -75,4 +74,4 @@ export function FootagePanel({ trace, summary, actions, onEdit }) {
   );
 }
 
-const styles = StyleSheet.create({ flexible: { flex: 1 }, saveButton: { minWidth: 96 } });
+const styles = StyleSheet.create({ flexible: { flex: 1 } });

@@ -3,6 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useMediaUrl } from '../../../api/useMediaUrl';
 import { IconButton, ScreenHeader, useTheme } from '../../../design-system';
+import { formatStreet } from '../../../lib/addresses';
 import { CanvasPanel } from '../../tracing/components/CanvasPanel';
 import { RooflineToolButtons } from '../../tracing/components/RooflineToolButtons';
 import { TraceCanvas } from '../../tracing/components/TraceCanvas';
@@ -68,7 +69,7 @@ export function MeasurementEditor({ property, photo, initialMeasurement }) {
     <>
       <ScreenHeader
         title="QuickMeasure"
-        subtitle={property.address}
+        subtitle={formatStreet(property.address)}
         onBack={navigation.goBack}
         actions={
           actions.isStored && (

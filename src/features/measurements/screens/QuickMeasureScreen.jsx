@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useGetMeasurementQuery, useGetPropertyQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
 import { DarkThemeScope, Screen, ScreenHeader } from '../../../design-system';
+import { formatStreet } from '../../../lib/addresses';
+import { CanvasSkeleton } from '../../tracing/components/CanvasSkeleton';
 import { PhotoChooser } from '../../tracing/components/PhotoChooser';
 import { PropertyChooser } from '../../tracing/components/PropertyChooser';
 import { MeasurementEditor } from '../components/MeasurementEditor';
@@ -31,14 +33,19 @@ function QuickMeasureContent({ navigation, params: { measurementId, propertyId, 
   function renderStep() {
     if (measurementId) {
       return (
-        <QueryView query={measurement ? propertyQuery : measurementQuery}>{() => null}</QueryView>
+        <QueryView
+          query={measurement ? propertyQuery : measurementQuery}
+          skeleton={<CanvasSkeleton />}
+        >
+          {() => null}
+        </QueryView>
       );
     }
     if (!propertyId) {
       return <PropertyChooser onSelect={({ id }) => navigation.setParams({ propertyId: id })} />;
     }
     return (
-      <QueryView query={propertyQuery}>
+      <QueryView query={propertyQuery} skeleton={<CanvasSkeleton />}>
         {() => (
           <PhotoChooser
             property={property}
@@ -56,7 +63,11 @@ function QuickMeasureContent({ navigation, params: { measurementId, propertyId, 
 
   return (
     <>
-      <ScreenHeader title="QuickMeasure" subtitle={property?.address} onBack={navigation.goBack} />
+      <ScreenHeader
+        title="QuickMeasure"
+        subtitle={property && formatStreet(property.address)}
+        onBack={navigation.goBack}
+      />
       {renderStep()}
     </>
   );

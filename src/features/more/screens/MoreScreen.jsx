@@ -56,7 +56,7 @@ export function MoreScreen({ navigation }) {
         <OtherAccountList />
         <MenuGroup title="Account">
           <AppearanceRow />
-          <MenuRow title="Sign out" icon={LogOut} destructive onPress={confirmSignOut} />
+          <MenuRow title="Sign out" icon={LogOut} onPress={confirmSignOut} />
           <DeleteSignInRow />
         </MenuGroup>
       </ScrollContent>

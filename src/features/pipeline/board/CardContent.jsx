@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useTimeZone } from '../../../app/useProfile';
 import { createThemedStyles, Text } from '../../../design-system';
+import { formatStreet } from '../../../lib/addresses';
 import { formatCurrency } from '../../../lib/money';
 import { PropertyThumbnail } from '../../properties/components/PropertyThumbnail';
 import { FollowUpBadge } from '../components/FollowUpBadge';
@@ -21,7 +22,7 @@ export function CardContent({ opportunity }) {
             {client.name}
           </Text>
           <Text variant="footnote" color="textSecondary" numberOfLines={1}>
-            {property?.address ?? 'No address yet'}
+            {property ? formatStreet(property.address) : 'No address yet'}
           </Text>
         </View>
       </View>

@@ -9,7 +9,7 @@ export function StageSwitcher({ totals, selectedIndex, onSelect }) {
 
   return (
     <View role="tablist" style={styles.switcher}>
-      {STAGES.map(({ value, label, tone, icon: Icon }, index) => {
+      {STAGES.map(({ value, label, shortLabel, tone }, index) => {
         const isSelected = index === selectedIndex;
         const { text, tint } = tones[tone];
         return (
@@ -21,9 +21,11 @@ export function StageSwitcher({ totals, selectedIndex, onSelect }) {
             onPress={() => onSelect(index)}
             style={[styles.tab, isSelected && { backgroundColor: tint, borderColor: text }]}
           >
-            <Icon size={16} color={text} />
-            <Text variant="label" color={isSelected ? tone : 'textSecondary'} tabular>
+            <Text variant="bodyStrong" color={tone} tabular>
               {totals[value].count}
+            </Text>
+            <Text variant="tabLabel" color={isSelected ? tone : 'textSecondary'} numberOfLines={1}>
+              {shortLabel}
             </Text>
           </Touchable>
         );
@@ -35,14 +37,13 @@ export function StageSwitcher({ totals, selectedIndex, onSelect }) {
 const useStyles = createThemedStyles(({ colors, contentColumn, radii, sizes, spacing }) => ({
   switcher: { ...contentColumn, flexDirection: 'row', gap: 6, paddingHorizontal: spacing.lg },
   tab: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
-    alignContent: 'center',
     justifyContent: 'center',
-    columnGap: 6,
-    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.field,
+    padding: spacing.xs,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,

@@ -61,11 +61,15 @@ export function OpportunityOverview({ opportunity, estimates, onEdit }) {
         title="Notes"
         action={{ label: notes ? 'Edit notes' : 'Add notes', onPress: onEdit }}
       >
-        {Boolean(notes) && (
-          <Card>
+        <Card>
+          {notes ? (
             <Text selectable>{notes}</Text>
-          </Card>
-        )}
+          ) : (
+            <Text color="textSecondary">
+              What they want, their budget and the best time to call.
+            </Text>
+          )}
+        </Card>
       </Section>
     </>
   );

@@ -9,6 +9,7 @@ import { useRefreshWithTags } from '../../../api/useRefreshWithTags';
 import {
   Button,
   createThemedStyles,
+  HeroSkeleton,
   IconButton,
   Screen,
   ScreenHeader,
@@ -61,7 +62,7 @@ export function OpportunityDetailScreen({ navigation, route }) {
           query.currentData && <IconButton icon={Pencil} label="Edit lead" onPress={openForm} />
         }
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<HeroSkeleton isCentered />}>
         {(opportunity) => (
           <>
             <ScrollContent

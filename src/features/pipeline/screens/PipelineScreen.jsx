@@ -1,15 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useGetStageTotalsQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
 import { useRefreshWithTags } from '../../../api/useRefreshWithTags';
 import {
-  createThemedStyles,
   EmptyView,
   FloatingAddButton,
-  ListSkeleton,
   Screen,
   ScreenHeader,
   ScrollContent,
@@ -17,6 +15,7 @@ import {
 import { formatCurrency } from '../../../lib/money';
 import { ROUTES } from '../../../navigation/routeNames';
 import { Board } from '../board/Board';
+import { BoardSkeleton } from '../board/BoardSkeleton';
 import { STAGES } from '../stages';
 
 const OPEN_STAGES = STAGES.filter((stage) => stage.isOpen);
@@ -32,7 +31,6 @@ function describeOpenLeads(totals) {
 }
 
 export function PipelineScreen({ navigation, route }) {
-  const styles = useStyles();
   const query = useGetStageTotalsQuery();
   const refreshBoard = useRefreshWithTags(query, ['opportunities']);
   const [width, setWidth] = useState(useWindowDimensions().width);
@@ -80,7 +78,7 @@ export function PipelineScreen({ navigation, route }) {
         // A hidden tab can be laid out with no width.
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
       >
-        <QueryView query={query} skeleton={<ListSkeleton style={styles.skeleton} />}>
+        <QueryView query={query} skeleton={<BoardSkeleton />}>
           {renderBoard}
         </QueryView>
       </View>
@@ -88,7 +86,4 @@ export function PipelineScreen({ navigation, route }) {
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
-  content: { flex: 1 },
-  skeleton: { padding: spacing.lg },
-}));
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -10,9 +10,9 @@ import {
   showToast,
   Text,
 } from '../../../design-system';
+import { formatStreet } from '../../../lib/addresses';
 import { formatDate } from '../../../lib/dates';
 import { ANIMATIONS, COLOURS, LIGHT_TYPES } from '../../designs/lightOptions';
-import { formatStreet } from '../formatting';
 import { useIsWide } from '../hooks/useIsWide';
 import { useMediaBox } from '../hooks/useMediaBox';
 import { ContactSection } from './ContactSection';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useMediaUrl } from '../../../api/useMediaUrl';
 import { MenuGroup, MenuRow, Photo, Section } from '../../../design-system';
+import { formatStreet } from '../../../lib/addresses';
 import { ROUTES } from '../../../navigation/routeNames';
 import { formatDesignTitle } from '../../designs/describeDesign';
-import { formatStreet } from '../formatting';
 
 export function DesignRow({ design }) {
   const navigation = useNavigation();

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ChipGroup, createThemedStyles } from '../../../design-system';
+import { formatStreet } from '../../../lib/addresses';
 import { formatDesignTitle } from '../../designs/describeDesign';
-import { formatDocumentReference, formatStreet } from '../formatting';
+import { formatDocumentReference } from '../formatting';
 import { PAGE_COLUMN } from '../pageColumn';
 import { DesignComparison } from './DesignComparison';
 import { HousePicture } from './HousePicture';

@@ -9,8 +9,8 @@ import {
   Touchable,
   useTheme,
 } from '../../../design-system';
+import { formatStreet } from '../../../lib/addresses';
 import { formatCurrency } from '../../../lib/money';
-import { formatStreet } from '../../portal/formatting';
 
 export function OfferRow({ offer, isSelected, onToggle, onOpen }) {
   const styles = useStyles();

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useGetDesignQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
 import { DarkThemeScope, Notice, Screen, ScreenHeader } from '../../../design-system';
+import { formatStreet } from '../../../lib/addresses';
+import { CanvasSkeleton } from '../../tracing/components/CanvasSkeleton';
 
 /** A dark screen that loads the route's design for `children(design)`. */
 export function ExportLayout({ title, children }) {
@@ -15,10 +17,12 @@ export function ExportLayout({ title, children }) {
       <Screen>
         <ScreenHeader
           title={title}
-          subtitle={query.currentData?.property.address}
+          subtitle={query.currentData && formatStreet(query.currentData.property.address)}
           onBack={navigation.goBack}
         />
-        <QueryView query={query}>{children}</QueryView>
+        <QueryView query={query} skeleton={<CanvasSkeleton />}>
+          {children}
+        </QueryView>
       </Screen>
     </DarkThemeScope>
   );
