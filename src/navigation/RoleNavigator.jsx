@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { TabBar } from '../design-system';
 import { ROUTES } from './routeNames';
+import { STACK_SCREEN_OPTIONS } from './stackOptions';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -35,7 +36,7 @@ function TabNavigator({ initialTabName, tabs }) {
  */
 export function RoleNavigator({ tabs, routes, initialTabName }) {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name={ROUTES.Tabs}>
         {() => <TabNavigator tabs={tabs} initialTabName={initialTabName} />}
       </Stack.Screen>

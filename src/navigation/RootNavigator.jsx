@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { linking } from './linking';
 import { NavigationRoot } from './NavigationRoot';
 import { ROUTES } from './routeNames';
+import { STACK_SCREEN_OPTIONS } from './stackOptions';
 
 const Stack = createNativeStackNavigator();
 
@@ -14,7 +15,7 @@ function getLinkId({ params }) {
 export function RootNavigator({ ref, MainScreen, LinkScreen }) {
   return (
     <NavigationRoot ref={ref} linking={linking}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
         <Stack.Screen name={ROUTES.Main} component={MainScreen} />
         <Stack.Screen name={ROUTES.PortalLink} component={LinkScreen} getId={getLinkId} />
       </Stack.Navigator>

@@ -95,10 +95,13 @@ export function SheetPanel({
   }, [isOpen, dragCloseCount]);
 
   const maxHeight = hostSize.height - insets.top - keyboardHeight - HANDLE_CLEARANCE;
+  // Android reports the keyboard's height without the navigation bar, so the sheet rises that much
+  // less and still needs the inset.
+  const isBottomInsetCleared = keyboardHeight > 0 && Platform.OS !== 'android';
   const bodyStyle = {
     maxHeight,
     height: fullHeight ? maxHeight : undefined,
-    paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom,
+    paddingBottom: isBottomInsetCleared ? 0 : insets.bottom,
   };
 
   return (

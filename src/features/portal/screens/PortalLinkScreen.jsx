@@ -6,6 +6,7 @@ import { LinkTokenProvider } from '../../../app/LinkTokenProvider';
 import { useProfile } from '../../../app/useProfile';
 import { EmptyView, Screen } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
+import { STACK_SCREEN_OPTIONS } from '../../../navigation/stackOptions';
 import { PortalQueryView } from '../components/PortalQueryView';
 import { portalDocumentRoutes } from '../documentRoutes';
 import { LinkContext } from '../LinkContext';
@@ -42,7 +43,7 @@ function LinkNavigator() {
       {(target) => (
         <Stack.Navigator
           initialRouteName={getTargetRouteName(target)}
-          screenOptions={{ headerShown: false }}
+          screenOptions={STACK_SCREEN_OPTIONS}
         >
           {portalDocumentRoutes.map(({ name, component }) => (
             <Stack.Screen key={name} name={name} component={component} initialParams={target} />

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { FlatList, Modal, useWindowDimensions, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import {
   createThemedStyles,
   DarkThemeScope,
@@ -106,9 +107,12 @@ export function PhotoViewer(props) {
       navigationBarTranslucent
       onRequestClose={props.onClose}
     >
-      <DarkThemeScope>
-        <ViewerContent {...props} />
-      </DarkThemeScope>
+      {/* The modal covers the offline banner, below which the inherited top inset is 0. */}
+      <SafeAreaProvider>
+        <DarkThemeScope>
+          <ViewerContent {...props} />
+        </DarkThemeScope>
+      </SafeAreaProvider>
     </Modal>
   );
 }
