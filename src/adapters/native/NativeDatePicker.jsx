@@ -1,8 +1,8 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { PickerField, useTheme } from '../../design-system';
 import { formatDate } from '../../lib/dates';
@@ -20,32 +20,24 @@ function InlineCalendar(pickerProps) {
   );
 }
 
-/** Android's calendar is a dialog. It opens on mount, and the field behind it opens it again. */
-function DialogCalendar({ valueLabel, onValueChange, ...pickerProps }) {
-  const [isOpen, setIsOpen] = useState(true);
-
-  function handleValueChange(event, date) {
-    setIsOpen(false);
-    onValueChange(event, date);
+/**
+ * Android's calendar is a dialog. It opens on mount, and the field behind it opens it again. The
+ * library's component would reset the dialog's selection whenever the screen renders.
+ */
+function DialogCalendar({ valueLabel, ...pickerProps }) {
+  function openDialog() {
+    DateTimePickerAndroid.open(pickerProps);
   }
 
-  return (
-    <>
-      <PickerField
-        label="Date"
-        valueLabel={valueLabel}
-        icon={Calendar}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <DateTimePicker
-          {...pickerProps}
-          onValueChange={handleValueChange}
-          onDismiss={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
+  const handleMount = useEffectEvent(openDialog);
+  useEffect(() => {
+    handleMount();
+    return () => {
+      DateTimePickerAndroid.dismiss('date');
+    };
+  }, []);
+
+  return <PickerField label="Date" valueLabel={valueLabel} icon={Calendar} onPress={openDialog} />;
 }
 
 export function NativeDatePicker({ value, onChange, minimumDate }) {

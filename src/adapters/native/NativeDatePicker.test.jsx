@@ -1,15 +1,23 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { NativeDatePicker } from './NativeDatePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => {
   const { View } = require('react-native');
-  return function DateTimePicker(props) {
-    return <View testID="calendar" {...props} />;
+  return {
+    __esModule: true,
+    default: (props) => <View testID="calendar" {...props} />,
+    DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
   };
 });
 
-describe.each(['ios', 'android'])('NativeDatePicker on %s', (platform) => {
+beforeEach(() => jest.clearAllMocks());
+
+describe.each([
+  ['ios', () => screen.getByTestId('calendar').props],
+  ['android', () => DateTimePickerAndroid.open.mock.lastCall[0]],
+])('NativeDatePicker on %s', (platform, getPickerProps) => {
   beforeEach(() => {
     Platform.OS = platform;
   });
@@ -17,26 +25,40 @@ describe.each(['ios', 'android'])('NativeDatePicker on %s', (platform) => {
   it("shows the value as a date in the device's zone", () => {
     render(<NativeDatePicker value="2026-11-01" onChange={jest.fn()} />);
 
-    expect(screen.getByTestId('calendar')).toHaveProp('value', new Date(2026, 10, 1));
+    expect(getPickerProps().value).toEqual(new Date(2026, 10, 1));
   });
 
   it('reports the chosen calendar date', () => {
     const onChange = jest.fn();
     render(<NativeDatePicker value={null} onChange={onChange} />);
 
-    fireEvent(screen.getByTestId('calendar'), 'valueChange', {}, new Date(2026, 11, 24, 23, 30));
+    getPickerProps().onValueChange({}, new Date(2026, 11, 24, 23, 30));
 
     expect(onChange).toHaveBeenCalledWith('2026-12-24');
   });
 });
 
-it('reopens a dismissed Android dialog from the field', () => {
-  Platform.OS = 'android';
-  render(<NativeDatePicker value="2026-11-01" onChange={jest.fn()} />);
-  fireEvent(screen.getByTestId('calendar'), 'dismiss');
-  expect(screen.queryByTestId('calendar')).toBeNull();
+describe("Android's dialog", () => {
+  beforeEach(() => {
+    Platform.OS = 'android';
+    render(<NativeDatePicker value="2026-11-01" onChange={jest.fn()} />);
+  });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Date, Nov 1, 2026' }));
+  it('opens again from the field after the user cancels', () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Date, Nov 1, 2026' }));
 
-  expect(screen.getByTestId('calendar')).toBeOnTheScreen();
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(2);
+  });
+
+  it('keeps its selection when the screen renders again', () => {
+    screen.rerender(<NativeDatePicker value="2026-11-01" onChange={jest.fn()} />);
+
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
+  });
+
+  it('closes on unmount', () => {
+    screen.unmount();
+
+    expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('date');
+  });
 });

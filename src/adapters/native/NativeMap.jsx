@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
 import { useTheme } from '../../design-system';
@@ -26,16 +26,19 @@ export function NativeMap({
   const { colors, isDark } = useTheme();
   const mapRef = useRef(null);
   const pressedCoordinateRef = useRef(null);
+  const [isMapReady, setIsMapReady] = useState(false);
   const region = calculateMapRegion({ center, pins });
   const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
 
   useEffect(() => {
+    // Android drops a camera move that arrives before the map is ready.
+    if (!isMapReady) return;
     // Keep the user's pan and zoom when the region moved only because they placed a pin.
     const pressed = pressedCoordinateRef.current;
     if (!pressed || !isCenteredOn({ latitude, longitude }, pressed)) {
       mapRef.current?.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
     }
-  }, [latitude, longitude, latitudeDelta, longitudeDelta]);
+  }, [isMapReady, latitude, longitude, latitudeDelta, longitudeDelta]);
 
   function handlePress({ nativeEvent: { coordinate } }) {
     pressedCoordinateRef.current = { lat: coordinate.latitude, lng: coordinate.longitude };
@@ -55,6 +58,7 @@ export function NativeMap({
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}
+        onMapReady={() => setIsMapReady(true)}
         onPress={handlePress}
         onPoiClick={handlePress}
       >

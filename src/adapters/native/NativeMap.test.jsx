@@ -26,6 +26,12 @@ function pressMapAtPin() {
   });
 }
 
+function reportMapReady() {
+  fireEvent(screen.getByLabelText('Map'), 'mapReady');
+}
+
+beforeEach(() => mockAnimateToRegion.mockClear());
+
 describe('NativeMap', () => {
   it('reports the pressed coordinate', () => {
     const onPressCoordinate = jest.fn();
@@ -53,6 +59,7 @@ describe('NativeMap', () => {
 
   it('moves to a pin that was set from outside the map', () => {
     render(<NativeMap interactive />);
+    reportMapReady();
 
     screen.rerender(<NativeMap interactive pins={[pin]} />);
 
@@ -61,8 +68,20 @@ describe('NativeMap', () => {
     );
   });
 
+  it('defers a move until the map is ready', () => {
+    render(<NativeMap interactive />);
+    screen.rerender(<NativeMap interactive pins={[pin]} />);
+
+    reportMapReady();
+
+    expect(mockAnimateToRegion.mock.calls).toEqual([
+      [expect.objectContaining({ latitude: 41.88, longitude: -87.63 })],
+    ]);
+  });
+
   it('keeps its region when the user places the pin', () => {
     render(<NativeMap interactive />);
+    reportMapReady();
     mockAnimateToRegion.mockClear();
 
     pressMapAtPin();

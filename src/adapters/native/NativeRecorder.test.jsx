@@ -70,6 +70,12 @@ describe('recordVideo', () => {
     });
   });
 
+  it('rejects when the encoder fails', async () => {
+    ViewRecorder.captureFrame.mockRejectedValueOnce(new Error('Encoder failed'));
+
+    await expect(recordVideo()).rejects.toThrow('Encoder failed');
+  });
+
   it('cancels the session when the signal aborts', async () => {
     const controller = new AbortController();
 

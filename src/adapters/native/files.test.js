@@ -51,3 +51,30 @@ it('gives no form part for a missing file', async () => {
 
   expect(await files.getFormDataPart('queue/1.jpg')).toBeNull();
 });
+
+it('rejects a copy when the disk is full', async () => {
+  fs.cp.mockRejectedValue(new Error('ENOSPC'));
+
+  await expect(files.copyPhoto({ uri: 'file:///tmp/1.jpg' }, 'queue/1.jpg')).rejects.toThrow(
+    'ENOSPC',
+  );
+});
+
+it('rejects a copy when the directory cannot be created', async () => {
+  fs.mkdir.mockRejectedValue(new Error('EACCES'));
+  fs.isDir.mockResolvedValue(false);
+
+  await expect(files.copyPhoto({ uri: 'file:///tmp/1.jpg' }, 'queue/1.jpg')).rejects.toThrow(
+    'EACCES',
+  );
+});
+
+it('gives a form part with a file URI, which React Native uploads from disk', async () => {
+  fs.exists.mockResolvedValue(true);
+
+  expect(await files.getFormDataPart('queue/1.jpg')).toEqual({
+    uri: 'file:///documents/queue/1.jpg',
+    name: 'photo.jpg',
+    type: 'image/jpeg',
+  });
+});

@@ -57,6 +57,14 @@ describe('getCurrentPosition', () => {
     await expect(location.getCurrentPosition()).rejects.toMatchObject({ code: expectedCode });
   });
 
+  it('rejects with code denied when access is revoked during the request', async () => {
+    getCurrentPosition.mockImplementation((_options, _onSuccess, onError) =>
+      onError({ code: PositionError.PERMISSION_DENIED, message: 'Location permission denied' }),
+    );
+
+    await expect(location.getCurrentPosition()).rejects.toMatchObject({ code: 'denied' });
+  });
+
   it('rejects a timeout with code unavailable', async () => {
     getCurrentPosition.mockImplementation((_options, _onSuccess, onError) =>
       onError({ code: PositionError.TIMEOUT, message: 'Location request timed out.' }),

@@ -7,6 +7,8 @@ const PICKER_OPTIONS = {
   // set, because re-encoding drops the GPS tag that the server offers as the property's location.
   assetRepresentationMode: 'compatible',
   presentationStyle: 'fullScreen',
+  // Seconds of recording. At 1080p, a minute stays below the server's limit of 200 MB.
+  durationLimit: 60,
 };
 
 const DEFAULT_PARTS = {

@@ -73,6 +73,12 @@ describe('pickVideo', () => {
     );
   });
 
+  it('limits a recording to one minute', async () => {
+    await photos.pickVideo({ source: 'camera' });
+
+    expect(launchCamera).toHaveBeenCalledWith(expect.objectContaining({ durationLimit: 60 }));
+  });
+
   it('names an unnamed video as MP4', async () => {
     launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'content://media/7' }] });
 

@@ -1,4 +1,9 @@
-import notifee, { AndroidImportance, AndroidStyle, EventType } from '@notifee/react-native';
+import notifee, {
+  AndroidImportance,
+  AndroidStyle,
+  AuthorizationStatus,
+  EventType,
+} from '@notifee/react-native';
 import { Platform } from 'react-native';
 
 const CHANNEL = {
@@ -37,6 +42,8 @@ function toLocalNotification({ id, kind, recordId, ...texts }) {
  */
 export function createPushService() {
   const listeners = new Set();
+  let hasRegistered = false;
+  let missedNotification = null;
 
   function emitMessage(message) {
     listeners.forEach((listener) => listener(message));
@@ -47,7 +54,19 @@ export function createPushService() {
   }
 
   async function handleEvent({ type, detail }) {
-    if (type === EventType.PRESS) emitPress(detail.notification);
+    if (type !== EventType.PRESS) return;
+    if (listeners.size > 0) emitPress(detail.notification);
+    else missedNotification = detail.notification;
+  }
+
+  /**
+   * A press that starts the app happens before any listener exists. Android reports it through
+   * `getInitialNotification`; iOS, under the scene life cycle, only as an event.
+   */
+  async function emitLaunchPress() {
+    const launch = await notifee.getInitialNotification();
+    const notification = launch?.notification ?? missedNotification;
+    if (notification) emitPress(notification);
   }
 
   notifee.onForegroundEvent(handleEvent);
@@ -58,9 +77,10 @@ export function createPushService() {
     async register() {
       await notifee.createChannel(CHANNEL);
       await notifee.requestPermission();
-      // A press that started the app happened before any listener existed.
-      const launch = await notifee.getInitialNotification();
-      if (launch) emitPress(launch.notification);
+      // Android keeps reporting the launch press, which must not reach the next account.
+      if (hasRegistered) return;
+      hasRegistered = true;
+      await emitLaunchPress();
     },
 
     /** Removes the shown notifications, which belong to the account that is leaving. */
@@ -73,6 +93,9 @@ export function createPushService() {
 
     async receive(notification) {
       emitMessage({ notification, isPressed: false });
+      // iOS rejects a notification that the user has not allowed.
+      const { authorizationStatus } = await notifee.getNotificationSettings();
+      if (authorizationStatus === AuthorizationStatus.DENIED) return;
       await notifee.displayNotification(toLocalNotification(notification));
     },
   };

@@ -1,4 +1,4 @@
-import notifee, { EventType } from '@notifee/react-native';
+import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { createNotification } from '../../../dev/testing/messageRecords';
 import { createPushService } from './pushService';
@@ -14,7 +14,24 @@ const PRESS_MESSAGE = {
   isPressed: true,
 };
 
-beforeEach(() => notifee.getInitialNotification.mockResolvedValue(null));
+async function pressNotification() {
+  const [handleEvent] = notifee.onForegroundEvent.mock.lastCall;
+  await handleEvent({ type: EventType.PRESS, detail: { notification: SHOWN_NOTIFICATION } });
+}
+
+function subscribe(push) {
+  const listener = jest.fn();
+  push.onMessage(listener);
+  return listener;
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  notifee.getInitialNotification.mockResolvedValue(null);
+  notifee.getNotificationSettings.mockResolvedValue({
+    authorizationStatus: AuthorizationStatus.AUTHORIZED,
+  });
+});
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -39,22 +56,80 @@ it("keeps a user's markup as text on Android", async () => {
 });
 
 it('reports a press to its listeners', async () => {
-  const listener = jest.fn();
-  createPushService().onMessage(listener);
-  const [handleEvent] = notifee.onForegroundEvent.mock.lastCall;
+  const listener = subscribe(createPushService());
 
-  await handleEvent({ type: EventType.PRESS, detail: { notification: SHOWN_NOTIFICATION } });
+  await pressNotification();
 
   expect(listener).toHaveBeenCalledWith(PRESS_MESSAGE);
 });
 
-it('reports the press that started the app', async () => {
-  notifee.getInitialNotification.mockResolvedValue({ notification: SHOWN_NOTIFICATION });
-  const listener = jest.fn();
-  const push = createPushService();
-  push.onMessage(listener);
+it('ignores a dismissed notification', async () => {
+  const listener = subscribe(createPushService());
+  const [handleEvent] = notifee.onForegroundEvent.mock.lastCall;
 
-  await push.register();
+  await handleEvent({ type: EventType.DISMISSED, detail: { notification: SHOWN_NOTIFICATION } });
 
-  expect(listener).toHaveBeenCalledWith(PRESS_MESSAGE);
+  expect(listener).not.toHaveBeenCalled();
+});
+
+describe('the press that started the app', () => {
+  it('is reported from the initial notification', async () => {
+    notifee.getInitialNotification.mockResolvedValue({ notification: SHOWN_NOTIFICATION });
+    const push = createPushService();
+    const listener = subscribe(push);
+
+    await push.register();
+
+    expect(listener).toHaveBeenCalledWith(PRESS_MESSAGE);
+  });
+
+  it('is reported from an event that preceded every listener', async () => {
+    const push = createPushService();
+    await pressNotification();
+    const listener = subscribe(push);
+
+    await push.register();
+
+    expect(listener).toHaveBeenCalledWith(PRESS_MESSAGE);
+  });
+
+  it('is not reported again when another account registers', async () => {
+    notifee.getInitialNotification.mockResolvedValue({ notification: SHOWN_NOTIFICATION });
+    const push = createPushService();
+    await push.register();
+    const listener = subscribe(push);
+
+    await push.register();
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+});
+
+describe('when notifications are denied', () => {
+  beforeEach(() => {
+    notifee.getNotificationSettings.mockResolvedValue({
+      authorizationStatus: AuthorizationStatus.DENIED,
+    });
+  });
+
+  it('displays nothing', async () => {
+    await createPushService().receive(createNotification());
+
+    expect(notifee.displayNotification).not.toHaveBeenCalled();
+  });
+
+  it('still passes the notification to its listeners', async () => {
+    const push = createPushService();
+    const listener = subscribe(push);
+
+    await push.receive(createNotification());
+
+    expect(listener).toHaveBeenCalledWith(expect.objectContaining({ isPressed: false }));
+  });
+});
+
+it('rejects when the system cannot display the notification', async () => {
+  notifee.displayNotification.mockRejectedValueOnce(new Error('Invalid notification'));
+
+  await expect(createPushService().receive(createNotification())).rejects.toThrow('Invalid');
 });

@@ -19,6 +19,12 @@ describe('shareLink', () => {
 
     expect(await share.shareLink(link)).toBe(expectedOutcome);
   });
+
+  it('rejects when the share sheet fails', async () => {
+    NativeModules.RNShare.open.mockRejectedValue(new Error('not_available'));
+
+    await expect(share.shareLink(link)).rejects.toThrow('not_available');
+  });
 });
 
 describe('shareFile', () => {

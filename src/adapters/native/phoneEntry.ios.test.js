@@ -1,0 +1,4 @@
+import { describePhoneEntry } from '../../../dev/testing/phoneEntry';
+
+// Jest's preset runs as iOS.
+describe('index.js on iOS', describePhoneEntry);
