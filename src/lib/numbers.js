@@ -50,6 +50,11 @@ export function formatQuantity(quantity) {
   return decimalFormat.format(quantity);
 }
 
+/** (1200, "invoice") -> "1,200 invoices" */
+export function formatCount(count, noun, pluralNoun = `${noun}s`) {
+  return `${formatQuantity(count)} ${count === 1 ? noun : pluralNoun}`;
+}
+
 const METERS_PER_MILE = 1609.344;
 
 /** The clock-in limit is in meters, so short distances are too. */

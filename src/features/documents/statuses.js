@@ -1,7 +1,7 @@
 /** Badge props for each status: `<Badge {...getEstimateStatus(estimate)} />`. */
 import { countDaysUntil } from '../../lib/dates';
 
-export const ESTIMATE_STATUSES = {
+const ESTIMATE_STATUSES = {
   draft: { label: 'Draft', tone: 'neutral' },
   sent: { label: 'Sent', tone: 'info' },
   viewed: { label: 'Viewed', tone: 'primary' },
@@ -9,7 +9,7 @@ export const ESTIMATE_STATUSES = {
   declined: { label: 'Declined', tone: 'danger' },
 };
 
-export const INVOICE_STATUSES = {
+const INVOICE_STATUSES = {
   draft: { label: 'Draft', tone: 'neutral' },
   sent: { label: 'Unpaid', tone: 'info' },
   partial: { label: 'Partial', tone: 'warning' },

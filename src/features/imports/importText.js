@@ -1,4 +1,4 @@
-import { formatQuantity } from '../../lib/numbers';
+import { formatCount } from '../../lib/numbers';
 
 const ALPHABET_LENGTH = 26;
 
@@ -41,10 +41,6 @@ function formatColumnLetters(index) {
 
 export function getColumnTitle({ header, index }) {
   return header || `Column ${formatColumnLetters(index)}`;
-}
-
-export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${formatQuantity(count)} ${count === 1 ? singular : plural}`;
 }
 
 export function formatPropertyCount(count) {

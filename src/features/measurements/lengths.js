@@ -50,7 +50,3 @@ export function formatOptionalLength(feet) {
 export function formatReferenceSize({ feet, heightFeet }) {
   return [feet, heightFeet].filter(Boolean).map(formatLength).join(' × ');
 }
-
-export function formatLineCount(lineCount) {
-  return lineCount === 1 ? '1 line' : `${lineCount} lines`;
-}

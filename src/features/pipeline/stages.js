@@ -4,6 +4,7 @@ import Send from 'lucide-react-native/icons/send';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { countDaysUntil } from '../../lib/dates';
+import { formatCount } from '../../lib/numbers';
 
 /** In board order. */
 export const STAGES = [
@@ -66,5 +67,5 @@ export function getStage(value) {
 export function formatDaysInStage(stageChangedAt, timeZone) {
   const dayCount = -countDaysUntil(stageChangedAt, timeZone);
   if (dayCount <= 0) return 'Since today';
-  return `${dayCount} ${dayCount === 1 ? 'day' : 'days'} in stage`;
+  return `${formatCount(dayCount, 'day')} in stage`;
 }

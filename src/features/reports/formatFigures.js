@@ -1,10 +1,5 @@
 import { formatPercent, formatQuantity } from '../../lib/numbers';
 
-/** (1200, "invoice") -> "1,200 invoices" */
-export function formatCount(count, noun, pluralNoun = `${noun}s`) {
-  return `${formatQuantity(count)} ${count === 1 ? noun : pluralNoun}`;
-}
-
 /** 750 -> "12.5 hr" */
 export function formatHours(minutes) {
   return `${formatQuantity(Math.round(minutes / 6) / 10)} hr`;

@@ -11,10 +11,10 @@ import {
   Text,
 } from '../../../design-system';
 import { SubmitErrorNotice } from '../../../forms/SubmitErrorNotice';
+import { useCloseConfirmation } from '../../../forms/useCloseConfirmation';
 import { useSubmit } from '../../../forms/useSubmit';
 import { formatCurrency, formatCurrencyInput } from '../../../lib/money';
 import { formatPaymentTitle } from '../../documents/components/PaymentEntry';
-import { useCloseConfirmation } from '../../documents/hooks/useCloseConfirmation';
 import { refundSchema } from '../schemas';
 
 const CREDIT_OPTIONS = [

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { MetricTile, useTheme } from '../../../design-system';
 import { formatDate } from '../../../lib/dates';
 import { formatCurrency } from '../../../lib/money';
+import { formatCount } from '../../../lib/numbers';
 import { ROUTES } from '../../../navigation/routeNames';
 
 function describeUnpaidInvoices(count) {
-  if (count === 0) return 'No unpaid invoices';
-  return count === 1 ? '1 unpaid invoice' : `${count} unpaid invoices`;
+  return count === 0 ? 'No unpaid invoices' : formatCount(count, 'unpaid invoice');
 }
 
 export function SummaryTiles({ dashboard }) {

@@ -5,7 +5,7 @@ import { useRequest } from '../../documents/hooks/useRequest';
 const OPEN_STAGES = ['new', 'contacted', 'estimate_sent'];
 
 /** Prefers `preferredId`, then the property's open lead, then an open lead with no property. */
-export function selectOpportunity(opportunities, { propertyId, preferredId }) {
+function selectOpportunity(opportunities, { propertyId, preferredId }) {
   const openLeads = opportunities.filter(({ stage }) => OPEN_STAGES.includes(stage));
   return (
     opportunities.find(({ id }) => id === preferredId) ??

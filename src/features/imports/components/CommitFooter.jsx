@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCommitImportMutation } from '../../../api/api';
 import { Button, StickyFooter, Text } from '../../../design-system';
 import { SubmitErrorNotice } from '../../../forms/SubmitErrorNotice';
-import { formatCount } from '../importText';
+import { formatCount } from '../../../lib/numbers';
 
 function FooterNote({ text }) {
   return (

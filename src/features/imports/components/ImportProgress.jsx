@@ -2,7 +2,7 @@ import FileSearch from 'lucide-react-native/icons/file-search';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 import { createThemedStyles, EmptyView, ProgressMeter, Text } from '../../../design-system';
-import { formatCount } from '../importText';
+import { formatCount } from '../../../lib/numbers';
 
 function describeStep({ step, counts }) {
   if (step === 'preview') {

@@ -11,8 +11,9 @@ import {
   StickyFooter,
   Text,
 } from '../../../design-system';
+import { formatCount } from '../../../lib/numbers';
 import { ROUTES } from '../../../navigation/routeNames';
-import { formatCount, formatPropertyCount } from '../importText';
+import { formatPropertyCount } from '../importText';
 import { ImportEntryCard } from './ImportEntryCard';
 import { UnpinnedPropertiesRow } from './UnpinnedPropertiesRow';
 

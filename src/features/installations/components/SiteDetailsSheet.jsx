@@ -1,8 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { Button, FormTextField, Sheet, showToast } from '../../../design-system';
 import { SubmitErrorNotice } from '../../../forms/SubmitErrorNotice';
+import { useCloseConfirmation } from '../../../forms/useCloseConfirmation';
 import { useSubmit } from '../../../forms/useSubmit';
-import { useCloseConfirmation } from '../../documents/hooks/useCloseConfirmation';
 import { getChangedDetails, pickSiteDetails, SITE_DETAILS } from '../siteDetails';
 
 const MAX_DETAIL_LENGTH = 2000;

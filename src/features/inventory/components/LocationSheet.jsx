@@ -15,8 +15,8 @@ import {
   useConfirm,
 } from '../../../design-system';
 import { SubmitErrorNotice } from '../../../forms/SubmitErrorNotice';
+import { useCloseConfirmation } from '../../../forms/useCloseConfirmation';
 import { useSubmit } from '../../../forms/useSubmit';
-import { useCloseConfirmation } from '../../documents/hooks/useCloseConfirmation';
 import { locationSchema } from '../schemas';
 import { LOCATION_KINDS } from '../stock';
 

@@ -2,9 +2,9 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button, FormSelectField, FormTextField, Sheet } from '../../../design-system';
 import { SubmitErrorNotice } from '../../../forms/SubmitErrorNotice';
+import { useCloseConfirmation } from '../../../forms/useCloseConfirmation';
 import { useSubmit } from '../../../forms/useSubmit';
 import { useQueue } from '../../../offline/QueueProvider';
-import { useCloseConfirmation } from '../../documents/hooks/useCloseConfirmation';
 import { singleLocationSchema } from '../schemas';
 import { getLocationOptions } from '../stock';
 

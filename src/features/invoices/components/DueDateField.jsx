@@ -5,10 +5,11 @@ import { useTimeZone } from '../../../app/useProfile';
 import { PickerField } from '../../../design-system';
 import { DateSheet } from '../../../forms/DateField';
 import { formatDate } from '../../../lib/dates';
+import { formatCount } from '../../../lib/numbers';
 
 function formatDefaultTerms(dayCount) {
   if (dayCount === 0) return 'On the day it is sent';
-  return `${dayCount} ${dayCount === 1 ? 'day' : 'days'} after it is sent`;
+  return `${formatCount(dayCount, 'day')} after it is sent`;
 }
 
 /** Without a date, the server sets one `defaultDayCount` days after the invoice is first sent. */

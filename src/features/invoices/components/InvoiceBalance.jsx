@@ -3,6 +3,7 @@ import { useTimeZone } from '../../../app/useProfile';
 import { DetailRow, ProgressMeter, Text } from '../../../design-system';
 import { formatDate } from '../../../lib/dates';
 import { formatCurrency } from '../../../lib/money';
+import { formatCount } from '../../../lib/numbers';
 import { DocumentHero } from '../../documents/components/DocumentHero';
 import { countOverdueDays, getInvoiceStatus, isInvoiceUnpaid } from '../../documents/statuses';
 
@@ -10,7 +11,7 @@ function describeDueDate(invoice, timeZone) {
   const overdueDayCount = countOverdueDays(invoice, timeZone);
   const date = formatDate(invoice.dueDate, timeZone);
   if (overdueDayCount === 0) return date;
-  return `${date} (${overdueDayCount} ${overdueDayCount === 1 ? 'day' : 'days'} late)`;
+  return `${date} (${formatCount(overdueDayCount, 'day')} late)`;
 }
 
 export function InvoiceBalance({ invoice }) {

@@ -5,9 +5,9 @@ import { useController, useForm } from 'react-hook-form';
 import { useRecordPaymentMutation } from '../../../api/api';
 import { Button, ChipGroup, FormTextField, Sheet, showToast } from '../../../design-system';
 import { SubmitErrorNotice } from '../../../forms/SubmitErrorNotice';
+import { useCloseConfirmation } from '../../../forms/useCloseConfirmation';
 import { useSubmit } from '../../../forms/useSubmit';
 import { formatCurrency, formatCurrencyInput } from '../../../lib/money';
-import { useCloseConfirmation } from '../../documents/hooks/useCloseConfirmation';
 import { paymentSchema } from '../schemas';
 
 const METHODS = [

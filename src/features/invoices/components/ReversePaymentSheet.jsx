@@ -3,10 +3,10 @@ import { useForm } from 'react-hook-form';
 import { useReversePaymentMutation } from '../../../api/api';
 import { Button, FormTextField, Sheet, showToast, Text } from '../../../design-system';
 import { SubmitErrorNotice } from '../../../forms/SubmitErrorNotice';
+import { useCloseConfirmation } from '../../../forms/useCloseConfirmation';
 import { useSubmit } from '../../../forms/useSubmit';
 import { formatCurrency } from '../../../lib/money';
 import { formatPaymentTitle } from '../../documents/components/PaymentEntry';
-import { useCloseConfirmation } from '../../documents/hooks/useCloseConfirmation';
 import { reversalSchema } from '../schemas';
 
 export function ReversePaymentSheet({ payment, isOpen, onClose }) {

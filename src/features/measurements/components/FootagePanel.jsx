@@ -1,9 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { Button, Text } from '../../../design-system';
+import { formatCount } from '../../../lib/numbers';
 import { PanelRow } from '../../tracing/components/CanvasPanel';
 import { SaveButton } from '../../tracing/components/SaveButton';
-import { formatFeet, formatLineCount } from '../lengths';
+import { formatFeet } from '../lengths';
 import { getNewShape } from '../measurementShapes';
 import { ShapeControls } from './ShapeControls';
 import { ShapeList } from './ShapeList';
@@ -16,7 +17,7 @@ function getStatusText({ mode, selectedShape }, { lines, totalFeet, hasSuggestio
   if (selectedShape) return 'Drag or tap a point';
   if (hasSuggestions) return 'Check the dashed lines';
   if (lines.length === 0) return 'Tap along the roofline';
-  return `Total of ${formatLineCount(lines.length)}`;
+  return `Total of ${formatCount(lines.length, 'line')}`;
 }
 
 export function FootagePanel({ trace, summary, actions, onEdit }) {

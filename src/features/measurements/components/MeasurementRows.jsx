@@ -1,7 +1,8 @@
 import { useTimeZone } from '../../../app/useProfile';
 import { MenuGroup, MenuRow } from '../../../design-system';
 import { formatDate } from '../../../lib/dates';
-import { formatFeet, formatLineCount } from '../lengths';
+import { formatCount } from '../../../lib/numbers';
+import { formatFeet } from '../lengths';
 import { MeasurementThumbnail } from './MeasurementThumbnail';
 
 export function MeasurementRows({ measurements, onSelect }) {
@@ -13,7 +14,7 @@ export function MeasurementRows({ measurements, onSelect }) {
           key={measurement.id}
           leading={<MeasurementThumbnail measurement={measurement} />}
           title={formatFeet(measurement.totalFeet)}
-          subtitle={`${formatLineCount(measurement.lines.length)} · ${formatDate(measurement.createdAt, timeZone)}`}
+          subtitle={`${formatCount(measurement.lines.length, 'line')} · ${formatDate(measurement.createdAt, timeZone)}`}
           onPress={() => onSelect(measurement.id)}
         />
       ))}

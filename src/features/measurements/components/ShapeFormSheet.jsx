@@ -1,17 +1,11 @@
-import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
-import { Button, createThemedStyles, Sheet, useConfirm } from '../../../design-system';
-import { DISCARD_CONFIRMATION } from '../../../forms/useDiscardConfirmation';
+import { Button, createThemedStyles, Sheet } from '../../../design-system';
+import { useCloseConfirmation } from '../../../forms/useCloseConfirmation';
 
 /** The sheet around a line's or a reference's `form`. It closes after `onApply` or `onRemove`. */
 export function ShapeFormSheet({ form, onClose, onApply, onRemove, ...sheetProps }) {
   const styles = useStyles();
-  const confirm = useConfirm();
-  const { isDirty } = useFormState({ control: form.control });
-
-  async function requestClose() {
-    if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) onClose();
-  }
+  const requestClose = useCloseConfirmation(form, onClose);
 
   function applyValues(values) {
     onClose();

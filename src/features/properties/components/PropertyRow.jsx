@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card, MenuRow } from '../../../design-system';
+import { formatCount } from '../../../lib/numbers';
 import { ROUTES } from '../../../navigation/routeNames';
 import { hasCoordinates } from '../coordinates';
 import { PropertyThumbnail } from './PropertyThumbnail';
 
 function describePhotoCount(photoCount) {
-  if (photoCount === 0) return 'No photos';
-  return photoCount === 1 ? '1 photo' : `${photoCount} photos`;
+  return photoCount === 0 ? 'No photos' : formatCount(photoCount, 'photo');
 }
 
 export function PropertyRow({ property }) {

@@ -7,11 +7,11 @@ import { MenuGroup, MenuRow, Section } from '../../../design-system';
 import { BarChartCard } from '../../../design-system/charts/BarChartCard';
 import { formatDate } from '../../../lib/dates';
 import { formatCurrency } from '../../../lib/money';
+import { formatCount } from '../../../lib/numbers';
 import { ROUTES } from '../../../navigation/routeNames';
 import { formatCompactCurrency } from '../../dashboard/formatCompactCurrency';
 import { countOverdueDays } from '../../documents/statuses';
 import { RecordCard } from '../components/RecordCard';
-import { formatCount } from '../formatFigures';
 import { ALL_TIME_PRESET } from '../ranges';
 
 const BUCKETS = {

@@ -6,6 +6,7 @@ import { useTimeZone } from '../../../app/useProfile';
 import { Badge, IconTile, MetricTile, Notice, Section } from '../../../design-system';
 import { ComparisonBars } from '../../../design-system/charts/ComparisonBars';
 import { formatRecentTime } from '../../../lib/dates';
+import { formatCount } from '../../../lib/numbers';
 import { formatDuration } from '../../../lib/timeOfDay';
 import { ROUTES } from '../../../navigation/routeNames';
 import { CrewTile } from '../../crews/components/CrewMarks';
@@ -13,7 +14,7 @@ import { JOB_TYPES } from '../../jobs/jobTypes';
 import { BreakdownCard } from '../components/BreakdownCard';
 import { RecordCard } from '../components/RecordCard';
 import { TileRow } from '../components/TileRow';
-import { describeVariance, formatCount, formatHours } from '../formatFigures';
+import { describeVariance, formatHours } from '../formatFigures';
 import { DEFAULT_PRESET } from '../ranges';
 
 const NO_JOBS = { jobCount: 0, workedMinutes: 0, estimatedMinutes: 0 };

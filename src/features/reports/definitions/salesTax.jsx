@@ -6,12 +6,11 @@ import { useTimeZone } from '../../../app/useProfile';
 import { MetricTile, Section } from '../../../design-system';
 import { formatDate } from '../../../lib/dates';
 import { formatCurrency } from '../../../lib/money';
-import { formatPercent } from '../../../lib/numbers';
+import { formatCount, formatPercent } from '../../../lib/numbers';
 import { ROUTES } from '../../../navigation/routeNames';
 import { BreakdownCard } from '../components/BreakdownCard';
 import { RecordCard } from '../components/RecordCard';
 import { TileRow } from '../components/TileRow';
-import { formatCount } from '../formatFigures';
 import { DEFAULT_PRESET } from '../ranges';
 
 const AMOUNT_LABELS = {

@@ -4,12 +4,12 @@ import { api } from '../../../api/api';
 import { MetricTile, Section } from '../../../design-system';
 import { DonutChartCard } from '../../../design-system/charts/DonutChartCard';
 import { formatCurrency } from '../../../lib/money';
-import { formatQuantity } from '../../../lib/numbers';
+import { formatCount, formatQuantity } from '../../../lib/numbers';
 import { OpportunityRow } from '../../pipeline/components/OpportunityRow';
 import { getLeadSourceLabel } from '../../pipeline/leadSources';
 import { BreakdownCard } from '../components/BreakdownCard';
 import { TileRow } from '../components/TileRow';
-import { formatCount, formatWinRate } from '../formatFigures';
+import { formatWinRate } from '../formatFigures';
 import { DEFAULT_PRESET } from '../ranges';
 
 const OUTCOMES = [

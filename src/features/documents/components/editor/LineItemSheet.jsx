@@ -12,10 +12,10 @@ import {
   MenuGroup,
   Sheet,
 } from '../../../../design-system';
+import { useCloseConfirmation } from '../../../../forms/useCloseConfirmation';
 import { useSubmit } from '../../../../forms/useSubmit';
 import { calculateLineTotal, formatCurrency, formatCurrencyInput } from '../../../../lib/money';
 import { parseCurrency, parseQuantity } from '../../../../lib/numbers';
-import { useCloseConfirmation } from '../../hooks/useCloseConfirmation';
 import {
   findItemProduct,
   formatProductPrice,

@@ -1,6 +1,6 @@
 import { useFormState } from 'react-hook-form';
-import { useConfirm } from '../../../design-system';
-import { DISCARD_CONFIRMATION } from '../../../forms/useDiscardConfirmation';
+import { useConfirm } from '../design-system';
+import { DISCARD_CONFIRMATION } from './useDiscardConfirmation';
 
 /** Returns a sheet's `onClose`, which asks first if `form` has unsaved input. */
 export function useCloseConfirmation(form, onClose) {
