@@ -27,7 +27,6 @@ REFERENCE = {"points": [[0, 0], [50, 0]], "feet": 20}
 # The names that do not end like their table's. `find_table` derives the others.
 TABLES_BY_NOUN = {
     "key": "media",
-    "photo": "media",
     "ref": "media",
     "shared_photo": "job_photos",
     "member": "users",
@@ -83,7 +82,12 @@ def add_sample(company):
         "client": company.sign_in_client(client_id),
         "link": send_estimate(company, create_estimate(admin, **owner)),
     }
-    extra_ids = {"videos": [upload_video(admin)["key"]], "notes": [note["id"]], "logos": [logo_key]}
+    extra_ids = {
+        "photos": [upload_photo(admin)["key"] for _ in range(2)],
+        "videos": [upload_video(admin)["key"]],
+        "notes": [note["id"]],
+        "logos": [logo_key],
+    }
     return Sample(start_time, callers, extra_ids)
 
 

@@ -30,6 +30,7 @@ PLAUSIBLE_VALUES = {
     "phone": ["(630) 555-0100"],
     "timeZone": ["America/Denver"],
     "references": [[REFERENCE]],
+    "points": [[[5, 20], [30, 5], [60, 20]]],
     "referenceIndex": [0],
     "file": [encode_photo(), b"Name,Email,Address\nSample,import@example.com,1 Sample St\n"],
 }
