@@ -29,6 +29,7 @@ class User(CompanyRecord):
         create_company_key(),
         create_reference("client_id", "clients", "CASCADE"),
         create_enum_check("role", Role),
+        Index(None, "company_id", "role"),
         CheckConstraint("(role = 'client') = (client_id IS NOT NULL)", name="client_role"),
         Index(None, "company_id", "email", unique=True, postgresql_where=text("client_id IS NULL")),
     )

@@ -87,7 +87,7 @@ class Movement(CompanyRecord):
     from_location_id: Mapped[UUID | None]
     to_location_id: Mapped[UUID | None]
     qty: Mapped[int] = mapped_column(BigInteger)
-    user_id: Mapped[UUID]
+    user_id: Mapped[UUID] = mapped_column(index=True)
     note: Mapped[str] = mapped_column(default="")
     # For a usage, the device's time; created_at is when the server received it.
     at: Mapped[datetime] = mapped_column(default=get_now)

@@ -78,7 +78,7 @@ class Payment(CompanyRecord):
     note: Mapped[str]
     reverses_payment_id: Mapped[UUID | None] = mapped_column(unique=True)
     refunds_payment_id: Mapped[UUID | None] = mapped_column(index=True)
-    recorded_by: Mapped[UUID | None]
+    recorded_by: Mapped[UUID | None] = mapped_column(index=True)
     at: Mapped[datetime] = mapped_column(default=get_now)
 
     client: Mapped[Client] = relationship(viewonly=True)
