@@ -106,7 +106,7 @@ test('shows an approval live and creates the deposit invoice', async ({
   await expect(page.getByText(`Signed by ${client.name}`)).toBeVisible();
   await pressButton(page, 'Create deposit invoice');
   await expect(page.getByRole('group', { name: 'Summary' })).toHaveText(
-    /Due now \(deposit\).*\$256\.80.*Balance\$513\.60/,
+    /Deposit due now.*\$256\.80.*Balance\$513\.60/,
   );
 });
 

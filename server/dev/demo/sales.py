@@ -94,7 +94,8 @@ def bill_estimate(
 ) -> None:
     invoice = get_or_create_invoice(session, estimate.id)
     invoice.created_at = invoice.sent_at = estimate.created_at
-    invoice.due_date -= timedelta(days=household.days_ago)
+    if invoice.due_date:
+        invoice.due_date -= timedelta(days=household.days_ago)
     if household.progress >= Progress.DEPOSIT_PAID:
         body = PaymentCreate(amount=invoice.due_now, method="check", check_no=f"10{invoice.number}")
         record_payment(session, invoice.id, body, office_id)

@@ -38,9 +38,11 @@ from eavelight.designs.rendering import run_render, run_roofline_search
 from eavelight.designs.sharing import SEND_DESIGN_MAIL, send_design_mail
 from eavelight.estimates.discount_deadline import remove_expired_discounts
 from eavelight.exports.service import BUILD_ARCHIVE, DELETE_ARCHIVE, build_archive, delete_archive
+from eavelight.fieldwork.reports import START_PAYMENT_TERMS
 from eavelight.imports.models import ClientImport
 from eavelight.imports.processing import run_client_import
 from eavelight.imports.service import RUN_CLIENT_IMPORT
+from eavelight.invoices.due_dates import start_payment_terms
 from eavelight.invoices.mail import send_invoice_mail
 from eavelight.invoices.service import EXPIRE_STALE_CHECKOUTS, SEND_INVOICE_MAIL
 from eavelight.jobs.booking import SEND_VISIT_UPDATE
@@ -98,6 +100,7 @@ TASK_HANDLERS: dict[str, Callable[[Runtime, Session, UUID], None]] = {
     SEND_UNREAD_MESSAGES_MAIL: send_unread_messages_mail,
     SEND_VISIT_REMINDER: send_visit_reminder,
     SEND_VISIT_UPDATE: send_visit_update,
+    START_PAYMENT_TERMS: start_payment_terms,
     SYNC_CARD_ACCOUNT: sync_account,
     SYNC_CHECKOUT: sync_checkout,
 }

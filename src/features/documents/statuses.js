@@ -25,6 +25,18 @@ export function isInvoiceUnpaid(invoice) {
   return invoice.status === 'sent' || invoice.status === 'partial';
 }
 
+/** The server gives an estimate's invoice its due date when the install is done. */
+export function isDueAfterInstall(invoice) {
+  const { estimateId, dueDate, isDepositOutstanding } = invoice;
+  return isInvoiceUnpaid(invoice) && Boolean(estimateId) && !dueDate && !isDepositOutstanding;
+}
+
+/** Returns the label of an unpaid invoice's `dueNow` amount. */
+export function getDueLabel(invoice) {
+  if (invoice.isDepositOutstanding) return 'Deposit due now';
+  return isDueAfterInstall(invoice) ? 'Due after install' : 'Due now';
+}
+
 /** Returns the days since an unpaid invoice's due date in `timeZone`, or 0 if it is not overdue. */
 export function countOverdueDays(invoice, timeZone) {
   if (!isInvoiceUnpaid(invoice) || !invoice.dueDate) return 0;

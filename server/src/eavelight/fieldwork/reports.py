@@ -9,17 +9,20 @@ from eavelight.accounts.models import User
 from eavelight.core.clock import get_now
 from eavelight.core.errors import InvalidFieldError
 from eavelight.core.events import Event, queue_event
+from eavelight.core.outbox import Queue, enqueue_task
 from eavelight.core.ports import MediaStorage
 from eavelight.core.records import lock_record
 from eavelight.fieldwork.intake import record_once
 from eavelight.fieldwork.models import JobChange, JobCompletion, JobNote, JobPhoto
 from eavelight.fieldwork.schemas import JobEventCreate, JobNoteCreate, JobPhotoCreate
 from eavelight.jobs.booking import change_job
-from eavelight.jobs.models import OPEN_STATUSES, Job, JobStatus
+from eavelight.jobs.models import OPEN_STATUSES, Job, JobStatus, JobType
 from eavelight.media.photos import decode_photo, encode_image
 from eavelight.media.service import attach_media, store_encoded_image
 from eavelight.timeline.models import ActivityKind
 from eavelight.timeline.recording import record_activity
+
+START_PAYMENT_TERMS = "start_payment_terms"
 
 
 def add_note(session: Session, user: User, body: JobNoteCreate) -> JobNote:
@@ -51,6 +54,8 @@ def mark_done(session: Session, user: User, body: JobEventCreate) -> JobCompleti
             record_activity(
                 session, ActivityKind.JOB_DONE, job.client_id, job.id, job_type=job.type
             )
+            if job.type == JobType.INSTALL and job.opportunity_id:
+                enqueue_task(session, START_PAYMENT_TERMS, job.id, Queue.DEFAULT)
         return JobCompletion(recorded_at=body.recorded_at)
 
     return record_once(session, user, JobCompletion, body, finish_job)

@@ -1,4 +1,3 @@
-from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
@@ -7,7 +6,7 @@ from sqlalchemy.orm import Session
 from eavelight.accounts.links import create_link
 from eavelight.accounts.models import AccessLink
 from eavelight.companies.service import get_company
-from eavelight.core.clock import get_now, get_today
+from eavelight.core.clock import get_now
 from eavelight.core.counters import allocate_number
 from eavelight.core.errors import ConflictError, InvalidFieldError
 from eavelight.core.money import format_currency
@@ -16,6 +15,7 @@ from eavelight.core.records import add_record, get_record, lock_record, reload_r
 from eavelight.core.season import get_current_season
 from eavelight.core.settings import Settings
 from eavelight.documents.service import build_document, edit_document
+from eavelight.invoices.due_dates import has_open_install, set_default_due_date
 from eavelight.invoices.models import Invoice, InvoiceStatus
 from eavelight.invoices.schemas import InvoiceCreate, InvoiceUpdate
 from eavelight.jobs.models import Job
@@ -63,9 +63,8 @@ def resolve_season(session: Session, job_id: UUID | None) -> int:
 def issue_invoice(session: Session, invoice: Invoice) -> None:
     """Make `invoice` visible to its client and count it in the outstanding balance."""
     if invoice.sent_at is None:
-        company = get_company(session)
-        default_due_date = get_today(company.time_zone) + timedelta(days=company.invoice_due_days)
-        invoice.due_date = invoice.due_date or default_due_date
+        if not (invoice.estimate_id and has_open_install(invoice)):
+            set_default_due_date(session, invoice)
         invoice.sent_at = get_now()
         record_document_activity(session, ActivityKind.INVOICE_ISSUED, invoice)
     invoice.status = derive_status(invoice)
@@ -116,6 +115,8 @@ def send_invoice(session: Session, settings: Settings, invoice_id: UUID, email: 
     if not invoice.items:
         raise InvalidFieldError("items", "Add at least one item")
     issue_invoice(session, invoice)
+    if not invoice.is_deposit_outstanding:
+        set_default_due_date(session, invoice)
     link = create_link(session, settings, invoice.client_id, invoice_id=invoice.id)
     if email and invoice.client.email:
         enqueue_task(session, SEND_INVOICE_MAIL, link.id, Queue.MAIL)

@@ -7,17 +7,18 @@ import { DateSheet } from '../../../forms/DateField';
 import { formatDate } from '../../../lib/dates';
 import { formatCount } from '../../../lib/numbers';
 
-function formatDefaultTerms(dayCount) {
-  if (dayCount === 0) return 'On the day it is sent';
-  return `${formatCount(dayCount, 'day')} after it is sent`;
+function formatDefaultTerms(dayCount, isFromEstimate) {
+  const startEvent = isFromEstimate ? 'the install is done' : 'it is sent';
+  if (dayCount === 0) return `On the day ${startEvent}`;
+  return `${formatCount(dayCount, 'day')} after ${startEvent}`;
 }
 
-/** Without a date, the server sets one `defaultDayCount` days after the invoice is first sent. */
-export function DueDateField({ control, defaultDayCount, isRequired }) {
+/** Without a date, the server sets one `defaultDayCount` days after sending or after the install. */
+export function DueDateField({ control, defaultDayCount, isRequired, isFromEstimate }) {
   const timeZone = useTimeZone();
   const { field, fieldState } = useController({ control, name: 'dueDate' });
   const [isOpen, setIsOpen] = useState(false);
-  const defaultTerms = formatDefaultTerms(defaultDayCount);
+  const defaultTerms = formatDefaultTerms(defaultDayCount, isFromEstimate);
 
   return (
     <>

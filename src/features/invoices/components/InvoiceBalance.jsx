@@ -5,7 +5,12 @@ import { formatDate } from '../../../lib/dates';
 import { formatCurrency } from '../../../lib/money';
 import { formatCount } from '../../../lib/numbers';
 import { DocumentHero } from '../../documents/components/DocumentHero';
-import { countOverdueDays, getInvoiceStatus, isInvoiceUnpaid } from '../../documents/statuses';
+import {
+  countOverdueDays,
+  getDueLabel,
+  getInvoiceStatus,
+  isInvoiceUnpaid,
+} from '../../documents/statuses';
 
 function describeDueDate(invoice, timeZone) {
   const overdueDayCount = countOverdueDays(invoice, timeZone);
@@ -16,17 +21,15 @@ function describeDueDate(invoice, timeZone) {
 
 export function InvoiceBalance({ invoice }) {
   const timeZone = useTimeZone();
-  const { total, paid, credited, balance, dueNow, dueDate, voidedAt, isDepositOutstanding } =
-    invoice;
+  const { total, paid, credited, balance, dueNow, dueDate, voidedAt } = invoice;
   const isUnpaid = isInvoiceUnpaid(invoice);
   const status = getInvoiceStatus(invoice, timeZone);
-  const dueLabel = isDepositOutstanding ? 'Due now (deposit)' : 'Due now';
 
   return (
     <DocumentHero
       document={invoice}
       status={status}
-      amountLabel={isUnpaid ? dueLabel : 'Total'}
+      amountLabel={isUnpaid ? getDueLabel(invoice) : 'Total'}
       amount={isUnpaid ? dueNow : total}
     >
       {voidedAt ? (

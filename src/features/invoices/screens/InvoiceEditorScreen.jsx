@@ -41,6 +41,7 @@ export function InvoiceEditorScreen({ navigation, route }) {
                   control={control}
                   defaultDayCount={data.company.invoiceDueDays}
                   isRequired={Boolean(invoice?.sentAt)}
+                  isFromEstimate={Boolean(invoice?.estimateId)}
                 />
                 <JobField control={control} />
               </>

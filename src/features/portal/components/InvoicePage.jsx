@@ -62,7 +62,7 @@ function PayByCardFooter({ invoice }) {
   return (
     <>
       <AmountFooter
-        label={invoice.isDepositOutstanding ? 'Deposit due' : 'To pay'}
+        label={invoice.isDepositOutstanding ? 'Deposit due' : 'Balance'}
         amount={invoice.dueNow}
         action={{ label: 'Pay by card', icon: CreditCard, onPress: () => sheet.open(invoice) }}
       />

@@ -10,12 +10,12 @@ import {
 } from '../../../design-system';
 import { formatDate } from '../../../lib/dates';
 import { formatCurrency } from '../../../lib/money';
-import { getInvoiceStatus } from '../../documents/statuses';
+import { getDueLabel, getInvoiceStatus } from '../../documents/statuses';
 
 /** What is due now, apart from the balance; or why nothing is. */
 export function InvoiceStatusCard({ invoice }) {
   const styles = useStyles();
-  const { balance, company, dueDate, dueNow, isDepositOutstanding, status } = invoice;
+  const { balance, company, dueDate, dueNow, status } = invoice;
 
   if (invoice.overpaid > 0) {
     const title = `You paid ${formatCurrency(invoice.overpaid)} more than you owe`;
@@ -29,7 +29,7 @@ export function InvoiceStatusCard({ invoice }) {
     <Card style={styles.card}>
       <View style={styles.heading}>
         <Text variant="label" color="textSecondary">
-          {isDepositOutstanding ? 'Deposit due now' : 'Due now'}
+          {getDueLabel(invoice)}
         </Text>
         <Badge {...getInvoiceStatus(invoice, company.timeZone)} />
       </View>

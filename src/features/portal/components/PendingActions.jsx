@@ -6,7 +6,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { MenuGroup, MenuRow, Section } from '../../../design-system';
 import { formatCurrency } from '../../../lib/money';
 import { ROUTES } from '../../../navigation/routeNames';
-import { countOverdueDays } from '../../documents/statuses';
+import { countOverdueDays, isDueAfterInstall } from '../../documents/statuses';
 import { useOpenProposalInvoice } from '../hooks/useOpenProposalInvoice';
 import { DesignRow } from './DesignRow';
 
@@ -58,9 +58,11 @@ export function PendingActions({ home }) {
     ...home.uninvoicedDeposits.map((proposal) => (
       <DepositRow key={proposal.id} proposal={proposal} />
     )),
-    ...home.unpaidInvoices.map((invoice) => (
-      <InvoiceRow key={invoice.id} invoice={invoice} timeZone={home.company.timeZone} />
-    )),
+    ...home.unpaidInvoices
+      .filter((invoice) => !isDueAfterInstall(invoice))
+      .map((invoice) => (
+        <InvoiceRow key={invoice.id} invoice={invoice} timeZone={home.company.timeZone} />
+      )),
   ];
   return (
     <Section title="To do">

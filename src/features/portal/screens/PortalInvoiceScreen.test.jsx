@@ -48,3 +48,12 @@ it('opens from a payment link without a session', async () => {
   expect(await screen.findByText(PORTAL_INVOICE.paymentInstructions)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Back')).toBeNull();
 });
+
+it.each([
+  [null, 'Due after install'],
+  ['2099-12-01', 'Due now'],
+])('labels the balance after the deposit for dueDate %s', async (dueDate, expectedLabel) => {
+  await renderInvoice({ estimateId: 'estimate-1', isDepositOutstanding: false, dueDate });
+
+  expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});

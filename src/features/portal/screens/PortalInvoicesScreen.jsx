@@ -5,7 +5,7 @@ import { formatDate } from '../../../lib/dates';
 import { formatCurrency } from '../../../lib/money';
 import { ROUTES } from '../../../navigation/routeNames';
 import { DocumentRow } from '../../documents/components/DocumentRow';
-import { getInvoiceStatus, isInvoiceUnpaid } from '../../documents/statuses';
+import { getInvoiceStatus, isDueAfterInstall, isInvoiceUnpaid } from '../../documents/statuses';
 import { DocumentList } from '../components/DocumentList';
 
 const EMPTY = {
@@ -29,7 +29,7 @@ export function PortalInvoicesScreen({ navigation }) {
           status={getInvoiceStatus(invoice, timeZone)}
           caption={
             isInvoiceUnpaid(invoice)
-              ? `${formatCurrency(invoice.dueNow)} due now`
+              ? `${formatCurrency(invoice.dueNow)} ${isDueAfterInstall(invoice) ? 'after install' : 'due now'}`
               : formatDate(invoice.sentAt, timeZone)
           }
           onPress={() => navigation.navigate(ROUTES.PortalInvoice, { invoiceId: invoice.id })}
