@@ -43,8 +43,7 @@ test('books a job over a conflict that names the other job', async ({
   await page.getByRole('button', { name: 'New job' }).click();
   await page.getByRole('button', { name: 'Client', exact: true }).click();
   await page.getByRole('button', { name: /Omar Reyes/ }).click();
-  await page.getByRole('button', { name: 'Crew, No crew yet' }).click();
-  await page.getByRole('radio', { name: /Truck 1/ }).click();
+  await expect(page.getByRole('button', { name: 'Crew, Truck 1' })).toBeVisible();
   await page.getByRole('button', { name: 'Save job' }).click();
   await expect(page.getByText("Truck 1 is already on Dana Whitfield's install")).toBeVisible();
   await page.getByRole('button', { name: 'Book anyway' }).click();

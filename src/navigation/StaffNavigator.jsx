@@ -30,7 +30,9 @@ import { seasonRoutes } from '../features/seasons/routes';
 import { settingsRoutes } from '../features/settings/routes';
 import { videoRoutes } from '../features/video/routes';
 import { timesheetRoutes } from '../features/timesheets/routes';
+import { MyJobsNavigator } from './MyJobsNavigator';
 import { RoleNavigator } from './RoleNavigator';
+import { ROUTES } from './routeNames';
 
 const TABS = [dashboardTab, clientsTab, pipelineTab, calendarTab, moreTab];
 
@@ -57,6 +59,7 @@ const STACK_ROUTES = [
   ...propertyRoutes,
   ...importRoutes,
   ...jobRoutes,
+  { name: ROUTES.MyJobs, component: MyJobsNavigator },
   ...calendarRoutes,
   ...crewSettingsRoutes,
   ...crewRouteRoutes,

@@ -3,6 +3,7 @@ export const ROUTES = Object.freeze({
   // Containers
   Main: 'Main', // { tab?: 'inbox', binPropertyId? }
   Tabs: 'Tabs',
+  MyJobs: 'MyJobs',
 
   // Signed out
   SignIn: 'SignIn',

@@ -10,6 +10,7 @@ export const OPERATIONS_SCREENS = [
   { route: 'Unscheduled' },
   { route: 'ScheduleBatch', getParams: ({ unscheduledJob }) => ({ jobIds: [unscheduledJob.id] }) },
   { route: 'Routes' },
+  { route: 'MyJobs' },
   { route: 'ReorderRoute', getParams: getRouteParams },
   { route: 'RainDay', getParams: getRouteParams },
   { route: 'PlanSeason' },

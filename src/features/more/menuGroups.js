@@ -1,5 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
@@ -52,6 +53,12 @@ const MENU_GROUPS = [
     title: 'Field',
     roles: ['admin', 'staff'],
     rows: [
+      {
+        title: 'My jobs',
+        subtitle: 'Clock in when you work on a crew',
+        icon: CalendarCheck,
+        route: ROUTES.MyJobs,
+      },
       {
         title: 'Routes',
         subtitle: 'Each crew’s stops, in the best order',

@@ -6,6 +6,7 @@ import { FieldRow } from '../../../forms/FieldRow';
 import { FormTimeField } from '../../../forms/TimeField';
 import { formatDuration } from '../../../lib/timeOfDay';
 import { CrewSelectField } from '../../crews/components/CrewSelectField';
+import { useCrews } from '../../crews/useCrews';
 import { resizeWindow } from '../schemas';
 import { DurationField } from './DurationField';
 
@@ -47,6 +48,14 @@ export function BookingFields({ form, job, type, dateProps }) {
   useEffect(() => {
     if (suggestion) applySuggestion(suggestion.durationMinutes);
   }, [suggestion]);
+
+  // A company with one crew need not choose it for a job's first booking.
+  const { crews } = useCrews();
+  const defaultCrewId = crews.length === 1 && date && !job?.start ? crews[0].id : null;
+  const applyDefaultCrew = useEffectEvent(() => !crewId && form.setValue('crewId', defaultCrewId));
+  useEffect(() => {
+    if (defaultCrewId) applyDefaultCrew();
+  }, [defaultCrewId]);
 
   return (
     <>

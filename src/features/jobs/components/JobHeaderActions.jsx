@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
@@ -11,10 +12,11 @@ import { useJobActions } from '../hooks/useJobActions';
 export function JobHeaderActions({ job }) {
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { confirmAndUnschedule, confirmAndCancel } = useJobActions(job);
+  const { confirmAndUnschedule, confirmAndCancel, confirmAndMarkDone } = useJobActions(job);
   if (job.status === 'cancelled') return null;
 
   const actions = [
+    job.start && { label: 'Mark done', icon: Check, onPress: confirmAndMarkDone },
     job.start &&
       job.status === 'scheduled' && {
         label: 'Unschedule',

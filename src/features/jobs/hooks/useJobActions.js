@@ -1,5 +1,6 @@
 import {
   useCancelJobMutation,
+  useMarkJobDoneMutation,
   useRestoreJobMutation,
   useUpdateJobMutation,
 } from '../../../api/api';
@@ -19,6 +20,7 @@ export function useJobActions({ id, version }) {
   const confirm = useConfirm();
   const [updateJob] = useUpdateJobMutation();
   const [cancelJob] = useCancelJobMutation();
+  const [markJobDone] = useMarkJobDoneMutation();
   const [restoreJob] = useRestoreJobMutation();
 
   async function confirmAndUnschedule() {
@@ -43,9 +45,18 @@ export function useJobActions({ id, version }) {
     if (isConfirmed) await reportOutcome(cancelJob({ id }), 'Job cancelled');
   }
 
+  async function confirmAndMarkDone() {
+    const isConfirmed = await confirm({
+      title: 'Mark this job done?',
+      message: "A finished job can't be moved or reopened.",
+      confirmLabel: 'Mark done',
+    });
+    if (isConfirmed) await reportOutcome(markJobDone({ body: { jobId: id } }), 'Job done');
+  }
+
   function restore() {
     return reportOutcome(restoreJob({ id }), 'Job is back in Unscheduled');
   }
 
-  return { confirmAndUnschedule, confirmAndCancel, restore };
+  return { confirmAndUnschedule, confirmAndCancel, confirmAndMarkDone, restore };
 }

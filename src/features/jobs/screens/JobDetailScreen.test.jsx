@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { renderScreen } from '../../../../dev/testing/renderApp';
+import { screen, userEvent } from '@testing-library/react-native';
+import { flushUpdates, renderScreen } from '../../../../dev/testing/renderApp';
 import { JobDetailScreen } from './JobDetailScreen';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
@@ -55,4 +55,17 @@ it('requests no estimates or invoices for crew', async () => {
   expect(screen.getByText('Dana Whitfield')).toBeOnTheScreen();
   expect(server.getRequests('GET /estimates')).toEqual([]);
   expect(server.getRequests('GET /invoices')).toEqual([]);
+});
+
+it('lets office staff mark a job done', async () => {
+  const { server } = await renderJob({ role: 'staff' });
+  server.addRoutes({ 'POST /job-completions': {} });
+
+  await userEvent.press(screen.getByRole('button', { name: 'More actions' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Mark done' }));
+  await screen.findByText('Mark this job done?');
+  await userEvent.press(screen.getAllByRole('button', { name: 'Mark done' }).at(-1));
+  await flushUpdates();
+
+  expect(server.getRequests('POST /job-completions')).toMatchObject([{ body: { jobId: JOB.id } }]);
 });

@@ -21,6 +21,7 @@ import { SkippedJobCard } from '../../routes/components/SkippedJobCard';
 import { StopList } from '../../routes/components/StopList';
 import { formatDriveTime } from '../../routes/routeText';
 import { ApplyPlanFooter } from '../components/ApplyPlanFooter';
+import { PlanAgainFooter } from '../components/PlanAgainFooter';
 import { PlannedDate } from '../components/PlannedDate';
 import { summarizePlan } from '../planSummary';
 
@@ -104,7 +105,11 @@ function PlanReview({ plan, changeOptionsAction }) {
         keyExtractor={(item) => item.jobId ?? item.date}
         renderItem={renderItem}
       />
-      {jobCount > 0 && <ApplyPlanFooter plan={plan} jobCount={jobCount} />}
+      {tab === 'days' ? (
+        <ApplyPlanFooter plan={plan} jobCount={jobCount} />
+      ) : (
+        <PlanAgainFooter plan={plan} />
+      )}
       <PlannedDaySheet day={openDay} onClose={() => setOpenDay(null)} />
     </>
   );

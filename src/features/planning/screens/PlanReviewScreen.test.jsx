@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { HttpError } from '../../../../dev/inMemoryAccounts';
-import { renderScreen } from '../../../../dev/testing/renderApp';
+import { flushUpdates, renderScreen } from '../../../../dev/testing/renderApp';
 import { createRoute, createStop, CREW } from '../../../../dev/testing/routeFixtures';
 import { PlanReviewScreen } from './PlanReviewScreen';
 
@@ -60,4 +60,20 @@ it('offers a new plan when this one is out of date', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Book' }));
 
   expect(await screen.findByRole('button', { name: 'Plan again' })).toBeOnTheScreen();
+});
+
+it('plans again with the same options from the jobs left out', async () => {
+  const skipped = [{ ...STOPS[0], reason: 'no_coordinates', message: 'This job has no map pin.' }];
+  const options = { jobType: 'install', fromDate: PLAN.fromDate, crewIds: [CREW.id] };
+  const nextPlan = { ...PLAN, id: 'plan-2', status: 'ready' };
+  const { getCurrentRoute, server } = await renderPlan(
+    { ...PLAN, ...options, days: [], skipped },
+    { 'POST /season-plans': nextPlan },
+  );
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Plan again' }));
+  await flushUpdates();
+
+  expect(getCurrentRoute().params).toEqual({ planId: 'plan-2' });
+  expect(server.getRequests('POST /season-plans')).toMatchObject([{ body: options }]);
 });

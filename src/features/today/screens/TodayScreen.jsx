@@ -1,6 +1,6 @@
 import { useGetCrewStockQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
-import { useTimeZone } from '../../../app/useProfile';
+import { useProfile, useTimeZone } from '../../../app/useProfile';
 import { Screen, ScreenHeader, ScrollContent } from '../../../design-system';
 import { formatDate } from '../../../lib/dates';
 import { SyncStatusButton } from '../../field/components/SyncStatusButton';
@@ -13,7 +13,8 @@ import { SavedScheduleCaption } from '../components/SavedScheduleCaption';
 import { useStoredPictures } from '../hooks/useStoredPictures';
 import { planDay } from '../planDay';
 
-export function TodayScreen() {
+export function TodayScreen({ navigation }) {
+  const isCrew = useProfile().user.role === 'crew';
   const timeZone = useTimeZone();
   const now = useNow();
   const query = useCrewSchedule();
@@ -26,6 +27,7 @@ export function TodayScreen() {
     <Screen>
       <ScreenHeader
         large
+        onBack={isCrew ? undefined : navigation.goBack}
         title="Today"
         subtitle={formatDate(now, timeZone, 'EEEE, MMM d')}
         actions={
