@@ -35,7 +35,6 @@ from eavelight.fieldwork.router import router as fieldwork_router
 from eavelight.fieldwork.router import time_entry_router
 from eavelight.health.router import router as health_router
 from eavelight.imports.file_checks import MAX_FILE_MEGABYTES
-from eavelight.imports.router import export_router as client_export_router
 from eavelight.imports.router import router as imports_router
 from eavelight.installations.router import router as installations_router
 from eavelight.inventory.router import router as inventory_router
@@ -82,7 +81,6 @@ ROUTERS = [
     clients_router,
     properties_router,
     imports_router,
-    client_export_router,
     measurements_router,
     rooflines_router,
     renders_router,

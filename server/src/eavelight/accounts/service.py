@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
@@ -9,8 +9,8 @@ from eavelight.accounts.models import Role, User
 from eavelight.accounts.schemas import UserCreate, UserUpdate
 from eavelight.accounts.sessions import end_user_sessions
 from eavelight.core.clock import get_now
-from eavelight.core.database import get_company_id
 from eavelight.core.errors import ConflictError
+from eavelight.core.locks import acquire_company_lock
 from eavelight.core.outbox import Queue, enqueue_task
 from eavelight.core.pagination import PageQuery, RecordPage, paginate
 from eavelight.core.records import add_record, create_not_found_error, lock_record
@@ -39,8 +39,7 @@ def invite_member(session: Session, body: UserCreate) -> User:
 
 def lock_user(session: Session, user_id: UUID) -> User:
     """Lock a user after the company's team lock, so that two admins cannot remove each other."""
-    team_lock_id = func.hashtextextended(f"team:{get_company_id(session)}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(team_lock_id)))
+    acquire_company_lock(session, "team")
     return lock_record(session, User, user_id)
 
 

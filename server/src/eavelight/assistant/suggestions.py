@@ -1,9 +1,7 @@
 """Questions that run their tool directly, so that they need no model."""
 
-import re
-
 from eavelight.assistant.schemas import ToolRequest
-from eavelight.core.search import normalize_text
+from eavelight.core.search import split_words
 
 SUGGESTIONS = {
     "What's on tomorrow?": ToolRequest(name="get_schedule", arguments='{"period": "tomorrow"}'),
@@ -12,10 +10,6 @@ SUGGESTIONS = {
     "When is the next opening?": ToolRequest(name="find_open_slots"),
     "How's the pipeline?": ToolRequest(name="get_pipeline"),
 }
-
-
-def split_words(text: str) -> list[str]:
-    return re.findall(r"\w+", normalize_text(text))
 
 
 def find_suggested_request(message: str) -> ToolRequest | None:

@@ -2,7 +2,7 @@ from collections.abc import Iterable, Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -16,15 +16,14 @@ from eavelight.bins.numbers import (
 from eavelight.bins.schemas import StorageBinCreate, StorageBinUpdate
 from eavelight.clients.models import Property
 from eavelight.core.clock import get_now
-from eavelight.core.database import get_company_id
 from eavelight.core.errors import InvalidFieldError
+from eavelight.core.locks import acquire_company_lock
 from eavelight.core.records import add_record, apply_changes, lock_record
 
 
 def lock_bin_numbers(session: Session) -> None:
     """Make other transactions wait before they add or renumber a bin of this company."""
-    lock_id = func.hashtextextended(f"storage_bins:{get_company_id(session)}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(lock_id)))
+    acquire_company_lock(session, "storage_bins")
 
 
 def find_next_number(session: Session) -> str:

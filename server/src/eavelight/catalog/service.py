@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -9,6 +10,7 @@ from eavelight.core.errors import InvalidFieldError
 from eavelight.core.pagination import PageQuery, RecordPage, paginate
 from eavelight.core.records import add_record, apply_changes, lock_record
 
+SORT_KEY = (Product.created_at, Product.id)
 # name, unit, unit_price, light_type
 STARTER_PRODUCTS = [
     ("C9 roofline lights", "ft", 800, LightType.C9),
@@ -24,7 +26,11 @@ STARTER_PRODUCTS = [
 
 
 def list_products(session: Session, query: PageQuery) -> RecordPage[Product]:
-    return paginate(session, select(Product), query, [Product.created_at, Product.id])
+    return paginate(session, select(Product), query, SORT_KEY)
+
+
+def load_price_book(session: Session) -> Sequence[Product]:
+    return session.scalars(select(Product).order_by(*SORT_KEY)).all()
 
 
 def check_inventory_item(session: Session, item_id: UUID | None) -> None:

@@ -12,6 +12,11 @@ def normalize_text(text: str) -> str:
     return anyascii(text).lower().replace("'", "")
 
 
+def split_words(text: str) -> list[str]:
+    """Return the normalized words of `text`, without punctuation."""
+    return re.findall(r"\w+", normalize_text(text))
+
+
 def normalize_phone(text: str) -> str:
     """Return the digits of `text`, without the North American country code."""
     digits = re.sub(r"\D", "", text)

@@ -17,7 +17,7 @@ from eavelight.core.settings import Settings
 from eavelight.designs.models import Design
 from eavelight.designs.schemas import DesignVideoAttach
 from eavelight.designs.service import share_mockups
-from eavelight.mail.compose import MailAction, MailContent
+from eavelight.mail.compose import PRIVATE_LINK_FOOTER, MailAction, MailContent
 from eavelight.media.models import Media, MediaKind
 from eavelight.media.service import attach_media
 
@@ -46,7 +46,7 @@ def send_design_mail(runtime: Runtime, session: Session, link_id: UUID) -> None:
         subject=f"Your lighting design from {company.name}",
         paragraphs=[f"Hi {client.name},", f"See how {property_.address} looks with the lights on."],
         action=MailAction("View design", get_link_url(runtime.settings, link)),
-        footer="This link is just for you. Please don't forward it.",
+        footer=PRIVATE_LINK_FOOTER,
     )
     if client.email:
         send_company_mail(runtime, session, client.email, content)

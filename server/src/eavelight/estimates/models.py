@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint, and_
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from eavelight.core.events import Event
@@ -121,3 +121,9 @@ class Estimate(Document):
     def describe_change(self) -> Event:
         is_draft = self.status == EstimateStatus.DRAFT
         return Event(type="estimate", id=self.id, client_id=None if is_draft else self.client_id)
+
+
+# Approved, and not replaced by an approved change.
+IS_SIGNED = and_(
+    Estimate.status == EstimateStatus.APPROVED, Estimate.superseded_by_estimate_id.is_(None)
+)

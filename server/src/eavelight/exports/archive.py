@@ -13,9 +13,9 @@ from eavelight.companies.service import get_company
 from eavelight.core.clock import get_now
 from eavelight.core.csv_export import write_csv
 from eavelight.core.ports import MediaStorage
+from eavelight.exports import clients
 from eavelight.exports.ledgers import LEDGERS, stream_rows
 from eavelight.exports.tables import iterate_table_queries
-from eavelight.imports import export as client_export
 from eavelight.media.models import Media
 from eavelight.media.service import get_file_name
 from eavelight.media.urls import MediaSize
@@ -45,7 +45,7 @@ def write_tables(archive: ZipFile, session: Session) -> dict[str, int]:
 
 def write_spreadsheets(archive: ZipFile, session: Session, time_zone: str) -> None:
     with open_entry(archive, "spreadsheets/clients.csv") as entry:
-        write_csv(entry, client_export.HEADER, client_export.iterate_client_rows(session))
+        write_csv(entry, clients.HEADER, clients.iterate_client_rows(session))
     for ledger in LEDGERS:
         with open_entry(archive, f"spreadsheets/{ledger.name}.csv") as entry:
             write_csv(entry, ledger.header, ledger.iterate_rows(session, DateRange(), time_zone))

@@ -5,7 +5,6 @@ They select their rows as the reports do, so that their sums equal the reports' 
 
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
-from datetime import date, datetime
 from decimal import Decimal
 from typing import Any
 
@@ -14,13 +13,12 @@ from sqlalchemy.orm import Session
 
 from eavelight.clients.models import Client, Property
 from eavelight.core.csv_export import Cell
-from eavelight.core.money import format_percent
+from eavelight.core.money import convert_to_dollars, format_percent
 from eavelight.documents.schemas import PricedLineItem
 from eavelight.invoices.models import Invoice
-from eavelight.jobs.windows import convert_to_wall_clock
+from eavelight.jobs.windows import get_local_date
 from eavelight.payments.models import Payment
 from eavelight.payments.revenue import IS_REVENUE
-from eavelight.reports.export import convert_to_dollars
 from eavelight.reports.ranges import DateRange, match_range
 from eavelight.reports.sales_tax import IS_BILLED, select_entries
 
@@ -40,10 +38,6 @@ class Ledger:
 def stream_rows(session: Session, statement: Select[*tuple[Any, ...]]) -> Iterator[Any]:
     """Read through a server-side cursor, so that memory does not grow with the row count."""
     yield from session.execute(statement.execution_options(yield_per=FETCH_ROW_COUNT))
-
-
-def get_local_date(instant: datetime, time_zone: str) -> date:
-    return convert_to_wall_clock(instant, time_zone).date()
 
 
 def format_flag(is_set: bool) -> str:

@@ -12,7 +12,7 @@ from eavelight.core.csv_export import CsvResponse, create_csv_response
 from eavelight.core.idempotency import Idempotency
 from eavelight.core.records import get_record
 from eavelight.core.runtime import ReservedRuntime
-from eavelight.exports import ledgers, links, service
+from eavelight.exports import clients, ledgers, links, service
 from eavelight.exports.models import ExportArchive, get_storage_name
 from eavelight.exports.schemas import (
     ArchiveLinkOut,
@@ -20,6 +20,7 @@ from eavelight.exports.schemas import (
     ExportArchiveOut,
     ExportArchivesOut,
 )
+from eavelight.jobs.windows import get_local_date
 from eavelight.reports.ranges import DateRange
 
 router = APIRouter(prefix="/exports", tags=["exports"])
@@ -30,6 +31,12 @@ RangeQuery = Annotated[DateRange, Query()]
 def export_ledger(session: Session, ledger: ledgers.Ledger, date_range: DateRange) -> CsvResponse:
     rows = ledger.iterate_rows(session, date_range, get_company(session).time_zone)
     return create_csv_response(f"{ledger.name}.csv", ledger.header, rows)
+
+
+@router.get("/clients.csv", response_class=CsvResponse)
+def export_clients(context: Office) -> CsvResponse:
+    rows = clients.iterate_client_rows(context.session)
+    return create_csv_response("clients.csv", clients.HEADER, rows)
 
 
 @router.get("/invoice-lines.csv", response_class=CsvResponse)
@@ -89,5 +96,5 @@ def get_export_archive_file(
     return FileResponse(
         runtime.adapters.media_storage.get_path(get_storage_name(archive.id)),
         media_type="application/zip",
-        filename=f"eavelight-{ledgers.get_local_date(archive.created_at, time_zone)}.zip",
+        filename=f"eavelight-{get_local_date(archive.created_at, time_zone)}.zip",
     )

@@ -1,6 +1,5 @@
 """Decides whether two descriptions are the same client. A name alone is not enough."""
 
-import re
 from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
@@ -9,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from eavelight.clients.models import Client, Property
-from eavelight.core.search import normalize_phone, normalize_text
+from eavelight.core.search import normalize_phone, split_words
 from eavelight.imports.drafts import ClientDraft
 
 # The kind of evidence, followed by its values.
@@ -34,17 +33,18 @@ ABBREVIATIONS = {
 STREET_WORD_COUNT = 3
 
 
-def split_words(text: str) -> list[str]:
-    return re.findall(r"\w+", normalize_text(text)) or [text]
+def split_key_words(text: str) -> list[str]:
+    """Text without a word, such as "???", is its own key."""
+    return split_words(text) or [text]
 
 
 def get_address_key(address: str) -> tuple[str, ...]:
-    return tuple(ABBREVIATIONS.get(word, word) for word in split_words(address))
+    return tuple(ABBREVIATIONS.get(word, word) for word in split_key_words(address))
 
 
 def get_name_key(name: str) -> IdentityKey:
     """Word order is ignored, so "Lee, Ann" is "Ann Lee"."""
-    return ("name", *sorted(split_words(name)))
+    return ("name", *sorted(split_key_words(name)))
 
 
 def list_named_keys(name: str, phones: list[str], addresses: list[str]) -> list[IdentityKey]:
@@ -70,7 +70,7 @@ def list_row_keys(draft: ClientDraft) -> list[IdentityKey]:
     if draft.source_id:
         return [("id", draft.source_id, *get_name_key(draft.name))]
     # An email needs a common word in the names, since a list may give many clients one address.
-    words = split_words(draft.name)
+    words = split_key_words(draft.name)
     email_keys = [("email", email, word) for email in draft.emails for word in words]
     return [*email_keys, *list_draft_keys(draft)]
 

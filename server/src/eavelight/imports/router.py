@@ -5,17 +5,15 @@ from fastapi import APIRouter, Query, Response, UploadFile
 
 from eavelight.accounts.access import Office
 from eavelight.core.background import TaskStatus
-from eavelight.core.csv_export import CsvResponse
 from eavelight.core.idempotency import Idempotency
 from eavelight.core.pagination import Page
 from eavelight.core.records import get_record
-from eavelight.imports import export, service
+from eavelight.imports import service
 from eavelight.imports.models import ClientImport
 from eavelight.imports.progress import read_progress
 from eavelight.imports.schemas import ImportEntryOut, ImportEntryQuery, ImportOut, ImportUpdate
 
 router = APIRouter(prefix="/imports", tags=["imports"])
-export_router = APIRouter(prefix="/exports", tags=["clients"])
 
 
 def build_accepted_response(client_import: ClientImport, response: Response) -> ImportOut:
@@ -61,8 +59,3 @@ def list_import_entries(
 def commit_import(context: Office, id: UUID, response: Response) -> ImportOut:
     """Add the preview's new clients, all or none. Repeating the request adds nothing."""
     return build_accepted_response(service.start_commit(context.session, id), response)
-
-
-@export_router.get("/clients.csv", response_class=CsvResponse)
-def export_clients(context: Office) -> CsvResponse:
-    return export.export_clients(context.session)

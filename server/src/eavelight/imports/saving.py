@@ -15,7 +15,7 @@ from eavelight.bins.numbers import parse_bin_text
 from eavelight.clients.models import Client, ClientStatus, Property
 from eavelight.clients.service import derive_search_columns
 from eavelight.core.clock import get_now
-from eavelight.core.database import get_company_id
+from eavelight.core.locks import acquire_company_lock
 from eavelight.core.models import Record
 from eavelight.imports.drafts import ClientDraft
 from eavelight.timeline.models import Activity, ActivityKind
@@ -27,8 +27,7 @@ RowValues = dict[str, Any]
 
 def lock_company_imports(session: Session) -> None:
     """Wait for the company's other commit, so that the duplicate check sees its clients."""
-    lock_id = func.hashtextextended(f"import:{get_company_id(session)}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(lock_id)))
+    acquire_company_lock(session, "import")
 
 
 def insert_rows(session: Session, model: type[Record], rows: list[RowValues]) -> None:

@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session, joinedload
 
 from eavelight.catalog.models import InventoryItem
 from eavelight.documents.schemas import LineItem
-from eavelight.estimates.models import Estimate, EstimateStatus
+from eavelight.estimates.models import IS_SIGNED, Estimate
 from eavelight.inventory.items import ON_HAND
 from eavelight.inventory.models import Movement
 from eavelight.inventory.schemas import ItemDemandOut, JobDemandOut, MovementJobOut
@@ -35,8 +35,7 @@ def list_open_installs(session: Session) -> list[tuple[Job, Estimate]]:
         .where(
             Job.type == JobType.INSTALL,
             Job.status.in_(OPEN_STATUSES),
-            Estimate.status == EstimateStatus.APPROVED,
-            Estimate.superseded_by_estimate_id.is_(None),
+            IS_SIGNED,
         )
         .options(joinedload(Job.client))
         .order_by(Job.sort_time, Job.created_at)

@@ -9,7 +9,7 @@ from eavelight.core.money import format_currency
 from eavelight.core.runtime import Runtime
 from eavelight.documents.mail import send_client_mail
 from eavelight.invoices.models import Invoice
-from eavelight.mail.compose import MailAction, MailContent
+from eavelight.mail.compose import PRIVATE_LINK_FOOTER, MailAction, MailContent
 
 
 def send_invoice_mail(runtime: Runtime, session: Session, link_id: UUID) -> None:
@@ -23,6 +23,6 @@ def send_invoice_mail(runtime: Runtime, session: Session, link_id: UUID) -> None
         paragraphs=[f"Hi {invoice.client.name},", f"Here is your invoice from {company.name}."],
         highlight=f"{format_currency(invoice.due_now)} due now" if invoice.due_now else "Paid",
         action=MailAction("View invoice", get_link_url(runtime.settings, link)),
-        footer="This link is just for you. Please don't forward it.",
+        footer=PRIVATE_LINK_FOOTER,
     )
     send_client_mail(runtime, session, invoice, content)

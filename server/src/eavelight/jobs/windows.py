@@ -23,6 +23,11 @@ def count_minutes(start: datetime, end: datetime) -> int:
     return (end - start) // timedelta(minutes=1)
 
 
+def round_up_to_quarter_hour(instant: datetime) -> datetime:
+    hour_start = instant.replace(minute=0, second=0, microsecond=0)
+    return instant + (hour_start - instant) % timedelta(minutes=15)
+
+
 def format_day(day: date) -> str:
     return f"{day:%a, %b} {day.day}"
 

@@ -6,6 +6,8 @@ from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescap
 
 from eavelight.core.ports import Mail
 
+PRIVATE_LINK_FOOTER = "This link is just for you. Please don't forward it."
+
 templates = Environment(
     loader=PackageLoader("eavelight.mail"),
     autoescape=select_autoescape(["html"]),

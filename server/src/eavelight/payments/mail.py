@@ -7,7 +7,7 @@ from eavelight.companies.service import get_company
 from eavelight.core.money import format_currency
 from eavelight.core.runtime import Runtime
 from eavelight.documents.mail import send_client_mail
-from eavelight.mail.compose import MailAction, MailContent
+from eavelight.mail.compose import PRIVATE_LINK_FOOTER, MailAction, MailContent
 from eavelight.payments.models import Payment, PaymentKind, PaymentMethod
 
 
@@ -40,6 +40,6 @@ def send_receipt_mail(runtime: Runtime, session: Session, payment_id: UUID) -> N
         ],
         highlight=f"{format_currency(abs(payment.amount))} {'refunded' if is_refund else 'paid'}",
         action=MailAction("View invoice and receipt", get_link_url(runtime.settings, link)),
-        footer="This link is just for you. Please don't forward it.",
+        footer=PRIVATE_LINK_FOOTER,
     )
     send_client_mail(runtime, session, invoice, content)

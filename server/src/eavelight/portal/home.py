@@ -6,7 +6,7 @@ from eavelight.accounts.access import ClientContext
 from eavelight.companies.service import get_company
 from eavelight.core.clock import get_now
 from eavelight.core.errors import ForbiddenError
-from eavelight.estimates.models import AWAITING_STATUSES, Estimate, EstimateStatus
+from eavelight.estimates.models import AWAITING_STATUSES, IS_SIGNED, Estimate
 from eavelight.fieldwork.queries import list_shared_media
 from eavelight.invoices.models import Invoice
 from eavelight.invoices.queries import IS_UNPAID
@@ -39,8 +39,7 @@ def get_home(context: ClientContext) -> PortalHomeOut:
     newest_estimate = session.scalar(estimates.limit(1))
     unsigned_proposals = estimates.where(Estimate.status.in_(AWAITING_STATUSES))
     uninvoiced_deposits = estimates.where(
-        Estimate.status == EstimateStatus.APPROVED,
-        Estimate.superseded_by_estimate_id.is_(None),
+        IS_SIGNED,
         Estimate.deposit > 0,
         ~exists().where(Invoice.estimate_id == Estimate.id),
     )

@@ -8,7 +8,7 @@ from eavelight.companies.service import get_company
 from eavelight.core.runtime import Runtime
 from eavelight.documents.mail import send_client_mail
 from eavelight.estimates.models import Estimate
-from eavelight.mail.compose import MailAction, MailContent
+from eavelight.mail.compose import PRIVATE_LINK_FOOTER, MailAction, MailContent
 
 
 def send_proposal_mail(runtime: Runtime, session: Session, link_id: UUID) -> None:
@@ -24,6 +24,6 @@ def send_proposal_mail(runtime: Runtime, session: Session, link_id: UUID) -> Non
             f"Here is your proposal{location}. You can review and sign it online.",
         ],
         action=MailAction("View proposal", get_link_url(runtime.settings, link)),
-        footer="This link is just for you. Please don't forward it.",
+        footer=PRIVATE_LINK_FOOTER,
     )
     send_client_mail(runtime, session, estimate, content)

@@ -11,7 +11,7 @@ from eavelight.documents.mail import send_client_mail
 from eavelight.estimates.discount_deadline import remove_expired_discount
 from eavelight.estimates.models import AWAITING_STATUSES, Estimate
 from eavelight.jobs.windows import format_day
-from eavelight.mail.compose import MailAction, MailContent
+from eavelight.mail.compose import PRIVATE_LINK_FOOTER, MailAction, MailContent
 
 
 def describe_total(estimate: Estimate) -> str:
@@ -47,7 +47,7 @@ def send_offer_mail(runtime: Runtime, session: Session, link_id: UUID, is_remind
             "Review and renew" if estimate.is_renewal else "View proposal",
             get_link_url(runtime.settings, link),
         ),
-        footer="This link is just for you. Please don't forward it.",
+        footer=PRIVATE_LINK_FOOTER,
     )
     send_client_mail(runtime, session, estimate, content)
 

@@ -10,6 +10,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from eavelight.catalog.models import LightType, Product
+from eavelight.catalog.service import load_price_book
 from eavelight.clients.models import Client, ClientStatus, Property
 from eavelight.companies.models import Company
 from eavelight.companies.service import get_company
@@ -147,7 +148,7 @@ def build_offers(
     """Price the homes of active clients that have no estimate in the season, by client name."""
     company = get_company(session)
     check_terms(terms, company.time_zone)
-    products = session.scalars(select(Product).order_by(Product.created_at, Product.id)).all()
+    products = load_price_book(session)
     homes = load_homes(session, terms.season, company.time_zone, home_ids)
     return [build_offer(home, terms, company, products) for home in homes]
 

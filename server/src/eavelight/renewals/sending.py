@@ -4,15 +4,15 @@ from collections.abc import Sequence
 from datetime import UTC, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from eavelight.accounts.links import build_link
 from eavelight.companies.service import get_company
 from eavelight.core.clock import get_now
 from eavelight.core.counters import allocate_numbers
-from eavelight.core.database import get_company_id
 from eavelight.core.errors import ConflictError
+from eavelight.core.locks import acquire_company_lock
 from eavelight.core.outbox import Queue, enqueue_task
 from eavelight.core.records import add_record
 from eavelight.core.settings import Settings
@@ -30,8 +30,7 @@ SEND_RENEWAL_MAIL = "send_renewal_mail"
 
 def lock_renewals(session: Session) -> None:
     """Wait for the company's other batch to commit, so that its estimates are visible."""
-    lock_id = func.hashtextextended(f"renewals:{get_company_id(session)}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(lock_id)))
+    acquire_company_lock(session, "renewals")
 
 
 def check_expected_totals(offers: Sequence[Offer], body: RenewalCreate) -> None:

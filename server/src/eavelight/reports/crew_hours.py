@@ -7,11 +7,12 @@ from sqlalchemy.orm import Bundle, Session
 
 from eavelight.clients.models import Client
 from eavelight.companies.service import get_company
+from eavelight.core.database import match_company
 from eavelight.core.pagination import RecordPage, paginate
 from eavelight.crews.models import Crew
 from eavelight.fieldwork.models import TimeEntry
 from eavelight.jobs.models import Job, JobStatus
-from eavelight.reports.aggregates import add_figures, match_company, sum_where
+from eavelight.reports.aggregates import add_figures, sum_where
 from eavelight.reports.ranges import DateRange, match_range
 from eavelight.reports.schemas import (
     UNSET,

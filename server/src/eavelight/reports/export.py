@@ -1,12 +1,11 @@
 """Each report's table as CSV. Amounts are dollars, and the last row is the total."""
 
 from collections.abc import Callable
-from decimal import Decimal
 
 from sqlalchemy.orm import Session
 
 from eavelight.core.csv_export import Cell, CsvResponse, create_csv_response
-from eavelight.core.money import format_percent
+from eavelight.core.money import convert_to_dollars, format_percent
 from eavelight.reports.aging import build_aging_report
 from eavelight.reports.crew_hours import build_crew_hours_report
 from eavelight.reports.labels import AGE_BUCKET_LABELS, LEAD_SOURCE_LABELS, NO_CREW_LABEL
@@ -29,10 +28,6 @@ from eavelight.timesheets.export import convert_to_hours
 Row = dict[str, Cell]
 
 TOTAL_LABEL = "Total"
-
-
-def convert_to_dollars(amount_cents: int) -> Decimal:
-    return Decimal(amount_cents).scaleb(-2)
 
 
 def build_revenue_table(session: Session, date_range: DateRange) -> list[Row]:

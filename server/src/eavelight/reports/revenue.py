@@ -8,12 +8,13 @@ from sqlalchemy.orm import Session
 
 from eavelight.companies.service import get_company
 from eavelight.core.clock import get_day_bounds, get_today
+from eavelight.core.database import match_company
 from eavelight.core.pagination import RecordPage, paginate
 from eavelight.jobs.windows import get_local_date
 from eavelight.payments.models import Payment, PaymentKind, PaymentMethod
 from eavelight.payments.revenue import IS_REVENUE, add_months
 from eavelight.payments.service import SORT_KEY, select_payments
-from eavelight.reports.aggregates import add_figures, match_company, sum_where
+from eavelight.reports.aggregates import add_figures, sum_where
 from eavelight.reports.ranges import DateRange, match_range
 from eavelight.reports.schemas import (
     RevenueFiguresOut,

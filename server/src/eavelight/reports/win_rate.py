@@ -4,11 +4,12 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from eavelight.companies.service import get_company
+from eavelight.core.database import match_company
 from eavelight.core.pagination import Page
 from eavelight.opportunities.models import CLOSED_STAGES, Opportunity, Stage
 from eavelight.opportunities.schemas import OpportunityOut
 from eavelight.opportunities.service import OPPORTUNITY_PROJECTION
-from eavelight.reports.aggregates import add_figures, match_company, sum_where
+from eavelight.reports.aggregates import add_figures, sum_where
 from eavelight.reports.ranges import DateRange, match_range
 from eavelight.reports.schemas import (
     UNSET,

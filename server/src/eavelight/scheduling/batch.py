@@ -14,16 +14,11 @@ from eavelight.crews.service import get_active_crew, get_next_work_day
 from eavelight.jobs.conflicts import Visit, get_visits
 from eavelight.jobs.models import Job, JobStatus
 from eavelight.jobs.service import IS_UNSCHEDULED
-from eavelight.jobs.windows import convert_to_instant
+from eavelight.jobs.windows import convert_to_instant, round_up_to_quarter_hour
 from eavelight.scheduling.moves import draft_visit
 from eavelight.scheduling.schemas import BatchRequest
 
 DRIVE_ALLOWANCE = timedelta(minutes=15)
-
-
-def round_up_to_quarter_hour(instant: datetime) -> datetime:
-    hour_start = instant.replace(minute=0, second=0, microsecond=0)
-    return instant + (hour_start - instant) % timedelta(minutes=15)
 
 
 def find_free_start(

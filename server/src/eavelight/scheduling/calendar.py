@@ -13,7 +13,7 @@ from eavelight.companies.service import get_company
 from eavelight.core.errors import InvalidFieldError
 from eavelight.core.pagination import Page
 from eavelight.core.projection import Projection
-from eavelight.estimates.models import Estimate, EstimateStatus
+from eavelight.estimates.models import IS_SIGNED, Estimate
 from eavelight.invoices.models import Invoice, InvoiceStatus
 from eavelight.jobs.conflicts import Visit, get_visits
 from eavelight.jobs.models import Job
@@ -87,8 +87,7 @@ def get_deposit_statuses(
         )
         .where(
             Estimate.opportunity_id.in_([job.opportunity_id for job in jobs]),
-            Estimate.status == EstimateStatus.APPROVED,
-            Estimate.superseded_by_estimate_id.is_(None),
+            IS_SIGNED,
             Estimate.deposit > 0,
         )
     )

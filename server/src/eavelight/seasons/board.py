@@ -4,12 +4,11 @@ from sqlalchemy.orm import Session
 from eavelight.clients.models import Client, ClientStatus, Property
 from eavelight.companies.service import get_company
 from eavelight.core.season import get_current_season, get_sales_season
-from eavelight.estimates.models import Estimate
+from eavelight.estimates.models import IS_SIGNED, Estimate
 from eavelight.invoices.models import Invoice
 from eavelight.jobs.models import Job
 from eavelight.seasons.homes import select_homes
 from eavelight.seasons.previous_homes import (
-    IS_SIGNED,
     match_estimated_home,
     match_imported_price,
     select_previous_homes,

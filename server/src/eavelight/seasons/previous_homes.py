@@ -10,12 +10,9 @@ from sqlalchemy import ColumnElement, Subquery, and_, exists, extract, func, or_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from eavelight.clients.models import Property
-from eavelight.estimates.models import Estimate, EstimateStatus
+from eavelight.estimates.models import IS_SIGNED, Estimate, EstimateStatus
 from eavelight.jobs.models import Job, JobType
 
-IS_SIGNED = and_(
-    Estimate.status == EstimateStatus.APPROVED, Estimate.superseded_by_estimate_id.is_(None)
-)
 # Approval creates a takedown unless the lighting is permanent.
 IS_SEASONAL = exists().where(
     Job.opportunity_id == Estimate.opportunity_id, Job.type == JobType.TAKEDOWN

@@ -32,7 +32,7 @@ class ClientArguments(ToolArguments):
 
 
 def describe_contact(client: ClientOut) -> str:
-    addresses = "; ".join(site.address for site in client.properties)
+    addresses = "; ".join(property_.address for property_ in client.properties)
     status = "inactive" if client.status == ClientStatus.INACTIVE else None
     return join_details(addresses, client.phone, client.email, status)
 

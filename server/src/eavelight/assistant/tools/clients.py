@@ -78,8 +78,8 @@ def get_client_summary(context: ToolContext, arguments: ClientArguments) -> Tool
     session = context.session
     client = require_client(session, arguments)
     balance = count_invoices(session, client.id).outstanding_balance
-    is_owed = [Invoice.client_id == client.id, IS_UNPAID]
-    invoices = load_invoices(context, is_owed, SUMMARY_RECORD_COUNT)
+    unpaid_conditions = [Invoice.client_id == client.id, IS_UNPAID]
+    invoices = load_invoices(context, unpaid_conditions, SUMMARY_RECORD_COUNT)
     is_upcoming = or_(IS_UNSCHEDULED, match_days(context.today, LAST_DAY, context.time_zone))
     jobs = load_jobs(context, [Job.client_id == client.id, is_upcoming], SUMMARY_RECORD_COUNT)
     figures = [*list_estimate_figures(context, client), find_message_figure(context, client)]

@@ -1,13 +1,11 @@
 """Prices an estimate from the price book and saved measurements, without saving it."""
 
-import re
 from collections.abc import Sequence
 from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from eavelight.assistant.access import ToolContext
@@ -20,12 +18,13 @@ from eavelight.assistant.tools.base import (
 )
 from eavelight.assistant.tools.client_lookup import ClientArguments, require_client
 from eavelight.catalog.models import Product
+from eavelight.catalog.service import load_price_book
 from eavelight.clients.schemas import ClientOut, PropertySummaryOut
 from eavelight.companies.service import get_company
 from eavelight.core.errors import NotFoundError
 from eavelight.core.money import format_currency, format_percent, round_cents
 from eavelight.core.schemas import AS_JSON_NUMBER, NUMBER_SCHEMA, Line, Quantity
-from eavelight.core.search import normalize_text
+from eavelight.core.search import split_words
 from eavelight.documents.schemas import DocumentCreate, LineItem, PricedLineItem
 from eavelight.documents.service import build_document
 from eavelight.estimates.models import Estimate
@@ -62,21 +61,23 @@ class DraftArguments(ClientArguments):
 
 
 def split_stems(text: str) -> set[str]:
-    return {word.removesuffix("s") for word in re.findall(r"\w+", normalize_text(text))}
+    return {word.removesuffix("s") for word in split_words(text)}
 
 
 def choose_property(client: ClientOut, arguments: DraftArguments) -> PropertySummaryOut | None:
     stems = split_stems(arguments.address or "")
-    matches = [site for site in client.properties if site.id == arguments.property_id] or [
-        site for site in client.properties if stems <= split_stems(site.address)
-    ]
+    matches = [
+        property_ for property_ in client.properties if property_.id == arguments.property_id
+    ] or [property_ for property_ in client.properties if stems <= split_stems(property_.address)]
     if len(matches) == 1 or not client.properties:
         return next(iter(matches), None)
     options = [
         Option(
-            site.address, client.name, {"client_id": str(client.id), "property_id": str(site.id)}
+            property_.address,
+            client.name,
+            {"client_id": str(client.id), "property_id": str(property_.id)},
         )
-        for site in matches or client.properties
+        for property_ in matches or client.properties
     ]
     raise ClarificationNeededError(f"Which of {client.name}'s properties is it for?", options)
 
@@ -90,11 +91,13 @@ def find_product(products: Sequence[Product], name: str) -> Product:
     raise NotFoundError(f"Your price book has nothing matching “{name}”.")
 
 
-def get_default_qty(session: Session, product: Product, site: PropertySummaryOut | None) -> Decimal:
+def get_default_qty(
+    session: Session, product: Product, property_: PropertySummaryOut | None
+) -> Decimal:
     if product.unit != "ft":
         return Decimal(1)
-    if site and product.light_type:
-        query = MeasurementQuery(property_id=site.id, limit=1)
+    if property_ and product.light_type:
+        query = MeasurementQuery(property_id=property_.id, limit=1)
         for measurement in list_measurements(session, query).items:
             if measurement.total_feet > 0:
                 return Decimal(f"{measurement.total_feet:.2f}")
@@ -104,9 +107,9 @@ def get_default_qty(session: Session, product: Product, site: PropertySummaryOut
 
 
 def build_line_items(
-    session: Session, items: Sequence[DraftItem], site: PropertySummaryOut | None
+    session: Session, items: Sequence[DraftItem], property_: PropertySummaryOut | None
 ) -> list[LineItem]:
-    products = session.scalars(select(Product).order_by(Product.created_at, Product.id)).all()
+    products = load_price_book(session)
     line_items = []
     for item in items:
         product = find_product(products, item.product)
@@ -114,7 +117,7 @@ def build_line_items(
         line_items.append(
             LineItem(
                 description=product.name,
-                qty=item.qty or get_default_qty(session, product, site),
+                qty=item.qty or get_default_qty(session, product, property_),
                 unit=product.unit,
                 unit_price=product.unit_price if dollars is None else round_cents(dollars * 100),
                 taxable=product.taxable,
@@ -134,15 +137,15 @@ def describe_line_item(item: PricedLineItem) -> str:
 def draft_estimate(context: ToolContext, arguments: DraftArguments) -> ToolResult:
     session = context.session
     client = require_client(session, arguments)
-    site = choose_property(client, arguments)
+    property_ = choose_property(client, arguments)
     body = DocumentCreate(
         client_id=client.id,
-        property_id=site.id if site else None,
-        items=build_line_items(session, arguments.items or [DraftItem(product="C9")], site),
+        property_id=property_.id if property_ else None,
+        items=build_line_items(session, arguments.items or [DraftItem(product="C9")], property_),
     )
     estimate = build_document(session, Estimate, body, get_company(session).default_deposit_pct)
     # The estimate is not in the session, so it cannot load these relationships itself.
-    estimate.client, estimate.property = client, site
+    estimate.client, estimate.property = client, property_
     draft = DraftEstimateOut.model_validate(estimate)
     summary = (
         f"Here's a draft for {client.name}, at {format_currency(draft.total)}. "

@@ -33,6 +33,7 @@ from eavelight.jobs.windows import (
     format_duration,
     format_window,
     get_local_date,
+    round_up_to_quarter_hour,
 )
 
 MAX_SLOT_COUNT = 6
@@ -51,18 +52,13 @@ class Slot:
     end: datetime
 
 
-def get_next_quarter_hour() -> datetime:
-    now = get_now().replace(second=0, microsecond=0)
-    return now + timedelta(minutes=15 - now.minute % 15)
-
-
 def find_gaps(crew: Crew, day: date, visits: Sequence[Visit], time_zone: str) -> Iterator[Slot]:
     """Assume that each of `visits`, in order of start, begins as early as its window allows."""
     day_start, day_end = (
         convert_to_instant(datetime.combine(day, time), time_zone)
         for time in (crew.work_start, crew.work_end)
     )
-    earliest_start = max(day_start, get_next_quarter_hour())
+    earliest_start = max(day_start, round_up_to_quarter_hour(get_now()))
     busy_until = day_start - timedelta(days=1)
     for visit in visits:
         yield Slot(crew, max(busy_until, earliest_start), min(visit.start, day_end))

@@ -31,9 +31,9 @@ def describe_methods(figures: RevenueFiguresOut) -> str:
     )
 
 
-def summarize_revenue(session: Session, date_range: DateRange, when: str) -> SectionOut:
+def summarize_revenue(session: Session, date_range: DateRange, period_text: str) -> SectionOut:
     report = build_revenue_report(session, date_range)
-    summary = f"You collected {format_currency(report.total.amount)} {when}"
+    summary = f"You collected {format_currency(report.total.amount)} {period_text}"
     if report.total.returned:
         summary += f", after {format_currency(-report.total.returned)} in refunds and reversals"
     figures = [
@@ -48,7 +48,7 @@ def summarize_revenue(session: Session, date_range: DateRange, when: str) -> Sec
     return SectionOut(summary=f"{summary}.", figures=figures)
 
 
-def summarize_aging(session: Session, date_range: DateRange, when: str) -> SectionOut:
+def summarize_aging(session: Session, date_range: DateRange, period_text: str) -> SectionOut:
     """Age is counted to today, so this covers every unpaid invoice whatever `date_range` is."""
     report = build_aging_report(session, DateRange())
     balance, overdue = (format_currency(item.balance) for item in (report.total, report.overdue))
@@ -65,7 +65,7 @@ def summarize_aging(session: Session, date_range: DateRange, when: str) -> Secti
     return SectionOut(summary=summary, figures=figures)
 
 
-def summarize_sales_tax(session: Session, date_range: DateRange, when: str) -> SectionOut:
+def summarize_sales_tax(session: Session, date_range: DateRange, period_text: str) -> SectionOut:
     report = build_sales_tax_report(session, date_range)
     figures = [
         FigureOut(
@@ -75,7 +75,7 @@ def summarize_sales_tax(session: Session, date_range: DateRange, when: str) -> S
         )
         for row in report.rows
     ]
-    summary = f"You invoiced {format_currency(report.total.tax)} in sales tax {when}."
+    summary = f"You invoiced {format_currency(report.total.tax)} in sales tax {period_text}."
     return SectionOut(summary=summary, figures=figures)
 
 
@@ -83,11 +83,13 @@ def format_win_rate(figures: WinFiguresOut) -> str:
     return "None closed" if figures.win_rate is None else f"{figures.win_rate:g}%"
 
 
-def summarize_win_rate(session: Session, date_range: DateRange, when: str) -> SectionOut:
+def summarize_win_rate(session: Session, date_range: DateRange, period_text: str) -> SectionOut:
     report = build_win_rate_report(session, date_range)
-    summary = f"You won {format_win_rate(report.total)} of the closed leads that came in {when}."
+    summary = (
+        f"You won {format_win_rate(report.total)} of the closed leads that came in {period_text}."
+    )
     if report.total.win_rate is None:
-        summary = f"No lead that came in {when} is won or lost yet."
+        summary = f"No lead that came in {period_text} is won or lost yet."
     figures = [
         FigureOut(
             label=LEAD_SOURCE_LABELS[row.lead_source],
@@ -99,25 +101,25 @@ def summarize_win_rate(session: Session, date_range: DateRange, when: str) -> Se
     return SectionOut(summary=summary, figures=figures)
 
 
-def format_labour(minute_count: int) -> str:
+def format_minutes(minute_count: int) -> str:
     return format_duration(minute_count) or "0 hr"
 
 
-def summarize_crew_hours(session: Session, date_range: DateRange, when: str) -> SectionOut:
+def summarize_crew_hours(session: Session, date_range: DateRange, period_text: str) -> SectionOut:
     report = build_crew_hours_report(session, date_range)
     total = report.total
     if total.job_count == 0:
-        return SectionOut(summary=f"No finished job has clocked hours {when}.")
+        return SectionOut(summary=f"No finished job has clocked hours {period_text}.")
     summary = (
-        f"Crews worked {format_labour(total.worked_minutes)} against an estimated "
-        f"{format_labour(total.estimated_minutes)} on finished jobs {when}."
+        f"Crews worked {format_minutes(total.worked_minutes)} against an estimated "
+        f"{format_minutes(total.estimated_minutes)} on finished jobs {period_text}."
     )
     figures = [
         FigureOut(
             label=row.crew.name if row.crew else NO_CREW_LABEL,
-            value=format_labour(row.worked_minutes),
+            value=format_minutes(row.worked_minutes),
             detail=join_details(
-                f"{format_labour(row.estimated_minutes)} estimated",
+                f"{format_minutes(row.estimated_minutes)} estimated",
                 format_count(row.job_count, "job"),
             ),
         )
@@ -139,8 +141,8 @@ SUMMARIZERS: dict[ReportName, Callable[[Session, DateRange, str], SectionOut]] =
 def get_report(context: ToolContext, arguments: ReportArguments) -> ToolResult:
     days = arguments.resolve_range(context.today, "this_year")
     date_range = DateRange(from_date=days.first_day, to_date=days.last_day)
-    when = describe_range(days, context.today)
-    section = SUMMARIZERS[arguments.report](context.session, date_range, when)
+    period_text = describe_range(days, context.today)
+    section = SUMMARIZERS[arguments.report](context.session, date_range, period_text)
     section.link = LinkOut(target=LinkTarget.REPORT, report=arguments.report)
     if arguments.report != ReportName.AGING:
         section.link.from_date, section.link.to_date = days.first_day, days.last_day

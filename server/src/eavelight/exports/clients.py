@@ -10,7 +10,8 @@ from sqlalchemy.orm import Session
 
 from eavelight.bins.models import StorageBin
 from eavelight.clients.models import Client, Property
-from eavelight.core.csv_export import Cell, CsvResponse, create_csv_response
+from eavelight.core.csv_export import Cell
+from eavelight.core.money import convert_to_dollars
 from eavelight.imports.headers import ID_HEADER
 
 HEADER = [
@@ -32,7 +33,7 @@ def convert_degrees(degrees: float | None) -> Decimal | None:
     return None if degrees is None else Decimal(repr(degrees))
 
 
-def get_bin_numbers(session: Session) -> dict[UUID, list[str]]:
+def load_bin_numbers(session: Session) -> dict[UUID, list[str]]:
     numbers = defaultdict(list)
     statement = select(StorageBin.property_id, StorageBin.number).order_by(StorageBin.sort_number)
     for property_id, number in session.execute(statement):
@@ -41,7 +42,7 @@ def get_bin_numbers(session: Session) -> dict[UUID, list[str]]:
 
 
 def iterate_client_rows(session: Session) -> Iterator[list[Cell]]:
-    bin_numbers = get_bin_numbers(session)
+    bin_numbers = load_bin_numbers(session)
     statement = (
         select(Client.id, Client.name, Client.email, Client.phone, Client.status, Client.notes)
         .add_columns(Property.id.label("property_id"), Property.address, Property.lat, Property.lng)
@@ -60,11 +61,7 @@ def iterate_client_rows(session: Session) -> Iterator[list[Cell]]:
             convert_degrees(row.lat),
             convert_degrees(row.lng),
             "; ".join(bin_numbers.get(row.property_id, [])),
-            None if price_cents is None else Decimal(price_cents).scaleb(-2),
+            None if price_cents is None else convert_to_dollars(price_cents),
             row.notes,
             str(row.id),
         ]
-
-
-def export_clients(session: Session) -> CsvResponse:
-    return create_csv_response("clients.csv", HEADER, iterate_client_rows(session))
