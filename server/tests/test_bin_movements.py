@@ -92,3 +92,11 @@ def test_site_details_queued_by_an_earlier_app_version_add_the_bin(company, job)
         company.crew.post("/installation-edits", create_work_body(job, storageBin="B-12"))
 
     assert [item["number"] for item in list_crew_bins(company)] == ["B-12"]
+
+
+def test_moved_bin_keeps_its_client_from_being_deleted(company, job, bin_):
+    move_bin(company.crew, job, bin_, "out")
+
+    response = company.admin.send("DELETE", f"/clients/{job['clientId']}")
+
+    assert (response.status_code, response.json()["code"]) == (409, "client_has_history")

@@ -1,5 +1,8 @@
 import pytest
 
+from eavelight.clients.service import HISTORY_LABELS
+from eavelight.core.models import Base
+from tests.support.bins import create_bin
 from tests.support.company import create_email
 from tests.support.records import (
     create_approved_estimate,
@@ -111,6 +114,26 @@ def test_delete_removes_a_client_with_unsigned_estimates(company, admin):
     admin.delete(f"/clients/{client_id}")
 
     assert admin.list("/clients") == admin.list("/estimates") == admin.list("/opportunities") == []
+
+
+def test_delete_removes_the_clients_bins(admin):
+    client_id = create_bin(admin)["property"]["client"]["id"]
+
+    admin.delete(f"/clients/{client_id}")
+
+    assert admin.list("/storage-bins") == []
+
+
+def test_every_table_that_can_block_a_delete_has_a_label():
+    blocking_table_names = {
+        table.name
+        for table in Base.metadata.tables.values()
+        for key in table.foreign_key_constraints
+        if key.referred_table.name in ("clients", "estimates", "jobs") and key.ondelete is None
+    }
+
+    # Only a signed estimate is referenced by another, and its signature blocks the delete.
+    assert blocking_table_names - {"estimates"} == HISTORY_LABELS.keys()
 
 
 def test_delete_removes_the_clients_photo_files(admin, settings):

@@ -2,11 +2,12 @@ import io
 import json
 import tracemalloc
 from datetime import timedelta
+from pathlib import Path
 from uuid import UUID
 from zipfile import ZipFile
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import JSON, LargeBinary, Text, select, text
 
 from eavelight.accounts.models import AccessLink, UserSession
 from eavelight.core.clock import get_now
@@ -15,7 +16,7 @@ from eavelight.core.models import Base
 from eavelight.exports import archive as archive_writer
 from eavelight.exports import links
 from eavelight.exports.models import get_storage_name
-from eavelight.exports.tables import EXCLUDED_TABLES
+from eavelight.exports.tables import EXCLUDED_TABLES, is_exported_column, is_exported_table
 from eavelight.media.models import Media
 from eavelight.media.service import get_file_name
 from eavelight.media.urls import MediaSize
@@ -27,6 +28,7 @@ from tests.support.records import (
 )
 
 MEGABYTE = 1024 * 1024
+REVIEWED_COLUMNS_PATH = Path(__file__).with_name("exported_text_columns.txt")
 
 
 def request_archive(admin):
@@ -108,6 +110,23 @@ def test_archive_holds_no_secret(company):
 
     content = b"".join(map(archive.read, archive.namelist()))
     assert [secret for secret in secrets if secret.encode() in content] == []
+
+
+def test_every_exported_text_column_has_been_reviewed():
+    reviewed_columns = set(REVIEWED_COLUMNS_PATH.read_text().split())
+
+    exported_columns = {
+        f"{table.name}.{column.name}"
+        for table in Base.metadata.tables.values()
+        if is_exported_table(table.name, table.c.keys())
+        for column in table.c
+        if isinstance(column.type, Text | LargeBinary | JSON)
+        and is_exported_column(table.name, column.name)
+    }
+
+    assert exported_columns == reviewed_columns, (
+        f"Add a secret column to EXCLUDED_COLUMNS, and any other to {REVIEWED_COLUMNS_PATH.name}"
+    )
 
 
 def test_archive_holds_each_media_file(company):

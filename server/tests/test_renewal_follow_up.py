@@ -6,7 +6,9 @@ from sqlalchemy import update
 from eavelight.estimates.discount_deadline import remove_expired_discounts
 from eavelight.estimates.models import Estimate
 from tests.support.api import run_concurrently
-from tests.support.records import send_approval, send_estimate
+from tests.support.fieldwork import mark_done
+from tests.support.inventory import Stockroom
+from tests.support.records import create_item, send_approval, send_estimate
 from tests.support.seasons import SEASON, get_day, renew_all, sign_home
 
 FULL_TOTAL = 51_360
@@ -112,3 +114,24 @@ def test_inactive_client_is_not_reminded(admin, renewal):
     admin.patch(f"/clients/{renewal['clientId']}", {"status": "inactive"})
 
     assert admin.get("/renewals/reminders", season=SEASON) == {"reminderCount": 0}
+
+
+def test_renewed_lights_add_no_stock_demand(company, admin):
+    line = create_item(inventoryItemId=Stockroom(admin).item_id)
+    for job in sign_home(company, items=[line])["jobs"]:
+        mark_done(admin, job)
+    renewal = renew_all(admin)
+
+    send_approval(send_estimate(company, renewal), renewal).raise_for_status()
+
+    assert admin.list("/inventory/demand") == []
+
+
+def test_extra_that_is_first_chosen_in_a_renewal_adds_stock_demand(company, admin):
+    extra = create_item(qty=2, optional=True, inventoryItemId=Stockroom(admin).item_id)
+    sign_home(company, items=[create_item(), extra])
+    renewal = renew_all(admin)
+
+    send_approval(send_estimate(company, renewal), renewal, selectedItemIndexes=[1])
+
+    assert [demand["neededQty"] for demand in admin.list("/inventory/demand")] == [2]

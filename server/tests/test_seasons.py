@@ -73,6 +73,16 @@ def test_moving_a_sold_job_keeps_its_season(company, admin):
     assert admin.patch(f"/jobs/{job['id']}", create_window("2031-11-10"))["season"] == 2040
 
 
+def test_signing_for_another_season_on_the_same_lead_creates_new_jobs(company):
+    first = create_approved_estimate(company, season=2040)
+    lead = {"clientId": first["clientId"], "opportunityId": first["opportunityId"]}
+
+    create_approved_estimate(company, season=2041, **lead)
+
+    jobs = company.admin.list("/jobs", clientId=first["clientId"])
+    assert sorted(job["season"] for job in jobs) == [2040, 2040, 2041, 2041]
+
+
 def test_invoice_takes_the_season_of_its_job(admin):
     job = create_job(admin, "takedown", "2031-01-10")
 

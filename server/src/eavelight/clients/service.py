@@ -34,6 +34,7 @@ HISTORY_LABELS = {
     "job_photos": "job photos",
     "job_notes": "crew notes",
     "job_completions": "finished jobs",
+    "bin_movements": "bin moves",
     "invoices": "invoices",
     "payments": "payments",
     "signatures": "signed estimates",

@@ -4,7 +4,7 @@ They come from the database's catalog, so a new table is exported without being 
 """
 
 import re
-from collections.abc import Iterator
+from collections.abc import Collection, Iterator
 
 from sqlalchemy import Select, Text, column, func, inspect, select, table
 from sqlalchemy.orm import Session
@@ -17,12 +17,21 @@ EXCLUDED_TABLES = {
     "client_imports",
     "export_archives",
     "idempotency_keys",
+    "import_entries",
     "outbox_tasks",
     "user_sessions",
 }
 SECRET_COLUMN_PATTERN = re.compile(r"(^|_)(secret|token|hash|password)(_|$)")
 # A checkout's URL opens its payment page without a sign-in.
 EXCLUDED_COLUMNS = {("checkouts", "url")}
+
+
+def get_owner_column(table_name: str) -> str:
+    return "id" if table_name == "companies" else "company_id"
+
+
+def is_exported_table(table_name: str, column_names: Collection[str]) -> bool:
+    return table_name not in EXCLUDED_TABLES and get_owner_column(table_name) in column_names
 
 
 def is_exported_column(table_name: str, column_name: str) -> bool:
@@ -35,11 +44,11 @@ def iterate_table_queries(session: Session) -> Iterator[tuple[str, Select[str]]]
     columns_by_table = inspect(session.connection()).get_multi_columns()
     for (_, table_name), columns in sorted(columns_by_table.items()):
         column_names = [entry["name"] for entry in columns]
-        owner_column = "id" if table_name == "companies" else "company_id"
-        if table_name in EXCLUDED_TABLES or owner_column not in column_names:
+        if not is_exported_table(table_name, column_names):
             continue
         exported_names = [name for name in column_names if is_exported_column(table_name, name)]
         source = table(table_name, *map(column, exported_names))
         # Row-level security filters too. This also covers a table whose migration omitted it.
-        rows = select(source).where(source.c[owner_column] == get_company_id(session)).subquery()
+        is_own_row = source.c[get_owner_column(table_name)] == get_company_id(session)
+        rows = select(source).where(is_own_row).subquery()
         yield table_name, select(func.row_to_json(rows.table_valued()).cast(Text))

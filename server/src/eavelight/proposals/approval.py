@@ -1,6 +1,7 @@
 from math import ceil
 from uuid import UUID
 
+from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from eavelight.catalog.models import LightType
@@ -10,13 +11,14 @@ from eavelight.core.records import lock_record, reload_record
 from eavelight.designs.service import approve_design
 from eavelight.documents.service import set_items
 from eavelight.estimates.discount_deadline import has_expired_discount
-from eavelight.estimates.models import Estimate, EstimateStatus, Signature
+from eavelight.estimates.models import IS_SIGNED, Estimate, EstimateStatus, Signature
 from eavelight.estimates.service import check_not_superseded, sync_opportunity
 from eavelight.invoices.from_estimate import revise_invoice
 from eavelight.jobs.models import JobType
 from eavelight.jobs.service import create_missing_jobs
 from eavelight.media.service import attach_media, store_image
-from eavelight.opportunities.models import Stage
+from eavelight.opportunities.models import LeadSource, Stage
+from eavelight.opportunities.service import create_opportunity
 from eavelight.proposals.schemas import ProposalApproval, SignatureIn
 from eavelight.proposals.signature import draw_signature
 from eavelight.timeline.models import ActivityKind
@@ -45,6 +47,22 @@ def calculate_footage(estimate: Estimate) -> int | None:
     items = estimate.get_line_items()
     feet = sum(item.qty for item in items if item.is_included and item.unit.lower() in FOOT_UNITS)
     return ceil(feet) or None
+
+
+def separate_from_other_seasons(session: Session, estimate: Estimate) -> None:
+    """Move `estimate` to a new opportunity if its own was won for another season.
+
+    An opportunity has one install and one takedown, so a second season would get no jobs.
+    """
+    is_won_for_other_season = exists().where(
+        Estimate.opportunity_id == estimate.opportunity_id,
+        Estimate.season != estimate.season,
+        IS_SIGNED,
+    )
+    if session.scalar(select(is_won_for_other_season)):
+        opportunity = create_opportunity(session, estimate.client_id, estimate.property_id)
+        opportunity.lead_source = LeadSource.RETURNING
+        estimate.opportunity_id = opportunity.id
 
 
 def add_signature(
@@ -88,6 +106,8 @@ def approve_proposal(
         original = lock_record(session, Estimate, estimate.supersedes_estimate_id)
         check_not_superseded(session, original)
         original.superseded_by_estimate_id = estimate.id
+    else:
+        separate_from_other_seasons(session, estimate)
     estimate.status = EstimateStatus.APPROVED
     record_document_activity(
         session, ActivityKind.ESTIMATE_SIGNED, estimate, signer_name=approval.signature.name

@@ -25,6 +25,7 @@ from eavelight.renewals.pricing import (
     apply_renewal_price,
     create_imported_item,
     is_charged_for_lights,
+    unlink_stock,
 )
 from eavelight.renewals.schemas import MAX_HOME_COUNT, RenewalPreviewOut, RenewalTerms
 from eavelight.seasons.previous_homes import (
@@ -102,7 +103,11 @@ def load_homes(
 
 
 def list_carried_items(source: Estimate, products: Sequence[Product]) -> list[LineItem]:
-    items = [item for item in source.get_line_items() if item.light_type != LightType.PERMANENT]
+    items = [
+        unlink_stock(item)
+        for item in source.get_line_items()
+        if item.light_type != LightType.PERMANENT
+    ]
     if source.ownership == Ownership.LEASED:
         return items
     return [apply_renewal_price(item, products) for item in items]

@@ -37,6 +37,11 @@ def apply_renewal_price(item: LineItem, products: Sequence[Product]) -> LineItem
     return item.model_copy(update={"unit_price": unit_price, "has_renewal_price": True})
 
 
+def unlink_stock(item: LineItem) -> LineItem:
+    """A line that was installed last season reuses its materials, so it needs none from stock."""
+    return item.model_copy(update={"inventory_item_id": None}) if item.is_included else item
+
+
 def apply_price_change(item: LineItem, price_change_pct: Decimal) -> LineItem:
     unit_price = calculate_percentage(item.unit_price, 100 + price_change_pct)
     return item.model_copy(update={"unit_price": min(unit_price, MAX_CENTS)})
