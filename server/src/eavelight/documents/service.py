@@ -36,7 +36,7 @@ def match_document_search(model: type[Document], search: str) -> ColumnElement[b
 def filter_documents(
     statement: Select[Any], model: type[Document], query: DocumentQuery
 ) -> Select[Any]:
-    statement = statement.filter_by(**query.get_filters("client_id", "opportunity_id"))
+    statement = statement.filter_by(**query.get_filters("client_id", "opportunity_id", "season"))
     if query.search:
         statement = statement.where(match_document_search(model, query.search))
     return statement
