@@ -70,6 +70,25 @@ test('reschedules a job by dragging it', async ({ api, company, openApp, page })
   await expect(block).toHaveAccessibleName(/10:00 AM – 11:00 AM/);
 });
 
+test('scrolls the day while a job is held at the bottom edge', async ({
+  api,
+  company,
+  openApp,
+  page,
+}) => {
+  await createJob(api, 'Dana Whitfield', createWindow(company, '08:00', '09:00'));
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openCalendar(openApp, api);
+  await page.getByRole('button', { name: /^Dana Whitfield, Install/ }).hover();
+  const tabBar = await page.getByRole('tablist').boundingBox();
+
+  await page.mouse.down();
+  await page.waitForTimeout(LONG_PRESS_MS);
+  await page.mouse.move(80, tabBar.y - 10, { steps: 6 });
+
+  await expect(page.getByText('6:45 PM')).toBeInViewport();
+});
+
 test('schedules several unscheduled jobs at once', async ({ api, openApp, page }) => {
   await createCrew(api);
   await createJob(api, 'Dana Whitfield');

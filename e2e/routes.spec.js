@@ -76,6 +76,20 @@ test.describe('a booked day', () => {
       'Ava Abbott',
     ]);
   });
+
+  test('scrolls the stops while one is held at the bottom edge', async ({ page }) => {
+    await page.getByRole('button', { name: 'Reorder' }).click();
+    await page.setViewportSize({ width: 360, height: 400 });
+    const footerButton = await page.getByRole('button', { name: 'Save order' }).boundingBox();
+    await page.getByTestId('drag-handle-0').hover();
+
+    await page.mouse.down();
+    await page.mouse.move(40, footerButton.y - 20, { steps: 10 });
+    await expect(page.getByTestId('drag-handle-3')).toBeInViewport({ ratio: 1 });
+    await page.mouse.up();
+
+    await expect(page.getByRole('button', { name: 'Move Ava Abbott later' })).toBeDisabled();
+  });
 });
 
 test('plans the unscheduled installs and books them', async ({ api, company, openApp, page }) => {

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { createThemedStyles, Text, Touchable } from '../../../design-system';
 import { formatDate } from '../../../lib/dates';
-import { GUTTER_WIDTH } from '../grid/gridParts';
-import { GRID_RIGHT_MARGIN } from '../grid/TimeGrid';
-import { calculateDayLoad, formatJobCount } from '../weeks';
+import { formatJobCount } from '../../jobs/jobText';
+import { GRID_RIGHT_MARGIN, GUTTER_WIDTH } from '../grid/layout';
+import { calculateDayLoad } from '../weeks';
 
 const SWIPE_DISTANCE = 40;
 

@@ -2,12 +2,11 @@ import { useCallback, useMemo } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { createThemedStyles, ScrollContent, useTheme } from '../../../design-system';
-import { DropPreview, GridLines, GUTTER_WIDTH, HourLabels, NowLine } from './gridParts';
+import { DropPreview, GridLines, HourLabels, NowLine } from './gridParts';
 import { JobBlock } from './JobBlock';
-import { layOutGrid } from './layout';
+import { GRID_RIGHT_MARGIN, GUTTER_WIDTH, layOutGrid } from './layout';
 import { useGridDrag } from './useGridDrag';
 
-export const GRID_RIGHT_MARGIN = 8;
 const DAY_SCALE = { hourHeight: 60, minLaneWidth: 96 };
 // The week always fits the screen, because the week strip heads its columns.
 const WEEK_SCALE = { hourHeight: 44, minLaneWidth: 0 };
@@ -27,13 +26,14 @@ export function TimeGrid({ dates, jobsByDate, crewsById, onOpenJob, onMoveJob, o
       }),
     [dates, jobsByDate, screenWidth],
   );
-  const { gesture, movedJob } = useGridDrag(grid, onMoveJob);
+  const { gesture, movedJob, scrollProps } = useGridDrag(grid, onMoveJob);
   const isDragging = movedJob !== null;
   // A browser reports a press at the end of a drag too.
   const openJob = useCallback((job) => isDragging || onOpenJob(job), [isDragging, onOpenJob]);
 
   return (
     <ScrollContent
+      {...scrollProps}
       padded={false}
       tabIndex={0}
       onRefresh={onRefresh}

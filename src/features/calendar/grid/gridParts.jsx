@@ -1,13 +1,10 @@
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useTimeZone } from '../../../app/useProfile';
 import { createThemedStyles, Text } from '../../../design-system';
 import { getMinuteOfDay, toCalendarDate } from '../../../lib/dates';
 import { formatTimeOfDay } from '../../../lib/timeOfDay';
-import { getBlockFrame, getMinuteOffset } from './layout';
-
-export const GUTTER_WIDTH = 44;
-const CLOCK_INTERVAL_MS = 60_000;
+import { useNow } from '../../field/hooks/useNow';
+import { getBlockFrame, getMinuteOffset, GUTTER_WIDTH } from './layout';
 
 function listHours({ startHour, endHour }) {
   return Array.from({ length: endHour - startHour }, (_, index) => startHour + index);
@@ -53,12 +50,7 @@ export function GridLines({ grid }) {
 export function NowLine({ grid }) {
   const styles = useStyles();
   const timeZone = useTimeZone();
-  const [now, setNow] = useState(() => new Date());
-  useEffect(() => {
-    const timer = setInterval(() => setNow(new Date()), CLOCK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
-
+  const now = useNow();
   const dayIndex = grid.dates.indexOf(toCalendarDate(now, timeZone));
   const top = getMinuteOffset(grid, getMinuteOfDay(now, timeZone));
   if (dayIndex === -1 || top < 0 || top > grid.height) return null;

@@ -1,6 +1,9 @@
 /** The time grid's geometry, in points from the top left of its day columns. */
 import { MINUTES_PER_DAY } from '../../../lib/timeOfDay';
 
+export const GUTTER_WIDTH = 44;
+export const GRID_RIGHT_MARGIN = 8;
+
 const SNAP_MINUTES = 15;
 const DEFAULT_START_HOUR = 7;
 const DEFAULT_END_HOUR = 19;

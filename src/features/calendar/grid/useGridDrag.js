@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useHaptics } from '../../../design-system';
+import { useEdgeScroll } from '../hooks/useEdgeScroll';
 import { findBlockAt, isSameSlot, moveJob } from './layout';
 
 const LONG_PRESS_MS = 300;
@@ -8,31 +9,43 @@ const LONG_PRESS_MS = 300;
 /**
  * One gesture serves the whole grid, so that 300 jobs cost no more than one. `movedJob` is the
  * dragged job at its new time; it changes once per quarter hour, and stays until the promise of
- * `onDrop(movedJob)` settles.
+ * `onDrop(movedJob)` settles. `scrollProps` are for the grid's vertical scroll view.
  */
 export function useGridDrag(grid, onDrop) {
   const haptics = useHaptics();
-  // `{ job, movedJob }`, or null between drags.
+  // `{ job, pointer }`, or null between drags. `pointer` is `{ x, translationY }`.
   const [drag, setDrag] = useState(null);
+  const [scrollDistance, setScrollDistance] = useState(0);
+  const edgeScroll = useEdgeScroll(setScrollDistance);
+
+  function getMovedJob({ x, translationY }) {
+    return moveJob(grid, drag.job, { x, translationY: translationY + scrollDistance });
+  }
+
+  const movedJob = drag && getMovedJob(drag.pointer);
 
   function startDrag(event) {
     const job = findBlockAt(grid, event)?.job;
     if (job?.status !== 'scheduled') return;
     haptics.trigger('impact');
-    setDrag({ job, movedJob: job });
+    edgeScroll.startDrag();
+    setScrollDistance(0);
+    setDrag({ job, pointer: { x: event.x, translationY: 0 } });
   }
 
-  function updateDrag(event) {
+  function updateDrag({ x, translationY, absoluteY }) {
     if (!drag) return;
-    const movedJob = moveJob(grid, drag.job, event);
-    if (isSameSlot(movedJob, drag.movedJob)) return;
+    edgeScroll.trackDrag({ translationY, absoluteY });
+    const pointer = { x, translationY };
+    if (isSameSlot(getMovedJob(pointer), movedJob)) return;
     haptics.trigger('selection');
-    setDrag({ job: drag.job, movedJob });
+    setDrag({ job: drag.job, pointer });
   }
 
   async function endDrag(event, isDropped) {
-    const movedJob = drag && moveJob(grid, drag.job, event);
-    if (movedJob && isDropped && !isSameSlot(movedJob, drag.job)) await onDrop(movedJob);
+    edgeScroll.endDrag();
+    const droppedJob = drag && getMovedJob(event);
+    if (droppedJob && isDropped && !isSameSlot(droppedJob, drag.job)) await onDrop(droppedJob);
     setDrag(null);
   }
 
@@ -43,5 +56,5 @@ export function useGridDrag(grid, onDrop) {
     .onUpdate(updateDrag)
     .onEnd(endDrag);
 
-  return { gesture, movedJob: drag?.movedJob ?? null };
+  return { gesture, movedJob, scrollProps: edgeScroll.scrollProps };
 }

@@ -13,38 +13,43 @@ import { getDropIndex, getRowShift } from '../stopOrder';
 
 const SLIDE_DURATION_MS = 160;
 
-/**
- * One of `rowCount` rows, positioned by its `index` inside the list. `drag` is a shared value that
- * holds `{ fromIndex, offset }` while a row is dragged, and otherwise null.
- */
+/** One of `rowCount` rows, positioned by its `index`. `drag` is the result of `useStopDrag`. */
 export function SortableStopRow({ stop, index, rowCount, rowHeight, drag, onMove }) {
   const styles = useStyles();
   const { colors, spacing } = useTheme();
   const timeZone = useTimeZone();
+  const { motion, scrollDistance, edgeScroll } = drag;
+  const { startDrag, trackDrag, endDrag } = edgeScroll;
 
-  function drop(dropIndex) {
-    onMove(index, dropIndex);
-    drag.set(null);
+  function drop(translationY, isDropped) {
+    const offset = isDropped ? translationY + scrollDistance.get() : 0;
+    endDrag();
+    onMove(index, getDropIndex({ fromIndex: index, offset }, rowHeight, rowCount));
+    motion.set(null);
+    scrollDistance.set(0);
   }
 
   const gesture = Gesture.Pan()
     .minDistance(0)
-    .onUpdate(({ translationY }) => drag.set({ fromIndex: index, offset: translationY }))
-    .onEnd(({ translationY }, isSuccessful) => {
-      const offset = isSuccessful ? translationY : 0;
-      scheduleOnRN(drop, getDropIndex({ fromIndex: index, offset }, rowHeight, rowCount));
-    });
+    .onStart(() => scheduleOnRN(startDrag))
+    .onUpdate(({ absoluteY, translationY }) => {
+      motion.set({ fromIndex: index, translationY });
+      scheduleOnRN(trackDrag, { absoluteY, translationY });
+    })
+    .onEnd(({ translationY }, isDropped) => scheduleOnRN(drop, translationY, isDropped));
 
   const positionStyle = useAnimatedStyle(() => {
-    const current = drag.get();
-    if (current?.fromIndex === index) {
-      const offset = index * rowHeight + current.offset;
-      const translateY = Math.min(Math.max(offset, 0), (rowCount - 1) * rowHeight);
+    const { fromIndex = null, translationY = 0 } = motion.get() ?? {};
+    const offset = translationY + scrollDistance.get();
+    if (fromIndex === index) {
+      const maxTop = (rowCount - 1) * rowHeight;
+      const translateY = Math.min(Math.max(index * rowHeight + offset, 0), maxTop);
       return { zIndex: 1, borderColor: colors.primary, transform: [{ translateY }] };
     }
-    const shift = current
-      ? getRowShift(index, current.fromIndex, getDropIndex(current, rowHeight, rowCount))
-      : 0;
+    const shift =
+      fromIndex === null
+        ? 0
+        : getRowShift(index, fromIndex, getDropIndex({ fromIndex, offset }, rowHeight, rowCount));
     const translateY = withTiming((index + shift) * rowHeight, { duration: SLIDE_DURATION_MS });
     return { zIndex: 0, borderColor: colors.border, transform: [{ translateY }] };
   });

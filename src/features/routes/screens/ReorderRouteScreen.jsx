@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
 import { useGetRouteQuery, useUpdateRouteMutation } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
 import {
   Button,
   Card,
+  CoverSkeleton,
   Screen,
   ScreenHeader,
   ScrollContent,
@@ -17,6 +17,7 @@ import { useDiscardConfirmation } from '../../../forms/useDiscardConfirmation';
 import { usePendingAction } from '../../../forms/usePendingAction';
 import { RouteMap } from '../components/RouteMap';
 import { SortableStopRow } from '../components/SortableStopRow';
+import { useStopDrag } from '../hooks/useStopDrag';
 import { moveItem } from '../stopOrder';
 
 const ROW_HEIGHT = 68;
@@ -33,7 +34,7 @@ function sortStops(stops, jobIds) {
 function RouteEditor({ route, onSaved }) {
   const haptics = useHaptics();
   const { fontScale, height } = useWindowDimensions();
-  const drag = useSharedValue(null);
+  const drag = useStopDrag();
   const [updateRoute] = useUpdateRouteMutation();
   const { pendingAction, runAction } = usePendingAction();
   const [draftJobIds, setDraftJobIds] = useState([]);
@@ -65,7 +66,7 @@ function RouteEditor({ route, onSaved }) {
 
   return (
     <>
-      <ScrollContent>
+      <ScrollContent {...drag.edgeScroll.scrollProps}>
         <Card padded={false} style={styles.mapCard}>
           <RouteMap base={route.base} stops={stops} height={height * MAP_HEIGHT_SHARE} />
         </Card>
@@ -104,7 +105,7 @@ export function ReorderRouteScreen({ navigation, route: { params } }) {
         subtitle="Drag a number, or use the arrows"
         onBack={navigation.goBack}
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<CoverSkeleton />}>
         {(route) => <RouteEditor route={route} onSaved={navigation.goBack} />}
       </QueryView>
     </Screen>
