@@ -24,10 +24,6 @@ export function sumDurations(jobs) {
   return jobs.reduce((total, job) => total + job.durationMinutes, 0);
 }
 
-export function formatJobCount(jobCount) {
-  return jobCount === 1 ? '1 job' : `${jobCount} jobs`;
-}
-
 function calculateCapacity(date, crews) {
   const weekday = getISODay(parseISO(date));
   const minutes = crews

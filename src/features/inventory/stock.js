@@ -2,6 +2,8 @@ import Truck from 'lucide-react-native/icons/truck';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { formatQuantity } from '../../lib/numbers';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export const LOCATION_KINDS = {
   warehouse: { label: 'Warehouse', icon: Warehouse, preposition: 'at' },
   truck: { label: 'Truck', icon: Truck, preposition: 'on' },
@@ -16,13 +18,14 @@ export function getLocationQty(item, locationId) {
   return item.stock.find((entry) => entry.locationId === locationId)?.qty ?? 0;
 }
 
-/** "2,000 at Warehouse · 360 on Truck 1" */
+/** "2,000 at Warehouse · 360 on Truck 1". A line can break only between locations. */
 export function describeStockLocations(item) {
   const parts = item.stock
     .filter(({ qty }) => qty > 0)
     .map(({ qty, location }) =>
       [formatQuantity(qty), LOCATION_KINDS[location.kind].preposition, location.name].join(' '),
-    );
+    )
+    .map((part) => part.replaceAll(' ', NO_BREAK_SPACE));
   return parts.join(' · ');
 }
 

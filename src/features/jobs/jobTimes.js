@@ -1,4 +1,4 @@
-import { formatDate, formatRelativeDate, formatTime } from '../../lib/dates';
+import { countDaysUntil, formatDate, formatRelativeDate, formatTime } from '../../lib/dates';
 
 /** "9:00 AM – 11:30 AM" for a job that has a `start`. */
 export function formatTimeWindow({ start, end }, timeZone) {
@@ -8,6 +8,13 @@ export function formatTimeWindow({ start, end }, timeZone) {
 /** "Today, 9:00 AM" for a job that has a `start`. */
 export function formatJobStart({ start }, timeZone) {
   return `${formatRelativeDate(start, timeZone)}, ${formatTime(start, timeZone)}`;
+}
+
+/** "Tomorrow, Nov 3" or "Wednesday, Nov 4" for a calendar date. */
+export function formatDayTitle(date, timeZone) {
+  const isNear = Math.abs(countDaysUntil(date, timeZone)) <= 1;
+  const name = isNear ? formatRelativeDate(date, timeZone) : formatDate(date, timeZone, 'EEEE');
+  return `${name}, ${formatDate(date, timeZone, 'MMM d')}`;
 }
 
 /** "Nov 2 – Nov 20", "From Nov 2" or "By Nov 20"; undefined if the client asked for no dates. */

@@ -2,11 +2,6 @@ function sumValues(values) {
   return values.reduce((total, value) => total + value, 0);
 }
 
-/** "1 install" or "12 takedowns" */
-export function formatJobCount(jobCount, jobType) {
-  return `${jobCount} ${jobType}${jobCount === 1 ? '' : 's'}`;
-}
-
 /** `dates` holds one `{ date, crewDays }` for each date of the plan's `days`, in their order. */
 export function summarizePlan({ days }) {
   const dates = [...new Set(days.map((day) => day.date))];

@@ -1,7 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import { useEffect } from 'react';
 import { QueryView } from '../../../api/QueryView';
-import { DetailSkeleton, EmptyView, Screen, ScreenHeader } from '../../../design-system';
+import { EmptyView, HeroSkeleton, Screen, ScreenHeader } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
 import { useCrewSchedule } from '../../field/hooks/useCrewSchedule';
 
@@ -21,7 +21,7 @@ export function CrewBinLinkScreen({ navigation, route }) {
   }, [navigation, jobId]);
 
   function renderOutcome() {
-    if (jobId || query.isFetching) return <DetailSkeleton />;
+    if (jobId || query.isFetching) return <HeroSkeleton />;
     return (
       <EmptyView
         icon={Archive}
@@ -35,7 +35,9 @@ export function CrewBinLinkScreen({ navigation, route }) {
   return (
     <Screen>
       <ScreenHeader title="Storage bin" onBack={navigation.goBack} />
-      <QueryView query={query}>{renderOutcome}</QueryView>
+      <QueryView query={query} skeleton={<HeroSkeleton />}>
+        {renderOutcome}
+      </QueryView>
     </Screen>
   );
 }

@@ -92,16 +92,16 @@ function BinContent({ bin, navigation, onRefresh }) {
       </ScrollContent>
       <StickyFooter style={styles.footer}>
         <Button
-          label={isOut ? 'Put back' : 'Take out'}
-          style={styles.footerButton}
-          onPress={toggleStatus}
-        />
-        <Button
           label="Print label"
           icon={Printer}
           variant="secondary"
           style={styles.footerButton}
           onPress={() => printSheet.open(null)}
+        />
+        <Button
+          label={isOut ? 'Put back' : 'Take out'}
+          style={styles.footerButton}
+          onPress={toggleStatus}
         />
       </StickyFooter>
       <PrintLabelsSheet

@@ -15,8 +15,9 @@ import { formatDate } from '../../../lib/dates';
 import { formatDuration, formatTimeRange } from '../../../lib/timeOfDay';
 import { CrewDot } from '../../crews/components/CrewMarks';
 import { BookingSheet } from '../../jobs/components/BookingSheet';
+import { formatJobCount } from '../../jobs/jobText';
 import { getJobStatusBadge, JOB_TYPES } from '../../jobs/jobTypes';
-import { formatJobCount, sumDurations } from '../weeks';
+import { sumDurations } from '../weeks';
 
 const EMPTY = {
   icon: CalendarOff,

@@ -32,25 +32,27 @@ export function CalendarFloatingActions({ date, crewId, unscheduledCount }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }) => ({
-  anchor: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 22,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
-    backgroundColor: colors.surfaceRaised,
-    boxShadow: shadows.raised,
-  },
-}));
+const useStyles = createThemedStyles(
+  ({ colors, contentColumn, radii, shadows, sizes, spacing }) => ({
+    anchor: {
+      ...contentColumn,
+      position: 'absolute',
+      bottom: 22,
+      alignItems: 'flex-start',
+      paddingHorizontal: spacing.lg,
+      pointerEvents: 'box-none',
+    },
+    pill: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      minHeight: sizes.touchTarget,
+      paddingHorizontal: spacing.lg,
+      borderRadius: radii.pill,
+      borderWidth: 1,
+      borderColor: colors.controlBorder,
+      backgroundColor: colors.surfaceRaised,
+      boxShadow: shadows.raised,
+    },
+  }),
+);

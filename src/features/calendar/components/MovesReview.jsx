@@ -18,9 +18,9 @@ import {
 import { formatDate } from '../../../lib/dates';
 import { CrewDot } from '../../crews/components/CrewMarks';
 import { useCrews } from '../../crews/useCrews';
+import { formatJobCount } from '../../jobs/jobText';
 import { formatTimeWindow } from '../../jobs/jobTimes';
 import { JOB_TYPES } from '../../jobs/jobTypes';
-import { formatJobCount } from '../weeks';
 
 const DAY_PATTERN = 'EEE, MMM d';
 
@@ -40,12 +40,14 @@ function MoveRow({ move, crew }) {
           <Text variant="bodyStrong" numberOfLines={1}>
             {move.clientName}
           </Text>
-          <Text variant="footnote" color="textSecondary">
-            {previousDay ? `${previousDay} to ` : ''}
+          <View style={styles.days}>
             <Text variant="label" color="primary">
               {day}
             </Text>
-          </Text>
+            {previousDay && (
+              <Text variant="footnote" color="textSecondary">{`was ${previousDay}`}</Text>
+            )}
+          </View>
           <View style={styles.details}>
             {crew && <CrewDot crew={crew} />}
             <Text variant="footnote" color="textTertiary" numberOfLines={1} style={styles.body}>
@@ -131,6 +133,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   card: { gap: spacing.sm, padding: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   body: { flex: 1 },
+  days: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   details: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   warning: {
     flexDirection: 'row',

@@ -24,7 +24,7 @@ export function UnscheduledRow({ job, isSelected, onToggle, onOpen }) {
   const details = [formatDuration(job.durationMinutes), job.property?.address];
 
   return (
-    <View>
+    <View style={styles.row}>
       <Card
         role="checkbox"
         aria-checked={isSelected}
@@ -33,7 +33,7 @@ export function UnscheduledRow({ job, isSelected, onToggle, onOpen }) {
       >
         <CheckMark isChecked={isSelected} />
         <View style={styles.body}>
-          <View style={styles.titles}>
+          <View>
             <Text variant="subheading" numberOfLines={1}>
               {job.client.name}
             </Text>
@@ -60,11 +60,17 @@ export function UnscheduledRow({ job, isSelected, onToggle, onOpen }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  card: { flexDirection: 'row', gap: spacing.md, padding: 14 },
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
+  row: { justifyContent: 'center' },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 14,
+    paddingRight: sizes.touchTarget,
+  },
   selectedCard: { borderColor: colors.primary },
   body: { flex: 1, gap: spacing.sm },
-  titles: { paddingRight: spacing.xxl },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  openButton: { position: 'absolute', top: spacing.md, right: 2 },
+  openButton: { position: 'absolute', right: 2 },
 }));

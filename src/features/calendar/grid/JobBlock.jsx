@@ -8,7 +8,7 @@ import { CrewDot } from '../../crews/components/CrewMarks';
 import { JOB_TYPES } from '../../jobs/jobTypes';
 
 const MIN_TEXT_WIDTH = 80;
-const MIN_ICON_WIDTH = 19;
+const MIN_ICON_WIDTH = 14;
 const MIN_NAME_WIDTH = 40;
 const MIN_RANGE_WIDTH = 150;
 const LINE_HEIGHT = 17;
@@ -29,11 +29,12 @@ function BlockContent({ job, crew, frame: { width, height } }) {
   const lineCount = Math.floor((height - 8) / LINE_HEIGHT);
 
   if (width < MIN_ICON_WIDTH) return null;
+  if (width < MIN_NAME_WIDTH) return <Icon size={12} color={colors[tone]} />;
   if (width < MIN_TEXT_WIDTH) {
     return (
       <View style={styles.narrowContent}>
         <Icon size={12} color={colors[tone]} />
-        {width >= MIN_NAME_WIDTH && lineCount > 1 && (
+        {lineCount > 1 && (
           <Text variant="caption" ellipsizeMode="clip" {...TEXT_PROPS}>
             {job.clientName.split(' ')[0]}
           </Text>
@@ -43,13 +44,15 @@ function BlockContent({ job, crew, frame: { width, height } }) {
   }
   return (
     <View style={styles.content}>
-      <View style={styles.line}>
-        <Icon size={13} color={colors[tone]} />
+      <View style={styles.nameLine}>
+        <View style={styles.icon}>
+          <Icon size={13} color={colors[tone]} />
+        </View>
         <Text
           variant="captionStrong"
           style={styles.label}
           {...TEXT_PROPS}
-          numberOfLines={lineCount > 4 ? 2 : 1}
+          numberOfLines={lineCount > 3 ? 2 : 1}
         >
           {job.clientName}
         </Text>
@@ -69,7 +72,7 @@ function BlockContent({ job, crew, frame: { width, height } }) {
           </Text>
         </View>
       )}
-      {lineCount > 3 && job.address && (
+      {lineCount > 4 && job.address && (
         <Text variant="caption" color="textSecondary" {...TEXT_PROPS}>
           {job.address}
         </Text>
@@ -83,7 +86,10 @@ export const JobBlock = memo(function JobBlock({ job, crew, frame, isDimmed, onP
   const { tones } = useTheme();
   const { text, tint, border } = tones[JOB_TYPES[job.type].tone];
   // A block without a name is recognized by its colour, so that is stronger.
-  const backgroundColor = frame.width < MIN_NAME_WIDTH ? border : tint;
+  const blockStyle =
+    frame.width < MIN_NAME_WIDTH
+      ? [styles.bar, { backgroundColor: border, borderTopColor: text }]
+      : [styles.block, { backgroundColor: tint, borderColor: border, borderLeftColor: text }];
   return (
     <Pressable
       role="button"
@@ -92,9 +98,7 @@ export const JobBlock = memo(function JobBlock({ job, crew, frame, isDimmed, onP
       style={({ pressed }) => [styles.frame, frame, (pressed || isDimmed) && styles.dimmed]}
     >
       <View style={styles.backing}>
-        <View
-          style={[styles.block, { backgroundColor, borderColor: border, borderLeftColor: text }]}
-        >
+        <View style={blockStyle}>
           <BlockContent job={job} crew={crew} frame={frame} />
         </View>
       </View>
@@ -103,13 +107,22 @@ export const JobBlock = memo(function JobBlock({ job, crew, frame, isDimmed, onP
 });
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  frame: { position: 'absolute', paddingHorizontal: 0.5, paddingVertical: 1 },
+  frame: { position: 'absolute', paddingHorizontal: 1, paddingVertical: 1 },
   dimmed: { opacity: 0.45 },
   // The dark theme's tints are translucent, and the hour lines must not show through.
   backing: { flex: 1, borderRadius: 6, backgroundColor: colors.surface },
   block: { flex: 1, borderRadius: 6, borderWidth: 1, borderLeftWidth: 3, overflow: 'hidden' },
+  bar: {
+    flex: 1,
+    alignItems: 'center',
+    paddingTop: spacing.xs,
+    borderRadius: 3,
+    borderTopWidth: 3,
+  },
   content: { paddingHorizontal: 6, paddingTop: 3 },
   narrowContent: { paddingLeft: 1.5, paddingTop: spacing.xs, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  nameLine: { flexDirection: 'row', gap: spacing.xs },
+  icon: { height: LINE_HEIGHT, justifyContent: 'center' },
   label: { flex: 1 },
 }));

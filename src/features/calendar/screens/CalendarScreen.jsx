@@ -3,15 +3,17 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useCallback, useMemo, useState } from 'react';
 import { QueryView } from '../../../api/QueryView';
 import { useTimeZone } from '../../../app/useProfile';
-import { IconButton, ListSkeleton, Screen, ScreenHeader, useTheme } from '../../../design-system';
+import { IconButton, Screen, ScreenHeader } from '../../../design-system';
 import { addCalendarDays, formatDate, getToday } from '../../../lib/dates';
 import { ROUTES } from '../../../navigation/routeNames';
+import { ScrollListSkeleton } from '../../field/components/ScrollListSkeleton';
 import { AgendaList } from '../components/AgendaList';
 import { CalendarFloatingActions } from '../components/CalendarFloatingActions';
 import { CalendarMenu } from '../components/CalendarMenu';
 import { CalendarToolbar } from '../components/CalendarToolbar';
 import { EmptyGridHint } from '../components/EmptyGridHint';
 import { WeekStrip } from '../components/WeekStrip';
+import { GridSkeleton } from '../grid/GridSkeleton';
 import { TimeGrid } from '../grid/TimeGrid';
 import { useMoveJob } from '../hooks/useMoveJob';
 import { useSchedule } from '../hooks/useSchedule';
@@ -20,7 +22,6 @@ import { DAYS_PER_WEEK, getWeekDates } from '../weeks';
 const LIST_WEEK_COUNT = 4;
 
 export function CalendarScreen({ navigation, route }) {
-  const { spacing } = useTheme();
   const today = getToday(useTimeZone());
   // The date is a route param, so that other screens can open the calendar on a day.
   const date = route.params?.date ?? today;
@@ -99,7 +100,7 @@ export function CalendarScreen({ navigation, route }) {
       />
       <QueryView
         query={query}
-        skeleton={<ListSkeleton rowCount={3} style={{ padding: spacing.lg }} />}
+        skeleton={view === 'list' ? <ScrollListSkeleton /> : <GridSkeleton />}
       >
         {renderJobs}
       </QueryView>

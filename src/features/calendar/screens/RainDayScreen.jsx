@@ -9,10 +9,11 @@ import { CrewSelectField } from '../../crews/components/CrewSelectField';
 import { MovesReview } from '../components/MovesReview';
 
 const MODES = [
-  { value: 'push', label: 'Push days along' },
-  { value: 'move', label: 'Move to a day' },
+  { value: 'push', label: 'Shift the days' },
+  { value: 'move', label: 'Pick a new day' },
 ];
-const PUSH_HINT = 'Each booked day takes the next working day, up to the first free one.';
+const PUSH_HINT =
+  'These jobs move to the next working day, and so do the ones after them, until a free day.';
 const EMPTY = {
   icon: CloudSun,
   title: 'Nothing to move',

@@ -9,8 +9,8 @@ import { addCalendarDays, getToday } from '../../../lib/dates';
 import { ROUTES } from '../../../navigation/routeNames';
 import { CrewSelectField } from '../../crews/components/CrewSelectField';
 import { useCrews } from '../../crews/useCrews';
+import { formatJobCount } from '../../jobs/jobText';
 import { MovesReview } from '../components/MovesReview';
-import { formatJobCount } from '../weeks';
 
 export function ScheduleBatchScreen({ navigation, route }) {
   const { jobIds } = route.params;

@@ -14,13 +14,16 @@ import {
 import { toggleItem } from '../../../lib/arrays';
 import { ROUTES } from '../../../navigation/routeNames';
 import { BookingSheet } from '../../jobs/components/BookingSheet';
+import { formatJobCount } from '../../jobs/jobText';
 import { JOB_TYPE_OPTIONS } from '../../jobs/jobTypes';
 import { UnscheduledRow } from '../components/UnscheduledRow';
-import { formatJobCount } from '../weeks';
 
 // The most that the API books at once.
 const MAX_BATCH_SIZE = 200;
-const TYPE_FILTERS = [{ value: null, label: 'All' }, ...JOB_TYPE_OPTIONS];
+const TYPE_FILTERS = [
+  { value: null, label: 'All' },
+  ...JOB_TYPE_OPTIONS.map(({ value, label }) => ({ value, label })),
+];
 const EMPTY = {
   icon: CalendarCheck,
   title: 'Every job has a date',

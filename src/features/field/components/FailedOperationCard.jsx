@@ -48,7 +48,7 @@ export function FailedOperationCard({ operation }) {
             onPress={() => queue.retry(id).catch(showErrorToast)}
           />
         )}
-        <Button label="Discard" variant="dangerGhost" onPress={confirmAndDiscard} />
+        <Button label="Discard" variant="dangerGhost" size="large" onPress={confirmAndDiscard} />
       </View>
       <ReasonSheet
         problem={isReasonOpen ? problem : null}

@@ -6,36 +6,20 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { useAdapters } from '../../../adapters/AdaptersContext';
-import { showErrorToast } from '../../../api/showErrorToast';
 import { createThemedStyles, FormTextField, QuickAction, showToast } from '../../../design-system';
 import { callContact } from '../../../navigation/externalLinks';
 import { useQueue } from '../../../offline/QueueProvider';
 import { QuickAddSheet } from '../../clients/components/QuickAddSheet';
-import { PhotoSourceSheet } from '../../properties/components/PhotoSourceSheet';
 import { openDirections } from '../../properties/directions';
 import { jobNoteSchema } from '../schemas';
+import { AddPhotoSheet } from './AddPhotoSheet';
 
 function AddPhotoAction({ job }) {
-  const { photos } = useAdapters();
-  const queue = useQueue();
   const [isOpen, setIsOpen] = useState(false);
-
-  async function addPhoto(source) {
-    try {
-      const photo = await photos.pickPhoto({ source });
-      if (!photo) return;
-      await queue.enqueue('addPhoto', { job, photo });
-      showToast({ tone: 'success', message: 'Photo added' });
-    } catch (error) {
-      showErrorToast(error);
-    }
-  }
-
   return (
     <>
       <QuickAction icon={Camera} label="Add photos" tone="info" onPress={() => setIsOpen(true)} />
-      <PhotoSourceSheet isOpen={isOpen} onClose={() => setIsOpen(false)} onSelect={addPhoto} />
+      <AddPhotoSheet job={job} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
 }

@@ -1,14 +1,29 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
-import { Chip, createThemedStyles, FormTextField, Notice } from '../../../design-system';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useForm, useWatch } from 'react-hook-form';
+import { FormTextField, MenuGroup, MenuRow, Notice, useTheme } from '../../../design-system';
 import { QuickAddSheet } from '../../clients/components/QuickAddSheet';
 import { reasonSchema } from '../schemas';
 
+function SuggestionRow({ isSelected, ...props }) {
+  const { colors } = useTheme();
+  const Icon = isSelected ? CircleCheck : Circle;
+  return (
+    <MenuRow
+      {...props}
+      role="radio"
+      aria-checked={isSelected}
+      trailing={<Icon size={24} color={isSelected ? colors.primary : colors.controlBorder} />}
+    />
+  );
+}
+
 /** Asks why a clock-in is unverified. `problem` is `{ title, message, suggestions }` or null. */
 export function ReasonSheet({ problem, noticeAction, submitLabel, onSubmit, onClose }) {
-  const styles = useStyles();
   const form = useForm({ defaultValues: { reason: '' }, resolver: yupResolver(reasonSchema) });
+  const currentReason = useWatch({ control: form.control, name: 'reason' });
+  const suggestions = problem?.suggestions ?? [];
 
   return (
     <QuickAddSheet
@@ -21,20 +36,24 @@ export function ReasonSheet({ problem, noticeAction, submitLabel, onSubmit, onCl
       onClose={onClose}
     >
       <Notice tone="warning" message={problem?.message} action={noticeAction} />
-      <FormTextField control={form.control} name="reason" label="Reason" />
-      <View style={styles.suggestions}>
-        {problem?.suggestions.map((suggestion) => (
-          <Chip
-            key={suggestion}
-            label={suggestion}
-            onPress={() => form.setValue('reason', suggestion, { shouldValidate: true })}
-          />
-        ))}
-      </View>
+      {suggestions.length > 0 && (
+        <MenuGroup>
+          {suggestions.map((suggestion) => (
+            <SuggestionRow
+              key={suggestion}
+              title={suggestion}
+              isSelected={suggestion === currentReason}
+              onPress={() => form.setValue('reason', suggestion, { shouldValidate: true })}
+            />
+          ))}
+        </MenuGroup>
+      )}
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        placeholder={suggestions.length > 0 ? 'Or type your own' : undefined}
+      />
     </QuickAddSheet>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-}));

@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { QueryView } from '../../../api/QueryView';
 import { useProfile } from '../../../app/useProfile';
-import { Notice, Screen, ScreenHeader, ScrollContent, StickyFooter } from '../../../design-system';
+import {
+  HeroSkeleton,
+  Notice,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  StickyFooter,
+} from '../../../design-system';
 import { useOperations } from '../../../offline/QueueProvider';
 import { CrewBinsSection } from '../../bins/components/CrewBinsSection';
 import { InstallationSection } from '../../installations/components/InstallationSection';
@@ -20,8 +27,8 @@ import { SummarySection } from '../sections/SummarySection';
 /** In screen order. Each gets an item of the crew schedule as props: `{ job, work, syncStatus }`. */
 const SECTIONS = [
   SummarySection,
-  CrewBinsSection,
   InstallationSection,
+  CrewBinsSection,
   PhotosSection,
   MaterialsSection,
   NotesSection,
@@ -50,7 +57,7 @@ export function CrewJobScreen({ navigation, route }) {
   return (
     <Screen>
       <ScreenHeader title="Job" onBack={navigation.goBack} actions={<SyncStatusButton />} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<HeroSkeleton />}>
         {() => (
           <>
             <ScrollContent onRefresh={query.refetch}>

@@ -143,6 +143,14 @@ it('clocks out when the job is marked done', async () => {
   ]);
 });
 
+it('offers the camera from the empty photos section', async () => {
+  await renderJob();
+
+  await pressButton(/No photos yet/);
+
+  expect(screen.getByRole('button', { name: 'Take a photo' })).toBeOnTheScreen();
+});
+
 it('reports a photo that cannot be stored and queues nothing', async () => {
   const { adapters } = await renderJob();
   adapters.photos.pickPhoto.mockResolvedValue({ uri: 'file:///tmp/roof.jpg' });

@@ -19,10 +19,11 @@ import { OperationRow } from '../components/OperationRow';
 
 const MAX_SENT_ROW_COUNT = 20;
 
-function OperationSection({ title, operations }) {
+function OperationSection({ title, operations, children }) {
   if (operations.length === 0) return null;
   return (
     <Section title={title}>
+      {children}
       <MenuGroup>
         {operations.map((operation) => (
           <OperationRow key={operation.id} operation={operation} />
@@ -59,18 +60,23 @@ export function SyncScreen({ navigation }) {
             ))}
           </Section>
         )}
-        {pending.length > 0 && (
+        <OperationSection title="Waiting to send" operations={pending}>
           <Notice
             title={`${formatItemCount(pending.length)} saved on this phone`}
             message="Keep the app open when you have signal. Your original times are kept."
           />
-        )}
-        <OperationSection title="Waiting to send" operations={pending} />
+        </OperationSection>
         <OperationSection title="Sent recently" operations={latestSent} />
       </ScrollContent>
       {pending.length > 0 && isOnline && (
         <StickyFooter>
-          <Button label="Send now" icon={RefreshCw} size="large" onPress={queue.flushNow} />
+          <Button
+            label="Send now"
+            icon={RefreshCw}
+            size="large"
+            variant={failed.length > 0 ? 'secondary' : 'primary'}
+            onPress={queue.flushNow}
+          />
         </StickyFooter>
       )}
     </Screen>

@@ -1,8 +1,10 @@
 import Camera from 'lucide-react-native/icons/camera';
+import { useState } from 'react';
 import { MenuGroup, MenuRow, Photo, Section } from '../../../design-system';
 import { getQueuedPhotoPath } from '../../../offline/createQueue';
 import { useFileUri, usePictureUri } from '../../../offline/pictures';
 import { SyncBadge } from '../../../offline/SyncBadge';
+import { AddPhotoSheet } from '../components/AddPhotoSheet';
 import { PhotoGrid } from '../components/PhotoGrid';
 
 /** Prefers the queue's copy, which stays on the device for a while after it is sent. */
@@ -14,16 +16,18 @@ function JobPhoto({ photo, isThumbnail, ...props }) {
   );
 }
 
-export function PhotosSection({ work: { photos } }) {
+export function PhotosSection({ job, work: { photos } }) {
+  const [isAdding, setIsAdding] = useState(false);
+  const addAction = { label: 'Add another', onPress: () => setIsAdding(true) };
   return (
-    <Section title="Photos">
+    <Section title="Photos" action={photos.length > 0 ? addAction : undefined}>
       {photos.length === 0 ? (
         <MenuGroup>
           <MenuRow
             icon={Camera}
-            tone="neutral"
             title="No photos yet"
             subtitle="Add the finished house, the timer and the outlet."
+            onPress={addAction.onPress}
           />
         </MenuGroup>
       ) : (
@@ -33,6 +37,7 @@ export function PhotosSection({ work: { photos } }) {
           renderBadge={(photo) => <SyncBadge status={photo.syncStatus} />}
         />
       )}
+      <AddPhotoSheet job={job} isOpen={isAdding} onClose={() => setIsAdding(false)} />
     </Section>
   );
 }

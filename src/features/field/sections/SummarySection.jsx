@@ -22,7 +22,7 @@ export function SummarySection(item) {
 
   return (
     <>
-      <StoredCoverPhoto property={job.property} aspectRatio={16 / 10} radius={radii.card} />
+      <StoredCoverPhoto property={job.property} aspectRatio={2} radius={radii.card} />
       <JobHeading item={item} />
       {job.status in STATUS_NOTICES && <Notice {...STATUS_NOTICES[job.status]} />}
       {syncStatus === 'failed' && (

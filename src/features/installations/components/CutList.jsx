@@ -5,13 +5,13 @@ import {
   createThemedStyles,
   EmptyView,
   MenuGroup,
-  MenuRow,
   MetricTile,
   Notice,
   Text,
 } from '../../../design-system';
 import { formatPercent, formatQuantity } from '../../../lib/numbers';
 import { countWreaths, formatBulbCount, formatLights } from '../loadList';
+import { QuantityRow } from './QuantityRow';
 
 const SOURCE_LABELS = {
   approved_design: 'From the approved design',
@@ -47,15 +47,19 @@ export function CutList({ cutList, onMeasure }) {
       ))}
       <MenuGroup>
         {cuts.map((cut, index) => (
-          <MenuRow
+          <QuantityRow
             key={index}
             title={`${cut.name}, ${formatQuantity(cut.feet)} ft`}
             subtitle={`${formatLights(cut)} · ${formatBulbCount(cut)}`}
-            value={`Cut ${formatQuantity(cut.cutFeet)} ft`}
+            quantity={`Cut ${formatQuantity(cut.cutFeet)} ft`}
           />
         ))}
         {countWreaths(wreathDiameters).map(({ diameter, count }) => (
-          <MenuRow key={`wreath-${diameter}`} title={`Wreath, ${diameter} in`} value={count} />
+          <QuantityRow
+            key={`wreath-${diameter}`}
+            title={`Wreath, ${diameter} in`}
+            quantity={count}
+          />
         ))}
       </MenuGroup>
       <Text variant="caption" color="textTertiary">

@@ -10,7 +10,7 @@ export function LoadListRow() {
       <MenuRow
         icon={Truck}
         title="Load list"
-        subtitle="What the truck needs today and tomorrow"
+        subtitle="What the truck needs"
         onPress={() => navigation.navigate(ROUTES.LoadList)}
       />
     </MenuGroup>

@@ -1,6 +1,6 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { QueryView } from '../../../api/QueryView';
-import { EmptyView, Screen, ScreenHeader } from '../../../design-system';
+import { CoverSkeleton, EmptyView, Screen, ScreenHeader } from '../../../design-system';
 import { useQueue } from '../../../offline/QueueProvider';
 import { InstallationContent } from '../components/InstallationContent';
 import { useCrewInstallations } from '../hooks/useCrewInstallations';
@@ -42,7 +42,9 @@ export function CrewInstallationScreen({ navigation, route }) {
         subtitle={job.property.address}
         onBack={navigation.goBack}
       />
-      <QueryView query={query}>{renderRecord}</QueryView>
+      <QueryView query={query} skeleton={<CoverSkeleton />}>
+        {renderRecord}
+      </QueryView>
     </Screen>
   );
 }

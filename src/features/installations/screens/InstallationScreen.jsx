@@ -1,6 +1,6 @@
 import { useGetInstallationQuery, useUpdateInstallationMutation } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
-import { Screen, ScreenHeader } from '../../../design-system';
+import { CoverSkeleton, Screen, ScreenHeader } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
 import { InstallationContent } from '../components/InstallationContent';
 
@@ -12,7 +12,7 @@ export function InstallationScreen({ navigation, route }) {
   return (
     <Screen>
       <ScreenHeader title="Installation record" subtitle={address} onBack={navigation.goBack} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<CoverSkeleton />}>
         {(installation) => (
           <InstallationContent
             installation={installation}

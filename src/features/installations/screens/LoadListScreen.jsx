@@ -11,7 +11,6 @@ import {
   ChipGroup,
   EmptyView,
   MenuGroup,
-  MenuRow,
   Notice,
   Screen,
   ScreenHeader,
@@ -21,7 +20,9 @@ import { addCalendarDays, getToday } from '../../../lib/dates';
 import { formatQuantity } from '../../../lib/numbers';
 import { ROUTES } from '../../../navigation/routeNames';
 import { BinRow } from '../../bins/components/BinRow';
+import { ScrollListSkeleton } from '../../field/components/ScrollListSkeleton';
 import { useCrewSchedule } from '../../field/hooks/useCrewSchedule';
+import { QuantityRow } from '../components/QuantityRow';
 import { SiteDetailRow } from '../components/SiteDetailRow';
 import { useCrewInstallations } from '../hooks/useCrewInstallations';
 import { buildLoadList, formatBulbCount, listOpenJobs } from '../loadList';
@@ -81,26 +82,26 @@ function LoadList({ loadList }) {
       {lights.length + wreaths.length > 0 && (
         <MenuGroup title="Materials">
           {lights.map((light) => (
-            <MenuRow
+            <QuantityRow
               key={light.title}
               icon={Lightbulb}
               tone="warning"
               title={light.title}
               subtitle={formatBulbCount(light)}
-              value={`${formatQuantity(light.cutFeet)} ft`}
+              quantity={`${formatQuantity(light.cutFeet)} ft`}
             />
           ))}
           {wreaths.map(({ diameter, count }) => (
-            <MenuRow
+            <QuantityRow
               key={diameter}
               icon={Circle}
               tone="success"
               title={`Wreath, ${diameter} in`}
-              value={count}
+              quantity={count}
             />
           ))}
           {clipCount > 0 && (
-            <MenuRow icon={Paperclip} title="Clips" value={formatQuantity(clipCount)} />
+            <QuantityRow icon={Paperclip} title="Clips" quantity={formatQuantity(clipCount)} />
           )}
         </MenuGroup>
       )}
@@ -130,7 +131,7 @@ export function LoadListScreen({ navigation }) {
       <ScreenHeader title="Load list" onBack={navigation.goBack}>
         <ChipGroup label="Day" options={DAY_OPTIONS} value={dayOffset} onChange={setDayOffset} />
       </ScreenHeader>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ScrollListSkeleton />}>
         {(installations) => (
           <ScrollContent
             tabIndex={0}

@@ -12,7 +12,7 @@ import {
   Text,
 } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
-import { formatJobCount } from '../../calendar/weeks';
+import { formatJobCount } from '../../jobs/jobText';
 import { formatJobStart } from '../../jobs/jobTimes';
 import { formatStock } from '../stock';
 

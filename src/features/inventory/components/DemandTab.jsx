@@ -4,6 +4,7 @@ import { useGetInventoryDemandQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
 import { EmptyView, ScrollContent, Text } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
+import { ScrollListSkeleton } from '../../field/components/ScrollListSkeleton';
 import { DemandCard } from './DemandCard';
 
 export function DemandTab() {
@@ -11,7 +12,7 @@ export function DemandTab() {
   const query = useGetInventoryDemandQuery();
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={<ScrollListSkeleton />}>
       {({ items }) => (
         <ScrollContent onRefresh={query.refetch}>
           {items.length === 0 ? (

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { api } from '../../../api/api';
 import { usePagedQuery } from '../../../api/usePagedQuery';
 import { PagedList } from '../../../design-system';
+import { ROUTES } from '../../../navigation/routeNames';
 import { MovementCard } from './MovementCard';
 
 export const EMPTY_HISTORY = {
@@ -10,11 +12,14 @@ export const EMPTY_HISTORY = {
   message: 'Every delivery, transfer, count and use on a job is listed here.',
 };
 
-function renderMovement({ item }) {
-  return <MovementCard movement={item} />;
-}
-
 export function HistoryTab() {
+  const navigation = useNavigation();
   const movements = usePagedQuery(api.endpoints.listMovements);
+
+  function renderMovement({ item: movement }) {
+    const openItem = () => navigation.navigate(ROUTES.InventoryItem, { itemId: movement.itemId });
+    return <MovementCard movement={movement} onPress={openItem} />;
+  }
+
   return <PagedList {...movements} renderItem={renderMovement} empty={EMPTY_HISTORY} />;
 }

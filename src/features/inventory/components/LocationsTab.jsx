@@ -9,6 +9,7 @@ import {
   ScrollContent,
 } from '../../../design-system';
 import { useSheetState } from '../../documents/hooks/useSheetState';
+import { ScrollListSkeleton } from '../../field/components/ScrollListSkeleton';
 import { useLocationsQuery } from '../hooks/useLocationsQuery';
 import { LOCATION_KINDS } from '../stock';
 import { LocationSheet } from './LocationSheet';
@@ -22,7 +23,7 @@ export function LocationsTab() {
 
   return (
     <>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ScrollListSkeleton rowCount={3} />}>
         {({ items: locations }) => (
           <ScrollContent onRefresh={query.refetch} contentStyle={CONTENT_STYLE}>
             {locations.length === 0 ? (

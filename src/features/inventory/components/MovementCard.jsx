@@ -4,15 +4,15 @@ import { Card, createThemedStyles, IconTile, Text } from '../../../design-system
 import { formatRelativeDate, formatTime } from '../../../lib/dates';
 import { formatMovementQty, listReviewReasons, MOVEMENT_KINDS } from '../movementKinds';
 
-/** `children` are actions below the movement. */
-export function MovementCard({ movement, hasItemName = true, children }) {
+/** `children` are actions below the movement, for a card without `onPress`. */
+export function MovementCard({ movement, hasItemName = true, onPress, children }) {
   const styles = useStyles();
   const timeZone = useTimeZone();
   const { icon, tone, describe } = MOVEMENT_KINDS[movement.kind];
   const { at, user, item, note } = movement;
 
   return (
-    <Card style={styles.card}>
+    <Card style={styles.card} onPress={onPress}>
       <View style={styles.row}>
         <IconTile icon={icon} tone={tone} />
         <View style={styles.body}>

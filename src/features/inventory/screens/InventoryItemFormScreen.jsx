@@ -71,22 +71,28 @@ export function InventoryItemFormScreen({ navigation, route }) {
     <Screen>
       <ScreenHeader title={item ? 'Edit item' : 'New item'} onBack={navigation.goBack} />
       <FormContent>
-        <FormTextField control={control} name="name" label="Name" autoFocus={!item} />
+        <FormTextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="C9 socket line, warm white"
+          autoFocus={!item}
+        />
         <FieldRow>
-          <FormTextField
-            control={control}
-            name="sku"
-            label="SKU"
-            optional
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
           <FormTextField
             control={control}
             name="unit"
             label="Unit"
             hint="Such as ft or each"
             autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <FormTextField
+            control={control}
+            name="sku"
+            label="SKU"
+            optional
+            autoCapitalize="characters"
             autoCorrect={false}
           />
         </FieldRow>

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { QueryView } from '../../../api/QueryView';
-import { EmptyView, Screen, ScreenHeader } from '../../../design-system';
+import { EmptyView, FormSkeleton, Screen, ScreenHeader } from '../../../design-system';
 import { useSheetState } from '../../documents/hooks/useSheetState';
 import { LocationSheet } from '../components/LocationSheet';
 import { MovementForm } from '../components/MovementForm';
@@ -34,7 +34,9 @@ export function StockMovementScreen({ navigation, route }) {
   return (
     <Screen>
       <ScreenHeader title={config.title} onBack={navigation.goBack} />
-      <QueryView query={query}>{renderContent}</QueryView>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
+        {renderContent}
+      </QueryView>
       <LocationSheet key={sheet.key} location={null} isOpen={sheet.isOpen} onClose={sheet.close} />
     </Screen>
   );

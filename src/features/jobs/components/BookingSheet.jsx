@@ -7,8 +7,8 @@ import { Button, Sheet, showToast } from '../../../design-system';
 import { SubmitErrorNotice } from '../../../forms/SubmitErrorNotice';
 import { useSubmit } from '../../../forms/useSubmit';
 import { useBookingConfirmation } from '../hooks/useBookingConfirmation';
+import { formatJobTitle } from '../jobText';
 import { describeClientDates, formatJobStart } from '../jobTimes';
-import { JOB_TYPES } from '../jobTypes';
 import { bookingSchema, createJobFormValues, toBookingBody, toBookingValues } from '../schemas';
 import { BookingFields } from './BookingFields';
 
@@ -41,7 +41,7 @@ export function BookingSheet({ job, onClose }) {
       isOpen={job !== null}
       onClose={onClose}
       title={job?.start ? 'Reschedule' : 'Schedule'}
-      subtitle={job && `${JOB_TYPES[job.type].label} for ${job.clientName ?? job.client.name}`}
+      subtitle={job && formatJobTitle(job)}
       footer={
         <>
           <SubmitErrorNotice error={submitError} onRetry={submit} />

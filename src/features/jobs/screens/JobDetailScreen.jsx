@@ -2,7 +2,13 @@ import { useGetJobQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
 import { useRefreshWithTags } from '../../../api/useRefreshWithTags';
 import { useProfile } from '../../../app/useProfile';
-import { Screen, ScreenHeader, ScrollContent, StickyFooter } from '../../../design-system';
+import {
+  HeroSkeleton,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  StickyFooter,
+} from '../../../design-system';
 import { JobHeaderActions } from '../components/JobHeaderActions';
 import { JobOfficeFooter } from '../components/JobOfficeFooter';
 import { JobSiteActions } from '../components/JobSiteActions';
@@ -39,11 +45,10 @@ export function JobDetailScreen({ navigation, route }) {
     <Screen>
       <ScreenHeader
         title="Job"
-        subtitle={loadedJob && `For ${loadedJob.client.name}`}
         onBack={navigation.goBack}
         actions={isOffice && loadedJob && <JobHeaderActions job={loadedJob} />}
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<HeroSkeleton />}>
         {(job) => <JobContent job={job} isOffice={isOffice} onRefresh={refreshQueries} />}
       </QueryView>
     </Screen>

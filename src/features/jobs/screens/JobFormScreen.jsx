@@ -7,6 +7,7 @@ import {
   ChipGroup,
   Field,
   FormContent,
+  FormSkeleton,
   FormTextField,
   Screen,
   ScreenHeader,
@@ -125,7 +126,7 @@ export function JobFormScreen({ navigation, route }) {
         onBack={navigation.goBack}
       />
       {jobId ? (
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={<FormSkeleton />}>
           {(job) => <JobForm job={job} navigation={navigation} />}
         </QueryView>
       ) : (

@@ -1,16 +1,24 @@
 import Navigation from 'lucide-react-native/icons/navigation';
-import { QuickAction } from '../../../design-system';
+import { View } from 'react-native';
+import { Badge, createThemedStyles, QuickAction, Text } from '../../../design-system';
 import { ContactActionRow } from '../../clients/components/ContactActionRow';
 import { CoverPhoto } from '../../properties/components/CoverPhoto';
 import { openDirections } from '../../properties/directions';
-import { JobBadges } from '../components/JobBadges';
+import { formatJobTitle } from '../jobText';
+import { getJobStatusBadge } from '../jobTypes';
 
 export function JobHero({ job, isOffice }) {
+  const styles = useStyles();
   const { client, property } = job;
   return (
     <>
       <CoverPhoto property={property} />
-      <JobBadges job={job} />
+      <View style={styles.heading}>
+        <Text role="heading" aria-level={2} variant="heading">
+          {formatJobTitle(job)}
+        </Text>
+        <Badge {...getJobStatusBadge(job)} />
+      </View>
       {isOffice && (
         <ContactActionRow client={client}>
           <QuickAction
@@ -25,3 +33,7 @@ export function JobHero({ job, isOffice }) {
     </>
   );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  heading: { alignItems: 'flex-start', gap: spacing.xs },
+}));

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useApplySeasonPlanMutation, useGetCompanyQuery } from '../../../api/api';
 import { Button, Notice, showToast, StickyFooter, useConfirm } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
-import { formatJobCount } from '../planSummary';
+import { formatJobCount } from '../../jobs/jobText';
 
 export function ApplyPlanFooter({ plan, jobCount }) {
   const navigation = useNavigation();

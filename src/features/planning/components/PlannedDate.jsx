@@ -4,9 +4,9 @@ import { MenuGroup, MenuRow } from '../../../design-system';
 import { formatDate } from '../../../lib/dates';
 import { CrewTile } from '../../crews/components/CrewMarks';
 import { useCrews } from '../../crews/useCrews';
+import { formatJobCount } from '../../jobs/jobText';
 import { formatTimeWindow } from '../../jobs/jobTimes';
 import { formatDriveTime } from '../../routes/routeText';
-import { formatJobCount } from '../planSummary';
 
 /** One date of a plan, with a row for each crew that gets new jobs. */
 export function PlannedDate({ date, crewDays, jobType, onPressDay }) {

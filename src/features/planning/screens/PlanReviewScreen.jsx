@@ -15,6 +15,7 @@ import {
   TabStrip,
 } from '../../../design-system';
 import { formatDate } from '../../../lib/dates';
+import { ScrollListSkeleton } from '../../field/components/ScrollListSkeleton';
 import { FigureRow } from '../../routes/components/FigureRow';
 import { RouteOverview } from '../../routes/components/RouteOverview';
 import { SkippedJobCard } from '../../routes/components/SkippedJobCard';
@@ -126,7 +127,7 @@ export function PlanReviewScreen({ navigation, route: { params } }) {
         subtitle={fromDate && `${formatShortDate(fromDate)} – ${formatShortDate(toDate)}`}
         onBack={navigation.goBack}
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ScrollListSkeleton />}>
         {(plan) =>
           plan.days.length + plan.skipped.length > 0 ? (
             <PlanReview plan={plan} changeOptionsAction={changeOptionsAction} />

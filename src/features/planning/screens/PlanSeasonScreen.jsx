@@ -6,6 +6,7 @@ import {
   ChipGroup,
   Field,
   FormContent,
+  FormSkeleton,
   Screen,
   ScreenHeader,
   StickyFooter,
@@ -86,7 +87,7 @@ export function PlanSeasonScreen({ navigation, route: { params } }) {
   return (
     <Screen>
       <ScreenHeader title="Plan season" onBack={navigation.goBack} />
-      <CrewsView>
+      <CrewsView skeleton={<FormSkeleton />}>
         {(crews) => <PlanForm crews={crews} jobType={params?.jobType} navigation={navigation} />}
       </CrewsView>
     </Screen>

@@ -1,26 +1,17 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTimeZone } from '../../../app/useProfile';
-import { createThemedStyles, IconButton, Text, Touchable } from '../../../design-system';
+import { Text, Touchable } from '../../../design-system';
 import { DateSheet } from '../../../forms/DateField';
-import { addCalendarDays, formatDate, getToday } from '../../../lib/dates';
+import { addCalendarDays } from '../../../lib/dates';
+import { PeriodStepper } from '../../calendar/components/PeriodStepper';
+import { formatDayTitle } from '../../jobs/jobTimes';
 
 export function DayStepper({ date, onChange }) {
-  const styles = useStyles();
-  const timeZone = useTimeZone();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const weekday = date === getToday(timeZone) ? 'Today' : formatDate(date, timeZone, 'EEEE');
-  const label = `${weekday}, ${formatDate(date, timeZone, 'MMM d')}`;
+  const label = formatDayTitle(date, useTimeZone());
   return (
-    <View style={styles.row}>
-      <IconButton
-        icon={ChevronLeft}
-        label="Previous day"
-        variant="plain"
-        onPress={() => onChange(addCalendarDays(date, -1))}
-      />
+    <PeriodStepper unit="day" onStep={(dayCount) => onChange(addCalendarDays(date, dayCount))}>
       <Touchable
         aria-label={`Day, ${label}`}
         onPress={() => setIsPickerOpen(true)}
@@ -30,12 +21,6 @@ export function DayStepper({ date, onChange }) {
           {label}
         </Text>
       </Touchable>
-      <IconButton
-        icon={ChevronRight}
-        label="Next day"
-        variant="plain"
-        onPress={() => onChange(addCalendarDays(date, 1))}
-      />
       <DateSheet
         title="Day"
         isOpen={isPickerOpen}
@@ -43,17 +28,10 @@ export function DayStepper({ date, onChange }) {
         value={date}
         onChange={onChange}
       />
-    </View>
+    </PeriodStepper>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii }) => ({
-  row: {
-    flexDirection: 'row',
-    borderRadius: radii.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
   day: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-}));
+});

@@ -59,7 +59,7 @@ export function RoutesScreen({ navigation, route: { params } }) {
           />
         )}
       </ScreenHeader>
-      <CrewsView>
+      <CrewsView skeleton={<RouteSkeleton />}>
         {() => <CrewRoute key={`${crew.id} ${date}`} crew={crew} date={date} />}
       </CrewsView>
     </Screen>

@@ -3,7 +3,7 @@ import { DateField } from '../../../forms/DateField';
 import { FieldRow } from '../../../forms/FieldRow';
 import { FormTimeField } from '../../../forms/TimeField';
 
-const DATE_PATTERN = 'EEE, MMM d';
+const DATE_PATTERN = 'MMM d';
 
 /** The end day follows the start day while the two are equal. */
 export function ClockTimeFields({ control }) {

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useTimeZone } from '../../../app/useProfile';
-import { Avatar, Badge, Card, createThemedStyles, Text } from '../../../design-system';
+import { Avatar, Badge, Card, createThemedStyles, IconTile, Text } from '../../../design-system';
 import { formatDuration } from '../../../lib/timeOfDay';
 import { ROUTES } from '../../../navigation/routeNames';
+import { formatJobTitle } from '../../jobs/jobText';
 import { JOB_TYPES } from '../../jobs/jobTypes';
 import {
   describeFlags,
@@ -12,11 +13,13 @@ import {
   isAwaitingReview,
 } from '../describeEntry';
 
-export function EntryCard({ entry }) {
+/** In one person's list, `showUser` is false and the job's client leads the card. */
+export function EntryCard({ entry, showUser = true }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const timeZone = useTimeZone();
   const { user, job, minutes, reason } = entry;
+  const jobType = JOB_TYPES[job.type];
   const badge = getEntryBadge(entry);
 
   return (
@@ -24,11 +27,15 @@ export function EntryCard({ entry }) {
       style={styles.card}
       onPress={() => navigation.navigate(ROUTES.TimeEntry, { entryId: entry.id })}
     >
-      <Avatar name={user.name} size={40} />
+      {showUser ? (
+        <Avatar name={user.name} size={40} />
+      ) : (
+        <IconTile icon={jobType.icon} tone={jobType.tone} size={40} />
+      )}
       <View style={styles.body}>
         <View style={styles.titleRow}>
           <Text variant="bodyStrong" numberOfLines={1} style={styles.body}>
-            {user.name}
+            {showUser ? user.name : job.client.name}
           </Text>
           {minutes !== null && (
             <Text variant="bodyStrong" tabular>
@@ -37,7 +44,7 @@ export function EntryCard({ entry }) {
           )}
         </View>
         <Text variant="footnote" color="textSecondary" numberOfLines={1}>
-          {`${JOB_TYPES[job.type].label} for ${job.client.name}`}
+          {showUser ? formatJobTitle(job) : jobType.label}
         </Text>
         <Text variant="footnote" color="textSecondary">
           {formatClockPeriod(entry, timeZone)}

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { ChipGroup, EmptyView, MenuGroup, MenuRow } from '../../../design-system';
+import { Card, ChipGroup, EmptyView, MenuGroup, MenuRow } from '../../../design-system';
 import { formatDuration } from '../../../lib/timeOfDay';
 import { ROUTES } from '../../../navigation/routeNames';
 import { JOB_TYPES } from '../../jobs/jobTypes';
+import { FigureRow } from '../../routes/components/FigureRow';
 import { PersonCard } from './PersonCard';
 
 const GROUPINGS = [
@@ -12,7 +13,7 @@ const GROUPINGS = [
   { value: 'job', label: 'By job' },
 ];
 
-export function WeekSummary({ timesheet: { weekStart, people, jobs } }) {
+export function WeekSummary({ timesheet: { weekStart, minutes: totalMinutes, people, jobs } }) {
   const navigation = useNavigation();
   const [grouping, setGrouping] = useState('person');
 
@@ -31,6 +32,15 @@ export function WeekSummary({ timesheet: { weekStart, people, jobs } }) {
   }
   return (
     <>
+      <Card padded={false}>
+        <FigureRow
+          figures={[
+            { label: 'Total time', value: formatDuration(totalMinutes) },
+            { label: people.length === 1 ? 'Person' : 'People', value: people.length },
+            { label: jobs.length === 1 ? 'Job' : 'Jobs', value: jobs.length },
+          ]}
+        />
+      </Card>
       <ChipGroup label="Group" options={GROUPINGS} value={grouping} onChange={setGrouping} />
       {grouping === 'person' ? (
         people.map((person) => (

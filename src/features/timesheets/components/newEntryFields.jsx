@@ -5,15 +5,12 @@ import { useTimeZone } from '../../../app/useProfile';
 import { Avatar, FormSelectField, SelectField } from '../../../design-system';
 import { addCalendarDays } from '../../../lib/dates';
 import { DAYS_PER_WEEK } from '../../calendar/weeks';
+import { formatJobTitle } from '../../jobs/jobText';
 import { formatJobStart } from '../../jobs/jobTimes';
 import { JOB_TYPES } from '../../jobs/jobTypes';
 
 function getSheetProps({ isFetching, error, refetch }) {
   return { isLoading: isFetching, error, onRetry: refetch };
-}
-
-function formatJobTitle({ type, client }) {
-  return `${JOB_TYPES[type].label} for ${client.name}`;
 }
 
 export function PersonField({ control }) {

@@ -23,6 +23,8 @@ import {
 import { formatDuration } from '../../../lib/timeOfDay';
 import { formatDistance } from '../../../lib/numbers';
 import { ROUTES } from '../../../navigation/routeNames';
+import { ScrollListSkeleton } from '../../field/components/ScrollListSkeleton';
+import { formatJobTitle } from '../../jobs/jobText';
 import { JOB_TYPES } from '../../jobs/jobTypes';
 import { useIsAdmin } from '../../settings/hooks/useIsAdmin';
 import { AuditTrail } from '../components/AuditTrail';
@@ -41,7 +43,7 @@ function EntryTimes({ entry: { clockIn, clockOut, deviceClockOut, createdAt, dis
       {deviceClockOut && deviceClockOut !== clockOut && (
         <DetailRow label="Phone's clock-out" value={formatClockTime(deviceClockOut, timeZone)} />
       )}
-      <DetailRow label="Received" value={formatClockTime(createdAt, timeZone)} />
+      <DetailRow label="Reached the office" value={formatClockTime(createdAt, timeZone)} />
       {distanceMeters !== null && (
         <DetailRow label="Distance from job" value={formatDistance(distanceMeters)} />
       )}
@@ -106,7 +108,7 @@ function EntryContent({ entry, navigation, onRefresh }) {
           <MenuRow
             icon={JOB_TYPES[job.type].icon}
             tone={JOB_TYPES[job.type].tone}
-            title={`${JOB_TYPES[job.type].label} for ${job.client.name}`}
+            title={formatJobTitle(job)}
             subtitle={job.property?.address}
             onPress={() => navigation.navigate(ROUTES.JobDetail, { jobId: job.id })}
           />
@@ -124,7 +126,7 @@ export function TimeEntryScreen({ navigation, route }) {
   return (
     <Screen>
       <ScreenHeader title="Time entry" onBack={navigation.goBack} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ScrollListSkeleton rowCount={3} />}>
         {(entry) => (
           <EntryContent entry={entry} navigation={navigation} onRefresh={query.refetch} />
         )}

@@ -1,18 +1,13 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { api, useGetTimesheetQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
 import { usePagedQuery } from '../../../api/usePagedQuery';
 import { useTimeZone } from '../../../app/useProfile';
 import {
   Button,
-  Card,
-  createThemedStyles,
   IconButton,
   MenuGroup,
   MenuRow,
@@ -22,16 +17,16 @@ import {
   Text,
 } from '../../../design-system';
 import { addCalendarDays, getToday } from '../../../lib/dates';
-import { formatDuration } from '../../../lib/timeOfDay';
 import { ROUTES } from '../../../navigation/routeNames';
+import { PeriodStepper } from '../../calendar/components/PeriodStepper';
 import { DAYS_PER_WEEK, getWeekDates } from '../../calendar/weeks';
+import { ScrollListSkeleton } from '../../field/components/ScrollListSkeleton';
 import { useIsAdmin } from '../../settings/hooks/useIsAdmin';
 import { WeekSummary } from '../components/WeekSummary';
 import { formatWeek } from '../describeEntry';
 import { useTimesheetExport } from '../hooks/useTimesheetExport';
 
 export function TimesheetsScreen({ navigation }) {
-  const styles = useStyles();
   const isAdmin = useIsAdmin();
   const today = getToday(useTimeZone());
   const [currentWeekStart] = getWeekDates(today);
@@ -53,39 +48,27 @@ export function TimesheetsScreen({ navigation }) {
         title="Timesheets"
         onBack={navigation.goBack}
         actions={
-          <Button
+          <IconButton
             label="Export"
             icon={Share}
-            variant="secondary"
-            size="small"
             disabled={!loadedTimesheet?.entries.length}
             onPress={() => exportTimesheet(weekStart)}
           />
         }
       >
-        <Card style={styles.week}>
-          <IconButton
-            icon={ChevronLeft}
-            label="Previous week"
-            variant="plain"
-            onPress={() => setWeekStart(addCalendarDays(weekStart, -DAYS_PER_WEEK))}
-          />
-          <View style={styles.weekTitles}>
-            <Text variant="subheading">{formatWeek(weekStart)}</Text>
-            <Text variant="footnote" color="textSecondary" tabular>
-              {loadedTimesheet ? `${formatDuration(loadedTimesheet.minutes)} in all` : ' '}
-            </Text>
-          </View>
-          <IconButton
-            icon={ChevronRight}
-            label="Next week"
-            variant="plain"
-            disabled={weekStart >= currentWeekStart}
-            onPress={() => setWeekStart(addCalendarDays(weekStart, DAYS_PER_WEEK))}
-          />
-        </Card>
+        <PeriodStepper
+          unit="week"
+          hasNext={weekStart < currentWeekStart}
+          onStep={(weekCount) =>
+            setWeekStart(addCalendarDays(weekStart, weekCount * DAYS_PER_WEEK))
+          }
+        >
+          <Text variant="subheading" align="center">
+            {formatWeek(weekStart)}
+          </Text>
+        </PeriodStepper>
       </ScreenHeader>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ScrollListSkeleton rowCount={3} />}>
         {(timesheet) => (
           <ScrollContent onRefresh={() => Promise.all([query.refetch(), reviews.onRefresh()])}>
             {reviews.items.length > 0 && (
@@ -109,8 +92,3 @@ export function TimesheetsScreen({ navigation }) {
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  week: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
-  weekTitles: { flex: 1, alignItems: 'center' },
-}));

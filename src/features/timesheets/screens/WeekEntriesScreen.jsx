@@ -2,10 +2,15 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useGetTimesheetQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
 import { PagedList, Screen, ScreenHeader } from '../../../design-system';
+import { ScrollListSkeleton } from '../../field/components/ScrollListSkeleton';
 import { EntryCard } from '../components/EntryCard';
 import { formatWeek } from '../describeEntry';
 
-const EMPTY = { icon: Clock, title: 'No hours this week' };
+const EMPTY = {
+  icon: Clock,
+  title: 'No hours this week',
+  message: 'Go back to choose another week.',
+};
 
 /** One person's or one job's entries. */
 export function WeekEntriesScreen({ navigation, route }) {
@@ -15,11 +20,11 @@ export function WeekEntriesScreen({ navigation, route }) {
   return (
     <Screen>
       <ScreenHeader title={title} subtitle={formatWeek(weekStart)} onBack={navigation.goBack} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ScrollListSkeleton />}>
         {({ entries }) => (
           <PagedList
             items={entries.filter((entry) => entry.userId === userId || entry.jobId === jobId)}
-            renderItem={({ item }) => <EntryCard entry={item} />}
+            renderItem={({ item }) => <EntryCard entry={item} showUser={!userId} />}
             onRefresh={query.refetch}
             empty={EMPTY}
           />

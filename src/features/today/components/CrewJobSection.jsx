@@ -27,7 +27,7 @@ function CrewJobRow({ item: { job, syncStatus } }) {
           {job.client.name}
         </Text>
         {job.property && (
-          <Text variant="footnote" color="textTertiary" numberOfLines={1}>
+          <Text variant="footnote" color="textSecondary" numberOfLines={1}>
             {job.property.address}
           </Text>
         )}

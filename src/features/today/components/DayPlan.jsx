@@ -6,8 +6,9 @@ import { ROUTES } from '../../../navigation/routeNames';
 import { CrewJobSection } from './CrewJobSection';
 import { CurrentJobCard } from './CurrentJobCard';
 
-/** `plan` is a result of `planDay`. */
-export function DayPlan({ plan: { current, later, finished, cancelled, doneCount, jobCount } }) {
+/** `plan` is a result of `planDay`. `children` go between the current job and the others. */
+export function DayPlan({ plan, children }) {
+  const { current, later, finished, cancelled, doneCount, jobCount } = plan;
   const styles = useStyles();
   const navigation = useNavigation();
 
@@ -42,9 +43,10 @@ export function DayPlan({ plan: { current, later, finished, cancelled, doneCount
           }}
         />
       )}
+      {children}
       <CrewJobSection title="Later today" items={later} />
       <CrewJobSection title="Finished" items={finished} />
-      <CrewJobSection title="Called off" items={cancelled} />
+      <CrewJobSection title="Cancelled" items={cancelled} />
     </>
   );
 }

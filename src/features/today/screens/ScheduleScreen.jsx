@@ -1,26 +1,16 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { QueryView } from '../../../api/QueryView';
 import { useTimeZone } from '../../../app/useProfile';
-import {
-  EmptyView,
-  ListSkeleton,
-  Screen,
-  ScreenHeader,
-  ScrollContent,
-} from '../../../design-system';
-import { countDaysUntil, formatDate, formatRelativeDate, toCalendarDate } from '../../../lib/dates';
+import { EmptyView, Screen, ScreenHeader, ScrollContent } from '../../../design-system';
+import { toCalendarDate } from '../../../lib/dates';
+import { ScrollListSkeleton } from '../../field/components/ScrollListSkeleton';
 import { SyncStatusButton } from '../../field/components/SyncStatusButton';
 import { useCrewSchedule } from '../../field/hooks/useCrewSchedule';
 import { useNow } from '../../field/hooks/useNow';
+import { formatDayTitle } from '../../jobs/jobTimes';
 import { CrewJobSection } from '../components/CrewJobSection';
 import { SavedScheduleCaption } from '../components/SavedScheduleCaption';
 import { groupByDay } from '../planDay';
-
-function formatDayTitle(day, timeZone) {
-  const isNear = countDaysUntil(day, timeZone) <= 1;
-  const name = isNear ? formatRelativeDate(day, timeZone) : formatDate(day, timeZone, 'EEEE');
-  return `${name}, ${formatDate(day, timeZone, 'MMM d')}`;
-}
 
 function DayList({ items }) {
   const timeZone = useTimeZone();
@@ -49,7 +39,7 @@ export function ScheduleScreen() {
         subtitle="Next two weeks"
         actions={<SyncStatusButton />}
       />
-      <QueryView query={query} skeleton={<ListSkeleton />}>
+      <QueryView query={query} skeleton={<ScrollListSkeleton />}>
         {(items) => (
           <ScrollContent onRefresh={query.refetch}>
             <DayList items={items} />

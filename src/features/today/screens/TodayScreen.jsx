@@ -10,6 +10,7 @@ import { NotificationsButton } from '../../notifications/components/Notification
 import { LoadListRow } from '../../installations/components/LoadListRow';
 import { DayPlan } from '../components/DayPlan';
 import { SavedScheduleCaption } from '../components/SavedScheduleCaption';
+import { TodaySkeleton } from '../components/TodaySkeleton';
 import { useStoredPictures } from '../hooks/useStoredPictures';
 import { planDay } from '../planDay';
 
@@ -37,11 +38,12 @@ export function TodayScreen({ navigation }) {
           </>
         }
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<TodaySkeleton />}>
         {(items) => (
           <ScrollContent onRefresh={query.refetch}>
-            <DayPlan plan={planDay(items, now, timeZone)} />
-            {items.length > 0 && <LoadListRow />}
+            <DayPlan plan={planDay(items, now, timeZone)}>
+              {items.length > 0 && <LoadListRow />}
+            </DayPlan>
             <SavedScheduleCaption query={query} />
           </ScrollContent>
         )}

@@ -1,0 +1,10 @@
+import { ListSkeleton, ScrollContent } from '../../../design-system';
+
+/** Replaces a ScrollContent that holds a list. Takes ListSkeleton props. */
+export function ScrollListSkeleton(props) {
+  return (
+    <ScrollContent scrollEnabled={false}>
+      <ListSkeleton {...props} />
+    </ScrollContent>
+  );
+}
