@@ -1,4 +1,5 @@
-import { getToday } from '../../src/lib/dates';
+import { DAYS_PER_WEEK } from '../../src/features/calendar/weeks';
+import { addCalendarDays, getToday } from '../../src/lib/dates';
 
 async function findRecord(api, path, params, predicate = () => true) {
   const record = (await api.get(path, params)).items.find(predicate);
@@ -29,9 +30,10 @@ export async function findDemoRecords({ admin, crew, client }) {
     unscheduledJob: await findRecord(admin, '/schedule/unscheduled'),
     crew: await findRecord(admin, '/crews'),
     item: await findRecord(admin, '/inventory/items'),
+    bin: await findRecord(admin, '/storage-bins', { filter: 'out' }),
     product: await findRecord(admin, '/products'),
     timeEntry: await findRecord(admin, '/timesheets/reviews'),
-    timesheet: await admin.get('/timesheets', { date: today }),
+    timesheet: await admin.get('/timesheets', { date: addCalendarDays(today, -DAYS_PER_WEEK) }),
     portalProposal: await client.get(`/portal/estimates/${portalProposal.id}`),
     proposalUrl: (await admin.post(`/estimates/${sentEstimate.id}/send`, { email: false }))
       .proposalUrl,

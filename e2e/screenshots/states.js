@@ -13,7 +13,7 @@ function interceptApi(page, handleRoute) {
   );
 }
 
-async function disconnect(page) {
+export async function disconnect(page) {
   // A phone has its fonts installed, whereas a browser downloads each on first use.
   await page.evaluate(() => Promise.all([...document.fonts].map((font) => font.load())));
   await page.context().setOffline(true);
