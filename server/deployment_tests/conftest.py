@@ -10,7 +10,7 @@ from types import SimpleNamespace
 import pytest
 
 from deployment_tests.deployment import Deployment
-from deployment_tests.host import Host, wait_until
+from deployment_tests.host import Host
 from dev.settings import SERVER_DIRECTORY
 from tests.support.api import Api
 from tests.support.deployment import DEPLOY_DIRECTORY, PROJECT_DIRECTORY, read_celery_commands
@@ -22,6 +22,7 @@ from tests.support.records import (
     send_approval,
     upload_photo,
 )
+from tests.support.waiting import wait_until
 
 HOUSE_PHOTO_PATH = SERVER_DIRECTORY / "dev" / "houses" / "demo_house_1.jpg"
 

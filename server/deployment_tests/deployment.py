@@ -8,10 +8,11 @@ from subprocess import CalledProcessError
 
 import httpx2
 
-from deployment_tests.host import Host, wait_until
+from deployment_tests.host import Host
 from tests.support.api import Api
 from tests.support.deployment import PROJECT_DIRECTORY, read_celery_commands
 from tests.support.smtp import LocalSmtpServer, find_free_port
+from tests.support.waiting import wait_until
 
 # Differs from the proxy's 127.0.0.1, so that the logs show whose address the API believed.
 CLIENT_IP = "127.0.0.2"

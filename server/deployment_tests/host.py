@@ -4,30 +4,18 @@ import os
 import pwd
 import shutil
 import subprocess
-import time
-from contextlib import ExitStack, suppress
+from contextlib import ExitStack
 from pathlib import Path
 
-TIMEOUT_SECONDS = 180
+STOP_TIMEOUT_SECONDS = 180
 
 # PostgreSQL refuses to run as root, and the image does not either.
 USER = pwd.getpwuid(os.getuid()) if os.getuid() else pwd.getpwnam("nobody")
 
 
-def wait_until(predicate, retried_errors=()):
-    """Return the first truthy result of `predicate`."""
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while time.monotonic() < deadline:
-        with suppress(*retried_errors):
-            if result := predicate():
-                return result
-        time.sleep(0.2)
-    raise TimeoutError(f"{predicate.__qualname__} was still false after {TIMEOUT_SECONDS} seconds")
-
-
 def stop_process(process, signal_number):
     process.send_signal(signal_number)
-    process.wait(TIMEOUT_SECONDS)
+    process.wait(STOP_TIMEOUT_SECONDS)
 
 
 class Host(ExitStack):

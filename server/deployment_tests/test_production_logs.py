@@ -2,8 +2,8 @@ import httpx2
 import pytest
 
 from deployment_tests.deployment import CLIENT_IP
-from deployment_tests.host import wait_until
 from tests.support.deployment import read_celery_commands
+from tests.support.waiting import wait_until
 
 LOG_NAMES = ["api", "proxy", *read_celery_commands()]
 

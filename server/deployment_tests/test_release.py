@@ -7,8 +7,8 @@ from PIL import Image
 from pypdf import PdfReader
 from websockets.sync.client import connect
 
-from deployment_tests.host import wait_until
 from tests.support.records import create_client
+from tests.support.waiting import wait_until
 
 
 def test_wheel_holds_only_the_package_and_its_migrations(release_directory):

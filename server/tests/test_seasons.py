@@ -5,25 +5,16 @@ import pytest
 from eavelight.core.season import get_sales_season
 from tests.support.records import (
     create_approved_estimate,
-    create_client,
     create_estimate,
     create_invoice,
 )
-
-
-def create_window(day):
-    return {"start": f"{day}T09:00", "end": f"{day}T11:00"}
-
-
-def create_job(api, job_type, day):
-    body = {"clientId": create_client(api)["id"], "type": job_type} | create_window(day)
-    return api.post("/jobs", body)
+from tests.support.schedule import TIME_ZONE, create_job, create_window
 
 
 def test_estimate_defaults_to_leased_lights_in_the_sales_season(admin):
     estimate = create_estimate(admin)
 
-    assert estimate["season"] == get_sales_season("America/Chicago")
+    assert estimate["season"] == get_sales_season(TIME_ZONE)
     assert estimate["ownership"] == "leased"
 
 
@@ -58,11 +49,11 @@ def test_change_keeps_the_season_and_ownership_of_its_original(company, admin):
     ],
 )
 def test_job_without_estimate_takes_the_season_of_its_date(admin, job_type, day, expected_season):
-    assert create_job(admin, job_type, day)["season"] == expected_season
+    assert create_job(admin, type=job_type, **create_window(day))["season"] == expected_season
 
 
 def test_moving_a_job_without_estimate_changes_its_season(admin):
-    job = create_job(admin, "install", "2030-11-10")
+    job = create_job(admin, type="install", **create_window("2030-11-10"))
 
     assert admin.patch(f"/jobs/{job['id']}", create_window("2031-11-10"))["season"] == 2031
 
@@ -84,7 +75,7 @@ def test_signing_for_another_season_on_the_same_lead_creates_new_jobs(company):
 
 
 def test_invoice_takes_the_season_of_its_job(admin):
-    job = create_job(admin, "takedown", "2031-01-10")
+    job = create_job(admin, type="takedown", **create_window("2031-01-10"))
 
     assert create_invoice(admin, clientId=job["clientId"], jobId=job["id"])["season"] == 2030
 

@@ -33,12 +33,17 @@ def send_offer_mail(runtime: Runtime, session: Session, link_id: UUID, is_remind
     remove_expired_discount(session, estimate)
     location = f" at {estimate.property.address}" if estimate.property else ""
     subject = f"Your {estimate.season} lights with {get_company(session).name}"
-    opening = (
+    introduction = (
         f"Your proposal for the lights{location} is still waiting for your answer."
         if is_reminder
         else f"We'd love to put up your lights{location} again. Renewing takes a minute."
     )
-    paragraphs = [f"Hi {estimate.client.name},", opening, estimate.notes, describe_total(estimate)]
+    paragraphs = [
+        f"Hi {estimate.client.name},",
+        introduction,
+        estimate.notes,
+        describe_total(estimate),
+    ]
     content = MailContent(
         subject=f"Reminder: {subject}" if is_reminder else subject,
         paragraphs=list(filter(None, paragraphs)),
