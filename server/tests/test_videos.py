@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.records import create_client
-from tests.support.videos import QUARTER_TURN_MATRIX, encode_video, upload_video
+from tests.support.videos import QUARTER_TURN_MATRIX, encode_box, encode_video, upload_video
 
 
 @pytest.mark.parametrize(
@@ -35,6 +35,15 @@ def test_video_over_the_photo_limit_is_stored_unchanged(http, admin):
     content = encode_video(data_byte_count=31 * 1024 * 1024)
 
     assert http.get(upload_video(admin, content)["url"]).content == content
+
+
+@pytest.mark.parametrize("box_name", [b"udta", b"meta"])
+def test_video_position_is_replaced_with_padding(http, admin, box_name):
+    position = b"+41.8781-087.6298/"
+    media = upload_video(admin, encode_video(metadata=encode_box(box_name, position)))
+
+    expected_content = encode_video(metadata=encode_box(b"free", bytes(len(position))))
+    assert http.get(media["url"]).content == expected_content
 
 
 def test_upload_declared_over_200_megabytes_is_refused(http):

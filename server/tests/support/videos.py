@@ -14,12 +14,16 @@ def encode_track(size, matrix):
     return encode_box(b"trak", encode_box(b"tkhd", header))
 
 
-def encode_video(brand=b"isom", size=(1280, 720), matrix=UPRIGHT_MATRIX, data_byte_count=1000):
+def encode_video(
+    brand=b"isom", size=(1280, 720), matrix=UPRIGHT_MATRIX, data_byte_count=1000, metadata=b""
+):
     """Return a container with an audio and a video track, whose samples are all zeros."""
     return (
         encode_box(b"ftyp", brand + bytes(4))
         + encode_box(b"mdat", bytes(data_byte_count))
-        + encode_box(b"moov", encode_track((0, 0), UPRIGHT_MATRIX) + encode_track(size, matrix))
+        + encode_box(
+            b"moov", encode_track((0, 0), UPRIGHT_MATRIX) + encode_track(size, matrix) + metadata
+        )
     )
 
 

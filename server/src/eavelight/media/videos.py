@@ -1,4 +1,4 @@
-"""Reads the container of an uploaded MP4 or QuickTime video (ISO/IEC 14496-12)."""
+"""Reads and edits the container of an uploaded MP4 or QuickTime video (ISO/IEC 14496-12)."""
 
 import os
 import struct
@@ -15,6 +15,8 @@ QUICKTIME_BRAND = b"qt  "
 MAX_SIBLING_BOX_COUNT = 10_000
 # A track header ends with a 3x3 matrix and the width and height, in 16.16 fixed point.
 TRACK_GEOMETRY = struct.Struct(">i32xII")
+# Android writes the GPS position in "udta", and iOS in "meta".
+METADATA_BOX_NAMES = (b"udta", b"meta")
 DAMAGED_MESSAGE = "This video is damaged. Choose another one."
 
 
@@ -28,6 +30,7 @@ class VideoFormat:
 @dataclass(frozen=True)
 class Box:
     name: bytes
+    start_offset: int
     content_offset: int
     end_offset: int
 
@@ -52,7 +55,7 @@ def iterate_child_boxes(file: IO[bytes], parent: Box) -> Iterator[Box]:
             size = int.from_bytes(file.read(8))
         elif size == 0:  # The box extends to the end of its parent.
             size = parent.end_offset - offset
-        box = Box(name, file.tell(), offset + size)
+        box = Box(name, offset, file.tell(), offset + size)
         if not box.content_offset <= box.end_offset <= parent.end_offset:
             raise InvalidFieldError("file", DAMAGED_MESSAGE)
         yield box
@@ -64,6 +67,10 @@ def find_boxes(file: IO[bytes], parent: Box, *path: bytes) -> Iterator[Box]:
     for box in islice(iterate_child_boxes(file, parent), MAX_SIBLING_BOX_COUNT):
         if box.name == path[0]:
             yield from find_boxes(file, box, *path[1:]) if path[1:] else [box]
+
+
+def create_root_box(file: IO[bytes]) -> Box:
+    return Box(b"", 0, 0, file.seek(0, os.SEEK_END))
 
 
 def read_track_size(file: IO[bytes], track_header: Box) -> tuple[int, int]:
@@ -81,10 +88,21 @@ def read_video_format(file: IO[bytes]) -> VideoFormat | None:
     content_type = detect_video_content_type(file)
     if content_type is None:
         return None
-    root = Box(b"", 0, file.seek(0, os.SEEK_END))
-    track_headers = find_boxes(file, root, b"moov", b"trak", b"tkhd")
+    track_headers = find_boxes(file, create_root_box(file), b"moov", b"trak", b"tkhd")
     width, height = max((read_track_size(file, box) for box in track_headers), default=(0, 0))
     if width == 0 or height == 0:
         raise InvalidFieldError("file", DAMAGED_MESSAGE)
     file.seek(0)
     return VideoFormat(content_type, width, height)
+
+
+def erase_metadata(file: IO[bytes]) -> None:
+    """Overwrite the movie's metadata boxes with padding, which keeps every other offset valid."""
+    root = create_root_box(file)
+    for name in METADATA_BOX_NAMES:
+        for box in find_boxes(file, root, b"moov", name):
+            file.seek(box.start_offset + 4)
+            file.write(b"free")
+            file.seek(box.content_offset)
+            file.write(bytes(box.end_offset - box.content_offset))
+    file.seek(0)
