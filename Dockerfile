@@ -24,9 +24,7 @@ RUN useradd --uid 10001 --user-group --create-home eavelight \
     && install -d -o eavelight -g eavelight /var/lib/eavelight/media
 COPY --from=server /opt/eavelight /opt/eavelight
 COPY --from=portal /source/build/portal /opt/portal
-# By default glibc gives each thread an arena, which keeps the memory of that thread's largest request.
 ENV PATH=/opt/eavelight/bin:$PATH \
-    MALLOC_ARENA_MAX=1 \
     MEDIA_DIRECTORY=/var/lib/eavelight/media \
     PORTAL_DIRECTORY=/opt/portal
 USER 10001:10001

@@ -20,7 +20,7 @@ x-application: &application
   cap_drop: [ALL]
   stop_grace_period: 30s
   env_file: .env
-  environment:
+  environment: &application-environment
     <<: *database-environment
     REDIS_URL: redis://redis:6379/0
     FORWARDED_ALLOW_IPS: &proxy-subnet 172.30.0.0/24
@@ -49,6 +49,11 @@ services:
   api:
     <<: *application
     networks: [proxy, backend]
+    environment:
+      <<: *application-environment
+      # With these, glibc returns a decoded photo's memory instead of keeping it for its thread.
+      MALLOC_ARENA_MAX: 2
+      MALLOC_MMAP_THRESHOLD_: 131072
     deploy:
       replicas: 2
     healthcheck:

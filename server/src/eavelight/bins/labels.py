@@ -11,11 +11,9 @@ import segno
 from fpdf import FPDF
 
 from eavelight.bins.models import StorageBin
-from eavelight.bins.schemas import LABELS_PER_SHEET
+from eavelight.bins.schemas import LABELS_PER_SHEET, LINK_PATH
 from eavelight.companies.models import Company
 from eavelight.pdf.page import FONT_FAMILY, add_fonts
-
-LINK_PATH = "/b/{property_id}"
 
 SHEET_LEFT = 11.25
 SHEET_TOP = 36

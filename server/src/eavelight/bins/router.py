@@ -6,9 +6,9 @@ from fastapi.responses import HTMLResponse
 
 from eavelight.accounts.access import Office, TeamMember
 from eavelight.bins import movements, queries, service
-from eavelight.bins.labels import LINK_PATH, create_label_pdf
 from eavelight.bins.models import StorageBin
 from eavelight.bins.schemas import (
+    LINK_PATH,
     BinCountsOut,
     BinLabelQuery,
     BinMovementCreate,
@@ -53,6 +53,9 @@ def get_storage_bin_counts(context: Office, query: Annotated[BinSearch, Query()]
 
 @router.get("/storage-bins/labels", response_class=PdfResponse)
 def get_bin_labels_pdf(context: Office, query: Annotated[BinLabelQuery, Query()]) -> PdfResponse:
+    # Imported on first use, as in `pdf/service.py`.
+    from eavelight.bins.labels import create_label_pdf
+
     bins = queries.list_labelled_bins(context.session, query)
     if not bins:
         raise NotFoundError("There are no bins to label.")

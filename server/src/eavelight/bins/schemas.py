@@ -12,6 +12,7 @@ from eavelight.core.pagination import PageQuery
 from eavelight.core.schemas import Blankable, Line, Omittable, PatchSchema, Schema, Text
 from eavelight.fieldwork.schemas import JobEventCreate, WorkerOut
 
+LINK_PATH = "/b/{property_id}"
 LABELS_PER_SHEET = 10
 MAX_LABEL_COUNT = 200
 

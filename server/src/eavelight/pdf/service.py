@@ -1,7 +1,11 @@
-"""Loads what a PDF shows and returns it as a response."""
+"""Loads what a PDF shows and returns it as a response.
+
+The drawing modules are imported on first use, because fpdf2 and its dependencies take 35 MB.
+"""
+
+from typing import TYPE_CHECKING
 
 from fastapi import Response
-from fpdf import FPDF
 from sqlalchemy.orm import Session
 
 from eavelight.companies.service import get_company
@@ -14,16 +18,18 @@ from eavelight.media.service import read_media_file
 from eavelight.media.urls import MediaSize
 from eavelight.payments.models import Payment
 from eavelight.payments.service import check_has_receipt, select_payments
-from eavelight.pdf.invoice import draw_invoice, draw_receipt
-from eavelight.pdf.page import CompanyPdf
-from eavelight.pdf.proposal import ProposalImages, draw_proposal
+
+if TYPE_CHECKING:
+    from fpdf import FPDF
+
+    from eavelight.pdf.page import CompanyPdf
 
 
 class PdfResponse(Response):
     media_type = "application/pdf"
 
 
-def create_response(pdf: FPDF, file_stem: str) -> PdfResponse:
+def create_response(pdf: "FPDF", file_stem: str) -> PdfResponse:
     headers = {
         "Content-Disposition": f'inline; filename="{file_stem}.pdf"',
         "Cache-Control": "private, no-store",
@@ -31,11 +37,17 @@ def create_response(pdf: FPDF, file_stem: str) -> PdfResponse:
     return PdfResponse(bytes(pdf.output()), headers=headers)
 
 
+def start_pdf(session: Session, title: str) -> "CompanyPdf":
+    from eavelight.pdf.page import CompanyPdf
+
+    return CompanyPdf(get_company(session), title)
+
+
 def read_image(runtime: Runtime, media: Media | None, size: MediaSize) -> bytes | None:
     return read_media_file(runtime.adapters.media_storage, media.id, size) if media else None
 
 
-def read_logo(runtime: Runtime, pdf: CompanyPdf) -> bytes | None:
+def read_logo(runtime: Runtime, pdf: "CompanyPdf") -> bytes | None:
     return read_image(runtime, pdf.company.logo, MediaSize.THUMBNAIL)
 
 
@@ -46,8 +58,10 @@ def get_proposal_picture(estimate: Estimate) -> Media | None:
 
 
 def create_proposal_pdf(runtime: Runtime, session: Session, estimate: Estimate) -> PdfResponse:
+    from eavelight.pdf.proposal import ProposalImages, draw_proposal
+
     remove_expired_discount(session, estimate)
-    pdf = CompanyPdf(get_company(session), f"Proposal #{estimate.number}")
+    pdf = start_pdf(session, f"Proposal #{estimate.number}")
     signature_image = estimate.signature.image if estimate.signature else None
     images = ProposalImages(
         logo=read_logo(runtime, pdf),
@@ -59,14 +73,18 @@ def create_proposal_pdf(runtime: Runtime, session: Session, estimate: Estimate) 
 
 
 def create_invoice_pdf(runtime: Runtime, session: Session, invoice: Invoice) -> PdfResponse:
-    pdf = CompanyPdf(get_company(session), f"Invoice #{invoice.number}")
+    from eavelight.pdf.invoice import draw_invoice
+
+    pdf = start_pdf(session, f"Invoice #{invoice.number}")
     payments = session.scalars(select_payments(invoice_id=invoice.id).order_by(Payment.at)).all()
     draw_invoice(pdf, invoice, payments, read_logo(runtime, pdf))
     return create_response(pdf, f"Invoice-{invoice.number}")
 
 
 def create_receipt_pdf(runtime: Runtime, session: Session, payment: Payment) -> PdfResponse:
+    from eavelight.pdf.invoice import draw_receipt
+
     check_has_receipt(payment)
-    pdf = CompanyPdf(get_company(session), f"Receipt for invoice #{payment.invoice.number}")
+    pdf = start_pdf(session, f"Receipt for invoice #{payment.invoice.number}")
     draw_receipt(pdf, payment, read_logo(runtime, pdf))
     return create_response(pdf, f"Receipt-{payment.invoice.number}")
