@@ -160,3 +160,10 @@ def test_list_query_count_does_not_grow_with_homes(company, signed):
     sign_home(company, season=SEASON)
 
     assert count_queries(company, "/seasons/homes", **query) == initial_count
+
+
+def test_season_with_only_a_service_call_is_not_listed(admin):
+    window = {"start": "2021-12-10T09:00", "end": "2021-12-10T10:00"}
+    admin.post("/jobs", {"clientId": create_client(admin)["id"], "type": "service"} | window)
+
+    assert 2021 not in get_board(admin)["seasons"]

@@ -77,6 +77,20 @@ describe('inventory screens', () => {
     expect(screen.queryByRole('button', { name: /Receive|Count|Edit/ })).toBeNull();
   });
 
+  it('starts a transfer at the only other location', async () => {
+    const truck = { id: 'truck', name: 'Truck 1', kind: 'truck', version: 1 };
+    const locations = { items: [WAREHOUSE, truck], nextCursor: null };
+    const routes = { ...ROUTES, 'GET /inventory/locations': locations };
+
+    await renderScreen(StockMovementScreen, {
+      role: 'staff',
+      params: { kind: 'transfer' },
+      routes,
+    });
+
+    expect(await screen.findByRole('button', { name: 'To, Truck 1' })).toBeOnTheScreen();
+  });
+
   it('asks for a second location before a transfer', async () => {
     const params = { kind: 'transfer' };
     await renderScreen(StockMovementScreen, { role: 'staff', params, routes: ROUTES });

@@ -6,7 +6,7 @@ from eavelight.companies.service import get_company
 from eavelight.core.season import get_current_season, get_sales_season
 from eavelight.estimates.models import IS_SIGNED, Estimate
 from eavelight.invoices.models import Invoice
-from eavelight.jobs.models import Job
+from eavelight.jobs.models import Job, JobType
 from eavelight.seasons.homes import select_homes
 from eavelight.seasons.previous_homes import (
     match_estimated_home,
@@ -17,7 +17,9 @@ from eavelight.seasons.schemas import HomeStage, RenewableOut, SeasonBoardOut
 
 
 def list_used_seasons(session: Session) -> set[int]:
-    statement = union(select(Estimate.season), select(Job.season), select(Invoice.season))
+    # A board shows no service call, so a season that has only those would open empty.
+    job_seasons = select(Job.season).where(Job.type != JobType.SERVICE)
+    statement = union(select(Estimate.season), job_seasons, select(Invoice.season))
     return set(session.scalars(statement))
 
 

@@ -7,6 +7,12 @@ import { SyncBadge } from '../../../offline/SyncBadge';
 import { AddPhotoSheet } from '../components/AddPhotoSheet';
 import { PhotoGrid } from '../components/PhotoGrid';
 
+const EMPTY_HINTS = {
+  install: 'Add the finished house, the timer and the outlet.',
+  takedown: 'Add the cleared house, and any damage that you find.',
+  service: 'Add the problem and the repair.',
+};
+
 /** Prefers the queue's copy, which stays on the device for a while after it is sent. */
 function JobPhoto({ photo, isThumbnail, ...props }) {
   const queuedUri = useFileUri(getQueuedPhotoPath(photo.id));
@@ -26,7 +32,7 @@ export function PhotosSection({ job, work: { photos } }) {
           <MenuRow
             icon={Camera}
             title="No photos yet"
-            subtitle="Add the finished house, the timer and the outlet."
+            subtitle={EMPTY_HINTS[job.type]}
             onPress={addAction.onPress}
           />
         </MenuGroup>

@@ -31,13 +31,19 @@ function LocationField({ control, name, label, options }) {
   );
 }
 
-/** The first location field starts at the oldest location, which is usually the warehouse. */
+/**
+ * The first location field starts at the oldest location, which is usually the warehouse. The
+ * others start empty, unless only one other location exists.
+ */
 function getDefaultValues({ locationFields }, locations, { itemId = null, locationId }) {
   const [firstField, ...otherFields] = locationFields;
+  const firstLocationId = locationId ?? locations[0].id;
+  const otherLocations = locations.filter(({ id }) => id !== firstLocationId);
+  const otherLocationId = otherLocations.length === 1 ? otherLocations[0].id : null;
   return {
     itemId,
-    [firstField.name]: locationId ?? locations[0].id,
-    ...Object.fromEntries(otherFields.map(({ name }) => [name, null])),
+    [firstField.name]: firstLocationId,
+    ...Object.fromEntries(otherFields.map(({ name }) => [name, otherLocationId])),
     qty: '',
     note: '',
   };
