@@ -1,6 +1,41 @@
+/** The endpoints that list a client's name, or a property's address or picture. */
+const HOME_TAGS = [
+  'clients',
+  'properties',
+  'storageBins',
+  'opportunities',
+  'estimates',
+  'invoices',
+  'jobs',
+  'fieldwork',
+  'timeEntries',
+  'dashboard',
+  'seasons',
+  'portal',
+  'search',
+  'messages',
+  'reports',
+];
+
+/** The endpoints that show a document's amounts or status, or sum them. */
+const DOCUMENT_TAGS = [
+  'clients',
+  'estimates',
+  'invoices',
+  'jobs',
+  'dashboard',
+  'seasons',
+  'portal',
+  'search',
+  'timeline',
+  'messages',
+  'reports',
+];
+
 /**
  * For each entity type: the tag of its own endpoints, and the tags of the other endpoints whose
  * responses contain or depend on it. Live events and the user's own mutations both use this table.
+ * cacheTags.test.js checks it against the records that server/openapi.json embeds in responses.
  */
 const ENTITY_TAGS = {
   company: {
@@ -16,71 +51,46 @@ const ENTITY_TAGS = {
       'portal',
       'search',
       'reports',
+      'fieldwork',
+      'timeEntries',
     ],
   },
-  user: { tag: 'users', dependents: ['auth', 'opportunities', 'dashboard', 'jobs', 'timeline'] },
+  user: {
+    tag: 'users',
+    dependents: [
+      'auth',
+      'opportunities',
+      'dashboard',
+      'jobs',
+      'timeline',
+      'crews',
+      'fieldwork',
+      'timeEntries',
+      'inventory',
+      'installations',
+      'storageBins',
+      'messages',
+    ],
+  },
   client: {
     tag: 'clients',
-    dependents: [
-      'storageBins',
-      'properties',
-      'projects',
-      'opportunities',
-      'estimates',
-      'invoices',
-      'jobs',
-      'dashboard',
-      'seasons',
-      'portal',
-      'search',
-      'timeline',
-      'messages',
-      'reports',
-    ],
+    dependents: [...HOME_TAGS, 'projects', 'payments', 'inventory', 'timeline'],
   },
-  property: {
-    tag: 'properties',
-    dependents: [
-      'storageBins',
-      'fieldwork',
-      'clients',
-      'measurements',
-      'designs',
-      'opportunities',
-      'estimates',
-      'invoices',
-      'jobs',
-      'dashboard',
-      'seasons',
-      'portal',
-      'search',
-      'reports',
-    ],
-  },
+  property: { tag: 'properties', dependents: [...HOME_TAGS, 'measurements', 'designs'] },
   importPreview: { tag: 'imports', dependents: [] },
   clientImport: {
     tag: 'imports',
     dependents: ['clients', 'properties', 'storageBins', 'seasons', 'dashboard', 'search'],
   },
   measurement: { tag: 'measurements', dependents: ['installations', 'properties'] },
-  design: {
-    tag: 'designs',
-    dependents: [
-      'installations',
-      'properties',
-      'clients',
-      'opportunities',
-      'estimates',
-      'invoices',
-      'jobs',
-      'dashboard',
-      'portal',
-    ],
-  },
+  design: { tag: 'designs', dependents: [...HOME_TAGS, 'installations'] },
   render: { tag: 'renders', dependents: [] },
   rooflineSearch: { tag: 'rooflines', dependents: [] },
   product: { tag: 'products', dependents: ['dashboard', 'seasons'] },
-  projectType: { tag: 'projectTypes', dependents: ['projects', 'estimates', 'invoices'] },
+  projectType: {
+    tag: 'projectTypes',
+    dependents: ['projects', 'estimates', 'invoices', 'search', 'reports'],
+  },
   project: { tag: 'projects', dependents: ['estimates', 'invoices', 'jobs', 'search'] },
   opportunity: {
     tag: 'opportunities',
@@ -88,55 +98,10 @@ const ENTITY_TAGS = {
   },
   estimate: {
     tag: 'estimates',
-    dependents: [
-      'installations',
-      'inventory',
-      'clients',
-      'projects',
-      'opportunities',
-      'invoices',
-      'jobs',
-      'dashboard',
-      'seasons',
-      'portal',
-      'search',
-      'timeline',
-      'messages',
-      'reports',
-    ],
+    dependents: [...DOCUMENT_TAGS, 'installations', 'inventory', 'projects', 'opportunities'],
   },
-  invoice: {
-    tag: 'invoices',
-    dependents: [
-      'clients',
-      'estimates',
-      'payments',
-      'jobs',
-      'dashboard',
-      'seasons',
-      'portal',
-      'search',
-      'timeline',
-      'messages',
-      'reports',
-    ],
-  },
-  payment: {
-    tag: 'payments',
-    dependents: [
-      'clients',
-      'estimates',
-      'invoices',
-      'jobs',
-      'dashboard',
-      'seasons',
-      'portal',
-      'search',
-      'timeline',
-      'messages',
-      'reports',
-    ],
-  },
+  invoice: { tag: 'invoices', dependents: [...DOCUMENT_TAGS, 'payments'] },
+  payment: { tag: 'payments', dependents: DOCUMENT_TAGS },
   thread: { tag: 'messages', dependents: ['notifications'] },
   notification: { tag: 'notifications', dependents: [] },
   notificationsRead: { tag: 'notifications', dependents: [] },
@@ -145,9 +110,9 @@ const ENTITY_TAGS = {
   inventory: { tag: 'inventory', dependents: ['products', 'dashboard'] },
   exportArchive: { tag: 'exports', dependents: [] },
   note: { tag: 'timeline', dependents: [] },
-  crew: { tag: 'crews', dependents: ['jobs', 'timeline', 'reports'] },
+  crew: { tag: 'crews', dependents: ['jobs', 'timeline', 'reports', 'fieldwork'] },
   timeEntry: { tag: 'timeEntries', dependents: ['fieldwork', 'dashboard', 'reports'] },
-  fieldwork: { tag: 'fieldwork', dependents: ['portal', 'reports'] },
+  fieldwork: { tag: 'fieldwork', dependents: ['portal', 'reports', 'installations'] },
   job: {
     tag: 'jobs',
     dependents: [
@@ -161,6 +126,7 @@ const ENTITY_TAGS = {
       'portal',
       'timeline',
       'reports',
+      'timeEntries',
     ],
   },
   season: { tag: 'seasons', dependents: ['estimates', 'opportunities', 'dashboard', 'timeline'] },
@@ -173,7 +139,7 @@ const ENTITY_TAGS = {
 /** Returns the tags that a change to `entityType` makes stale; none for an unknown type. */
 export function getTagsForEntity(entityType) {
   const entry = ENTITY_TAGS[entityType];
-  return entry ? [entry.tag, ...entry.dependents] : [];
+  return entry ? [...new Set([entry.tag, ...entry.dependents])] : [];
 }
 
 /** Returns the tags that a mutation with `mutationTag` makes stale. */
