@@ -1,3 +1,4 @@
+import { openMoreRow } from './support/controls';
 import { createCrewJob } from './support/crewJob';
 import { expect, test } from './support/fixtures';
 import { installAppBundle, reloadOffline } from './support/offline';
@@ -19,8 +20,7 @@ test("the office adds a bin from its label's link and finds it in the list", asy
   await expect(page.getByRole('heading', { name: 'Bin 1' })).toBeVisible();
 
   await page.reload();
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: 'Storage bins' }).click();
+  await openMoreRow(page, 'Storage bins');
   await expect(page.getByRole('button', { name: /Bin 1 · Shelf A3.*Dana/ })).toBeVisible();
 });
 

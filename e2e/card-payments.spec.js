@@ -1,4 +1,5 @@
-import { createClient, openDocumentList, pressButton, ROOFLINE_ITEM } from './support/billing';
+import { createClient, ROOFLINE_ITEM } from './support/billing';
+import { openMoreRow, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 async function connectCardAccount(api, request) {
@@ -66,7 +67,7 @@ test('a client signs and pays by card after a decline, and an admin refunds a pa
 
   await test.step('refund a part', async () => {
     await openApp(api);
-    await openDocumentList(page, 'Invoices');
+    await openMoreRow(page, 'Invoices');
     await page.getByRole('button', { name: 'Invoice #1' }).click();
     await page.getByRole('button', { name: 'Visa ending in 4242' }).first().click();
     await page.getByRole('button', { name: /^Refund/ }).click();
@@ -81,7 +82,7 @@ test('a client signs and pays by card after a decline, and an admin refunds a pa
 
 test('an admin connects a card account in Settings', async ({ api, context, openApp, page }) => {
   await openApp(api);
-  await openDocumentList(page, 'Settings');
+  await openMoreRow(page, 'Settings');
   await page.getByRole('button', { name: 'Card payments' }).click();
 
   const [onboarding] = await Promise.all([

@@ -1,3 +1,4 @@
+import { openMoreRow } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 async function openClient(page, name) {
@@ -88,8 +89,7 @@ test('acceptance check 9: an inactive client leaves the Active list and the pick
   await page.getByRole('radio', { name: 'Inactive' }).click();
   await expect(page.getByRole('button', { name: 'Walter Brandt' })).toBeVisible();
 
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: /^Estimates/ }).click();
+  await openMoreRow(page, 'Estimates');
   await page.getByRole('button', { name: 'New estimate' }).first().click();
   await page.getByRole('button', { name: 'Choose a client' }).click();
   const picker = page.getByRole('dialog', { name: 'Choose a client' });

@@ -1,8 +1,9 @@
+import { chooseFile } from './support/controls';
+import { SITE } from './support/crewJob';
 import { expect, test as base } from './support/fixtures';
+import { ANGLED_PHOTO_PATH } from './support/housePhotos';
 import { installAppBundle, reloadOffline } from './support/offline';
 
-const SITE = { lat: 41.88, lng: -87.63 };
-const HOUSE_PHOTO = 'server/dev/houses/demo_house_2.jpg';
 const CLIENT_NAME = 'Dana Whitfield';
 
 const test = base.extend({
@@ -17,7 +18,7 @@ const test = base.extend({
     const crew = await api.post('/crews', { name: 'North crew', memberIds: [user.id] });
     const email = `client-${company.adminEmail}`;
     const { id: clientId } = await api.post('/clients', { name: CLIENT_NAME, email });
-    const photoKeys = [(await api.uploadPhoto(HOUSE_PHOTO)).key];
+    const photoKeys = [(await api.uploadPhoto(ANGLED_PHOTO_PATH)).key];
     const property = await api.post('/properties', {
       clientId,
       address: '12 Elm St',
@@ -42,19 +43,17 @@ test.beforeEach(async ({ crewApi, job, openApp, page }) => {
   await expect(page.getByText(job.client.name)).toBeVisible();
 });
 
-function getButton(page, name) {
+function getButtonContaining(page, name) {
   return page.getByRole('button', { name });
 }
 
 async function addPhoto(page) {
-  await getButton(page, 'Add photos').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose from library').click();
-  await (await fileChooser).setFiles(HOUSE_PHOTO);
+  await getButtonContaining(page, 'Add photos').click();
+  await chooseFile(page, 'Choose from library', ANGLED_PHOTO_PATH);
 }
 
 async function markDone(page) {
-  await getButton(page, 'Mark done').click();
+  await getButtonContaining(page, 'Mark done').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Mark done' }).click();
 }
 
@@ -81,22 +80,22 @@ test('acceptance check 8: an offline clock-in and 2 photos are pending, then syn
   await expect(page.getByText("You're offline")).toBeVisible();
   await expectLoadedImage(page.getByRole('img', { name: 'House at 12 Elm St' }));
 
-  await getButton(page, 'Clock in').click();
+  await getButtonContaining(page, 'Clock in').click();
   await addPhoto(page);
-  await expect(getButton(page, 'Sync, 2 pending')).toBeVisible();
+  await expect(getButtonContaining(page, 'Sync, 2 pending')).toBeVisible();
   await addPhoto(page);
-  await expect(getButton(page, 'Sync, 3 pending')).toBeVisible();
+  await expect(getButtonContaining(page, 'Sync, 3 pending')).toBeVisible();
 
   await reloadOffline(page);
-  await getButton(page, CLIENT_NAME).click();
+  await getButtonContaining(page, CLIENT_NAME).click();
   // One on the job, one on each photo and one on the hours.
   await expect(pendingBadges).toHaveCount(4);
-  await expectLoadedImage(getButton(page, 'Photo 2'));
+  await expectLoadedImage(getButtonContaining(page, 'Photo 2'));
   expect(await api.get(`/jobs/${job.id}/work`)).toMatchObject({ timeEntries: [], photos: [] });
 
   const reconnectTime = Date.now();
   await context.setOffline(false);
-  await expect(getButton(page, 'Sync, All sent')).toBeVisible();
+  await expect(getButtonContaining(page, 'Sync, All sent')).toBeVisible();
   await expect(pendingBadges).toHaveCount(0);
   const { timeEntries, photos } = await api.get(`/jobs/${job.id}/work`);
   expect(photos).toHaveLength(2);
@@ -112,13 +111,13 @@ test('offline work on a job that was cancelled meanwhile is kept and flagged', a
 }) => {
   await context.setOffline(true);
   await api.post(`/jobs/${job.id}/cancel`);
-  await getButton(page, 'Clock in').click();
+  await getButtonContaining(page, 'Clock in').click();
   await markDone(page);
-  await expect(getButton(page, 'Sync, 3 pending')).toBeVisible();
+  await expect(getButtonContaining(page, 'Sync, 3 pending')).toBeVisible();
 
   await context.setOffline(false);
 
-  await expect(getButton(page, 'Sync, All sent')).toBeVisible();
+  await expect(getButtonContaining(page, 'Sync, All sent')).toBeVisible();
   expect(await api.get(`/jobs/${job.id}/work`)).toMatchObject({
     timeEntries: [{ jobChange: 'cancelled', needsReview: true, clockOut: expect.any(String) }],
     completions: [{ jobChange: 'cancelled' }],
@@ -133,12 +132,12 @@ test('a queued clock-in that turns out to need a reason is resent with one', asy
 }) => {
   await context.setOffline(true);
   await api.patch(`/properties/${job.propertyId}`, { lat: SITE.lat + 0.02, lng: SITE.lng });
-  await getButton(page, 'Clock in').click();
-  await getButton(page, 'Clock out').click();
+  await getButtonContaining(page, 'Clock in').click();
+  await getButtonContaining(page, 'Clock out').click();
   await context.setOffline(false);
 
-  await getButton(page, 'Sync, 1 not sent').click();
-  await getButton(page, 'Add reason and resend').click();
+  await getButtonContaining(page, 'Sync, 1 not sent').click();
+  await getButtonContaining(page, 'Add reason and resend').click();
   await page.getByRole('textbox', { name: 'Reason' }).fill('The pin moved');
   await page.getByRole('dialog').getByRole('button', { name: 'Resend' }).click();
 
@@ -157,19 +156,19 @@ test('the office sees a finished job live and sends its photo to the portal', as
   signIn,
 }) => {
   const officePage = await openApp(api, await openSecondBrowser());
-  await getButton(officePage, 'Jobs today').click();
-  await getButton(officePage, CLIENT_NAME).click();
+  await getButtonContaining(officePage, 'Jobs today').click();
+  await getButtonContaining(officePage, CLIENT_NAME).click();
 
-  await getButton(page, 'Clock in').click();
+  await getButtonContaining(page, 'Clock in').click();
   await addPhoto(page);
   await markDone(page);
 
   await expect(officePage.getByText('Luis Ortega marked this done')).toBeVisible();
-  await getButton(officePage, 'Send the photos').click();
-  await getButton(officePage, 'Send 1 photo').click();
-  await expect(getButton(officePage, 'Send the photos')).toContainText('Sent');
+  await getButtonContaining(officePage, 'Send the photos').click();
+  await getButtonContaining(officePage, 'Send 1 photo').click();
+  await expect(getButtonContaining(officePage, 'Send the photos')).toContainText('Sent');
 
   const clientPage = await openApp(await signIn(job.client.email), officePage);
   await expect(clientPage.getByText('Photos from our crew')).toBeVisible();
-  await expectLoadedImage(getButton(clientPage, 'Photo 1'));
+  await expectLoadedImage(getButtonContaining(clientPage, 'Photo 1'));
 });

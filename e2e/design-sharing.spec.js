@@ -1,9 +1,9 @@
 import { execFileSync } from 'node:child_process';
-import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
+import { getButton } from './support/controls';
 import { createUniqueEmail, expect, test as base } from './support/fixtures';
+import { FRONT_PHOTO_PATH } from './support/housePhotos';
 
-const PHOTO_PATH = path.resolve('server/dev/houses/demo_house_1.jpg');
 const CLIENT_NAME = 'Dana Whitfield';
 const ADDRESS = '12 Alder Court';
 const RENDER_TIMEOUT = { timeout: 45_000 };
@@ -15,7 +15,7 @@ const test = base.extend({
     const client = await api.post('/clients', { name: CLIENT_NAME, email: createUniqueEmail() });
     const property = await api.post('/properties', { clientId: client.id, address: ADDRESS });
     const render = await api.post('/designs/generate', {
-      photoKey: (await api.uploadPhoto(PHOTO_PATH)).key,
+      photoKey: (await api.uploadPhoto(FRONT_PHOTO_PATH)).key,
       lightType: 'c9',
       colour: 'warm_white',
       pattern: 'solid',
@@ -28,10 +28,6 @@ const test = base.extend({
     await use({ ...design, client });
   },
 });
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function chooseShareAction(page, name) {
   await page.getByRole('tab', { name: 'Clients' }).click();

@@ -1,8 +1,8 @@
-import path from 'node:path';
+import { getButton, openMoreRow } from './support/controls';
 import { expect, test as base } from './support/fixtures';
+import { FRONT_PHOTO_PATH } from './support/housePhotos';
 import { TraceCanvasDriver } from './support/TraceCanvasDriver';
 
-const PHOTO_PATH = path.resolve('server/dev/houses/demo_house_1.jpg');
 const CLIENT_NAME = 'Dana Whitfield';
 const ADDRESS = '12 Alder Court';
 const GARAGE_DOOR = [
@@ -16,7 +16,7 @@ const test = base.extend({
   /** The stored photo of a new client's property. */
   photo: async ({ api }, use) => {
     const client = await api.post('/clients', { name: CLIENT_NAME, email: 'dana@e2e.example' });
-    const photo = await api.uploadPhoto(PHOTO_PATH);
+    const photo = await api.uploadPhoto(FRONT_PHOTO_PATH);
     await api.post('/properties', {
       clientId: client.id,
       address: ADDRESS,
@@ -26,13 +26,8 @@ const test = base.extend({
   },
 });
 
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 async function generateMockup(page) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: 'Design Studio' }).click();
+  await openMoreRow(page, 'Design Studio');
   await page.getByRole('button', { name: CLIENT_NAME }).click();
   await page.getByRole('dialog', { name: 'Choose a property' }).getByText(ADDRESS).click();
   await getButton(page, 'Photo 1').click();

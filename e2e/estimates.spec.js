@@ -1,21 +1,15 @@
-import {
-  addCustomItem,
-  chooseClient,
-  createClient,
-  openDocumentList,
-  pressButton,
-  ROOFLINE_ITEM,
-} from './support/billing';
+import { addCustomItem, chooseClient, createClient, ROOFLINE_ITEM } from './support/billing';
+import { openMoreRow, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 async function startEstimate(page, client) {
-  await openDocumentList(page, 'Estimates');
+  await openMoreRow(page, 'Estimates');
   await page.getByRole('button', { name: 'New estimate' }).first().click();
   await chooseClient(page, client.name);
 }
 
 async function openFirstEstimate(page) {
-  await openDocumentList(page, 'Estimates');
+  await openMoreRow(page, 'Estimates');
   await page.getByRole('button', { name: 'Estimate #1' }).click();
 }
 

@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
+import { openMoreRow } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('an admin prepares and saves the full export', async ({ api, openApp, page }) => {
   const { key } = await api.uploadPhoto('server/dev/houses/demo_house_2.jpg');
   await openApp(api);
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: /^Export/ }).click();
+  await openMoreRow(page, 'Export');
 
   await page.getByRole('button', { name: 'Prepare export' }).click();
   const downloadPromise = page.waitForEvent('download');

@@ -1,11 +1,12 @@
+import { chooseFile } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { chooseImportFile, createCsvFile } from './support/imports';
+import { createCsvFile } from './support/imports';
 
 test('imports a Jobber export from the empty client list', async ({ api, openApp, page }) => {
   await openApp(api);
   await page.getByRole('tab', { name: 'Clients' }).click();
   await page.getByRole('button', { name: 'Import a client list' }).click();
-  await chooseImportFile(page, 'test-data/imports/jobber.csv');
+  await chooseFile(page, 'Choose file', 'test-data/imports/jobber.csv');
   await page.getByRole('button', { name: 'Import 2 clients' }).click();
   await page.getByRole('button', { name: 'View clients' }).click();
 
@@ -15,7 +16,7 @@ test('imports a Jobber export from the empty client list', async ({ api, openApp
 test('imports a file whose name column the user matches', async ({ api, openApp, page }) => {
   await openApp(api);
   await page.getByRole('button', { name: 'Import or add your clients' }).click();
-  await chooseImportFile(page, createCsvFile('Who,Email', 'Ann Lee,ann@example.com'));
+  await chooseFile(page, 'Choose file', createCsvFile('Who,Email', 'Ann Lee,ann@example.com'));
   await page.getByRole('button', { name: 'Match columns' }).click();
   await page.getByRole('button', { name: "Who, Don't import" }).click();
   await page.getByRole('radio', { name: 'Full name' }).click();

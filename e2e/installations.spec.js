@@ -1,9 +1,9 @@
 import { createCrewJob } from './support/crewJob';
 import { expect, test as base } from './support/fixtures';
+import { ANGLED_PHOTO_PATH } from './support/housePhotos';
 import { createStockedItem } from './support/inventory';
 import { installAppBundle, reloadOffline } from './support/offline';
 
-const HOUSE_PHOTO = 'server/dev/houses/demo_house_2.jpg';
 // One foot per pixel.
 const TRACE = {
   references: [
@@ -36,7 +36,7 @@ const test = base.extend({
   job: async ({ api, signInAs, openApp, page }, use) => {
     const crewApi = await signInAs('crew');
     const job = await createCrewJob(api, crewApi);
-    const { key: photoKey } = await api.uploadPhoto(HOUSE_PHOTO);
+    const { key: photoKey } = await api.uploadPhoto(ANGLED_PHOTO_PATH);
     await api.post('/measurements', { propertyId: job.propertyId, photoKey, ...TRACE });
     await createStockedItem(api, 10);
     await installAppBundle(page);

@@ -1,3 +1,4 @@
+import { openMoreRow } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createStockedItem } from './support/inventory';
 
@@ -23,8 +24,7 @@ test('acceptance check 10: a transfer above the stock is blocked', async ({
 }) => {
   const { item, warehouse } = await createStockedItem(api, 10);
   await openApp(api);
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: /^Inventory/ }).click();
+  await openMoreRow(page, 'Inventory');
 
   await submitTransfer(page, '12');
 

@@ -1,10 +1,5 @@
-import {
-  addCustomItem,
-  chooseClient,
-  createClient,
-  openDocumentList,
-  pressButton,
-} from './support/billing';
+import { addCustomItem, chooseClient, createClient } from './support/billing';
+import { openMoreRow, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const CHECK_PAYMENT = { amount: 20000, method: 'check', checkNo: '1042' };
@@ -19,7 +14,7 @@ async function createInvoice(api) {
 }
 
 async function openFirstInvoice(page) {
-  await openDocumentList(page, 'Invoices');
+  await openMoreRow(page, 'Invoices');
   await page.getByRole('button', { name: 'Invoice #1' }).click();
 }
 
@@ -84,7 +79,7 @@ test('voids an invoice after its payment is reversed', async ({ api, openApp, pa
 test('sends an invoice made from scratch with a due date', async ({ api, openApp, page }) => {
   const client = await createClient(api, { email: null });
   await openApp(api);
-  await openDocumentList(page, 'Invoices');
+  await openMoreRow(page, 'Invoices');
   await page.getByRole('button', { name: 'New invoice' }).first().click();
   await chooseClient(page, client.name);
   await addCustomItem(page, { description: 'Service call', qty: '1', price: '95' });

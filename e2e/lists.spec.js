@@ -1,8 +1,7 @@
 import { expect, test } from './support/fixtures';
+import { ANGLED_PHOTO_PATH } from './support/housePhotos';
 import { formatClientName, importManyClients } from './support/manyClients';
 import { settings } from './support/settings.cjs';
-
-const HOUSE_PHOTO = 'server/dev/houses/demo_house_2.jpg';
 
 test('a list of 5,000 clients mounts fewer than 50 rows', async ({ api, openApp, page }) => {
   await importManyClients(api, 5000);
@@ -20,7 +19,7 @@ test('a list of 5,000 clients mounts fewer than 50 rows', async ({ api, openApp,
 
 test('the client list loads thumbnails only', async ({ api, openApp, page }) => {
   const client = await api.post('/clients', { name: 'Sample Homeowner' });
-  const { key } = await api.uploadPhoto(HOUSE_PHOTO);
+  const { key } = await api.uploadPhoto(ANGLED_PHOTO_PATH);
   await api.post('/properties', { clientId: client.id, address: '12 Elm St', photoKeys: [key] });
   const requestedSizes = new Set();
   page.on('request', (request) => {

@@ -1,8 +1,9 @@
-import { pressButton } from './support/billing';
+import { pressButton } from './support/controls';
 import { createUniqueEmail, expect, test } from './support/fixtures';
+import { FRONT_PHOTO_PATH } from './support/housePhotos';
 import { TraceCanvasDriver } from './support/TraceCanvasDriver';
 
-const PHOTO_PATH = process.env.E2E_HOUSE_PHOTO ?? 'server/dev/houses/demo_house_1.jpg';
+const PHOTO_PATH = process.env.E2E_HOUSE_PHOTO ?? FRONT_PHOTO_PATH;
 const CLIENT_NAME = 'Sample Homeowner';
 
 async function recordPayment(page, method) {

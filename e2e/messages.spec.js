@@ -1,10 +1,8 @@
-import path from 'node:path';
-import { serverDirectory } from '../dev/tools/settings.cjs';
-import { createClient, pressButton, ROOFLINE_ITEM } from './support/billing';
+import { createClient, ROOFLINE_ITEM } from './support/billing';
+import { pressButton } from './support/controls';
 import { expect, test as base } from './support/fixtures';
+import { FRONT_PHOTO_PATH } from './support/housePhotos';
 import { settings } from './support/settings.cjs';
-
-const HOUSE_PHOTO_PATH = path.join(serverDirectory, 'dev/houses/demo_house_1.jpg');
 
 const test = base.extend({
   client: async ({ api }, use) => {
@@ -24,10 +22,10 @@ async function sendText(page, text) {
   await pressButton(page, 'Send');
 }
 
-async function chooseFile(page, actionName) {
+async function attachPhoto(page, actionName) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, actionName);
-  await (await fileChooser).setFiles(HOUSE_PHOTO_PATH);
+  await (await fileChooser).setFiles(FRONT_PHOTO_PATH);
 }
 
 test('the office and a client talk live, with unread counts and read state', async ({
@@ -40,7 +38,7 @@ test('the office and a client talk live, with unread counts and read state', asy
   const portal = await openApp(clientApi, await openSecondBrowser());
   await portal.getByRole('tab', { name: 'Messages' }).click();
   await pressButton(portal, 'Attach');
-  await chooseFile(portal, 'Choose a photo');
+  await attachPhoto(portal, 'Choose a photo');
   await expect(portal.getByRole('button', { name: 'Remove Photo' })).toBeVisible();
   await sendText(portal, 'Can you do this roof?');
 
@@ -106,7 +104,7 @@ test('a reported problem becomes an unscheduled service job', async ({
   await page.getByRole('button', { name: /^Report a problem/ }).click();
   await page.getByLabel("What's wrong?").fill('The garage strand is out');
   await pressButton(page, 'Add a photo');
-  await chooseFile(page, 'Choose from library');
+  await attachPhoto(page, 'Choose from library');
   await expect(page.getByRole('button', { name: 'Remove Photo' })).toBeVisible();
   await pressButton(page, 'Send report');
 

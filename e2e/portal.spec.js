@@ -1,9 +1,8 @@
-import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
-import { serverDirectory } from '../dev/tools/settings.cjs';
+import { getButton } from './support/controls';
 import { createUniqueEmail, expect, test as base } from './support/fixtures';
+import { FRONT_PHOTO_PATH } from './support/housePhotos';
 
-const HOUSE_PHOTO_PATH = path.join(serverDirectory, 'dev/houses/demo_house_1.jpg');
 const ROOFLINE = { description: 'C9 roofline lights', qty: 120, unit: 'ft', unitPrice: 400 };
 const WREATH = { description: 'Lit wreath', qty: 1, unitPrice: 10_000, optional: true };
 
@@ -26,10 +25,6 @@ const test = base.extend({
     await use({ ...estimate, clientEmail: client.email, url: proposalUrl });
   },
 });
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function signByTyping(page) {
   await page.getByRole('radio', { name: 'Type' }).click();
@@ -149,7 +144,7 @@ test('the proposal and its deposit invoice work by keyboard and pass axe', async
   page,
   proposal,
 }) => {
-  const photo = await api.uploadPhoto(HOUSE_PHOTO_PATH);
+  const photo = await api.uploadPhoto(FRONT_PHOTO_PATH);
   await api.post(`/properties/${proposal.propertyId}/photos`, { key: photo.key });
   await page.setViewportSize({ width: 1280, height: 800 });
   await page.goto(proposal.url);

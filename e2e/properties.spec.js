@@ -1,6 +1,7 @@
+import { chooseFile } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { ANGLED_PHOTO_PATH } from './support/housePhotos';
 
-const HOUSE_PHOTO = 'server/dev/houses/demo_house_2.jpg';
 // Its GPS tag is 41.875, -87.625.
 const GPS_TAGGED_PHOTO = 'e2e/files/house_with_gps.jpg';
 const ADDRESS = '12 Elm St';
@@ -15,9 +16,7 @@ test.beforeEach(async ({ api, openApp, page }) => {
 
 async function addPhoto(page, filePath) {
   await page.getByRole('button', { name: 'Add photo' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from library' }).click();
-  await (await fileChooser).setFiles(filePath);
+  await chooseFile(page, 'Choose from library', filePath);
 }
 
 async function getProperty(api) {
@@ -33,9 +32,9 @@ test("pins a property at its photo's GPS position", async ({ api, page }) => {
 });
 
 test('makes the second photo the cover', async ({ api, page }) => {
-  await addPhoto(page, HOUSE_PHOTO);
+  await addPhoto(page, ANGLED_PHOTO_PATH);
   await expect(page.getByRole('button', { name: 'View cover photo' })).toBeVisible();
-  await addPhoto(page, HOUSE_PHOTO);
+  await addPhoto(page, ANGLED_PHOTO_PATH);
   await page.getByRole('button', { name: 'View photo 2' }).click();
   const expectedKey = (await getProperty(api)).photos[1].key;
 

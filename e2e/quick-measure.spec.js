@@ -1,15 +1,15 @@
-import path from 'node:path';
+import { openMoreRow } from './support/controls';
 import { expect, test as base } from './support/fixtures';
+import { FRONT_PHOTO_PATH } from './support/housePhotos';
 import { TraceCanvasDriver } from './support/TraceCanvasDriver';
 
-const PHOTO_PATH = path.resolve('server/dev/houses/demo_house_1.jpg');
 const ADDRESS = '12 Alder Court';
 
 const test = base.extend({
   /** Opens QuickMeasure on a new property's photo, with an edge of 400 pixels set to 20 ft. */
   canvas: async ({ api, openApp, page }, use) => {
     const client = await api.post('/clients', { name: 'Dana Whitfield' });
-    const photo = await api.uploadPhoto(PHOTO_PATH);
+    const photo = await api.uploadPhoto(FRONT_PHOTO_PATH);
     await api.post('/properties', {
       clientId: client.id,
       address: ADDRESS,
@@ -17,8 +17,7 @@ const test = base.extend({
     });
 
     await openApp(api);
-    await page.getByRole('tab', { name: 'More' }).click();
-    await page.getByRole('button', { name: 'QuickMeasure' }).click();
+    await openMoreRow(page, 'QuickMeasure');
     await page.getByRole('button', { name: client.name }).click();
     await page.getByRole('dialog', { name: 'Choose a property' }).getByText(ADDRESS).click();
     await page.getByRole('button', { name: 'Photo 1' }).click();

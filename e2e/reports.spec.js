@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { createClient, pressButton, ROOFLINE_ITEM } from './support/billing';
+import { createClient, ROOFLINE_ITEM } from './support/billing';
+import { openMoreRow, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('the revenue report nets a refund, exports its table and opens its records', async ({
@@ -14,8 +15,7 @@ test('the revenue report nets a refund, exports its table and opens its records'
   const check = await api.post(paymentsPath, { amount: 20000, method: 'check', checkNo: '1042' });
   await api.post(`/payments/${check.id}/refund`, { amount: 5000, reason: 'Wreath left off' });
   await openApp(api);
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: /^Reports/ }).click();
+  await openMoreRow(page, 'Reports');
   await page.getByRole('button', { name: /^Revenue/ }).click();
   await page.getByRole('button', { name: /^Dates/ }).click();
   await page.getByRole('radio', { name: 'All time' }).click();

@@ -1,4 +1,5 @@
 import { addCalendarDays, getToday } from '../src/lib/dates';
+import { openMoreRow } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const BASE = { lat: 41.9, lng: -87.9 };
@@ -41,8 +42,7 @@ test.describe('a booked day', () => {
     const window = { start: `${date}T08:00`, end: `${date}T17:00` };
     await createJobs(api, { ...window, crewId, durationMinutes: 60 });
     await openApp(api);
-    await page.getByRole('tab', { name: 'More' }).click();
-    await page.getByRole('button', { name: /^Routes/ }).click();
+    await openMoreRow(page, 'Routes');
   });
 
   test('optimizes the route, and undoes it', async ({ api, page }) => {

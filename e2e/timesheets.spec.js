@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { openMoreRow } from './support/controls';
 import { createCrewJob, SITE } from './support/crewJob';
 import { expect, test as base } from './support/fixtures';
 
@@ -50,8 +51,7 @@ test('an admin adds a forgotten clock-out', async ({ api, clockIn, openApp, page
 test('the week exports as a CSV file', async ({ api, clockIn, openApp, page }) => {
   await clockIn();
   await openApp(api);
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: /^Timesheets/ }).click();
+  await openMoreRow(page, 'Timesheets');
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
@@ -75,8 +75,7 @@ test('an admin adds hours for someone who never clocked in', async ({
     end: `${previousSaturday}T11:00`,
   });
   await openApp(api);
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: /^Timesheets/ }).click();
+  await openMoreRow(page, 'Timesheets');
   await page.getByRole('button', { name: 'Previous week' }).click();
   await page.getByRole('button', { name: 'Add hours' }).click();
 

@@ -1,3 +1,4 @@
+import { pressButton } from './controls';
 import { createUniqueEmail } from './fixtures';
 
 export const ROOFLINE_ITEM = {
@@ -14,16 +15,6 @@ export function createClient(api, fields) {
     address: '12 Alder Court',
   };
   return api.post('/clients', { ...client, ...fields });
-}
-
-/** Opens "Estimates" or "Invoices" from the More tab. */
-export async function openDocumentList(page, title) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
-}
-
-export function pressButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
 }
 
 export async function chooseClient(page, name) {
