@@ -6,7 +6,7 @@ export function calculateDistance([startX, startY], [endX, endY]) {
   return Math.sqrt((endX - startX) * (endX - startX) + (endY - startY) * (endY - startY));
 }
 
-export function interpolatePoint([startX, startY], [endX, endY], ratio) {
+function interpolatePoint([startX, startY], [endX, endY], ratio) {
   'worklet';
   return [startX + (endX - startX) * ratio, startY + (endY - startY) * ratio];
 }

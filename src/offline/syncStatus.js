@@ -7,8 +7,3 @@ export function getSyncStatus(operations) {
   const hasStatus = (status) => filterByStatus(operations, status).length > 0;
   return ['failed', 'pending'].find(hasStatus) ?? 'sent';
 }
-
-/** "1 item" or "3 items" */
-export function formatItemCount(count) {
-  return `${count} ${count === 1 ? 'item' : 'items'}`;
-}

@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { createPdfError, PDF_TIMEOUT_MS } from '../pdfDownload';
+import { saveFile } from './saveFile';
 
 async function downloadFile({ url, headers, fileName }) {
   const response = await axios
@@ -9,7 +10,7 @@ async function downloadFile({ url, headers, fileName }) {
 }
 
 async function shareFile({ uri, fileName }) {
-  Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
+  saveFile(uri, fileName);
 }
 
 // There is no Viewer, because phone browsers cannot show a PDF inside a page.

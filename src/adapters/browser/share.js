@@ -1,3 +1,5 @@
+import { saveFile } from './saveFile';
+
 async function openShareSheet(content) {
   try {
     await navigator.share(content);
@@ -24,10 +26,7 @@ async function shareFile({ title, file }) {
   if (navigator.canShare?.({ files })) {
     return openShareSheet({ title, files });
   }
-  const link = document.createElement('a');
-  link.href = file.uri;
-  link.download = file.formDataPart.name;
-  link.click();
+  saveFile(file.uri, file.formDataPart.name);
   return 'saved';
 }
 

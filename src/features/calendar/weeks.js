@@ -5,7 +5,7 @@ import { addCalendarDays } from '../../lib/dates';
 import { parseIsoTime } from '../../lib/timeOfDay';
 
 export const DAYS_PER_WEEK = 7;
-export const MAX_LOAD_DOTS = 3;
+const MAX_LOAD_DOTS = 3;
 const DEFAULT_WORK_MINUTES = 9 * 60;
 
 /** Returns the calendar dates from Sunday to Saturday around `date`. */

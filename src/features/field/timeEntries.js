@@ -9,7 +9,7 @@ export function countMinutes(start, end) {
 }
 
 /** True while the entry's user is on the clock. */
-export function isRunning({ clockIn, clockOut, flags }, now) {
+function isRunning({ clockIn, clockOut, flags }, now) {
   return (
     !clockOut && !flags.includes('left_open') && countMinutes(clockIn, now) < MAX_SHIFT_MINUTES
   );

@@ -7,7 +7,7 @@ function getDay({ job }, timeZone) {
 }
 
 /** Returns the items of a calendar date. */
-export function selectDay(items, day, timeZone) {
+function selectDay(items, day, timeZone) {
   return items.filter((item) => getDay(item, timeZone) === day);
 }
 

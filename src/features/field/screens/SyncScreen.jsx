@@ -12,8 +12,9 @@ import {
   Section,
   StickyFooter,
 } from '../../../design-system';
+import { formatCount } from '../../../lib/numbers';
 import { useOperations, useQueue } from '../../../offline/QueueProvider';
-import { filterByStatus, formatItemCount } from '../../../offline/syncStatus';
+import { filterByStatus } from '../../../offline/syncStatus';
 import { FailedOperationCard } from '../components/FailedOperationCard';
 import { OperationRow } from '../components/OperationRow';
 
@@ -62,7 +63,7 @@ export function SyncScreen({ navigation }) {
         )}
         <OperationSection title="Waiting to send" operations={pending}>
           <Notice
-            title={`${formatItemCount(pending.length)} saved on this phone`}
+            title={`${formatCount(pending.length, 'item')} saved on this phone`}
             message="Keep the app open when you have signal. Your original times are kept."
           />
         </OperationSection>
