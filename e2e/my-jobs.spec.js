@@ -1,4 +1,4 @@
-import { pressButton } from './support/billing';
+import { pressButton } from './support/controls';
 import { createCrewJob, SITE } from './support/crewJob';
 import { expect, test } from './support/fixtures';
 
