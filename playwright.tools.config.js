@@ -5,14 +5,7 @@ import baseConfig from './playwright.config';
 export default defineConfig({
   ...baseConfig,
   workers: '75%',
-  use: {
-    ...baseConfig.use,
-    screenshot: 'off',
-    trace: 'off',
-    reducedMotion: 'reduce',
-    // Hinting on Linux distorts the spacing of small text, which a phone does not.
-    launchOptions: { ...baseConfig.use.launchOptions, args: ['--font-render-hinting=none'] },
-  },
+  use: { ...baseConfig.use, screenshot: 'off', trace: 'off', reducedMotion: 'reduce' },
   projects: [
     { name: 'sessions', testMatch: 'sessions.setup.js' },
     { name: 'screenshots', testMatch: 'screens.capture.js', dependencies: ['sessions'] },

@@ -25,13 +25,21 @@ export function MenuRow({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const hasChevron = Boolean(onPress) && !destructive && trailing === undefined;
+  const hasChevron = Boolean(onPress) && !disabled && !destructive && trailing === undefined;
+
+  // A disabled row is grey and not faded, because its subtitle says why it is disabled.
+  const activeTone = destructive ? 'danger' : tone;
+  const activeTitleColor = destructive ? 'danger' : 'text';
 
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={destructive ? 'danger' : tone} />)}
+      {leading ?? (icon && <IconTile icon={icon} tone={disabled ? 'neutral' : activeTone} />)}
       <View style={styles.titles}>
-        <Text variant="bodyStrong" color={destructive ? 'danger' : 'text'} numberOfLines={2}>
+        <Text
+          variant="bodyStrong"
+          color={disabled ? 'textTertiary' : activeTitleColor}
+          numberOfLines={2}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (
@@ -66,7 +74,7 @@ export function MenuRow({
       role="button"
       disabled={disabled}
       onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       {...props}
     >
       {content}
@@ -112,7 +120,6 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
     paddingVertical: 10,
   },
   pressed: { backgroundColor: colors.neutralTint },
-  disabled: { opacity: 0.45 },
   titles: { flex: 1 },
   value: { maxWidth: '50%' },
   group: { gap: spacing.sm },

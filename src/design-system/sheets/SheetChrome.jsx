@@ -73,5 +73,5 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
-  titles: { flex: 1, paddingTop: spacing.sm },
+  titles: { flex: 1, paddingVertical: spacing.sm },
 }));

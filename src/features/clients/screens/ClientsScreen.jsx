@@ -78,7 +78,7 @@ export function ClientsScreen({ navigation }) {
       >
         <SearchField
           label="Search clients"
-          placeholder="Name, phone, email or address"
+          placeholder="Name, phone or address"
           onSearch={setSearch}
         />
         <ChipGroup label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
@@ -95,7 +95,7 @@ export function ClientsScreen({ navigation }) {
               : { label: 'Search all clients', onPress: () => setStatus('all') },
         }}
       />
-      <FloatingAddButton label="New client" onPress={openNewClient} />
+      {countsByStatus.all > 0 && <FloatingAddButton label="New client" onPress={openNewClient} />}
     </Screen>
   );
 }

@@ -35,7 +35,7 @@ export function HomeCard({
         </Text>
         <View style={[styles.line, styles.statusLine]}>
           <Badge {...status} />
-          <Text variant="caption" color={captionColor} numberOfLines={1} style={styles.flexible}>
+          <Text variant="caption" color={captionColor}>
             {caption}
           </Text>
         </View>
@@ -48,6 +48,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   body: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  statusLine: { marginTop: 6 },
+  statusLine: { flexWrap: 'wrap', rowGap: 2, marginTop: 6 },
   flexible: { flex: 1 },
 }));

@@ -19,7 +19,7 @@ export function PaymentRow({ payment, showClient = false, onPress }) {
         payment={payment}
         timeZone={timeZone}
         payer={showClient ? payment.client.name : undefined}
-        detail={`Invoice #${payment.invoice.number}`}
+        note={`Invoice #${payment.invoice.number}`}
         onPress={onPress ?? openInvoice}
       />
     </Card>

@@ -1,4 +1,3 @@
-import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -89,7 +88,6 @@ export function OpportunityDetailScreen({ navigation, route }) {
               <View style={styles.actions}>
                 <Button
                   label="Move to"
-                  icon={ArrowRightLeft}
                   variant="secondary"
                   onPress={() => openStageSheet(opportunity)}
                 />
@@ -111,6 +109,6 @@ export function OpportunityDetailScreen({ navigation, route }) {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   tabContent: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
-  actions: { flexDirection: 'row', gap: spacing.md },
+  actions: { flexDirection: 'row', gap: spacing.sm },
   mainAction: { flex: 1 },
 }));

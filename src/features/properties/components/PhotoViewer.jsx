@@ -102,6 +102,7 @@ function ViewerContent({ photos, initialIndex, getActions, onClose, PhotoCompone
 export function PhotoViewer(props) {
   return (
     <Modal
+      aria-label="Photos"
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card, MenuRow } from '../../../design-system';
+import { formatStreet } from '../../../lib/addresses';
 import { formatCount } from '../../../lib/numbers';
 import { ROUTES } from '../../../navigation/routeNames';
 import { hasCoordinates } from '../coordinates';
@@ -16,7 +17,7 @@ export function PropertyRow({ property }) {
     <Card padded={false}>
       <MenuRow
         leading={<PropertyThumbnail property={property} size={56} />}
-        title={property.address}
+        title={formatStreet(property.address)}
         subtitle={`${describePhotoCount(property.photos.length)} · ${pinStatus}`}
         onPress={() => navigation.navigate(ROUTES.PropertyDetail, { propertyId: property.id })}
       />

@@ -1,7 +1,5 @@
-import FilePlus from 'lucide-react-native/icons/file-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
-import Ruler from 'lucide-react-native/icons/ruler';
 import { useGetPropertyQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
 import { useRefreshWithTags } from '../../../api/useRefreshWithTags';
@@ -83,17 +81,15 @@ function PropertyContent({ property, navigation, onEdit, onRefresh }) {
       </ScrollContent>
       <StickyFooter style={styles.footer}>
         <Button
-          label="Measure roof"
-          icon={Ruler}
-          style={styles.footerButton}
-          onPress={() => navigation.navigate(ROUTES.QuickMeasure, { propertyId })}
-        />
-        <Button
           label="New estimate"
-          icon={FilePlus}
           variant="secondary"
           style={styles.footerButton}
           onPress={() => navigation.navigate(ROUTES.EstimateEditor, { clientId, propertyId })}
+        />
+        <Button
+          label="Measure roof"
+          style={styles.footerButton}
+          onPress={() => navigation.navigate(ROUTES.QuickMeasure, { propertyId })}
         />
       </StickyFooter>
     </>
