@@ -1,6 +1,7 @@
 import pytest
 from starlette.websockets import WebSocketDisconnect
 
+from tests.support.fieldwork import create_assigned_job
 from tests.support.records import create_client, create_estimate, create_invoice, send_estimate
 from tests.support.sockets import open_socket, receive_events
 
@@ -45,6 +46,23 @@ def test_crew_receives_no_sales_events(company):
         create_estimate(company.admin)
 
         assert receive_events(socket, company) == []
+
+
+@pytest.mark.parametrize(
+    ("path_template", "changes"),
+    [
+        ("/clients/{clientId}", {"phone": "555-010-0142"}),
+        ("/properties/{propertyId}", {"lat": 41.5, "lng": -88.1}),
+    ],
+)
+def test_crew_receives_their_job_when_its_site_changes(company, path_template, changes):
+    job = create_assigned_job(company)
+    with open_socket(company.crew) as socket:
+        company.admin.patch(path_template.format(**job), changes)
+
+        events = receive_events(socket, company)
+
+    assert [(event["type"], event["id"]) for event in events] == [("job", job["id"])]
 
 
 def test_client_receives_only_their_sent_estimate(company):

@@ -80,6 +80,23 @@ def test_plan_leaves_out_next_seasons_jobs(company, admin, crew):
     assert (plan["days"], plan["skipped"]) == ([], [])
 
 
+def test_crews_that_share_a_member_cannot_be_planned_together(admin):
+    crews = [create_crew(admin, name=name, memberIds=[admin.user_id]) for name in "AB"]
+    body = build_body(crews[0], crewIds=[crew["id"] for crew in crews])
+
+    response = admin.send("POST", "/season-plans", body)
+
+    assert (response.status_code, response.json()["code"]) == (422, "shared_member")
+
+
+def test_plan_skips_a_day_when_a_member_works_with_another_crew(admin):
+    crew, other_crew = (create_crew(admin, name=name, memberIds=[admin.user_id]) for name in "AB")
+    create_job(admin, crewId=other_crew["id"], **create_window(MONDAY))
+    create_unscheduled_job(admin)
+
+    assert count_new_jobs_by_date(propose(admin, crew)) == {str(TUESDAY): 1}
+
+
 def test_plan_skips_days_off(admin):
     crew = create_crew(admin, workDays=[3])
     create_unscheduled_job(admin)

@@ -26,6 +26,7 @@ from eavelight.checkouts.sync import (
     reconcile_checkouts,
     sync_checkout,
 )
+from eavelight.clients.service import ANNOUNCE_CLIENT_JOBS
 from eavelight.core.background import UNUSED_TASK_LIFETIME
 from eavelight.core.clock import get_now
 from eavelight.core.idempotency import KEY_LIFETIME, IdempotencyKey
@@ -46,6 +47,7 @@ from eavelight.invoices.due_dates import start_payment_terms
 from eavelight.invoices.mail import send_invoice_mail
 from eavelight.invoices.service import EXPIRE_STALE_CHECKOUTS, SEND_INVOICE_MAIL
 from eavelight.jobs.booking import SEND_VISIT_UPDATE
+from eavelight.jobs.client_changes import announce_client_jobs
 from eavelight.jobs.mail import (
     SEND_VISIT_REMINDER,
     queue_visit_reminders,
@@ -77,6 +79,7 @@ from eavelight.timeline.recording import NOTIFY_OF_ACTIVITY, POST_SENT_DOCUMENT
 logger = logging.getLogger(__name__)
 
 TASK_HANDLERS: dict[str, Callable[[Runtime, Session, UUID], None]] = {
+    ANNOUNCE_CLIENT_JOBS: announce_client_jobs,
     BUILD_ARCHIVE: build_archive,
     DELETE_ARCHIVE: delete_archive,
     DELETE_MEDIA_FILES: delete_media_files,

@@ -12,8 +12,9 @@ from eavelight.clients.schemas import (
     PropertyQuery,
     PropertyUpdate,
 )
-from eavelight.clients.service import refresh_search_columns
+from eavelight.clients.service import ANNOUNCE_CLIENT_JOBS, refresh_search_columns
 from eavelight.core.errors import ConflictError, InvalidFieldError
+from eavelight.core.outbox import Queue, enqueue_task
 from eavelight.core.pagination import Page
 from eavelight.core.projection import Projection
 from eavelight.core.records import add_record, apply_changes, get_record, lock_record, reload_record
@@ -77,6 +78,7 @@ def update_property(session: Session, property_id: UUID, body: PropertyUpdate) -
     if body.photo_keys is not None:
         set_photos(session, property_, body.photo_keys)
     refresh_search_columns(session, client)
+    enqueue_task(session, ANNOUNCE_CLIENT_JOBS, client.id, Queue.DEFAULT)
     return reload_record(session, property_)
 
 

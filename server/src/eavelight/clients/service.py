@@ -17,6 +17,7 @@ from eavelight.clients.schemas import (
 from eavelight.clients.search import SORT_KEY, match_search_page
 from eavelight.core.database import match_company
 from eavelight.core.errors import ConflictError
+from eavelight.core.outbox import Queue, enqueue_task
 from eavelight.core.pagination import Page
 from eavelight.core.projection import Projection
 from eavelight.core.records import add_record, apply_changes, lock_record
@@ -24,6 +25,8 @@ from eavelight.core.search import normalize_phone, normalize_text
 from eavelight.media.service import delete_client_media
 from eavelight.timeline.models import ActivityKind
 from eavelight.timeline.recording import record_activity
+
+ANNOUNCE_CLIENT_JOBS = "announce_client_jobs"
 
 CLIENT_PROJECTION = Projection(Client, ClientOut)
 
@@ -94,6 +97,7 @@ def update_client(session: Session, client_id: UUID, body: ClientUpdate) -> Clie
         revoke_client_access(session, client.id)
     sync_client_user(session, client.id, client.name, client.email)
     refresh_search_columns(session, client)
+    enqueue_task(session, ANNOUNCE_CLIENT_JOBS, client.id, Queue.DEFAULT)
     return client
 
 

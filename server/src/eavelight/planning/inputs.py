@@ -17,6 +17,7 @@ from eavelight.jobs.models import OPEN_STATUSES, Job, JobType
 from eavelight.jobs.service import IS_UNSCHEDULED
 from eavelight.jobs.windows import get_local_date
 from eavelight.planning.models import SeasonPlan
+from eavelight.planning.shared_members import find_blocked_days
 from eavelight.routing.service import create_crew_day, list_crew_jobs
 from eavelight.routing.timetable import CrewDay
 
@@ -52,12 +53,13 @@ def load_work_days(session: Session, plan: SeasonPlan) -> list[WorkDay]:
         booked_jobs[visit.job.crew_id, get_local_date(visit.start, company.time_zone)].append(
             visit.job
         )
+    blocked_days = find_blocked_days(session, plan, crews)
     day_count = (plan.to_date - plan.from_date).days + 1
     return [
         WorkDay(create_crew_day(company, crew, day), booked_jobs[crew.id, day])
         for day in (plan.from_date + timedelta(days=offset) for offset in range(day_count))
         for crew in crews
-        if is_work_day(crew, day)
+        if is_work_day(crew, day) and (crew.id, day) not in blocked_days
     ]
 
 

@@ -19,6 +19,7 @@ from eavelight.planning import fingerprints
 from eavelight.planning.inputs import load_inputs
 from eavelight.planning.models import SeasonPlan
 from eavelight.planning.schemas import PlannedDayOut, SeasonPlanCreate
+from eavelight.planning.shared_members import check_no_shared_member
 
 RUN_SEASON_PLAN = "run_season_plan"
 MAX_DAY_COUNT = 120
@@ -31,8 +32,8 @@ def start_plan(session: Session, body: SeasonPlanCreate) -> SeasonPlan:
         raise InvalidFieldError("toDate", "The last day is before the first day")
     if (body.to_date - body.from_date).days >= MAX_DAY_COUNT:
         raise InvalidFieldError("toDate", f"Plan up to {MAX_DAY_COUNT} days at a time")
-    for crew_id in body.crew_ids:
-        get_active_crew(session, crew_id)
+    crews = [get_active_crew(session, crew_id) for crew_id in dict.fromkeys(body.crew_ids)]
+    check_no_shared_member(session, crews)
     plan = add_record(session, SeasonPlan(**body.model_dump()))
     enqueue_task(session, RUN_SEASON_PLAN, plan.id, Queue.ROUTING)
     return plan
