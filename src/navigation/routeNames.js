@@ -52,7 +52,7 @@ export const ROUTES = Object.freeze({
   Invoices: 'Invoices', // { status? }
   InvoiceDetail: 'InvoiceDetail', // { invoiceId }
   Pdf: 'Pdf', // { source: { title, path } }
-  InvoiceEditor: 'InvoiceEditor', // { invoiceId?, clientId? }
+  InvoiceEditor: 'InvoiceEditor', // { invoiceId?, clientId?, propertyId?, jobId? }
   JobDetail: 'JobDetail', // { jobId }
   JobForm: 'JobForm', // { jobId?, date?, crewId? }
   Unscheduled: 'Unscheduled',

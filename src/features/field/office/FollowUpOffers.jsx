@@ -14,6 +14,7 @@ import { showErrorToast } from '../../../api/showErrorToast';
 import { Badge, MenuGroup, MenuRow, showToast, useConfirm } from '../../../design-system';
 import { formatCurrency } from '../../../lib/money';
 import { ROUTES } from '../../../navigation/routeNames';
+import { CreateInvoiceRow } from './CreateInvoiceRow';
 import { SendPhotosSheet } from './SendPhotosSheet';
 
 const MESSAGE_BODIES = {
@@ -62,9 +63,10 @@ function BalanceOffer({ job, followUps }) {
   function describeBalance() {
     if (!invoices) return error?.message ?? 'Checking the balance…';
     if (invoice) return `${formatCurrency(invoice.balance)} left on invoice #${invoice.number}`;
-    return invoices.length > 0 ? 'Paid in full' : 'Not invoiced yet';
+    return 'Paid in full';
   }
 
+  if (invoices?.length === 0) return <CreateInvoiceRow job={job} />;
   return (
     <OfferRow
       icon={HandCoins}

@@ -14,7 +14,7 @@ function createPhoto(id) {
   return { id, sharedAt: null, media: { key: `key-${id}`, url: '/full', thumbnailUrl: '/small' } };
 }
 
-function renderWork({ job: jobFields, work, messages = [], role = 'staff' } = {}) {
+function renderWork({ job: jobFields, work, messages = [], role = 'staff', routes } = {}) {
   const { job } = createCrewItem({ status: 'done', ...jobFields });
   const sections = (
     <>
@@ -33,6 +33,7 @@ function renderWork({ job: jobFields, work, messages = [], role = 'staff' } = {}
       'GET /company': { reviewUrl: 'https://reviews.example' },
       'POST /messages': {},
       'PUT /jobs/:id/shared-photos': {},
+      ...routes,
     },
   });
 }
@@ -51,6 +52,34 @@ it('sends the balance request with the unpaid invoice', async () => {
   expect(server.getRequests('POST /messages')[0].body.attachments).toEqual([
     { type: 'payment_request', refId: 'invoice-1' },
   ]);
+});
+
+it('bills the signed estimate of a job without an invoice', async () => {
+  const estimate = { id: 'estimate-1', number: 3, status: 'approved', total: 51360 };
+  const { server } = await renderWork({
+    job: { opportunityId: 'opportunity-1' },
+    routes: {
+      'GET /invoices': { items: [] },
+      'GET /estimates': { items: [estimate] },
+      'POST /estimates/estimate-1/invoice': {},
+    },
+  });
+  await flushUpdates();
+
+  await press('button', /Create the invoice/);
+
+  expect(server.getRequests('POST /estimates/estimate-1/invoice')).toHaveLength(1);
+});
+
+it('opens a new invoice for a job without an estimate', async () => {
+  const { getCurrentRoute } = await renderWork({
+    job: { id: 'job-1' },
+    routes: { 'GET /invoices': { items: [] } },
+  });
+
+  await press('button', /Create the invoice/);
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'InvoiceEditor', params: { jobId: 'job-1' } });
 });
 
 it('shares and sends only the included photos', async () => {

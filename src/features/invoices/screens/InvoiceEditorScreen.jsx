@@ -10,9 +10,9 @@ import { JobField } from '../components/JobField';
 import { INVOICE_KIND } from '../invoiceKind';
 
 export function InvoiceEditorScreen({ navigation, route }) {
-  const { invoiceId, clientId } = route.params ?? {};
+  const { invoiceId, clientId, propertyId, jobId } = route.params ?? {};
   const invoiceQuery = useGetInvoiceQuery(invoiceId ? { id: invoiceId } : skipToken);
-  const query = useEditorData(invoiceQuery, { clientId });
+  const query = useEditorData(invoiceQuery, { clientId, propertyId });
   const invoice = invoiceQuery.currentData;
 
   return (
@@ -26,7 +26,7 @@ export function InvoiceEditorScreen({ navigation, route }) {
         {(data) => (
           <DocumentEditor
             kind={INVOICE_KIND}
-            data={data}
+            data={{ ...data, jobId }}
             isEditing={Boolean(invoiceId)}
             notice={
               invoice?.paid > 0 && (

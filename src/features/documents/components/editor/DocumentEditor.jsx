@@ -15,12 +15,13 @@ import { LineItemsSection } from './LineItemsSection';
 import { PricingSection } from './PricingSection';
 import { ProjectFields } from './ProjectFields';
 
-function getInitialValues(kind, { source, company, client, property, season }) {
+function getInitialValues(kind, { source, company, client, property, season, jobId }) {
   return toFormValues(
     source ?? {
       clientId: client?.id,
       propertyId: property?.id ?? getDefaultPropertyId(client),
       season,
+      jobId,
       taxRate: company.defaultTaxRate,
       depositPct: kind.getDefaultDepositPct(company),
     },
