@@ -1,4 +1,4 @@
-import { pressButton } from './support/controls';
+import { openMoreRow, pressButton } from './support/controls';
 import { createCrewJob, SITE } from './support/crewJob';
 import { expect, test } from './support/fixtures';
 
@@ -11,8 +11,7 @@ test('an admin who is on a crew clocks in from My jobs', async ({ api, openApp, 
   const job = await createCrewJob(api, api);
   await openApp(api);
 
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: 'My jobs' }).click();
+  await openMoreRow(page, 'My jobs');
   await pressButton(page, 'Clock in');
 
   await expect.poll(async () => (await api.get(`/jobs/${job.id}`)).status).toBe('in_progress');

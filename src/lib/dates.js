@@ -9,6 +9,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { formatTimeOfDay, MINUTES_PER_DAY, toIsoTime } from './timeOfDay';
 
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const RELATIVE_DAY_LABELS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
@@ -63,6 +64,15 @@ export function addCalendarDays(calendarDate, dayCount) {
   return format(addDays(parseISO(calendarDate), dayCount), 'yyyy-MM-dd');
 }
 
+/**
+ * Returns "2026-11-02T09:30", which the server reads in the company's time zone. A `minuteOfDay`
+ * of MINUTES_PER_DAY or more is on a later day.
+ */
+export function toWallClockTime(calendarDate, minuteOfDay) {
+  const date = addCalendarDays(calendarDate, Math.floor(minuteOfDay / MINUTES_PER_DAY));
+  return `${date}T${toIsoTime(minuteOfDay % MINUTES_PER_DAY)}`;
+}
+
 /** Returns the number of days from today until `value`; negative for the past. */
 export function countDaysUntil(value, timeZone) {
   return differenceInCalendarDays(
@@ -83,8 +93,7 @@ export function formatRelativeDate(value, timeZone) {
 
 /** "1:30 PM" */
 export function formatTime(instant, timeZone) {
-  const { hour, minute } = getZonedFields(instant, timeZone);
-  return `${hour % 12 || 12}:${minute} ${hour < 12 ? 'AM' : 'PM'}`;
+  return formatTimeOfDay(getMinuteOfDay(instant, timeZone));
 }
 
 /** "Nov 2, 2026 at 1:30 PM" */

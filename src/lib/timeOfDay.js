@@ -1,5 +1,4 @@
 /** A time of day is a number of wall-clock minutes after midnight: 570 is 9:30 AM. */
-import { addCalendarDays } from './dates';
 
 export const MINUTES_PER_DAY = 24 * 60;
 
@@ -35,13 +34,4 @@ export function toIsoTime(minuteOfDay) {
 export function parseIsoTime(text) {
   const [hour, minute] = text.split(':').map(Number);
   return hour * 60 + minute;
-}
-
-/**
- * Returns "2026-11-02T09:30", which the server reads in the company's time zone. A `minuteOfDay`
- * of MINUTES_PER_DAY or more is on a later day.
- */
-export function toWallClockTime(calendarDate, minuteOfDay) {
-  const date = addCalendarDays(calendarDate, Math.floor(minuteOfDay / MINUTES_PER_DAY));
-  return `${date}T${toIsoTime(minuteOfDay % MINUTES_PER_DAY)}`;
 }

@@ -1,11 +1,10 @@
 import { createContext, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAdapters } from '../adapters/AdaptersContext';
 import { api } from '../api/api';
 import { createApiClient } from '../api/apiClient';
 import { getTagsForEntity } from '../api/cacheTags';
-import { subscribeToNetworkStatus } from '../api/networkStatus';
+import { subscribeToResume } from '../api/subscribeToResume';
 import { selectSession, sessionExpired } from '../app/sessionSlice';
 import { showToast } from '../design-system';
 import { createQueue } from './createQueue';
@@ -34,22 +33,18 @@ function createSessionQueue({ adapters, dispatch, token, userId }) {
 }
 
 function runQueue(queue) {
-  function resume() {
+  function resumeQueue() {
     queue.load().then(queue.flushNow, () => {
       showToast({ tone: 'danger', message: "Your unsent work couldn't be read. Reopen the app." });
     });
   }
 
   queue.start();
-  resume();
-  const unsubscribeFromNetwork = subscribeToNetworkStatus((isOnline) => isOnline && resume());
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') resume();
-  });
+  resumeQueue();
+  const unsubscribe = subscribeToResume(resumeQueue);
 
   return () => {
-    appStateSubscription.remove();
-    unsubscribeFromNetwork();
+    unsubscribe();
     queue.stop();
   };
 }

@@ -15,7 +15,7 @@ const STORAGE_ERROR = {
 };
 
 /** Makes a failure of device storage an ApiError, which forms and toasts can show. */
-function withStorageError(action) {
+function wrapStorageErrors(action) {
   return (...args) => action(...args).catch((cause) => Promise.reject({ ...STORAGE_ERROR, cause }));
 }
 
@@ -39,7 +39,7 @@ function isExpired({ status, sentAt }) {
  */
 export function createQueue({ userId, files, sendRequest, onSent }) {
   const storage = createQueueStorage(userId);
-  const sender = createSender({ getOperations, deliver });
+  const sender = createSender({ getOperations, deliverOperation });
   const listeners = new Set();
   let operations = [];
   let lastSequence = 0;
@@ -49,7 +49,7 @@ export function createQueue({ userId, files, sendRequest, onSent }) {
     return operations;
   }
 
-  function publish(nextOperations) {
+  function publishOperations(nextOperations) {
     operations = nextOperations;
     listeners.forEach((listener) => listener());
   }
@@ -59,22 +59,24 @@ export function createQueue({ userId, files, sendRequest, onSent }) {
     return () => listeners.delete(listener);
   }
 
-  async function save(operation) {
+  async function saveOperation(operation) {
     await storage.saveOperation(operation);
     const others = operations.filter(({ id }) => id !== operation.id);
-    publish([...others, operation].sort((first, second) => first.sequence - second.sequence));
+    publishOperations(
+      [...others, operation].sort((first, second) => first.sequence - second.sequence),
+    );
   }
 
-  async function remove(operation) {
+  async function removeOperation(operation) {
     await storage.removeOperation(operation);
-    publish(operations.filter(({ id }) => id !== operation.id));
+    publishOperations(operations.filter(({ id }) => id !== operation.id));
     if (operation.filePath) await files.removeFile(operation.filePath);
   }
 
   async function readStoredOperations() {
-    publish(await storage.loadOperations());
+    publishOperations(await storage.loadOperations());
     lastSequence = operations.at(-1)?.sequence ?? 0;
-    await Promise.allSettled(operations.filter(isExpired).map(remove));
+    await Promise.allSettled(operations.filter(isExpired).map(removeOperation));
     sender.flush();
   }
 
@@ -87,14 +89,14 @@ export function createQueue({ userId, files, sendRequest, onSent }) {
     return loading;
   }
 
-  async function deliver(operation) {
+  async function deliverOperation(operation) {
     const result = await sendOperation(operation, { files, sendRequest });
     if (result.outcome === 'accepted') {
-      await save({ ...operation, status: 'sent', sentAt: new Date().toISOString() });
+      await saveOperation({ ...operation, status: 'sent', sentAt: new Date().toISOString() });
       onSent(operation);
     } else if (result.outcome === 'rejected') {
       const { code, message } = result.error;
-      await save({ ...operation, status: 'failed', error: { code, message } });
+      await saveOperation({ ...operation, status: 'failed', error: { code, message } });
     }
     return result;
   }
@@ -134,7 +136,7 @@ export function createQueue({ userId, files, sendRequest, onSent }) {
     };
     // The system may delete the picker's temporary file at any time.
     if (photo) await files.copyPhoto(photo, operation.filePath);
-    await save(operation);
+    await saveOperation(operation);
     sender.flush();
     return operation;
   }
@@ -148,7 +150,7 @@ export function createQueue({ userId, files, sendRequest, onSent }) {
     const operation = findFailedOperation(operationId);
     if (!operation?.kind) return;
     const payload = { ...operation.payload, ...payloadChanges };
-    await save({ ...operation, payload, status: 'pending', error: null });
+    await saveOperation({ ...operation, payload, status: 'pending', error: null });
     sender.flush();
   }
 
@@ -156,17 +158,19 @@ export function createQueue({ userId, files, sendRequest, onSent }) {
   async function discard(operationId) {
     const operation = findFailedOperation(operationId);
     if (!operation) return;
-    await Promise.all(operations.filter(({ dependsOn }) => dependsOn === operationId).map(remove));
-    await remove(operation);
+    await Promise.all(
+      operations.filter(({ dependsOn }) => dependsOn === operationId).map(removeOperation),
+    );
+    await removeOperation(operation);
   }
 
   return {
     getOperations,
     subscribe,
     load,
-    enqueue: withStorageError(enqueue),
-    retry: withStorageError(retry),
-    discard: withStorageError(discard),
+    enqueue: wrapStorageErrors(enqueue),
+    retry: wrapStorageErrors(retry),
+    discard: wrapStorageErrors(discard),
     start: sender.start,
     stop: sender.stop,
     flushNow: sender.flushNow,

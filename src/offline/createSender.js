@@ -16,9 +16,10 @@ function isWaitingForDependency({ dependsOn }, operations) {
  *
  * @param {object} options
  * @param {() => object[]} options.getOperations Returns the queue in order.
- * @param {(operation) => Promise<{ outcome, error }>} options.deliver Sends and stores the result.
+ * @param {(operation) => Promise<{ outcome, error }>} options.deliverOperation Sends it and
+ *   stores the result.
  */
-export function createSender({ getOperations, deliver }) {
+export function createSender({ getOperations, deliverOperation }) {
   const busyLanes = new Set();
   // `{ attemptCount, serverErrorCount, timer }` by operation id; `timer` is null once it has fired.
   const backoffs = new Map();
@@ -57,8 +58,10 @@ export function createSender({ getOperations, deliver }) {
     if (!operation) return;
 
     busyLanes.add(lane);
-    // `deliver` rejects if device storage fails. The operation is then still pending.
-    const { outcome, error } = await deliver(operation).catch(() => ({ outcome: 'transient' }));
+    // `deliverOperation` rejects if device storage fails. The operation is then still pending.
+    const { outcome, error } = await deliverOperation(operation).catch(() => ({
+      outcome: 'transient',
+    }));
     busyLanes.delete(lane);
 
     if (outcome === 'unauthorized') stop();

@@ -32,8 +32,8 @@ export function useFileUri(path) {
   useEffect(() => {
     if (!path) return undefined;
     let isCurrent = true;
-    const finish = (uri) => isCurrent && setResult({ path, uri });
-    files.getFileUri(path).then(finish, () => finish(null));
+    const storeResult = (uri) => isCurrent && setResult({ path, uri });
+    files.getFileUri(path).then(storeResult, () => storeResult(null));
     return () => {
       isCurrent = false;
     };

@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAdapters } from '../adapters/AdaptersContext';
 import { addTagTypes as allTags, api } from '../api/api';
 import { publishLiveEvent } from '../api/liveEvents';
-import { subscribeToNetworkStatus } from '../api/networkStatus';
+import { subscribeToResume } from '../api/subscribeToResume';
 import { selectToken, sessionExpired } from '../app/sessionSlice';
 import { feedPushService } from '../features/notifications/feedPushService';
 import { connectToEvents } from './connectToEvents';
@@ -37,16 +36,10 @@ export function useLiveUpdates() {
     });
 
     // A phone drops sockets without a close event when it suspends the app or changes network.
-    const unsubscribeFromNetwork = subscribeToNetworkStatus((isOnline) => {
-      if (isOnline) connection.reconnect();
-    });
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') connection.reconnect();
-    });
+    const unsubscribe = subscribeToResume(connection.reconnect);
 
     return () => {
-      appStateSubscription.remove();
-      unsubscribeFromNetwork();
+      unsubscribe();
       connection.disconnect();
     };
   }, [dispatch, push, server, token]);

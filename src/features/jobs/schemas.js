@@ -1,6 +1,5 @@
 import * as yup from 'yup';
-import { getMinuteOfDay, toCalendarDate } from '../../lib/dates';
-import { toWallClockTime } from '../../lib/timeOfDay';
+import { getMinuteOfDay, toCalendarDate, toWallClockTime } from '../../lib/dates';
 
 const DEFAULT_START_MINUTE = 9 * 60;
 const DEFAULT_DURATION_MINUTES = 120;

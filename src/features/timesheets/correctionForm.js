@@ -1,7 +1,6 @@
 import * as yup from 'yup';
 import { textSchema } from '../../forms/fieldSchemas';
-import { getMinuteOfDay, toCalendarDate } from '../../lib/dates';
-import { toWallClockTime } from '../../lib/timeOfDay';
+import { getMinuteOfDay, toCalendarDate, toWallClockTime } from '../../lib/dates';
 
 export const correctionSchema = yup.object({
   reason: textSchema.required('Say why, for the record'),

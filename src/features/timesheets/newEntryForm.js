@@ -1,5 +1,5 @@
 import * as yup from 'yup';
-import { toWallClockTime } from '../../lib/timeOfDay';
+import { toWallClockTime } from '../../lib/dates';
 import { correctionSchema } from './correctionForm';
 
 export const newEntrySchema = correctionSchema.shape({
