@@ -1,5 +1,6 @@
 import { DAYS_PER_WEEK } from '../../src/features/calendar/weeks';
 import { addCalendarDays, getToday } from '../../src/lib/dates';
+import { findPortalLinks } from './findPortalLinks';
 
 async function findRecord(api, path, params, predicate = () => true) {
   const record = (await api.get(path, params)).items.find(predicate);
@@ -35,7 +36,8 @@ export async function findDemoRecords({ admin, crew, client }) {
     timeEntry: await findRecord(admin, '/timesheets/reviews'),
     timesheet: await admin.get('/timesheets', { date: addCalendarDays(today, -DAYS_PER_WEEK) }),
     portalProposal: await client.get(`/portal/estimates/${portalProposal.id}`),
-    proposalUrl: (await admin.post(`/estimates/${sentEstimate.id}/send`, { email: false }))
-      .proposalUrl,
+    season: (await admin.get('/seasons/board')).season,
+    unpinnedProperty: await findRecord(admin, '/properties', { needsPin: true }),
+    ...(await findPortalLinks(admin)),
   };
 }

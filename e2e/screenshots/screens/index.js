@@ -2,7 +2,9 @@ import { BILLING_SCREENS } from './billing';
 import { CREW_SCREENS } from './crew';
 import { OPERATIONS_SCREENS } from './operations';
 import { PORTAL_SCREENS } from './portal';
+import { REPORT_SCREENS } from './reports';
 import { SALES_SCREENS } from './sales';
+import { SEASON_SCREENS } from './season';
 import { SETTINGS_SCREENS } from './settings';
 
 /**
@@ -23,6 +25,8 @@ export const SCREENS = [
   ...SALES_SCREENS,
   ...BILLING_SCREENS,
   ...OPERATIONS_SCREENS,
+  ...SEASON_SCREENS,
+  ...REPORT_SCREENS,
   ...SETTINGS_SCREENS,
   ...CREW_SCREENS,
   ...PORTAL_SCREENS,

@@ -1,5 +1,35 @@
 import { pressButtons } from './interactions';
 
+const SIGNATURE_POINTS = [
+  [45, 40],
+  [70, 110],
+  [100, 55],
+  [130, 100],
+  [220, 70],
+];
+
+async function drawSignature(page) {
+  await page.getByLabel('Full name').fill('Jordan Sample');
+  const pad = page.getByRole('img', { name: /Signature pad/ });
+  await pad.hover({ position: { x: 30, y: 110 } });
+  const box = await pad.boundingBox();
+  await page.mouse.down();
+  for (const [x, y] of SIGNATURE_POINTS) await page.mouse.move(box.x + x, box.y + y, { steps: 3 });
+  await page.mouse.up();
+}
+
+async function payWithDeclinedCard(page) {
+  await pressButtons('Pay by card', 'Continue to payment', 'Decline the card')(page);
+  await page.getByRole('link', { name: 'Back' }).click();
+  await page.getByRole('alert').waitFor();
+}
+
+/** `urlName` is a key of `findPortalLinks`' result. */
+function createLinkVariant(variant, urlName, interact) {
+  const getUrl = (records) => records[urlName];
+  return { route: 'PortalLink', variant, getUrl, interact, states: ['filled'] };
+}
+
 const CLIENT_SCREENS = [
   { route: 'PortalHome', isTab: true },
   { route: 'PortalProposals', isTab: true },
@@ -46,6 +76,14 @@ const VISITOR_SCREENS = [
     getUrl: ({ proposalUrl }) => proposalUrl,
     states: ['filled', 'loading', 'error', 'offline'],
   },
+  createLinkVariant('signing', 'proposalUrl', drawSignature),
+  createLinkVariant('unsigned', 'proposalUrl', pressButtons('Approve and sign')),
+  createLinkVariant('decline', 'proposalUrl', pressButtons('Decline this proposal')),
+  createLinkVariant('renewal', 'renewalUrl'),
+  createLinkVariant('invoice', 'paymentUrl'),
+  createLinkVariant('pay', 'paymentUrl', pressButtons('Pay by card')),
+  createLinkVariant('card-declined', 'paymentUrl', payWithDeclinedCard),
+  createLinkVariant('expired', 'expiredUrl'),
 ];
 
 export const PORTAL_SCREENS = [
