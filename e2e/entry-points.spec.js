@@ -36,7 +36,7 @@ test('the portal reloads on reconnecting after a screen failed to download', asy
   await messagesTab.waitFor();
   await context.setOffline(true);
   await messagesTab.click();
-  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await expect(page.getByText('Check your connection, then try again.')).toBeVisible();
 
   await context.setOffline(false);
 

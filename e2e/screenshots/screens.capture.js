@@ -8,6 +8,7 @@ import { OUTPUT_DIRECTORY, readSessionFile } from './sessionFile';
 import { STATES } from './states';
 
 const CONTAINER_ROUTES = [ROUTES.Main, ROUTES.Tabs];
+const STAFF_ROLES = ['admin', 'office', 'crew'];
 const QUIET_PERIOD_MS = 500;
 
 test.use({ viewport: VIEWPORTS[360] });
@@ -46,7 +47,7 @@ function listStateNames(screen) {
 for (const screen of SCREENS) {
   const { route, role = 'admin', variant } = screen;
   const screenName = [role ?? 'visitor', route, variant].filter(Boolean).join('-');
-  const widths = role === 'admin' || role === 'crew' ? [360, 430] : [360, 430, 1280];
+  const widths = STAFF_ROLES.includes(role) ? [360, 430] : [360, 430, 1280];
 
   for (const stateName of listStateNames(screen)) {
     test(`${screenName}/${stateName}`, async ({ openApp, page, request }) => {
@@ -67,6 +68,9 @@ for (const screen of SCREENS) {
         await state.afterLoad?.(page);
       }
       if (state.hasResponses) await screen.interact?.(page, records);
+      if (state.hasResponses) {
+        await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+      }
       await waitForScreen();
 
       const pathPrefix = `${OUTPUT_DIRECTORY}/${screenName}/${stateName}`;

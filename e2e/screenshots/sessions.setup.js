@@ -18,6 +18,7 @@ test('signs in as each role', async ({ request, signIn, signInAs }) => {
   writeSessionFile({
     demoTokens: {
       admin: admin.token,
+      office: (await signIn('office@demo.example')).token,
       crew: crew.token,
       client: client.token,
       customer: customer.token,

@@ -5,8 +5,8 @@ import { ErrorView, Screen } from '../design-system';
 export class ErrorBoundary extends Component {
   state = { hasError: false };
 
-  static getDerivedStateFromError() {
-    return { hasError: true };
+  static getDerivedStateFromError(error) {
+    return { hasError: true, errorCode: error?.code };
   }
 
   render() {
@@ -16,7 +16,7 @@ export class ErrorBoundary extends Component {
       <Screen edges={['top', 'bottom']}>
         <ErrorView
           title="Something went wrong"
-          error={{ message: 'Everything you saved is safe.' }}
+          error={{ code: this.state.errorCode, message: 'Everything you saved is safe.' }}
           onRetry={() => this.setState({ hasError: false })}
         />
       </Screen>

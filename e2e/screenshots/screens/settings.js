@@ -1,5 +1,10 @@
 const FORM_STATES = ['filled', 'offline'];
 
+// Office staff see settings read-only.
+const READ_ONLY_SCREENS = ['Settings', 'CompanyProfile', 'TradeDefaults', 'PriceBook'].map(
+  (route) => ({ route, role: 'office', states: ['filled'] }),
+);
+
 export const SETTINGS_SCREENS = [
   { route: 'Settings' },
   { route: 'CompanyProfile' },
@@ -19,4 +24,5 @@ export const SETTINGS_SCREENS = [
   { route: 'MemberForm', states: FORM_STATES },
   { route: 'Crews' },
   { route: 'CrewForm', getParams: ({ crew }) => ({ crew }) },
+  ...READ_ONLY_SCREENS,
 ];

@@ -1,3 +1,4 @@
+import { formatCount } from '../../lib/numbers';
 import { formatTimeRange, parseIsoTime } from '../../lib/timeOfDay';
 
 /** Index 0 is ISO weekday 1. */
@@ -20,5 +21,5 @@ export function formatWorkHours({ workDays, workStart, workEnd }) {
 }
 
 export function formatMemberCount({ memberIds }) {
-  return memberIds.length === 1 ? '1 person' : `${memberIds.length} people`;
+  return formatCount(memberIds.length, 'person', 'people');
 }

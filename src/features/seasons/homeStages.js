@@ -5,6 +5,7 @@ import HousePlug from 'lucide-react-native/icons/house-plug';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Send from 'lucide-react-native/icons/send';
 import Signature from 'lucide-react-native/icons/signature';
+import { formatCount } from '../../lib/numbers';
 import { ROUTES } from '../../navigation/routeNames';
 import { JOB_TYPES } from '../jobs/jobTypes';
 
@@ -87,5 +88,5 @@ export function getHomeRoute(home, stage) {
 }
 
 export function formatHomeCount(homeCount) {
-  return `${homeCount.toLocaleString('en-US')} ${homeCount === 1 ? 'home' : 'homes'}`;
+  return formatCount(homeCount, 'home');
 }

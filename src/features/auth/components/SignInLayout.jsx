@@ -7,7 +7,7 @@ export function SignInLayout({ title, message, footer, children }) {
   const styles = useStyles();
 
   return (
-    <Screen edges={[]} statusBarStyle="light-content">
+    <Screen edges={[]} role="main" statusBarStyle="light-content">
       <FormContent padded={false} gap={0} contentStyle={styles.content}>
         <SignInHero />
         <View style={styles.column}>

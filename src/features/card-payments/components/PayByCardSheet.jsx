@@ -60,7 +60,7 @@ export function PayByCardSheet({ invoice, isOpen, onClose }) {
         label="Amount"
         prefix="$"
         inputMode="decimal"
-        hint="Change it to pay a part"
+        hint="Enter less to pay part of it."
         selectTextOnFocus
       />
       <Text variant="footnote" color="textSecondary">

@@ -13,6 +13,7 @@ import { QueryView } from '../../../api/QueryView';
 import { showErrorToast } from '../../../api/showErrorToast';
 import {
   Button,
+  CoverSkeleton,
   MenuGroup,
   MenuRow,
   Notice,
@@ -115,7 +116,7 @@ export function CardAccountScreen() {
   const query = useGetCardAccountQuery();
   return (
     <SettingsPage title="Card payments">
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<CoverSkeleton />}>
         {({ status }) => <CardAccount status={status} onRefresh={query.refetch} />}
       </QueryView>
     </SettingsPage>

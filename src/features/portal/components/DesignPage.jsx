@@ -56,7 +56,8 @@ export function DesignPage({ design, onBack, onRefresh }) {
   const styles = useStyles();
   const isWide = useIsWide();
   const { approvedAt, company, property, video } = design;
-  const picture = <DesignComparison design={design} style={isWide && styles.rounded} />;
+  const box = useMediaBox(design.photo);
+  const picture = <DesignComparison design={design} style={[box, isWide && styles.rounded]} />;
   const summary = (
     <>
       {approvedAt && (
@@ -95,7 +96,7 @@ export function DesignPage({ design, onBack, onRefresh }) {
     >
       {isWide && picture}
       <Text variant="footnote" color="textSecondary">
-        Drag the handle to compare. This is a preview, so the real lights may differ a little.
+        This is a preview, so the real lights may differ a little.
       </Text>
       {!isWide && summary}
       {video && <VideoSection video={video} poster={design.mockup} />}

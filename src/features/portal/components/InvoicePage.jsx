@@ -119,7 +119,7 @@ export function InvoicePage({ invoice, onBack, onRefresh }) {
                 key={payment.id}
                 payment={payment}
                 timeZone={company.timeZone}
-                detail={payment.hasReceipt && 'View receipt'}
+                detail={payment.hasReceipt && 'View\u00A0receipt'}
                 onPress={
                   payment.hasReceipt
                     ? () => openPdf(getReceiptPdf(invoice, payment, { isPortal: true }))

@@ -29,7 +29,7 @@ export function InvoiceStatusCard({ invoice }) {
     <Card style={styles.card}>
       <View style={styles.heading}>
         <Text variant="label" color="textSecondary">
-          {getDueLabel(invoice)}
+          {dueDate && !isDepositOutstanding ? 'Balance due' : getDueLabel(invoice)}
         </Text>
         <Badge {...getInvoiceStatus(invoice, company.timeZone)} />
       </View>
@@ -37,10 +37,9 @@ export function InvoiceStatusCard({ invoice }) {
         {formatCurrency(dueNow)}
       </Text>
       {Boolean(dueDate) && (
-        <Text
-          variant="footnote"
-          color="textSecondary"
-        >{`Balance due by ${formatDate(dueDate, company.timeZone)}`}</Text>
+        <Text variant="footnote" color="textSecondary">
+          {`${isDepositOutstanding ? 'Balance due' : 'Due'} by ${formatDate(dueDate, company.timeZone)}`}
+        </Text>
       )}
       {dueNow < balance && (
         <>

@@ -1,5 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { Badge, MenuGroup, MenuRow, Section } from '../../../design-system';
+import { formatStreet } from '../../../lib/addresses';
 import { JOB_STATUSES, JOB_TYPES } from '../../jobs/jobTypes';
 import { formatVisitTime } from '../formatting';
 
@@ -9,7 +10,7 @@ function VisitRow({ visit, timeZone }) {
     <MenuRow
       icon={icon}
       tone={tone}
-      title={visit.property ? `${label} at ${visit.property.address}` : label}
+      title={visit.property ? `${label} at ${formatStreet(visit.property.address)}` : label}
       subtitle={formatVisitTime(visit, timeZone)}
       trailing={visit.status === 'in_progress' && <Badge {...JOB_STATUSES.in_progress} />}
     />

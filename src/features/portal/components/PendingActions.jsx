@@ -7,6 +7,7 @@ import { MenuGroup, MenuRow, Section } from '../../../design-system';
 import { formatCurrency } from '../../../lib/money';
 import { ROUTES } from '../../../navigation/routeNames';
 import { countOverdueDays, isDueAfterInstall } from '../../documents/statuses';
+import { formatAmountDue } from '../formatting';
 import { useOpenProposalInvoice } from '../hooks/useOpenProposalInvoice';
 import { DesignRow } from './DesignRow';
 
@@ -43,7 +44,7 @@ function InvoiceRow({ invoice, timeZone }) {
       icon={invoice.isDepositOutstanding ? Wallet : Receipt}
       tone={isOverdue ? 'danger' : 'primary'}
       title={invoice.isDepositOutstanding ? 'Pay your deposit' : 'Pay your invoice'}
-      subtitle={`Invoice #${invoice.number} · ${formatCurrency(invoice.dueNow)} ${isOverdue ? 'overdue' : 'due now'}`}
+      subtitle={`Invoice #${invoice.number} · ${formatAmountDue(invoice, timeZone)}`}
       onPress={() => navigation.navigate(ROUTES.PortalInvoice, { invoiceId: invoice.id })}
     />
   );

@@ -13,8 +13,8 @@ import { SignInPrompt } from './SignInPrompt';
 import { TextSection } from './TextSection';
 
 /**
- * The layout of a proposal in every state. `intro` leads the content and `signing` follows the
- * price. Optional items are switches only with `onSelectExtra`. Other props go to PortalPage.
+ * The layout of a proposal in every state. `intro` leads the content and `signing` ends
+ * it. Optional items are switches only with `onSelectExtra`. Other props go to PortalPage.
  */
 export function ProposalPage({
   proposal,
@@ -29,22 +29,25 @@ export function ProposalPage({
   const { company, items, notes, terms, taxRate, discountPct, depositPct } = proposal;
   const listedItems = items.filter((item) => !item.optional || (item.selected && !onSelectExtra));
   const contact = <ContactSection company={company} />;
+  const price = (
+    <Section title="Your price">
+      <Card>
+        <TotalsSummary
+          totals={proposal}
+          taxRate={taxRate}
+          discountPct={discountPct}
+          depositPct={depositPct}
+        />
+      </Card>
+    </Section>
+  );
 
   return (
     <PortalPage
       hero={<ProposalHero proposal={proposal} onBack={onBack} />}
       aside={
         <>
-          <Section title="Your price">
-            <Card>
-              <TotalsSummary
-                totals={proposal}
-                taxRate={taxRate}
-                discountPct={discountPct}
-                depositPct={depositPct}
-              />
-            </Card>
-          </Section>
+          {isWide && price}
           {proposal.signature && (
             <SignatureRecord signature={proposal.signature} timeZone={company.timeZone} />
           )}
@@ -59,6 +62,7 @@ export function ProposalPage({
       {intro}
       <ItemsSection items={listedItems} />
       {onSelectExtra && <ExtrasSection items={items} onSelect={onSelectExtra} />}
+      {!isWide && price}
       <TextSection title="Notes" text={notes} />
       <TextSection title="Terms" text={terms} variant="footnote" color="textSecondary" />
       {isWide && contact}

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const MAX_WINDOW_HEIGHT_RATIO = 0.7;
+const MAX_WINDOW_HEIGHT_RATIO = 0.58;
 
 /** Returns a full-width style with the media's aspect ratio, but never as tall as the window. */
 export function useMediaBox({ width, height }) {

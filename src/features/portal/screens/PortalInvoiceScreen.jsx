@@ -9,7 +9,7 @@ export function PortalInvoiceScreen({ route }) {
   const goBack = useBackAction();
   useDocumentTitle(query.data && `Invoice #${query.data.number} · ${query.data.company.name}`);
   return (
-    <PortalQueryView query={query} title="Invoice" onBack={goBack}>
+    <PortalQueryView query={query} title="Invoice" hasPicture={false} onBack={goBack}>
       {(invoice, refresh) => <InvoicePage invoice={invoice} onBack={goBack} onRefresh={refresh} />}
     </PortalQueryView>
   );

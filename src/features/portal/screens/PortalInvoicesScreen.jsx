@@ -2,11 +2,11 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import { api } from '../../../api/api';
 import { useTimeZone } from '../../../app/useProfile';
 import { formatDate } from '../../../lib/dates';
-import { formatCurrency } from '../../../lib/money';
 import { ROUTES } from '../../../navigation/routeNames';
 import { DocumentRow } from '../../documents/components/DocumentRow';
-import { getInvoiceStatus, isDueAfterInstall, isInvoiceUnpaid } from '../../documents/statuses';
+import { getInvoiceStatus, isInvoiceUnpaid } from '../../documents/statuses';
 import { DocumentList } from '../components/DocumentList';
+import { formatAmountDue } from '../formatting';
 
 const EMPTY = {
   icon: Receipt,
@@ -29,7 +29,7 @@ export function PortalInvoicesScreen({ navigation }) {
           status={getInvoiceStatus(invoice, timeZone)}
           caption={
             isInvoiceUnpaid(invoice)
-              ? `${formatCurrency(invoice.dueNow)} ${isDueAfterInstall(invoice) ? 'after install' : 'due now'}`
+              ? formatAmountDue(invoice, timeZone)
               : formatDate(invoice.sentAt, timeZone)
           }
           onPress={() => navigation.navigate(ROUTES.PortalInvoice, { invoiceId: invoice.id })}

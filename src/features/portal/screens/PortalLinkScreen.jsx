@@ -1,12 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import Link2Off from 'lucide-react-native/icons/link-2-off';
 import { useContext } from 'react';
 import { useGetPortalLinkQuery } from '../../../api/api';
 import { LinkTokenProvider } from '../../../app/LinkTokenProvider';
 import { useProfile } from '../../../app/useProfile';
-import { EmptyView, Screen } from '../../../design-system';
+import { Button } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
 import { STACK_SCREEN_OPTIONS } from '../../../navigation/stackOptions';
+import { SignInLayout } from '../../auth/components/SignInLayout';
 import { PortalQueryView } from '../components/PortalQueryView';
 import { portalDocumentRoutes } from '../documentRoutes';
 import { LinkContext } from '../LinkContext';
@@ -21,14 +21,12 @@ function getTargetRouteName({ estimateId, designId }) {
 function ExpiredLinkView() {
   const { isSignedIn, openMain } = useContext(LinkContext);
   return (
-    <Screen role="main">
-      <EmptyView
-        icon={Link2Off}
-        title="This link has expired"
-        message="Find your proposals and invoices in your account, or ask your installer for a new link."
-        action={{ label: isSignedIn ? 'Go to your account' : 'Sign in', onPress: openMain }}
-      />
-    </Screen>
+    <SignInLayout
+      title="This link has expired"
+      message="Find your proposals and invoices in your account, or ask your installer for a new link."
+    >
+      <Button label={isSignedIn ? 'Go to your account' : 'Sign in'} onPress={openMain} />
+    </SignInLayout>
   );
 }
 

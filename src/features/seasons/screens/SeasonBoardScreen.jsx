@@ -5,6 +5,7 @@ import { QueryView } from '../../../api/QueryView';
 import {
   Button,
   ChipGroup,
+  CoverSkeleton,
   EmptyView,
   Screen,
   ScreenHeader,
@@ -80,7 +81,7 @@ export function SeasonBoardScreen({ navigation, route: { params } }) {
           />
         )}
       </ScreenHeader>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<CoverSkeleton />}>
         {(board) => <SeasonBoard board={board} navigation={navigation} onRefresh={query.refetch} />}
       </QueryView>
     </Screen>

@@ -1,5 +1,6 @@
 import { useGetCompanyQuery, useUpdateCompanyMutation } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
+import { FormSkeleton } from '../../../design-system';
 import { SettingsForm } from './SettingsForm';
 import { SettingsPage } from './SettingsPage';
 
@@ -24,7 +25,7 @@ export function CompanyFormPage({
 
   return (
     <SettingsPage title={title}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {(company) => (
           <SettingsForm
             schema={schema}

@@ -46,6 +46,8 @@ export function SettingsListPage({
     <SettingsPage title={title}>
       <PagedList
         {...list}
+        // Read-only rows take no focus, so the list does, for scrolling by keyboard.
+        tabIndex={isAdmin ? undefined : 0}
         renderItem={renderItem}
         header={hasItems && header}
         empty={{ ...empty, action: addAction }}
