@@ -25,6 +25,7 @@ function createImportVariant(variant, { file, buttonNames = [], expectedText }) 
 }
 
 const getSeasonParams = ({ season }) => ({ season });
+const getReviewParams = ({ season }) => ({ terms: { season, priceChangePct: 4 }, notes: '' });
 
 export const SEASON_SCREENS = [
   { route: 'SeasonBoard' },
@@ -36,9 +37,13 @@ export const SEASON_SCREENS = [
     states: ['filled'],
   },
   { route: 'RenewalTerms', getParams: getSeasonParams, states: ['filled', 'offline'] },
+  { route: 'RenewalReview', getParams: getReviewParams },
   {
     route: 'RenewalReview',
-    getParams: ({ season }) => ({ terms: { season, priceChangePct: 4 }, notes: '' }),
+    variant: 'offer',
+    getParams: getReviewParams,
+    interact: pressButtons(/price details/),
+    states: ['filled'],
   },
   { route: 'ImportClients', states: ['filled', 'offline'] },
   createImportVariant('preview', { file: FILE_WITH_PROBLEMS, expectedText: 'columns matched' }),
@@ -59,7 +64,11 @@ export const SEASON_SCREENS = [
     resultRoute: 'ImportColumns',
   },
   createImportVariant('result', {
-    file: createCsvFile('Name,Address', 'Dee Imported,"5 Cell St, Demoville, IL"', ',8 Row Rd'),
+    file: createCsvFile(
+      'Name,Email',
+      'Dee Imported,dee@import.example',
+      'Eve Imported,not an email',
+    ),
     buttonNames: ['Import 1 client'],
     expectedText: '1 client added',
   }),

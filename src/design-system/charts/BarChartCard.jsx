@@ -116,6 +116,8 @@ export function BarChartCard({ headline, caption, bars, formatTick, onPressHeadl
     [Math.min(0, ...values), Math.max(1, ...values)],
     [PLOT_HEIGHT - 1, VALUE_LABEL_HEIGHT],
   );
+  // A labelled scale ends on a grid line, so that no bar rises above the last label.
+  if (formatTick) yScale.nice(TICK_COUNT);
 
   return (
     <Card style={styles.card}>

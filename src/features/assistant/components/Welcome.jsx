@@ -6,7 +6,6 @@ import { QueryView } from '../../../api/QueryView';
 import {
   createThemedStyles,
   EmptyView,
-  ListSkeleton,
   MenuGroup,
   MenuRow,
   Notice,
@@ -21,7 +20,7 @@ export function Welcome({ query }) {
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fill}>
-      <QueryView query={query} skeleton={<ListSkeleton rowCount={4} style={styles.content} />}>
+      <QueryView query={query}>
         {({ suggestions, isModelConnected }) => (
           <View style={styles.content}>
             <EmptyView

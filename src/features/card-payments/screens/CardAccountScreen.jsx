@@ -80,11 +80,7 @@ function CardAccount({ status, onRefresh }) {
       <ScrollContent onRefresh={onRefresh}>
         <Notice {...notice} />
         <MenuGroup title="How it works">
-          <MenuRow
-            icon={QrCode}
-            title="Link or QR code"
-            subtitle="Clients pay the deposit, the balance or a part"
-          />
+          <MenuRow icon={QrCode} title="Link or QR code" subtitle="For a deposit or a balance" />
           <MenuRow
             icon={Landmark}
             title="Straight to your bank"
@@ -93,7 +89,7 @@ function CardAccount({ status, onRefresh }) {
           <MenuRow
             icon={MailCheck}
             title="Nothing to type in"
-            subtitle="The invoice updates and a receipt goes out"
+            subtitle="Payments record themselves"
           />
         </MenuGroup>
         {actionLabel && <ReadOnlyNotice />}

@@ -8,11 +8,11 @@ import {
   Avatar,
   Card,
   CheckMark,
-  Chip,
   createThemedStyles,
   Field,
   InlineList,
   MenuRow,
+  Text,
   Touchable,
   useTheme,
 } from '../../../design-system';
@@ -48,17 +48,34 @@ export function ColourField({ control }) {
   );
 }
 
+function DayToggle({ label, isSelected, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      hitSlop={2}
+      onPress={onPress}
+      style={[styles.day, isSelected && styles.selectedDay]}
+    >
+      <Text variant="captionStrong" color={isSelected ? 'onFill' : 'textSecondary'}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 export function WorkDaysField({ control }) {
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name: 'workDays' });
   return (
     <Field label="Working days" error={fieldState.error?.message}>
-      <View style={styles.chips}>
+      <View style={styles.days}>
         {WEEKDAY_LABELS.map((label, index) => (
-          <Chip
+          <DayToggle
             key={label}
             label={label}
-            selected={field.value.includes(index + 1)}
+            isSelected={field.value.includes(index + 1)}
             onPress={() => field.onChange(toggleItem(field.value, index + 1))}
           />
         ))}
@@ -98,7 +115,7 @@ export function MembersField({ control }) {
   );
 }
 
-const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   swatches: { flexDirection: 'row' },
   swatchTarget: { flex: 1, maxWidth: 52, height: sizes.touchTarget, justifyContent: 'center' },
   swatch: {
@@ -108,5 +125,16 @@ const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  days: { flexDirection: 'row', gap: spacing.xs },
+  day: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedDay: { borderColor: colors.primaryFill, backgroundColor: colors.primaryFill },
 }));

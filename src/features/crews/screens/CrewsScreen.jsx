@@ -8,13 +8,14 @@ import { formatMemberCount, formatWorkHours } from '../crewSummary';
 const EMPTY = {
   icon: Truck,
   title: 'No crews yet',
-  message: 'A crew is the people who ride together. Jobs and routes belong to a crew.',
+  message: 'Group the people who ride together. Jobs and routes belong to a crew.',
 };
 
 function getRowProps(crew) {
   return {
-    title: `${crew.name} · ${formatMemberCount(crew)}`,
-    subtitle: formatWorkHours(crew),
+    title: crew.name,
+    subtitle: formatMemberCount(crew),
+    note: formatWorkHours(crew),
     leading: <CrewTile crew={crew} />,
   };
 }

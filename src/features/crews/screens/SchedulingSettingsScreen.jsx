@@ -1,4 +1,4 @@
-import { FormSwitch } from '../../../design-system';
+import { FormSwitch, MenuGroup } from '../../../design-system';
 import { CompanyFormPage } from '../../settings/components/CompanyFormPage';
 import { schedulingSettingsSchema } from '../schemas';
 
@@ -14,13 +14,16 @@ export function SchedulingSettingsScreen() {
       getDefaultValues={getDefaultValues}
     >
       {(fieldProps) => (
-        <FormSwitch
-          control={fieldProps.control}
-          disabled={!fieldProps.editable}
-          name="sendVisitEmails"
-          label="Email clients about visits"
-          description="When a visit is booked, moved or cancelled, and the day before."
-        />
+        <MenuGroup>
+          <FormSwitch
+            inset
+            control={fieldProps.control}
+            disabled={!fieldProps.editable}
+            name="sendVisitEmails"
+            label="Email clients about visits"
+            description="When a visit is booked, moved or canceled, and the day before."
+          />
+        </MenuGroup>
       )}
     </CompanyFormPage>
   );

@@ -34,7 +34,7 @@ const LEDGERS = [
     title: 'Sales tax',
     subtitle: 'Taxable sales and tax by invoice',
     icon: Percent,
-    tone: 'warning',
+    tone: 'info',
   },
 ];
 
@@ -72,9 +72,8 @@ export function ExportScreen({ navigation }) {
             <CsvRow
               file={CLIENTS_FILE}
               title="Clients"
-              subtitle="Everyone, with addresses and bins"
+              subtitle="With addresses and bins"
               icon={Users}
-              tone="info"
             />
           </MenuGroup>
         </Section>

@@ -87,7 +87,14 @@ export function ImportColumnsScreen({ navigation, route: { params } }) {
         subtitle={query.data?.fileName}
         onBack={navigation.goBack}
       />
-      <QueryView query={query} skeleton={<ListSkeleton />}>
+      <QueryView
+        query={query}
+        skeleton={
+          <ScrollContent>
+            <ListSkeleton />
+          </ScrollContent>
+        }
+      >
         {(clientImport) => <ColumnsForm clientImport={clientImport} navigation={navigation} />}
       </QueryView>
     </Screen>

@@ -1,7 +1,13 @@
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import FileX from 'lucide-react-native/icons/file-x';
 import { QueryView } from '../../../api/QueryView';
-import { EmptyView, Screen, ScreenHeader } from '../../../design-system';
+import {
+  EmptyView,
+  ListSkeleton,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+} from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
 import { ImportPreview } from '../components/ImportPreview';
 import { ImportProgress } from '../components/ImportProgress';
@@ -50,7 +56,14 @@ export function ImportReviewScreen({ navigation, route: { params } }) {
         subtitle={[fileName, sheetName].filter(Boolean).join(' · ')}
         onBack={navigation.goBack}
       />
-      <QueryView query={query}>
+      <QueryView
+        query={query}
+        skeleton={
+          <ScrollContent>
+            <ListSkeleton />
+          </ScrollContent>
+        }
+      >
         {(clientImport) => <ImportContent clientImport={clientImport} navigation={navigation} />}
       </QueryView>
     </Screen>

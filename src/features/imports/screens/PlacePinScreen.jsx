@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useGetPropertyQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
-import { FormSkeleton, Screen, ScreenHeader } from '../../../design-system';
+import { CoverSkeleton, Screen, ScreenHeader } from '../../../design-system';
 import { useCrews } from '../../crews/useCrews';
 import { hasCoordinates } from '../../properties/coordinates';
 import { PinForm } from '../components/PinForm';
@@ -39,7 +39,7 @@ export function PlacePinScreen({ navigation, route }) {
         subtitle={count > 0 && `${formatPropertyCount(count)} to go`}
         onBack={navigation.goBack}
       />
-      <QueryView query={query} skeleton={<FormSkeleton />}>
+      <QueryView query={query} skeleton={<CoverSkeleton />}>
         {(property) => (
           <PinForm
             key={property.id}

@@ -27,8 +27,8 @@ export function UnpinnedPropertiesScreen({ navigation }) {
         <MenuRow
           icon={MapPinOff}
           tone="warning"
-          title={item.address}
-          subtitle={item.client.name}
+          title={item.client.name}
+          subtitle={item.address}
           onPress={() => openPlacement(item)}
         />
       </Card>

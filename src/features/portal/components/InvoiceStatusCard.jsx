@@ -15,7 +15,7 @@ import { getDueLabel, getInvoiceStatus } from '../../documents/statuses';
 /** What is due now, apart from the balance; or why nothing is. */
 export function InvoiceStatusCard({ invoice }) {
   const styles = useStyles();
-  const { balance, company, dueDate, dueNow, status } = invoice;
+  const { balance, company, dueDate, dueNow, isDepositOutstanding, status } = invoice;
 
   if (invoice.overpaid > 0) {
     const title = `You paid ${formatCurrency(invoice.overpaid)} more than you owe`;

@@ -12,10 +12,14 @@ import {
 import { formatStreet } from '../../../lib/addresses';
 import { formatCurrency } from '../../../lib/money';
 
+const FULL_PRICE_BADGE = { tone: 'warning', label: 'Owns lights, full price' };
+const RENEWAL_PRICE_BADGE = { tone: 'info', label: 'Owns lights, renewal price' };
+
 export function OfferRow({ offer, isSelected, onToggle, onOpen }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { client, property, pricing, previousTotal, lacksRenewalPrice } = offer;
+  const ownsLights = offer.ownership === 'sold';
   const total = formatCurrency(pricing.total);
 
   return (
@@ -48,9 +52,11 @@ export function OfferRow({ offer, isSelected, onToggle, onOpen }) {
           <ChevronRight size={18} color={colors.textTertiary} />
         </Touchable>
       </View>
-      {(lacksRenewalPrice || !client.email) && (
+      {(ownsLights || !client.email) && (
         <View style={styles.badges}>
-          {lacksRenewalPrice && <Badge tone="warning" label="Owns lights, full price" />}
+          {ownsLights && (
+            <Badge {...(lacksRenewalPrice ? FULL_PRICE_BADGE : RENEWAL_PRICE_BADGE)} />
+          )}
           {!client.email && <Badge tone="neutral" label="No email" />}
         </View>
       )}

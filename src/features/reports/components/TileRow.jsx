@@ -1,7 +1,19 @@
 import { View } from 'react-native';
-import { useTheme } from '../../../design-system';
+import { createThemedStyles, MetricTile } from '../../../design-system';
 
-export function TileRow({ children }) {
-  const { spacing } = useTheme();
-  return <View style={{ flexDirection: 'row', gap: spacing.md }}>{children}</View>;
+/** `tiles` holds MetricTile props. The tiles stack when a value needs more than half the row. */
+export function TileRow({ tiles }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {tiles.map((tile) => (
+        <MetricTile key={tile.label} {...tile} style={styles.tile} />
+      ))}
+    </View>
+  );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tile: { flex: 0, flexGrow: 1, flexBasis: 'auto', minWidth: '47%' },
+}));

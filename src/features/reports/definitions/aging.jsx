@@ -30,6 +30,8 @@ function describeBalance({ balance, invoiceCount }) {
 }
 
 function AgingFigures({ report: { rows, total, overdue }, openRecords }) {
+  const { headline, caption } = describeBalance(total);
+
   function openBucket(bucket) {
     openRecords(BUCKETS[bucket].title, { bucket });
   }
@@ -37,7 +39,8 @@ function AgingFigures({ report: { rows, total, overdue }, openRecords }) {
   return (
     <>
       <BarChartCard
-        {...describeBalance(total)}
+        headline={headline}
+        caption={`${caption}, by days late`}
         bars={rows.map(({ bucket, balance }) => ({
           ...BUCKETS[bucket],
           key: bucket,

@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Truck from 'lucide-react-native/icons/truck';
 import { api } from '../../../api/api';
 import { useTimeZone } from '../../../app/useProfile';
-import { Badge, IconTile, MetricTile, Notice, Section } from '../../../design-system';
+import { Badge, IconTile, Notice, Section } from '../../../design-system';
 import { ComparisonBars } from '../../../design-system/charts/ComparisonBars';
 import { formatRecentTime } from '../../../lib/dates';
 import { formatCount } from '../../../lib/numbers';
@@ -54,23 +54,25 @@ function CrewHoursFigures({ report: { rows, total }, openRecords }) {
     <>
       {total.jobCount > 0 && (
         <>
-          <TileRow>
-            <MetricTile
-              icon={Clock}
-              tone={describeVariance(total).tone}
-              label="Worked"
-              value={formatHours(total.workedMinutes)}
-              caption={describeVariance(total).label}
-              onPress={openJobs}
-            />
-            <MetricTile
-              icon={CalendarClock}
-              label="Estimated"
-              value={formatHours(total.estimatedMinutes)}
-              caption={formatCount(total.jobCount, 'job')}
-              onPress={openJobs}
-            />
-          </TileRow>
+          <TileRow
+            tiles={[
+              {
+                icon: Clock,
+                tone: describeVariance(total).tone,
+                label: 'Worked',
+                value: formatHours(total.workedMinutes),
+                caption: describeVariance(total).label,
+                onPress: openJobs,
+              },
+              {
+                icon: CalendarClock,
+                label: 'Estimated',
+                value: formatHours(total.estimatedMinutes),
+                caption: formatCount(total.jobCount, 'job'),
+                onPress: openJobs,
+              },
+            ]}
+          />
           <Section title="By crew">
             {timedRows.map((row) => (
               <CrewCard

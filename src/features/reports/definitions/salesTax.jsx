@@ -3,7 +3,7 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { api } from '../../../api/api';
 import { useTimeZone } from '../../../app/useProfile';
-import { MetricTile, Section } from '../../../design-system';
+import { Section } from '../../../design-system';
 import { formatDate } from '../../../lib/dates';
 import { formatCurrency } from '../../../lib/money';
 import { formatCount, formatPercent } from '../../../lib/numbers';
@@ -35,21 +35,23 @@ function SalesTaxFigures({ report: { rows, total }, openRecords }) {
 
   return (
     <>
-      <TileRow>
-        <MetricTile
-          icon={Percent}
-          label={AMOUNT_LABELS.tax}
-          value={formatCurrency(total.tax)}
-          onPress={() => openAmount('tax')}
-        />
-        <MetricTile
-          icon={Receipt}
-          tone="info"
-          label={AMOUNT_LABELS.taxableSales}
-          value={formatCurrency(total.taxableSales)}
-          onPress={() => openAmount('taxableSales')}
-        />
-      </TileRow>
+      <TileRow
+        tiles={[
+          {
+            icon: Percent,
+            label: AMOUNT_LABELS.tax,
+            value: formatCurrency(total.tax),
+            onPress: () => openAmount('tax'),
+          },
+          {
+            icon: Receipt,
+            tone: 'info',
+            label: AMOUNT_LABELS.taxableSales,
+            value: formatCurrency(total.taxableSales),
+            onPress: () => openAmount('taxableSales'),
+          },
+        ]}
+      />
       <Section title="By rate">
         {rows.map((row) => (
           <BreakdownCard

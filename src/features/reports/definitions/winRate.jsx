@@ -1,7 +1,7 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { api } from '../../../api/api';
-import { MetricTile, Section } from '../../../design-system';
+import { Section } from '../../../design-system';
 import { DonutChartCard } from '../../../design-system/charts/DonutChartCard';
 import { formatCurrency } from '../../../lib/money';
 import { formatCount, formatQuantity } from '../../../lib/numbers';
@@ -45,21 +45,23 @@ function SourceCard({ row, openRecords }) {
 function WinRateFigures({ report: { rows, total }, openRecords }) {
   return (
     <>
-      <TileRow>
-        <MetricTile
-          icon={UserPlus}
-          label="Leads"
-          value={formatQuantity(total.leadCount)}
-          onPress={() => openRecords('Leads')}
-        />
-        <MetricTile
-          icon={Trophy}
-          tone="success"
-          label="Value won"
-          value={formatCurrency(total.wonValue)}
-          onPress={() => openRecords('Won leads', { outcome: 'won' })}
-        />
-      </TileRow>
+      <TileRow
+        tiles={[
+          {
+            icon: UserPlus,
+            label: 'Leads',
+            value: formatQuantity(total.leadCount),
+            onPress: () => openRecords('Leads'),
+          },
+          {
+            icon: Trophy,
+            tone: 'success',
+            label: 'Value won',
+            value: formatCurrency(total.wonValue),
+            onPress: () => openRecords('Won leads', { outcome: 'won' }),
+          },
+        ]}
+      />
       <DonutChartCard
         headline={formatWinRate(total.winRate)}
         caption="Win rate"

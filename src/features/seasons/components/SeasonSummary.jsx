@@ -47,7 +47,7 @@ export function SeasonSummary({ board }) {
         </Text>
         <Text variant="footnote" color="textSecondary">
           {previousRevenue > 0
-            ? `${formatCurrency(previousRevenue)} in ${season - 1}, both before tax`
+            ? `Before tax · ${formatCurrency(previousRevenue)} in ${season - 1}`
             : 'After discounts, before tax'}
         </Text>
       </View>

@@ -33,6 +33,10 @@ function SeasonBoard({ board, navigation, onRefresh }) {
               label: 'New estimate',
               onPress: () => navigation.navigate(ROUTES.EstimateEditor, { season }),
             }}
+            secondaryAction={{
+              label: 'Import clients',
+              onPress: () => navigation.navigate(ROUTES.ImportClients),
+            }}
           />
         ) : (
           <>
@@ -41,15 +45,6 @@ function SeasonBoard({ board, navigation, onRefresh }) {
           </>
         )}
       </ScrollContent>
-      {isEmpty && !renewable?.homeCount && (
-        <StickyFooter>
-          <Button
-            variant="secondary"
-            label="Import clients"
-            onPress={() => navigation.navigate(ROUTES.ImportClients)}
-          />
-        </StickyFooter>
-      )}
       {renewable?.homeCount > 0 && (
         <StickyFooter>
           <Button
@@ -70,7 +65,7 @@ export function SeasonBoardScreen({ navigation, route: { params } }) {
 
   return (
     <Screen>
-      <ScreenHeader title="Season" onBack={navigation.goBack}>
+      <ScreenHeader large title="Season" onBack={navigation.goBack}>
         {seasons.length > 0 && (
           <ChipGroup
             scrollable

@@ -25,7 +25,7 @@ export function RoleField({ control, hint, disabled }) {
           isSelected ? (
             <CircleCheck size={22} color={colors.primary} />
           ) : (
-            <Circle size={22} color={colors.controlBorder} />
+            <Circle size={22} color={colors.controlOff} />
           )
         }
         onPress={() => field.onChange(value)}

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { Screen, ScreenHeader } from '../../../design-system';
 
-export function SettingsPage({ title, children }) {
+export function SettingsPage({ title, large, children }) {
   const navigation = useNavigation();
   return (
     <Screen>
-      <ScreenHeader title={title} onBack={navigation.goBack} />
+      <ScreenHeader large={large} title={title} onBack={navigation.goBack} />
       {children}
     </Screen>
   );

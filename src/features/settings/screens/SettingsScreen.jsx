@@ -16,7 +16,7 @@ export function SettingsScreen({ navigation }) {
   );
 
   return (
-    <SettingsPage title="Settings">
+    <SettingsPage large title="Settings">
       <QueryView query={query} skeleton={skeleton}>
         {(company) => (
           <ScrollContent onRefresh={query.refetch}>
