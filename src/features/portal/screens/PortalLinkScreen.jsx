@@ -3,13 +3,16 @@ import { useContext } from 'react';
 import { useGetPortalLinkQuery } from '../../../api/api';
 import { LinkTokenProvider } from '../../../app/LinkTokenProvider';
 import { useProfile } from '../../../app/useProfile';
-import { Button } from '../../../design-system';
+import { Button, Text } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
 import { STACK_SCREEN_OPTIONS } from '../../../navigation/stackOptions';
-import { SignInLayout } from '../../auth/components/SignInLayout';
+import { HousePicture } from '../components/HousePicture';
+import { PortalHero } from '../components/PortalHero';
+import { PortalPage } from '../components/PortalPage';
 import { PortalQueryView } from '../components/PortalQueryView';
 import { portalDocumentRoutes } from '../documentRoutes';
 import { LinkContext } from '../LinkContext';
+import { ASIDE_WIDTH } from '../pageColumn';
 
 const Stack = createNativeStackNavigator();
 
@@ -21,12 +24,16 @@ function getTargetRouteName({ estimateId, designId }) {
 function ExpiredLinkView() {
   const { isSignedIn, openMain } = useContext(LinkContext);
   return (
-    <SignInLayout
-      title="This link has expired"
-      message="Find your proposals and invoices in your account, or ask your installer for a new link."
-    >
-      <Button label={isSignedIn ? 'Go to your account' : 'Sign in'} onPress={openMain} />
-    </SignInLayout>
+    <PortalPage hero={<PortalHero picture={<HousePicture />} title="This link has expired" />}>
+      <Text variant="bodyLarge" color="textSecondary">
+        Find your proposals and invoices in your account, or ask your installer for a new link.
+      </Text>
+      <Button
+        label={isSignedIn ? 'Go to your account' : 'Sign in'}
+        onPress={openMain}
+        style={{ maxWidth: ASIDE_WIDTH }}
+      />
+    </PortalPage>
   );
 }
 
