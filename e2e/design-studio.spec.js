@@ -4,7 +4,6 @@ import { FRONT_PHOTO_PATH } from './support/housePhotos';
 import { TraceCanvasDriver } from './support/TraceCanvasDriver';
 
 const CLIENT_NAME = 'Dana Whitfield';
-const ADDRESS = '12 Alder Court';
 const GARAGE_DOOR = [
   [884, 757],
   [1301, 757],
@@ -19,7 +18,7 @@ const test = base.extend({
     const photo = await api.uploadPhoto(FRONT_PHOTO_PATH);
     await api.post('/properties', {
       clientId: client.id,
-      address: ADDRESS,
+      address: '12 Alder Court',
       photoKeys: [photo.key],
     });
     await use(photo);
@@ -29,7 +28,6 @@ const test = base.extend({
 async function generateMockup(page) {
   await openMoreRow(page, 'Design Studio');
   await page.getByRole('button', { name: CLIENT_NAME }).click();
-  await page.getByRole('dialog', { name: 'Choose a property' }).getByText(ADDRESS).click();
   await getButton(page, 'Photo 1').click();
   await getButton(page, 'Generate').click();
   await expect(page.getByRole('img', { name: 'Mockup: Warm white C9' })).toBeVisible(

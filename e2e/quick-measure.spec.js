@@ -3,8 +3,6 @@ import { expect, test as base } from './support/fixtures';
 import { FRONT_PHOTO_PATH } from './support/housePhotos';
 import { TraceCanvasDriver } from './support/TraceCanvasDriver';
 
-const ADDRESS = '12 Alder Court';
-
 const test = base.extend({
   /** Opens QuickMeasure on a new property's photo, with an edge of 400 pixels set to 20 ft. */
   canvas: async ({ api, openApp, page }, use) => {
@@ -12,14 +10,13 @@ const test = base.extend({
     const photo = await api.uploadPhoto(FRONT_PHOTO_PATH);
     await api.post('/properties', {
       clientId: client.id,
-      address: ADDRESS,
+      address: '12 Alder Court',
       photoKeys: [photo.key],
     });
 
     await openApp(api);
     await openMoreRow(page, 'QuickMeasure');
     await page.getByRole('button', { name: client.name }).click();
-    await page.getByRole('dialog', { name: 'Choose a property' }).getByText(ADDRESS).click();
     await page.getByRole('button', { name: 'Photo 1' }).click();
 
     const canvas = new TraceCanvasDriver(page, photo);

@@ -13,6 +13,10 @@ export function PropertyChooser({
   const [clientId, setClientId] = useState(null);
 
   function selectClient(client) {
+    if (client.properties.length === 1) {
+      onSelect(client.properties[0]);
+      return;
+    }
     setClientId(client.id);
     setOpenSheet('property');
   }
