@@ -46,7 +46,7 @@ export function OfferRow({ offer, isSelected, onToggle, onOpen }) {
               {total}
             </Text>
             <Text variant="caption" color="textTertiary" align="right" tabular>
-              {`was ${formatCurrency(previousTotal)}`}
+              {`was ${formatCurrency(previousTotal)}${offer.isImported && pricing.tax > 0 ? ' + tax' : ''}`}
             </Text>
           </View>
           <ChevronRight size={18} color={colors.textTertiary} />

@@ -45,6 +45,12 @@ it('sends only the selected homes, with their previewed totals', async () => {
   });
 });
 
+it('marks an imported price as before tax', async () => {
+  await renderReview({ offers: [{ ...OFFERS[0], isImported: true }] });
+
+  expect(await screen.findByText('was $400.00 + tax')).toBeOnTheScreen();
+});
+
 it('keeps the selection when sending is refused', async () => {
   function refuseRenewals() {
     throw new HttpError(409, 'The total for Ben Moreno has changed.');
