@@ -14,9 +14,12 @@ const DEV_DIRECTORY = path.resolve('dev') + path.sep;
 const HERMES_PLATFORM = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_PLATFORM}/hermesc`;
 
+const LINK_MODULE = 'src/features/portal/screens/PortalLinkScreen.jsx';
 // The lazy modules that each kind of first visit loads. See src/app/PortalApp.jsx.
 const PORTAL_FIRST_MODULES = {
-  'a link': ['src/features/portal/screens/PortalLinkScreen.jsx'],
+  'a proposal link': [LINK_MODULE, 'src/features/portal/screens/PortalProposalScreen.jsx'],
+  'a payment link': [LINK_MODULE, 'src/features/portal/screens/PortalInvoiceScreen.jsx'],
+  'a design link': [LINK_MODULE, 'src/features/portal/screens/PortalDesignScreen.jsx'],
   'sign-in': ['src/app/PortalMainScreen.jsx', 'src/navigation/SignInNavigator.jsx'],
   Home: ['src/app/PortalMainScreen.jsx', 'src/navigation/ClientNavigator.jsx'],
 };

@@ -1,13 +1,14 @@
 import { useRoute } from '@react-navigation/native';
 import { portalMessagesTab, reportProblemRoute } from '../features/messages/clientRoutes';
 import { moreTab } from '../features/more/routes';
-import { lazyDocumentRoutes, portalTabs } from '../features/portal/clientRoutes';
+import { portalTabs } from '../features/portal/clientRoutes';
+import { portalDocumentRoutes } from '../features/portal/documentRoutes';
 import { RoleNavigator } from './RoleNavigator';
 import { ROUTES } from './routeNames';
 
 const TABS = [...portalTabs, portalMessagesTab, moreTab];
 
-const STACK_ROUTES = [...lazyDocumentRoutes, reportProblemRoute];
+const STACK_ROUTES = [...portalDocumentRoutes, reportProblemRoute];
 
 export function ClientNavigator() {
   const initialTabName = useRoute().params?.tab === 'inbox' ? ROUTES.PortalMessages : undefined;

@@ -12,18 +12,6 @@ const PortalProposalsScreen = createLazyScreen(
 const PortalInvoicesScreen = createLazyScreen(
   async () => (await import('./screens/PortalInvoicesScreen')).PortalInvoicesScreen,
 );
-const PortalProposalScreen = createLazyScreen(
-  async () => (await import('./screens/PortalProposalScreen')).PortalProposalScreen,
-);
-const PortalInvoiceScreen = createLazyScreen(
-  async () => (await import('./screens/PortalInvoiceScreen')).PortalInvoiceScreen,
-);
-const PortalDesignScreen = createLazyScreen(
-  async () => (await import('./screens/PortalDesignScreen')).PortalDesignScreen,
-);
-const PdfScreen = createLazyScreen(
-  async () => (await import('../pdf/screens/PdfScreen')).PdfScreen,
-);
 
 export const portalTabs = [
   { name: ROUTES.PortalHome, component: PortalHomeScreen, title: 'Home', icon: House },
@@ -39,12 +27,4 @@ export const portalTabs = [
     title: 'Invoices',
     icon: Receipt,
   },
-];
-
-/** The screens of `portalDocumentRoutes`, which a link loads at once and Home loads on demand. */
-export const lazyDocumentRoutes = [
-  { name: ROUTES.PortalProposal, component: PortalProposalScreen },
-  { name: ROUTES.PortalInvoice, component: PortalInvoiceScreen },
-  { name: ROUTES.PortalDesign, component: PortalDesignScreen },
-  { name: ROUTES.Pdf, component: PdfScreen },
 ];

@@ -1,15 +1,13 @@
-import { View } from 'react-native';
 import { isTransientError } from '../../../api/ApiError';
 import { showErrorToast } from '../../../api/showErrorToast';
-import { ErrorView, ListSkeleton, Screen, ScreenHeader } from '../../../design-system';
-import { PortalHero } from './PortalHero';
-import { PortalPage } from './PortalPage';
+import { ErrorView, Screen, ScreenHeader } from '../../../design-system';
+import { PortalSkeleton } from './PortalSkeleton';
 
 /**
  * A QueryView for a full-bleed page, `children(data, refresh)`. `refresh` is for pull to refresh,
- * and reports a failure in a toast. `hasPicture` reserves the picture's space while loading.
+ * and reports a failure in a toast. `hasPicture` goes to PortalSkeleton.
  */
-export function PortalQueryView({ query, title, hasPicture = true, onBack, children }) {
+export function PortalQueryView({ query, title, hasPicture, onBack, children }) {
   const { currentData, error, isFetching, refetch } = query;
   const isRefused = Boolean(error) && !isTransientError(error);
 
@@ -26,11 +24,5 @@ export function PortalQueryView({ query, title, hasPicture = true, onBack, child
       </Screen>
     );
   }
-  return (
-    <PortalPage
-      hero={<PortalHero picture={hasPicture && <View />} title={title} onBack={onBack} />}
-    >
-      <ListSkeleton rowCount={3} />
-    </PortalPage>
-  );
+  return <PortalSkeleton title={title} hasPicture={hasPicture} onBack={onBack} />;
 }
