@@ -46,7 +46,9 @@ it('sends only the selected homes, with their previewed totals', async () => {
 });
 
 it('marks an imported price as before tax', async () => {
-  await renderReview({ offers: [{ ...OFFERS[0], isImported: true }] });
+  await renderReview({
+    offers: [{ ...OFFERS[0], isImported: true, pricing: { ...ESTIMATE, tax: 2800 } }],
+  });
 
   expect(await screen.findByText('was $400.00 + tax')).toBeOnTheScreen();
 });
