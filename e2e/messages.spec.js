@@ -123,3 +123,17 @@ test("the email's link opens the thread after sign-in", async ({ api, client, ma
 
   await expect(getThread(page)).toContainText('See you Friday');
 });
+
+test('a draft survives a restart of the app', async ({ api, client, openApp, page }) => {
+  await api.post('/messages', { clientId: client.id, body: 'Hello' });
+  await openApp(api);
+  await pressButton(page, 'Messages');
+  await page.getByRole('button', { name: /^Dana Whitfield/ }).click();
+  await page.getByRole('textbox', { name: 'Message' }).fill('See you at 9');
+
+  await page.reload();
+
+  await pressButton(page, 'Messages');
+  await page.getByRole('button', { name: /^Dana Whitfield, Draft: See you at 9/ }).click();
+  await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('See you at 9');
+});

@@ -2,8 +2,9 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useGetEstimateQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
-import { FormSkeleton, Notice, Screen, ScreenHeader } from '../../../design-system';
+import { Notice, Screen, ScreenHeader } from '../../../design-system';
 import { DocumentEditor } from '../../documents/components/editor/DocumentEditor';
+import { EditorSkeleton } from '../../documents/components/editor/EditorSkeleton';
 import { useEditorData } from '../../documents/hooks/useEditorData';
 import { SeasonFields } from '../../seasons/components/SeasonFields';
 import { DesignsField } from '../components/DesignsField';
@@ -47,7 +48,7 @@ export function EstimateEditorScreen({ navigation, route }) {
         subtitle={source && `Estimate #${source.number}`}
         onBack={navigation.goBack}
       />
-      <QueryView query={query} skeleton={<FormSkeleton />}>
+      <QueryView query={query} skeleton={<EditorSkeleton />}>
         {(data) => (
           <DocumentEditor
             kind={ESTIMATE_KIND}

@@ -1,9 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useGetInvoiceQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
-import { FormSkeleton, Notice, Screen, ScreenHeader } from '../../../design-system';
+import { Notice, Screen, ScreenHeader } from '../../../design-system';
 import { formatCurrency } from '../../../lib/money';
 import { DocumentEditor } from '../../documents/components/editor/DocumentEditor';
+import { EditorSkeleton } from '../../documents/components/editor/EditorSkeleton';
 import { useEditorData } from '../../documents/hooks/useEditorData';
 import { DueDateField } from '../components/DueDateField';
 import { JobField } from '../components/JobField';
@@ -22,7 +23,7 @@ export function InvoiceEditorScreen({ navigation, route }) {
         subtitle={invoice && `Invoice #${invoice.number}`}
         onBack={navigation.goBack}
       />
-      <QueryView query={query} skeleton={<FormSkeleton />}>
+      <QueryView query={query} skeleton={<EditorSkeleton />}>
         {(data) => (
           <DocumentEditor
             kind={INVOICE_KIND}
