@@ -4,8 +4,3 @@ import { JOB_TYPES } from './jobTypes';
 export function formatJobTitle({ type, client, clientName = client.name }) {
   return `${JOB_TYPES[type].label} for ${clientName}`;
 }
-
-/** "1 job", or "12 takedowns" for that `noun`. */
-export function formatJobCount(jobCount, noun = 'job') {
-  return `${jobCount} ${noun}${jobCount === 1 ? '' : 's'}`;
-}

@@ -12,10 +12,10 @@ import {
   Text,
 } from '../../../design-system';
 import { formatDate } from '../../../lib/dates';
+import { formatCount } from '../../../lib/numbers';
 import { formatDuration, formatTimeRange } from '../../../lib/timeOfDay';
 import { CrewDot } from '../../crews/components/CrewMarks';
 import { BookingSheet } from '../../jobs/components/BookingSheet';
-import { formatJobCount } from '../../jobs/jobText';
 import { getJobStatusBadge, JOB_TYPES } from '../../jobs/jobTypes';
 import { sumDurations } from '../weeks';
 
@@ -39,7 +39,7 @@ function DayHeading({ date, jobs }) {
         {formatDate(date, undefined, 'EEEE, MMM d')}
       </Text>
       <Text variant="footnote" color="textSecondary">
-        {`${formatJobCount(jobs.length)} · ${formatDuration(sumDurations(jobs))}`}
+        {`${formatCount(jobs.length, 'job')} · ${formatDuration(sumDurations(jobs))}`}
       </Text>
     </View>
   );

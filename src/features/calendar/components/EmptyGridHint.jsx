@@ -7,7 +7,7 @@ export function EmptyGridHint({ view, crew }) {
   return (
     <View style={styles.bar}>
       <Text variant="footnote" color="primary" align="center">
-        {`${subject} this ${view}. Tap + to book one.`}
+        {`${subject} ${view === 'week' ? 'this week' : 'on this day'}. Tap + to book one.`}
       </Text>
     </View>
   );

@@ -16,9 +16,9 @@ import {
   useTheme,
 } from '../../../design-system';
 import { formatDate } from '../../../lib/dates';
+import { formatCount } from '../../../lib/numbers';
 import { CrewDot } from '../../crews/components/CrewMarks';
 import { useCrews } from '../../crews/useCrews';
-import { formatJobCount } from '../../jobs/jobText';
 import { formatTimeWindow } from '../../jobs/jobTimes';
 import { JOB_TYPES } from '../../jobs/jobTypes';
 
@@ -71,7 +71,7 @@ function MoveRow({ move, crew }) {
 function describeConsequences({ moves, sendsEmails }) {
   const conflictCount = moves.filter((move) => move.warnings.length > 0).length;
   const conflicts =
-    conflictCount > 0 ? `Conflicts on ${formatJobCount(conflictCount)}.` : 'No conflicts.';
+    conflictCount > 0 ? `Conflicts on ${formatCount(conflictCount, 'job')}.` : 'No conflicts.';
   return `${conflicts} ${sendsEmails ? 'Clients get an email.' : 'Clients are not emailed.'}`;
 }
 
@@ -90,7 +90,7 @@ export function MovesReview({ query, header, empty, verb, pastVerb }) {
   async function applyPreview() {
     try {
       await applyMoves({ body: { moves } }).unwrap();
-      showToast({ tone: 'success', message: `${pastVerb} ${formatJobCount(moves.length)}` });
+      showToast({ tone: 'success', message: `${pastVerb} ${formatCount(moves.length, 'job')}` });
       navigation.goBack();
     } catch (error) {
       showErrorToast(error);
@@ -117,7 +117,7 @@ export function MovesReview({ query, header, empty, verb, pastVerb }) {
             {describeConsequences(preview)}
           </Text>
           <Button
-            label={`${verb} ${formatJobCount(moves.length)}`}
+            label={`${verb} ${formatCount(moves.length, 'job')}`}
             loading={isApplying}
             disabled={query.isFetching}
             onPress={applyPreview}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { createThemedStyles, Text, Touchable } from '../../../design-system';
 import { formatDate } from '../../../lib/dates';
-import { formatJobCount } from '../../jobs/jobText';
+import { formatCount } from '../../../lib/numbers';
 import { GRID_RIGHT_MARGIN, GUTTER_WIDTH } from '../grid/layout';
 import { calculateDayLoad } from '../weeks';
 
@@ -13,7 +13,7 @@ function DayButton({ date, jobs, crews, isSelected, isToday, onPress }) {
   const { dotCount, isOverCapacity } = calculateDayLoad(date, jobs, crews);
   const label = [
     formatDate(date, undefined, 'EEEE, MMMM d'),
-    formatJobCount(jobs.length),
+    formatCount(jobs.length, 'job'),
     isOverCapacity && 'overbooked',
   ];
   const numberColor = isToday ? 'primary' : 'text';

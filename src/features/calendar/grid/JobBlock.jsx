@@ -35,7 +35,7 @@ function BlockContent({ job, crew, frame: { width, height } }) {
       <View style={styles.narrowContent}>
         <Icon size={12} color={colors[tone]} />
         {lineCount > 1 && (
-          <Text variant="caption" ellipsizeMode="clip" {...TEXT_PROPS}>
+          <Text variant="caption" ellipsizeMode="clip" style={styles.firstName} {...TEXT_PROPS}>
             {job.clientName.split(' ')[0]}
           </Text>
         )}
@@ -85,9 +85,9 @@ export const JobBlock = memo(function JobBlock({ job, crew, frame, isDimmed, onP
   const styles = useStyles();
   const { tones } = useTheme();
   const { text, tint, border } = tones[JOB_TYPES[job.type].tone];
-  // A block without a name is recognized by its colour, so that is stronger.
+  // A narrow block is recognized by its colour, so that is stronger.
   const blockStyle =
-    frame.width < MIN_NAME_WIDTH
+    frame.width < MIN_TEXT_WIDTH
       ? [styles.bar, { backgroundColor: border, borderTopColor: text }]
       : [styles.block, { backgroundColor: tint, borderColor: border, borderLeftColor: text }];
   return (
@@ -118,9 +118,11 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     paddingTop: spacing.xs,
     borderRadius: 3,
     borderTopWidth: 3,
+    overflow: 'hidden',
   },
   content: { paddingHorizontal: 6, paddingTop: 3 },
-  narrowContent: { paddingLeft: 1.5, paddingTop: spacing.xs, gap: 2 },
+  narrowContent: { alignItems: 'center', maxWidth: '100%', gap: 2 },
+  firstName: { maxWidth: '100%' },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   nameLine: { flexDirection: 'row', gap: spacing.xs },
   icon: { height: LINE_HEIGHT, justifyContent: 'center' },

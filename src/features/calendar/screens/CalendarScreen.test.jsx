@@ -50,7 +50,7 @@ it('hides the jobs of other crews', async () => {
   await renderCalendar();
   await userEvent.press(await screen.findByRole('button', { name: 'Crew filter, All crews' }));
   await userEvent.press(await screen.findByRole('radio', { name: /North/ }));
-  expect(await screen.findByText(/North has no jobs this day/)).toBeOnTheScreen();
+  expect(await screen.findByText(/North has no jobs on this day/)).toBeOnTheScreen();
 });
 
 it('shows a failed load as an error, not as an empty day', async () => {

@@ -1,25 +1,27 @@
-import Truck from 'lucide-react-native/icons/truck';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState } from 'react';
 import { usePreviewBatchQuery } from '../../../api/api';
 import { useTimeZone } from '../../../app/useProfile';
-import { Screen, ScreenHeader, Text } from '../../../design-system';
+import { FormSkeleton, Screen, ScreenHeader, Text } from '../../../design-system';
 import { DateField } from '../../../forms/DateField';
 import { FieldRow } from '../../../forms/FieldRow';
 import { addCalendarDays, getToday } from '../../../lib/dates';
-import { ROUTES } from '../../../navigation/routeNames';
+import { formatCount } from '../../../lib/numbers';
 import { CrewSelectField } from '../../crews/components/CrewSelectField';
-import { useCrews } from '../../crews/useCrews';
-import { formatJobCount } from '../../jobs/jobText';
+import { CrewsView } from '../../routes/components/CrewsView';
 import { MovesReview } from '../components/MovesReview';
 
-export function ScheduleBatchScreen({ navigation, route }) {
-  const { jobIds } = route.params;
+const EMPTY = {
+  icon: CalendarCheck,
+  title: 'Nothing to book',
+  message: 'These jobs no longer need a date.',
+};
+
+function BatchReview({ jobIds, crews }) {
   const today = getToday(useTimeZone());
-  const { crews } = useCrews();
   const [date, setDate] = useState(addCalendarDays(today, 1));
-  const [chosenCrewId, setChosenCrewId] = useState(null);
-  const crewId = chosenCrewId ?? crews[0]?.id;
-  const query = usePreviewBatchQuery({ jobIds, crewId, date }, { skip: !crewId });
+  const [crewId, setCrewId] = useState(crews[0].id);
+  const query = usePreviewBatchQuery({ jobIds, crewId, date });
 
   const header = (
     <>
@@ -31,7 +33,7 @@ export function ScheduleBatchScreen({ navigation, route }) {
           minimumDate={today}
           onChange={setDate}
         />
-        <CrewSelectField value={crewId} onChange={setChosenCrewId} />
+        <CrewSelectField value={crewId} onChange={setCrewId} />
       </FieldRow>
       <Text variant="footnote" color="textSecondary">
         Jobs fill the crew's first free hours, 15 minutes apart, and not before a client's earliest
@@ -39,20 +41,21 @@ export function ScheduleBatchScreen({ navigation, route }) {
       </Text>
     </>
   );
-  const empty = {
-    icon: Truck,
-    title: 'Choose a crew',
-    message: "The jobs are fitted into that crew's working hours.",
-    action: { label: 'Open crews', onPress: () => navigation.navigate(ROUTES.Crews) },
-  };
 
+  return <MovesReview query={query} header={header} empty={EMPTY} verb="Book" pastVerb="Booked" />;
+}
+
+export function ScheduleBatchScreen({ navigation, route }) {
+  const { jobIds } = route.params;
   return (
     <Screen>
       <ScreenHeader
-        title={`Schedule ${formatJobCount(jobIds.length)}`}
+        title={`Schedule ${formatCount(jobIds.length, 'job')}`}
         onBack={navigation.goBack}
       />
-      <MovesReview query={query} header={header} empty={empty} verb="Book" pastVerb="Booked" />
+      <CrewsView skeleton={<FormSkeleton />}>
+        {(crews) => <BatchReview jobIds={jobIds} crews={crews} />}
+      </CrewsView>
     </Screen>
   );
 }

@@ -12,9 +12,9 @@ import {
   StickyFooter,
 } from '../../../design-system';
 import { toggleItem } from '../../../lib/arrays';
+import { formatCount } from '../../../lib/numbers';
 import { ROUTES } from '../../../navigation/routeNames';
 import { BookingSheet } from '../../jobs/components/BookingSheet';
-import { formatJobCount } from '../../jobs/jobText';
 import { JOB_TYPE_OPTIONS } from '../../jobs/jobTypes';
 import { UnscheduledRow } from '../components/UnscheduledRow';
 
@@ -79,7 +79,7 @@ export function UnscheduledScreen({ navigation }) {
       {hasSelection && (
         <StickyFooter>
           <Button
-            label={`Schedule ${formatJobCount(selectedJobs.length)}`}
+            label={`Schedule ${formatCount(selectedJobs.length, 'job')}`}
             onPress={scheduleSelection}
           />
         </StickyFooter>

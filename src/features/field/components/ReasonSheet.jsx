@@ -14,7 +14,7 @@ function SuggestionRow({ isSelected, ...props }) {
       {...props}
       role="radio"
       aria-checked={isSelected}
-      trailing={<Icon size={24} color={isSelected ? colors.primary : colors.controlBorder} />}
+      trailing={<Icon size={24} color={isSelected ? colors.primary : colors.textTertiary} />}
     />
   );
 }

@@ -11,8 +11,8 @@ import {
   ProgressMeter,
   Text,
 } from '../../../design-system';
+import { formatCount } from '../../../lib/numbers';
 import { ROUTES } from '../../../navigation/routeNames';
-import { formatJobCount } from '../../jobs/jobText';
 import { formatJobStart } from '../../jobs/jobTimes';
 import { formatStock } from '../stock';
 
@@ -57,7 +57,7 @@ export function DemandCard({ demand }) {
           />
         ))}
       <Button
-        label={isExpanded ? 'Hide jobs' : `Show ${formatJobCount(jobs.length)}`}
+        label={isExpanded ? 'Hide jobs' : `Show ${formatCount(jobs.length, 'job')}`}
         variant="ghost"
         size="small"
         onPress={() => setIsExpanded(!isExpanded)}

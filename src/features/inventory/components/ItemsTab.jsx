@@ -51,6 +51,9 @@ export function ItemsTab({ filter, onChangeFilter }) {
     lowStock: filter === 'low',
   });
 
+  // The empty state has its own button, so the floating one is hidden.
+  const hasNoItems = filter === 'all' && !search && items.items.length === 0;
+
   function openNewItem() {
     navigation.navigate(ROUTES.InventoryItemForm);
   }
@@ -85,7 +88,7 @@ export function ItemsTab({ filter, onChangeFilter }) {
         empty={getEmptyState()}
         isFiltered={Boolean(search)}
       />
-      {isOffice && <FloatingAddButton label="New item" onPress={openNewItem} />}
+      {isOffice && !hasNoItems && <FloatingAddButton label="New item" onPress={openNewItem} />}
     </>
   );
 }

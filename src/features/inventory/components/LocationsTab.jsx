@@ -48,7 +48,9 @@ export function LocationsTab() {
           </ScrollContent>
         )}
       </QueryView>
-      <FloatingAddButton label="New location" onPress={() => sheet.open(null)} />
+      {query.data?.items.length > 0 && (
+        <FloatingAddButton label="New location" onPress={() => sheet.open(null)} />
+      )}
       <LocationSheet
         key={sheet.key}
         location={sheet.subject}

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useApplySeasonPlanMutation, useGetCompanyQuery } from '../../../api/api';
 import { Button, Notice, showToast, StickyFooter, useConfirm } from '../../../design-system';
+import { formatCount } from '../../../lib/numbers';
 import { ROUTES } from '../../../navigation/routeNames';
-import { formatJobCount } from '../../jobs/jobText';
 
 export function ApplyPlanFooter({ plan, jobCount }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { data: company } = useGetCompanyQuery();
   const [applyPlan, { error, isLoading }] = useApplySeasonPlanMutation();
-  const jobsLabel = formatJobCount(jobCount, plan.jobType);
+  const jobsLabel = formatCount(jobCount, plan.jobType);
 
   async function bookJobs() {
     const isConfirmed = await confirm({

@@ -2,9 +2,9 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useTimeZone } from '../../../app/useProfile';
 import { MenuGroup, MenuRow } from '../../../design-system';
 import { formatDate } from '../../../lib/dates';
+import { formatCount } from '../../../lib/numbers';
 import { CrewTile } from '../../crews/components/CrewMarks';
 import { useCrews } from '../../crews/useCrews';
-import { formatJobCount } from '../../jobs/jobText';
 import { formatTimeWindow } from '../../jobs/jobTimes';
 import { formatDriveTime } from '../../routes/routeText';
 
@@ -21,7 +21,7 @@ export function PlannedDate({ date, crewDays, jobType, onPressDay }) {
         return (
           <MenuRow
             key={day.crewId}
-            title={`${crewName} · ${formatJobCount(day.newJobIds.length, jobType)}`}
+            title={`${crewName} · ${formatCount(day.newJobIds.length, jobType)}`}
             subtitle={`${hours} · ${formatDriveTime(day.driveMinutes)} drive`}
             icon={Truck}
             leading={crew && <CrewTile crew={crew} />}

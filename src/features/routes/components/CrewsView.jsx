@@ -15,7 +15,7 @@ export function CrewsView({ skeleton, children }) {
     <EmptyView
       icon={Truck}
       title="No crews yet"
-      message="Routes start and end where a crew is based. Add your first crew."
+      message="Jobs and routes are planned around each crew's hours and base."
       action={{ label: 'Add crew', onPress: () => navigation.navigate(ROUTES.CrewForm, {}) }}
     />
   );
