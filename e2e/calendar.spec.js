@@ -133,5 +133,5 @@ test('adds a crew in Settings', async ({ api, openApp, page, signInAs }) => {
   await page.getByRole('checkbox', { name: /Jordan Reyes/ }).click();
   await page.getByRole('button', { name: 'Save crew' }).click();
 
-  await expect(page.getByText('Truck 1 · 1 person')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Truck 1 1 person' })).toBeVisible();
 });
