@@ -32,6 +32,8 @@ function useFollowUps(job, work) {
   const doneTime = Date.parse(work.completions[0]?.createdAt ?? job.end);
   const sentTypes = (messages?.items ?? [])
     .filter(({ isFromClient, sentAt }) => !isFromClient && Date.parse(sentAt) >= doneTime)
+    // Creating an invoice posts it with an empty body, and emails no request.
+    .filter(({ body }) => body !== '')
     .flatMap(({ attachments }) => attachments.map(({ type }) => type));
 
   async function send(attachments) {

@@ -106,6 +106,14 @@ it('marks only what was sent after the job was done', async () => {
   expect(screen.getByRole('button', { name: /balance request/ })).not.toHaveTextContent(/Sent$/);
 });
 
+it('does not count the posting of a new invoice as a balance request', async () => {
+  const attachments = [{ type: 'payment_request' }];
+
+  await renderWork({ messages: [{ sentAt: '2026-11-02T18:00:00Z', body: '', attachments }] });
+
+  expect(screen.getByRole('button', { name: /balance request/ })).not.toHaveTextContent(/Sent$/);
+});
+
 it('flags work on a cancelled job', async () => {
   const completions = [{ ...COMPLETION, jobChange: 'cancelled' }];
   await renderWork({ job: { status: 'cancelled' }, work: { completions } });
