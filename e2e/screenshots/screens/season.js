@@ -1,4 +1,5 @@
-import { chooseImportFile, createCsvFile } from '../../support/imports';
+import { chooseFile } from '../../support/controls';
+import { createCsvFile } from '../../support/imports';
 import { pressButtons } from './interactions';
 
 const FILE_WITH_PROBLEMS = createCsvFile(
@@ -16,7 +17,7 @@ function createImportVariant(variant, { file, buttonNames = [], expectedText }) 
     resultRoute: 'ImportReview',
     variant,
     interact: async (page) => {
-      await chooseImportFile(page, file);
+      await chooseFile(page, 'Choose file', file);
       await pressButtons(...buttonNames)(page);
       await page.getByText(expectedText).last().waitFor();
     },

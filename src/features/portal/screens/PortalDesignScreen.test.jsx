@@ -22,6 +22,13 @@ async function approveDesign(handleApproval) {
   await flushUpdates();
 }
 
+it('opens on the lit house, without the divider', async () => {
+  await openDesign();
+
+  expect(screen.getByRole('img', { name: /Your house with its lights on/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('slider')).toBeNull();
+});
+
 it('approves the render that is on screen', async () => {
   const handleApproval = jest.fn(() => PORTAL_DESIGN);
 

@@ -14,7 +14,7 @@ import { DEFAULT_PRESET } from '../ranges';
 const METHODS = [
   { key: 'card', label: 'Card', color: 'primary' },
   { key: 'check', label: 'Check', color: 'info' },
-  { key: 'cash', label: 'Cash', color: 'success' },
+  { key: 'cash', label: 'Cash', color: 'warning' },
 ];
 const RETURNED_TITLE = 'Refunds and reversals';
 const NET_CAPTION = 'Collected, after refunds and reversals';
