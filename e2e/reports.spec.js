@@ -33,6 +33,6 @@ test('the revenue report nets a refund, exports its table and opens its records'
     /Check refund.*-\$50\.00/,
     /Check #1042.*\$200\.00/,
   ]);
-  await page.getByRole('button', { name: /^Check #1042/ }).click();
+  await page.getByRole('button', { name: /Check #1042/ }).click();
   await expect(page.getByRole('heading', { name: 'Invoice #1' })).toBeVisible();
 });

@@ -49,7 +49,7 @@ test('adds, edits and deletes a product', async ({ api, openApp }) => {
 
   await pressButtonContaining(page, 'Add product');
   await page.getByLabel('Name').fill('Tree wrap');
-  await page.getByLabel('Price').fill('$1,200.5');
+  await page.getByLabel('Price', { exact: true }).fill('$1,200.5');
   await pressButtonContaining(page, 'Save');
   await pressButtonContaining(page, 'Tree wrap $1,200.50 each');
   await page.getByRole('switch', { name: 'Taxable' }).click();
