@@ -8,7 +8,8 @@ from tests.support.records import (
     create_estimate,
     create_invoice,
 )
-from tests.support.schedule import TIME_ZONE, create_job, create_window
+from tests.support.schedule import MONDAY, TIME_ZONE, create_job, create_window
+from tests.support.seasons import SEASON
 
 
 def test_estimate_defaults_to_leased_lights_in_the_sales_season(admin):
@@ -85,3 +86,31 @@ def test_estimate_list_filters_by_season(admin):
     create_estimate(admin, season=2041)
 
     assert [item["id"] for item in admin.list("/estimates", season=2040)] == [expected["id"]]
+
+
+def test_unscheduled_list_leaves_out_a_later_season(company, admin):
+    create_approved_estimate(company, season=SEASON)
+    create_approved_estimate(company, season=SEASON + 1)
+
+    assert {job["season"] for job in admin.list("/schedule/unscheduled")} == {SEASON}
+
+
+def test_unscheduled_jobs_of_a_later_season_have_their_own_list(company, admin):
+    create_approved_estimate(company, season=SEASON)
+    create_approved_estimate(company, season=SEASON + 1)
+
+    jobs = admin.list("/schedule/unscheduled", laterSeason=True)
+
+    assert {job["season"] for job in jobs} == {SEASON + 1}
+
+
+def test_dashboard_does_not_count_a_later_season_as_unscheduled(company, admin):
+    create_approved_estimate(company, season=SEASON + 1)
+
+    assert admin.get("/dashboard")["unscheduledJobCount"] == 0
+
+
+def test_calendar_does_not_count_a_later_season_as_unscheduled(company, admin):
+    create_approved_estimate(company, season=SEASON + 1)
+
+    assert admin.get("/schedule", fromDate=MONDAY, toDate=MONDAY)["unscheduledCount"] == 0

@@ -19,7 +19,7 @@ from eavelight.inventory.models import Movement
 from eavelight.invoices.models import Invoice
 from eavelight.invoices.queries import IS_UNPAID, UNPAID_BALANCE
 from eavelight.invoices.queries import match_status as match_invoice_status
-from eavelight.jobs.service import IS_UNSCHEDULED, match_day
+from eavelight.jobs.service import match_day, match_unscheduled
 from eavelight.opportunities.models import Opportunity
 from eavelight.opportunities.service import calculate_stage_totals, match_due_follow_up
 from eavelight.payments.revenue import add_months, calculate_revenue
@@ -42,7 +42,7 @@ def calculate_figures(session: Session, today: date, time_zone: str) -> dict[str
         select_count(match_invoice_status("overpaid", today)).label("overpaid_invoice_count"),
         select_count(match_estimate_status("awaiting")).label("awaiting_estimate_count"),
         select_count(match_day(today, time_zone)).label("today_job_count"),
-        select_count(IS_UNSCHEDULED).label("unscheduled_job_count"),
+        select_count(match_unscheduled(today)).label("unscheduled_job_count"),
         select_count(match_due_follow_up(today)).label("due_follow_up_count"),
         select_count(IS_LOW).label("low_stock_count"),
         select_count(Movement.needs_review.expression).label("usage_review_count"),

@@ -33,6 +33,12 @@ def match_day(day: date, time_zone: str) -> ColumnElement[bool]:
     return match_days(day, day, time_zone)
 
 
+def match_unscheduled(today: date, *, is_later_season: bool = False) -> ColumnElement[bool]:
+    """Match the jobs that need a date. Those sold for a later year than `today`'s are set apart."""
+    is_in_season = Job.season > today.year if is_later_season else Job.season <= today.year
+    return and_(IS_UNSCHEDULED, is_in_season)
+
+
 def match_visible_jobs(user: User) -> ColumnElement[bool]:
     return Job.crew_ids.contains([user.id]) if user.role == Role.CREW else true()
 

@@ -14,7 +14,7 @@ from eavelight.crews.models import Crew
 from eavelight.crews.service import is_work_day
 from eavelight.jobs.conflicts import SEASON_LENGTH, get_visits
 from eavelight.jobs.models import OPEN_STATUSES, Job, JobType
-from eavelight.jobs.service import IS_UNSCHEDULED
+from eavelight.jobs.service import match_unscheduled
 from eavelight.jobs.windows import get_local_date
 from eavelight.planning.models import SeasonPlan
 from eavelight.planning.shared_members import find_blocked_days
@@ -93,9 +93,7 @@ def load_candidates(session: Session, plan: SeasonPlan) -> list[Candidate]:
     """Return the unscheduled jobs of the plan's type, the most urgent first."""
     jobs = session.scalars(
         select(Job)
-        .where(IS_UNSCHEDULED, Job.type == plan.job_type)
-        # Renewals that were signed for a later year wait for that year's plan.
-        .where(Job.season <= plan.from_date.year)
+        .where(match_unscheduled(plan.from_date), Job.type == plan.job_type)
         .options(joinedload(Job.client), joinedload(Job.property))
         .order_by(Job.latest_date, Job.created_at, Job.id)
     ).all()

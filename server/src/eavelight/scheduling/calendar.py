@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session, joinedload
 from eavelight.accounts.models import User
 from eavelight.clients.models import Property
 from eavelight.companies.service import get_company
+from eavelight.core.clock import get_today
 from eavelight.core.errors import InvalidFieldError
 from eavelight.core.pagination import Page
 from eavelight.core.projection import Projection
@@ -17,7 +18,7 @@ from eavelight.estimates.models import IS_SIGNED, Estimate
 from eavelight.invoices.models import Invoice, InvoiceStatus
 from eavelight.jobs.conflicts import Visit, get_visits
 from eavelight.jobs.models import Job
-from eavelight.jobs.service import IS_UNSCHEDULED, match_days, match_visible_jobs
+from eavelight.jobs.service import match_days, match_unscheduled, match_visible_jobs
 from eavelight.jobs.windows import convert_to_wall_clock, count_minutes, get_local_date
 from eavelight.scheduling.schemas import (
     CalendarJobOut,
@@ -70,9 +71,10 @@ def get_schedule(session: Session, query: ScheduleQuery) -> ScheduleOut:
         )
         .order_by(Job.start, Job.route_position, Job.created_at)
     ).all()
+    is_unscheduled = match_unscheduled(get_today(time_zone))
     return ScheduleOut(
         jobs=[build_calendar_job(visit, time_zone) for visit in get_visits(jobs)],
-        unscheduled_count=session.scalars(select(func.count()).where(IS_UNSCHEDULED)).one(),
+        unscheduled_count=session.scalars(select(func.count()).where(is_unscheduled)).one(),
     )
 
 
@@ -100,7 +102,9 @@ def get_deposit_statuses(
 def list_unscheduled_jobs(
     session: Session, user: User, query: UnscheduledQuery
 ) -> Page[UnscheduledJobOut]:
-    statement = UNSCHEDULED_PROJECTION.statement.where(IS_UNSCHEDULED, match_visible_jobs(user))
+    today = get_today(get_company(session).time_zone)
+    is_unscheduled = match_unscheduled(today, is_later_season=query.later_season)
+    statement = UNSCHEDULED_PROJECTION.statement.where(is_unscheduled, match_visible_jobs(user))
     statement = statement.filter_by(**query.get_filters("type"))
     sort_key = [Job.sort_deadline, Job.created_at, Job.id]
     page = UNSCHEDULED_PROJECTION.paginate(session, statement, query, sort_key)

@@ -40,6 +40,9 @@ class ScheduleOut(Schema):
 
 class UnscheduledQuery(PageQuery):
     type: JobType | None = None
+    later_season: bool = Field(
+        default=False, description="List the jobs that were sold for a later year instead."
+    )
 
 
 class DepositStatus(StrEnum):

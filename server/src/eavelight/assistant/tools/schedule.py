@@ -28,7 +28,7 @@ from eavelight.crews.models import Crew
 from eavelight.crews.service import list_crews
 from eavelight.jobs.conflicts import JOB_TYPE_NOUNS
 from eavelight.jobs.models import Job, JobStatus, JobType
-from eavelight.jobs.service import IS_UNSCHEDULED, match_days, match_visible_jobs
+from eavelight.jobs.service import IS_UNSCHEDULED, match_days, match_unscheduled, match_visible_jobs
 from eavelight.jobs.windows import format_window, get_local_date
 
 STATUS_NOTES = {JobStatus.IN_PROGRESS: "in progress", JobStatus.DONE: "done"}
@@ -87,7 +87,7 @@ def get_schedule(context: ToolContext, arguments: ScheduleArguments) -> ToolResu
     in_range = match_days(dates.first_day, dates.last_day, context.time_zone)
     if client and dates == resolve_period("upcoming", today):
         in_range = or_(in_range, IS_UNSCHEDULED)
-    conditions = [IS_UNSCHEDULED if arguments.unscheduled else in_range]
+    conditions = [match_unscheduled(today) if arguments.unscheduled else in_range]
     subject = "You have"
     if arguments.job_type:
         conditions.append(Job.type == arguments.job_type)
