@@ -12,9 +12,10 @@ import httpx2
 from eavelight.companies.schemas import CompanyCreate
 from eavelight.core.database import create_database_engine
 from eavelight.onboarding import create_company
-from faults.stack import POLL_INTERVAL_SECONDS, Stack
+from faults.stack import Stack
 from tests.support.api import Api
 from tests.support.company import create_email
+from tests.support.waiting import POLL_INTERVAL_SECONDS
 
 REQUEST_TIMEOUT_SECONDS = 15
 RETRY_TIMEOUT_SECONDS = 180

@@ -11,7 +11,7 @@ from PIL import Image
 from dev.demo.properties import HOUSES_DIRECTORY, get_house_file_name
 from eavelight.core.body_limit import BYTES_PER_MEGABYTE
 from faults.client import SignedInCompany
-from faults.stack import wait_until
+from faults.stack import CONNECTION_ERRORS
 from tests.support.api import run_concurrently
 from tests.support.records import (
     create_client,
@@ -25,6 +25,7 @@ from tests.support.records import (
     upload_photo,
 )
 from tests.support.videos import encode_video
+from tests.support.waiting import wait_until
 
 # Room for the multipart headers, which count towards a video's limit.
 ENVELOPE_BYTES = 1024
@@ -115,7 +116,7 @@ def run_in_background(company: SignedInCompany, path: str, body=None, **options)
     def get_status() -> str:
         return company.admin.get(response.headers["Location"])["status"]
 
-    wait_until(lambda: get_status() != "pending", path, BACKGROUND_TIMEOUT_SECONDS)
+    wait_until(lambda: get_status() != "pending", CONNECTION_ERRORS, BACKGROUND_TIMEOUT_SECONDS)
     return get_status()
 
 

@@ -16,8 +16,9 @@ import typer
 from eavelight.media.service import DELETE_MEDIA_FILES
 from faults.checks import list_proposal_recipients, run_checks
 from faults.client import RetryingClient, SignedInCompany
-from faults.stack import Stack, run_stack, wait_until
+from faults.stack import CONNECTION_ERRORS, Stack, run_stack
 from faults.workload import Workload
+from tests.support.waiting import wait_until
 
 CLIENT_COUNT = 4
 UPTIME_RANGE_SECONDS = (1, 4)
@@ -34,7 +35,7 @@ def wait_for_sweep(stack: Stack) -> None:
         RETURNING id
     """)
     statement = f"SELECT id FROM outbox_tasks WHERE id = '{task_id}'"
-    wait_until(lambda: not stack.query(statement), "the outbox sweep", DRAIN_TIMEOUT_SECONDS)
+    wait_until(lambda: not stack.query(statement), CONNECTION_ERRORS, DRAIN_TIMEOUT_SECONDS)
 
 
 def kill_and_restart_services(stack: Stack, random: Random) -> None:
@@ -75,7 +76,7 @@ def drain_outbox(stack: Stack) -> None:
         """)
         return not stack.query("SELECT id FROM outbox_tasks")
 
-    wait_until(is_empty, "an empty outbox", DRAIN_TIMEOUT_SECONDS)
+    wait_until(is_empty, CONNECTION_ERRORS, DRAIN_TIMEOUT_SECONDS)
 
 
 def run_faults(seed: int = 1, round_count: int = 3) -> None:

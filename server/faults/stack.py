@@ -6,7 +6,6 @@ import shutil
 import signal
 import subprocess
 import sys
-import time
 from collections.abc import Callable, Iterator
 from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass, field
@@ -20,23 +19,11 @@ from redis import Redis, RedisError
 from dev.database import prepare_database
 from dev.settings import SERVER_DIRECTORY
 from tests.support.smtp import LocalSmtpServer, find_free_port
+from tests.support.waiting import wait_until
 
 LOG_DIRECTORY = SERVER_DIRECTORY / "var" / "faults"
 START_TIMEOUT_SECONDS = 120
-POLL_INTERVAL_SECONDS = 0.2
 CONNECTION_ERRORS = (psycopg.OperationalError, RedisError, httpx2.TransportError)
-
-
-def wait_until(is_true: Callable[[], object], description: str, timeout_seconds: float) -> None:
-    deadline = time.monotonic() + timeout_seconds
-    while time.monotonic() < deadline:
-        try:
-            if is_true():
-                return
-        except CONNECTION_ERRORS:
-            pass
-        time.sleep(POLL_INTERVAL_SECONDS)
-    raise TimeoutError(f"Waited {timeout_seconds} s for {description}; see {LOG_DIRECTORY}")
 
 
 @dataclass
@@ -63,7 +50,7 @@ class Service:
             )
 
     def wait_until_ready(self) -> None:
-        wait_until(self.is_ready, f"{self.name} to start", START_TIMEOUT_SECONDS)
+        wait_until(self.is_ready, CONNECTION_ERRORS, START_TIMEOUT_SECONDS)
 
     def kill(self) -> None:
         """Signal the process group that `start` created, without a clean shutdown."""

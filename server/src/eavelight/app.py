@@ -161,8 +161,8 @@ def create_api() -> FastAPI:
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = create_api()
-    app.state.runtime = runtime = Runtime(settings, adapters)
-    app.state.hub = EventHub(settings.redis_url, runtime.events_channel)
+    app.state.runtime = Runtime(settings, adapters)
+    app.state.hub = EventHub(settings.redis_url, settings.events_channel)
     app.add_middleware(
         BodyLimitMiddleware,
         megabytes_by_path={

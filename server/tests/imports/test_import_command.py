@@ -2,6 +2,7 @@ import pytest
 from typer.testing import CliRunner
 
 from eavelight import cli
+from tests.support.sockets import open_socket, receive_events
 
 CONTENT = "Name,Reach at\nAnn Lee,ann@example.com\n"
 
@@ -12,7 +13,7 @@ def run_command(settings, company, tmp_path):
         path = tmp_path / "clients.csv"
         path.write_text(content)
         arguments = ["import-clients", str(path), "--company", company_name or str(company.id)]
-        environment = {"DATABASE_URL": settings.database_url}
+        environment = {"DATABASE_URL": settings.database_url, "REDIS_URL": settings.redis_url}
         return CliRunner().invoke(cli.app, [*arguments, *options], env=environment)
 
     return invoke
@@ -28,6 +29,13 @@ def test_command_imports_with_a_corrected_column(admin, run_command):
     run_command(CONTENT, "--column", "2=email", "--commit")
 
     assert [client["email"] for client in admin.list("/clients")] == ["ann@example.com"]
+
+
+def test_command_publishes_a_live_event(company, run_command):
+    with open_socket(company.admin) as socket:
+        run_command(CONTENT, "--commit")
+
+        assert [event["type"] for event in receive_events(socket, company)] == ["clientImport"]
 
 
 def test_running_the_command_again_adds_nothing(run_command):

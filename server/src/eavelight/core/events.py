@@ -5,7 +5,6 @@ from uuid import UUID
 from pydantic import BaseModel, ConfigDict
 from sqlalchemy.orm import Session
 
-EVENTS_CHANNEL = "events"
 SESSION_ENDED = "sessionEnded"
 
 

@@ -9,12 +9,12 @@ from uuid import UUID
 
 from fastapi import Depends, Header, Request
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import UniqueConstraint, func, select
+from sqlalchemy import UniqueConstraint, select
 from sqlalchemy.orm import Mapped, Session
 from starlette.datastructures import FormData
 
-from eavelight.core.database import get_company_id
 from eavelight.core.errors import ConflictError
+from eavelight.core.locks import acquire_company_lock
 from eavelight.core.models import CompanyRecord
 from eavelight.core.records import RecordT, get_record
 
@@ -44,8 +44,7 @@ class IdempotentRequest:
             return create()
 
         # A concurrent request with the same key waits here until the first one commits.
-        lock_id = func.hashtextextended(f"{get_company_id(session)}:{self.key}", 0)
-        session.execute(select(func.pg_advisory_xact_lock(lock_id)))
+        acquire_company_lock(session, f"idempotency:{self.key}")
 
         earlier = session.scalar(select(IdempotencyKey).where(IdempotencyKey.key == self.key))
         if earlier is None:

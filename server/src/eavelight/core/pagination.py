@@ -15,7 +15,7 @@ from eavelight.core.schemas import Schema, reject_nul
 
 T = TypeVar("T")
 Ts = TypeVarTuple("Ts")
-# Only `Projection.paginate` takes a label.
+# `paginate` reads the cursor from the record, so there a label must name one of its attributes.
 SortKey = Sequence[InstrumentedAttribute[Any] | Label[Any]]
 
 

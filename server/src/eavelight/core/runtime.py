@@ -1,5 +1,4 @@
 import asyncio
-import logging
 from collections.abc import AsyncIterator, Iterator
 from contextlib import contextmanager
 from typing import Annotated
@@ -7,20 +6,16 @@ from uuid import UUID
 
 from fastapi import Depends
 from pydantic import ValidationError
-from redis import Redis, RedisError
 from sqlalchemy.orm import Session
 from starlette.requests import HTTPConnection
 
 from eavelight.core.database import create_database_engine, create_session
 from eavelight.core.errors import UnavailableError
-from eavelight.core.events import EVENTS_CHANNEL, EventBatch, get_queued_events
+from eavelight.core.events import EventBatch, get_queued_events
 from eavelight.core.outbox import get_queued_tasks
 from eavelight.core.ports import Adapters
+from eavelight.core.redis_client import create_redis, publish_events
 from eavelight.core.settings import Settings
-
-logger = logging.getLogger(__name__)
-
-REDIS_TIMEOUT_SECONDS = 2
 
 
 class Runtime:
@@ -30,12 +25,7 @@ class Runtime:
         self.settings = settings
         self.adapters = adapters
         self.engine = create_database_engine(settings.database_url, settings.database_pool_size)
-        self.redis = Redis.from_url(
-            settings.redis_url,
-            socket_timeout=REDIS_TIMEOUT_SECONDS,
-            socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
-        )
-        self.events_channel = settings.redis_prefix + EVENTS_CHANNEL
+        self.redis = create_redis(settings)
         # Requests wait here, not in the thread pool, where they would starve the requests that
         # hold a connection and need a thread to release it.
         self.connection_slots = asyncio.Semaphore(settings.database_pool_size)
@@ -61,11 +51,7 @@ class Runtime:
             self.adapters.task_queue.publish(task.id, task.queue)
 
     def publish_events(self, batch: EventBatch) -> None:
-        try:
-            self.redis.publish(self.events_channel, batch.model_dump_json())
-        except RedisError:
-            # The transaction has committed, and apps refetch when their sockets reconnect.
-            logger.exception("Failed to publish events for company_id=%s", batch.company_id)
+        publish_events(self.redis, self.settings, batch)
 
     def close(self) -> None:
         self.engine.dispose()

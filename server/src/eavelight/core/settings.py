@@ -17,10 +17,24 @@ class DatabaseSettings(BaseSettings):
     database_url: str
 
 
-class Settings(DatabaseSettings):
-    """Server settings, read from the environment variables of the same names."""
+class RedisSettings(DatabaseSettings):
+    """The settings that publishing a live event needs."""
 
     redis_url: str
+
+    @property
+    def redis_prefix(self) -> str:
+        """Prefix of every Redis key and channel, so that databases can share one Redis."""
+        return f"{make_url(self.database_url).database}:"
+
+    @property
+    def events_channel(self) -> str:
+        return f"{self.redis_prefix}events"
+
+
+class Settings(RedisSettings):
+    """Server settings, read from the environment variables of the same names."""
+
     secret_key: SecretStr = Field(min_length=32)
     public_url: str = Field(pattern=r"^https?://")
     media_directory: Path
@@ -41,11 +55,6 @@ class Settings(DatabaseSettings):
     @classmethod
     def strip_trailing_slash(cls, public_url: str) -> str:
         return public_url.rstrip("/")
-
-    @property
-    def redis_prefix(self) -> str:
-        """Prefix of every Redis key and channel, so that databases can share one Redis."""
-        return f"{make_url(self.database_url).database}:"
 
 
 class SmtpSettings(BaseSettings):

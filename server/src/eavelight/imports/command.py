@@ -2,7 +2,7 @@
 
 from pathlib import Path
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import typer
 from sqlalchemy import Engine, Text, cast, select
@@ -11,13 +11,16 @@ from sqlalchemy.orm import Session
 from eavelight.companies.models import Company
 from eavelight.core.background import TaskFailedError
 from eavelight.core.database import create_database_engine, create_session
+from eavelight.core.events import Event, EventBatch
+from eavelight.core.redis_client import create_redis, publish_events
 from eavelight.core.schemas import collapse_whitespace
-from eavelight.core.settings import DatabaseSettings
+from eavelight.core.settings import RedisSettings
 from eavelight.imports.analysis import Analysis, analyze_file
 from eavelight.imports.columns import ColumnFields
 from eavelight.imports.fields import NAME_FIELDS, ImportField
 from eavelight.imports.file_checks import check_file
 from eavelight.imports.identity import load_saved_clients
+from eavelight.imports.models import COMMIT_EVENT_TYPE
 from eavelight.imports.processing import count_entries, create_name_column_error
 from eavelight.imports.saving import BATCH_SIZE, insert_clients, lock_company_imports
 
@@ -68,6 +71,13 @@ def print_preview(session: Session, content: bytes, corrections: ColumnFields) -
     return analysis
 
 
+def announce_import(settings: RedisSettings, company_id: UUID) -> None:
+    """Make open apps refetch, as after an import in the app. No ClientImport has the event's id."""
+    batch = EventBatch(company_id=company_id, events=[Event(type=COMMIT_EVENT_TYPE, id=uuid4())])
+    with create_redis(settings) as redis:
+        publish_events(redis, settings, batch)
+
+
 def import_clients(
     file: Annotated[Path, typer.Argument(exists=True, dir_okay=False, help="CSV, TSV or XLSX.")],
     company: Annotated[str, typer.Option(help="The company's name or id.")],
@@ -78,8 +88,10 @@ def import_clients(
 ) -> None:
     """Preview a client list for a company in DATABASE_URL, and with --commit import it."""
     corrections = parse_corrections(column or [])
-    engine = create_database_engine(DatabaseSettings().database_url)
-    with create_session(engine, find_company_id(engine, company)) as session, session.begin():
+    settings = RedisSettings()
+    engine = create_database_engine(settings.database_url)
+    company_id = find_company_id(engine, company)
+    with create_session(engine, company_id) as session, session.begin():
         lock_company_imports(session)
         try:
             analysis = print_preview(session, file.read_bytes(), corrections)
@@ -92,4 +104,5 @@ def import_clients(
         drafts = [entry.draft for entry in analysis.entries if entry.draft]
         for start in range(0, len(drafts), BATCH_SIZE):
             insert_clients(session, drafts[start : start + BATCH_SIZE])
+    announce_import(settings, company_id)
     typer.echo(f"Clients added: {len(drafts)}")

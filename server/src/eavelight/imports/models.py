@@ -17,6 +17,9 @@ from eavelight.core.models import (
     create_reference,
 )
 
+# Imported clients publish no events, so this one stands for all of them.
+COMMIT_EVENT_TYPE = "clientImport"
+
 
 class ImportStep(StrEnum):
     PREVIEW = "preview"
@@ -57,9 +60,8 @@ class ClientImport(BackgroundTask):
     def describe_change(self) -> Event | None:
         if self.status == TaskStatus.PENDING:
             return None
-        # The clients of an import publish no events, so `clientImport` stands for all of them.
         is_commit = self.step == ImportStep.COMMIT
-        return Event(type="clientImport" if is_commit else "importPreview", id=self.id)
+        return Event(type=COMMIT_EVENT_TYPE if is_commit else "importPreview", id=self.id)
 
 
 class ImportEntry(CompanyRecord):

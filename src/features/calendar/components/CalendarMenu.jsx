@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Inbox from 'lucide-react-native/icons/inbox';
 import Route from 'lucide-react-native/icons/route';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
@@ -28,6 +29,7 @@ export function CalendarMenu({ date, crewId, onChangeDate }) {
       icon: CloudRain,
       onPress: () => navigation.navigate(ROUTES.RainDay, { date, crewId }),
     },
+    { label: 'Unscheduled', icon: Inbox, onPress: () => navigation.navigate(ROUTES.Unscheduled) },
     { label: 'Go to date', icon: CalendarSearch, onPress: () => setOpenSheet('date') },
     { label: 'Crews', icon: Truck, onPress: () => navigation.navigate(ROUTES.Crews) },
   ];

@@ -18,7 +18,7 @@ const DEPOSIT_BADGES = {
   unpaid: { label: 'Deposit unpaid', tone: 'warning' },
 };
 
-export function UnscheduledRow({ job, isSelected, onToggle, onOpen }) {
+export function UnscheduledRow({ job, showsSeason, isSelected, onToggle, onOpen }) {
   const styles = useStyles();
   const clientDates = formatClientDates(job);
   const details = [formatDuration(job.durationMinutes), job.property?.address];
@@ -43,6 +43,7 @@ export function UnscheduledRow({ job, isSelected, onToggle, onOpen }) {
           </View>
           <View style={styles.badges}>
             <Badge {...JOB_TYPES[job.type]} />
+            {showsSeason && <Badge label={`${job.season} season`} tone="neutral" />}
             {clientDates && <Badge label={clientDates} tone="neutral" icon={CalendarRange} />}
             {job.depositStatus && <Badge {...DEPOSIT_BADGES[job.depositStatus]} />}
           </View>

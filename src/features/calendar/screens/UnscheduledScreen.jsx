@@ -20,9 +20,11 @@ import { UnscheduledRow } from '../components/UnscheduledRow';
 
 // The most that the API books at once.
 const MAX_BATCH_SIZE = 200;
-const TYPE_FILTERS = [
+const LATER_SEASON = 'laterSeason';
+const FILTERS = [
   { value: null, label: 'All' },
   ...JOB_TYPE_OPTIONS.map(({ value, label }) => ({ value, label })),
+  { value: LATER_SEASON, label: 'Later seasons' },
 ];
 const EMPTY = {
   icon: CalendarCheck,
@@ -31,10 +33,13 @@ const EMPTY = {
 };
 
 export function UnscheduledScreen({ navigation }) {
-  const [type, setType] = useState(null);
+  const [filter, setFilter] = useState(null);
   const [selectedIds, setSelectedIds] = useState([]);
   const [isBookingOne, setIsBookingOne] = useState(false);
-  const jobs = usePagedQuery(api.endpoints.listUnscheduledJobs, { type });
+  const isLaterSeason = filter === LATER_SEASON;
+  const query = isLaterSeason ? { laterSeason: true } : { type: filter };
+  const jobs = usePagedQuery(api.endpoints.listUnscheduledJobs, query);
+  const showsSeason = isLaterSeason || new Set(jobs.items.map((job) => job.season)).size > 1;
   // A job leaves the selection when it leaves the list.
   const selectedJobs = jobs.items
     .filter((job) => selectedIds.includes(job.id))
@@ -50,6 +55,7 @@ export function UnscheduledScreen({ navigation }) {
     return (
       <UnscheduledRow
         job={item}
+        showsSeason={showsSeason}
         isSelected={selectedJobs.includes(item)}
         onToggle={() => setSelectedIds(toggleItem(selectedIds, item.id))}
         onOpen={() => navigation.navigate(ROUTES.JobDetail, { jobId: item.id })}
@@ -73,9 +79,9 @@ export function UnscheduledScreen({ navigation }) {
           )
         }
       >
-        <ChipGroup label="Type" options={TYPE_FILTERS} value={type} onChange={setType} scrollable />
+        <ChipGroup label="Show" options={FILTERS} value={filter} onChange={setFilter} scrollable />
       </ScreenHeader>
-      <PagedList {...jobs} renderItem={renderItem} isFiltered={type !== null} empty={EMPTY} />
+      <PagedList {...jobs} renderItem={renderItem} isFiltered={filter !== null} empty={EMPTY} />
       {hasSelection && (
         <StickyFooter>
           <Button
@@ -84,12 +90,12 @@ export function UnscheduledScreen({ navigation }) {
           />
         </StickyFooter>
       )}
-      {!hasSelection && jobs.items.length > 0 && type !== 'service' && (
+      {!hasSelection && jobs.items.length > 0 && filter !== 'service' && !isLaterSeason && (
         <StickyFooter>
           <Button
             label="Plan season"
             icon={CalendarRange}
-            onPress={() => navigation.navigate(ROUTES.PlanSeason, { jobType: type })}
+            onPress={() => navigation.navigate(ROUTES.PlanSeason, { jobType: filter })}
           />
         </StickyFooter>
       )}
