@@ -111,11 +111,9 @@ def test_client_name_is_not_a_formula(company, name):
 
 @pytest.mark.parametrize("name", LEDGER_NAMES)
 def test_query_count_does_not_grow_with_invoices(company, name):
-    def count_statements():
-        return count_queries(company, f"/exports/{name}.csv")
-
+    path = f"/exports/{name}.csv"
     create_paid_invoice(company.admin)
-    single_invoice_count = count_statements()
+    single_invoice_count = count_queries(company, path)
     create_paid_invoice(company.admin)
 
-    assert count_statements() == single_invoice_count
+    assert count_queries(company, path) == single_invoice_count

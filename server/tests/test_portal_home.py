@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import UUID
 
 import pytest
 
@@ -31,7 +32,7 @@ def get_ids(records):
 def add_job(company, client_id, days_from_now, status=JobStatus.SCHEDULED):
     start = get_now() + timedelta(days=days_from_now)
     end = start + timedelta(hours=2)
-    job = Job(client_id=client_id, type=JobType.INSTALL, status=status, start=start, end=end)
+    job = Job(client_id=UUID(client_id), type=JobType.INSTALL, status=status, start=start, end=end)
     with company.runtime.begin(company.id) as session:
         session.add(job)
         session.flush()

@@ -16,4 +16,8 @@ def count_statements(engine, action):
 
 def count_queries(company, path, **params):
     """Return the number of SQL statements that the admin's GET request for `path` runs."""
-    return count_statements(company.runtime.engine, lambda: company.admin.get(path, **params))
+
+    def send_request():
+        company.admin.send("GET", path, params=params or None).raise_for_status()
+
+    return count_statements(company.runtime.engine, send_request)
