@@ -11,7 +11,7 @@ from tests.support.records import (
     record_payment,
     send_estimate,
 )
-from tests.support.seasons import SEASON, import_home, sign_home
+from tests.support.seasons import SEASON, import_home, sign_change, sign_home
 
 
 def get_board(api):
@@ -93,6 +93,15 @@ def test_permanent_lighting_does_not_count_as_still_up(company, admin):
     estimate = sign_home(company, season=SEASON, items=[create_item(lightType="permanent")])
 
     finish_job(company, estimate["jobs"][0])
+
+    assert list_stages(admin) == {"offered", "signed", "scheduled", "installed"}
+
+
+def test_home_changed_to_permanent_lighting_does_not_count_as_still_up(company, admin):
+    original = sign_home(company, season=SEASON)
+    change = sign_change(company, original, "permanent")
+
+    finish_job(company, change["jobs"][0])
 
     assert list_stages(admin) == {"offered", "signed", "scheduled", "installed"}
 

@@ -7,7 +7,7 @@ from sqlalchemy import update
 from eavelight.clients.models import Property
 from eavelight.core.clock import get_today
 from eavelight.core.season import get_sales_season
-from tests.support.records import create_approved_estimate, create_property
+from tests.support.records import create_approved_estimate, create_item, create_property
 from tests.support.schedule import TIME_ZONE
 
 SEASON = get_sales_season(TIME_ZONE)
@@ -22,6 +22,16 @@ def sign_home(company, property_=None, **fields):
     property_ = property_ or create_property(company.admin)
     home = {"clientId": property_["clientId"], "propertyId": property_["id"]}
     return create_approved_estimate(company, **(home | {"season": SEASON - 1} | fields))
+
+
+def sign_change(company, original, light_type):
+    return create_approved_estimate(
+        company,
+        clientId=original["clientId"],
+        propertyId=original["propertyId"],
+        supersedesEstimateId=original["id"],
+        items=[create_item(lightType=light_type)],
+    )
 
 
 def import_home(company, price, **fields):

@@ -14,7 +14,8 @@ from eavelight.estimates.discount_deadline import has_expired_discount
 from eavelight.estimates.models import IS_SIGNED, Estimate, EstimateStatus, Signature
 from eavelight.estimates.service import check_not_superseded, sync_opportunity
 from eavelight.invoices.from_estimate import revise_invoice
-from eavelight.jobs.models import JobType
+from eavelight.jobs.booking import change_job, lock_jobs
+from eavelight.jobs.models import Job, JobStatus, JobType
 from eavelight.jobs.service import create_missing_jobs
 from eavelight.media.service import attach_media, store_image
 from eavelight.opportunities.models import LeadSource, Stage
@@ -41,6 +42,27 @@ def get_job_types(estimate: Estimate) -> list[JobType]:
     light_types = {item.light_type for item in estimate.get_line_items() if item.is_included}
     is_permanent = light_types - {None} == {LightType.PERMANENT}
     return [JobType.INSTALL] if is_permanent else [JobType.INSTALL, JobType.TAKEDOWN]
+
+
+def cancel_unneeded_takedowns(session: Session, opportunity_id: UUID) -> None:
+    """Cancel the unstarted takedowns of an opportunity whose signed estimates are all permanent.
+
+    They also lose `opportunity_id`, since even a cancelled takedown marks a sale as seasonal.
+    """
+    estimates = session.scalars(
+        select(Estimate).where(Estimate.opportunity_id == opportunity_id, IS_SIGNED)
+    ).all()
+    if any(JobType.TAKEDOWN in get_job_types(estimate) for estimate in estimates):
+        return
+    takedowns = lock_jobs(
+        session,
+        Job.opportunity_id == opportunity_id,
+        Job.type == JobType.TAKEDOWN,
+        Job.status.in_([JobStatus.SCHEDULED, JobStatus.CANCELLED]),
+    )
+    changes = {"status": JobStatus.CANCELLED, "route_position": None, "opportunity_id": None}
+    for takedown in takedowns:
+        change_job(session, takedown, changes)
 
 
 def calculate_footage(estimate: Estimate) -> int | None:
@@ -114,6 +136,8 @@ def approve_proposal(
     )
     sync_opportunity(session, estimate, Stage.WON)
     revise_invoice(session, estimate)
+    if estimate.supersedes_estimate_id:
+        cancel_unneeded_takedowns(session, estimate.opportunity_id)
     create_missing_jobs(
         session,
         get_job_types(estimate),

@@ -59,7 +59,10 @@ def select_season_records(season: int) -> Subquery:
     jobs = select(
         *(Job.id, Job.client_id, Job.property_id, Job.created_at),
         *(Job.type, Job.status, literal(0), Job.start),
-    ).where(Job.season == season)
+    ).where(
+        Job.season == season,
+        or_(Job.status != JobStatus.CANCELLED, Job.opportunity_id.is_not(None)),
+    )
     invoices = select(
         *(Invoice.id, Invoice.client_id, Invoice.property_id, Invoice.created_at),
         *(literal("invoice"), Invoice.status, UNPAID_BALANCE, no_start),
