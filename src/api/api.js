@@ -17,7 +17,10 @@ function enhanceDefinition(endpointName, definition) {
 
   // A generated `query` reads its argument even when every parameter is optional.
   const buildRequest = definition.query;
-  definition.query = (args = {}) => buildRequest(args);
+  definition.query = (args = {}) => ({
+    ...buildRequest(args),
+    idempotencyKey: args.idempotencyKey,
+  });
 
   const { providesTags, invalidatesTags } = definition;
   if (providesTags) {

@@ -63,6 +63,10 @@ export function createApiClient({ server, getToken, onUnauthorized }) {
   }
 
   function sendPost(request, options) {
+    if (request.idempotencyKey) {
+      const headers = { 'Idempotency-Key': request.idempotencyKey };
+      return sendHttpRequest(request, { ...options, headers });
+    }
     if (request.body instanceof FormData) {
       const uploadOptions = { ...options, headers: { 'Content-Type': 'multipart/form-data' } };
       return sendWithKey(request, uploadOptions, unsettledUploadKeys, request.file ?? request.body);

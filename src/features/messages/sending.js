@@ -36,19 +36,24 @@ function cacheMessage({ listEndpoint, listArgs }, message) {
   });
 }
 
-/** Sends or retries the outbox entry `id`. After a failure it stays, with its `error`. */
+/**
+ * Sends or retries the outbox entry `id`. After a failure it stays, with its `error`. `id` is also
+ * the Idempotency-Key, so a retry after a restart creates no duplicate.
+ */
 export function sendOutgoing(thread, id) {
   return async (dispatch, getState) => {
     dispatch(outgoingChanged({ id, error: null }));
     const entry = selectOutbox(getState()).find((candidate) => candidate.id === id);
     try {
       const attachments = await uploadFiles(dispatch, entry);
-      const message = await dispatch(thread.send({ body: entry.body, attachments })).unwrap();
+      const message = await dispatch(thread.send({ body: entry.body, attachments }, id)).unwrap();
       dispatch(cacheMessage(thread, message));
       dispatch(outgoingRemoved(id));
     } catch (error) {
       if (!isApiError(error)) throw error;
-      dispatch(outgoingChanged({ id, error }));
+      // The message had arrived, with browser files that the restored entry no longer holds.
+      const hasArrived = error.code === 'idempotency_reuse';
+      dispatch(hasArrived ? outgoingRemoved(id) : outgoingChanged({ id, error }));
     }
   };
 }

@@ -11,7 +11,8 @@ export function createOfficeThread(clientId) {
     isClientSide: false,
     listEndpoint: api.endpoints.listMessages,
     listArgs: { clientId },
-    send: (content) => api.endpoints.sendMessage.initiate({ body: { clientId, ...content } }),
+    send: (content, idempotencyKey) =>
+      api.endpoints.sendMessage.initiate({ body: { clientId, ...content }, idempotencyKey }),
     markRead: () => api.endpoints.markMessagesRead.initiate({ id: clientId }),
     estimateRoute: ROUTES.EstimateDetail,
     invoiceRoute: ROUTES.InvoiceDetail,
@@ -24,7 +25,8 @@ export function createClientThread(clientId) {
     isClientSide: true,
     listEndpoint: api.endpoints.listPortalMessages,
     listArgs: {},
-    send: (content) => api.endpoints.sendPortalMessage.initiate({ body: content }),
+    send: (content, idempotencyKey) =>
+      api.endpoints.sendPortalMessage.initiate({ body: content, idempotencyKey }),
     markRead: () => api.endpoints.markPortalMessagesRead.initiate(),
     estimateRoute: ROUTES.PortalProposal,
     invoiceRoute: ROUTES.PortalInvoice,

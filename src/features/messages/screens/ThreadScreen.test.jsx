@@ -80,6 +80,30 @@ it('keeps a failed message until Retry sends it', async () => {
   expect(screen.getAllByText('Yes')).toHaveLength(1);
 });
 
+it('retries a message with the same Idempotency-Key after a restart', async () => {
+  const { server: firstServer } = await renderThread({ 'POST /messages': failRequest });
+  await sendText('Yes');
+  screen.unmount();
+  const { server } = await renderThread({ 'POST /messages': SENT_MESSAGE });
+
+  await pressButton('Retry');
+
+  const [{ idempotencyKey }] = firstServer.getRequests('POST /messages');
+  expect(server.getRequests('POST /messages')).toMatchObject([{ idempotencyKey }]);
+});
+
+it('does not keep a message whose Idempotency-Key the server has already used', async () => {
+  await renderThread({
+    'POST /messages': () => {
+      throw new HttpError(409, 'This key was used.', { code: 'idempotency_reuse' });
+    },
+  });
+
+  await sendText('Yes');
+
+  expect(screen.queryByText(/^Not sent/)).toBeNull();
+});
+
 it('does not upload a photo again on Retry', async () => {
   const { server } = await renderThread({
     'POST /media': { key: 'photo-1' },
