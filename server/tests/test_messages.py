@@ -264,6 +264,18 @@ def test_link_holder_can_ask_for_a_change(company, admin, client):
     assert (message["kind"], message["body"]) == ("change_request", "Add the garage")
 
 
+def test_change_requests_are_listed_by_estimate(company, admin, client):
+    first, second = (create_estimate(admin, clientId=client["id"]) for _ in range(2))
+    for estimate, body in [(first, "Add the garage"), (second, "Try red")]:
+        link = send_estimate(company, estimate)
+        link.post(f"/portal/estimates/{estimate['id']}/change-requests", {"body": body})
+    company.run_waiting_tasks()
+
+    messages = admin.list("/messages", clientId=client["id"], changeRequestEstimateId=first["id"])
+
+    assert [message["body"] for message in messages] == ["Add the garage"]
+
+
 def test_link_holder_cannot_ask_about_another_proposal(company, admin, client):
     first, second = (create_estimate(admin, clientId=client["id"]) for _ in range(2))
     send_estimate(company, second)

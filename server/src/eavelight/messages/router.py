@@ -29,7 +29,9 @@ def list_threads(context: Office, query: Annotated[ThreadQuery, Query()]) -> Pag
 
 @router.get("/messages")
 def list_messages(context: Office, query: Annotated[MessageQuery, Query()]) -> Page[MessageOut]:
-    page = service.list_messages(context.session, query.client_id, query)
+    page = service.list_messages(
+        context.session, query.client_id, query, query.change_request_estimate_id
+    )
     return Page[MessageOut].model_validate(page)
 
 

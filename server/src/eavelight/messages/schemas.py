@@ -44,6 +44,7 @@ class ProblemReportCreate(MessageContent):
 
 class MessageQuery(PageQuery):
     client_id: UUID
+    change_request_estimate_id: UUID | None = None
 
 
 class ThreadQuery(PageQuery):

@@ -20,7 +20,7 @@ from eavelight.core.settings import Settings
 from eavelight.estimates.models import Estimate
 from eavelight.invoices.models import Invoice, InvoiceStatus
 from eavelight.messages.attachments import build_attachments, send_attached_documents
-from eavelight.messages.models import Attachment, AttachmentType, Message, Thread
+from eavelight.messages.models import Attachment, AttachmentType, Message, MessageKind, Thread
 from eavelight.messages.previews import create_preview
 from eavelight.messages.schemas import MessageContent, MessageCreate
 from eavelight.messages.threads import add_message
@@ -38,14 +38,24 @@ SEND_UNREAD_MESSAGES_MAIL = "send_unread_messages_mail"
 MAIL_INTERVAL = timedelta(hours=24)
 
 
-def list_messages(session: Session, client_id: UUID, query: PageQuery) -> RecordPage[Message]:
-    """Return the newest messages first."""
+def list_messages(
+    session: Session,
+    client_id: UUID,
+    query: PageQuery,
+    change_request_estimate_id: UUID | None = None,
+) -> RecordPage[Message]:
+    """Return the newest first. `change_request_estimate_id` keeps only that estimate's requests."""
     attachment_options = selectinload(Message.attachments).options(
         joinedload(Attachment.media),
         joinedload(Attachment.invoice),
         joinedload(Attachment.estimate).joinedload(Estimate.property),
     )
     statement = select(Message).filter_by(client_id=client_id).options(attachment_options)
+    if change_request_estimate_id:
+        statement = statement.where(
+            Message.kind == MessageKind.CHANGE_REQUEST,
+            Message.attachments.any(estimate_id=change_request_estimate_id),
+        )
     return paginate(session, statement, query, [Message.created_at, Message.id], descending=True)
 
 

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import Receipt from 'lucide-react-native/icons/receipt';
+import { api } from '../../../api/api';
+import { useFullList } from '../../../api/useFullList';
 import { useTimeZone } from '../../../app/useProfile';
 import {
   Badge,
@@ -21,6 +23,7 @@ import { getEstimateStatus, getInvoiceStatus } from '../../documents/statuses';
 import { SeasonDetails } from '../../seasons/components/SeasonDetails';
 import { ESTIMATE_KIND } from '../estimateKind';
 import { useEstimateActions } from '../hooks/useEstimateActions';
+import { ChangeRequestNotice } from './ChangeRequestNotice';
 import { EstimateDesigns } from './EstimateDesigns';
 import { EstimateHistory } from './EstimateHistory';
 
@@ -32,10 +35,15 @@ export function EstimateDetail({ estimate, invoice, onRefresh }) {
     invoice,
   );
   const { supersedesEstimateId, supersededByEstimateId } = estimate;
+  const changeRequestQuery = useFullList(api.endpoints.listMessages, {
+    clientId: estimate.client.id,
+    changeRequestEstimateId: estimate.id,
+  });
+  const changeRequests = changeRequestQuery.currentData?.items ?? [];
 
   return (
     <>
-      <ScrollContent onRefresh={onRefresh}>
+      <ScrollContent onRefresh={() => Promise.all([onRefresh(), changeRequestQuery.refetch()])}>
         <DocumentHero
           document={estimate}
           status={getEstimateStatus(estimate)}
@@ -47,12 +55,13 @@ export function EstimateDetail({ estimate, invoice, onRefresh }) {
         {supersededByEstimateId && (
           <Notice message="The client signed a change, which replaces this estimate." />
         )}
+        <ChangeRequestNotice estimate={estimate} changeRequests={changeRequests} />
         <DocumentActions
           quickActions={quickActions}
           moreActions={moreActions}
           disabled={isPending}
         />
-        <EstimateHistory estimate={estimate} />
+        <EstimateHistory estimate={estimate} changeRequests={changeRequests} />
         <EstimateDesigns estimate={estimate} />
         <DocumentPricing document={estimate} />
         <RelatedRecords document={estimate}>

@@ -2,6 +2,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Eye from 'lucide-react-native/icons/eye';
 import FileText from 'lucide-react-native/icons/file-text';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Send from 'lucide-react-native/icons/send';
 import Signature from 'lucide-react-native/icons/signature';
 import { View } from 'react-native';
@@ -19,15 +20,10 @@ import {
 import { formatDateTime } from '../../../lib/dates';
 
 /** Returns what has happened to the estimate, newest first. */
-function listEvents({
-  signature,
-  declinedAt,
-  declineReason,
-  viewedAt,
-  remindedAt,
-  sentAt,
-  createdAt,
-}) {
+function listEvents(
+  { signature, declinedAt, declineReason, viewedAt, remindedAt, sentAt, createdAt },
+  changeRequests,
+) {
   const events = [
     {
       title: `Signed by ${signature?.name}`,
@@ -43,6 +39,13 @@ function listEvents({
       tone: 'danger',
       quote: declineReason,
     },
+    ...changeRequests.map((request) => ({
+      title: 'Change requested by the client',
+      at: request.sentAt,
+      icon: PencilLine,
+      tone: 'warning',
+      quote: request.body,
+    })),
     { title: 'Reminder sent', at: remindedAt, icon: BellRing, tone: 'info' },
     { title: 'Viewed by the client', at: viewedAt, icon: Eye, tone: 'primary' },
     { title: 'Proposal sent', at: sentAt, icon: Send, tone: 'info' },
@@ -53,11 +56,11 @@ function listEvents({
     .sort((first, second) => Date.parse(second.at) - Date.parse(first.at));
 }
 
-export function EstimateHistory({ estimate }) {
+export function EstimateHistory({ estimate, changeRequests }) {
   const styles = useStyles();
   const timeZone = useTimeZone();
   const getMediaUrl = useMediaUrl();
-  const events = listEvents(estimate);
+  const events = listEvents(estimate, changeRequests);
 
   return (
     <Section title="History">
@@ -65,7 +68,7 @@ export function EstimateHistory({ estimate }) {
         {events.map(({ title, at, icon, tone, image, quote }, index) => {
           const isLast = index === events.length - 1;
           return (
-            <View key={title} role="listitem" style={styles.event}>
+            <View key={`${title} ${at}`} role="listitem" style={styles.event}>
               <View style={styles.rail}>
                 <IconTile icon={icon} tone={tone} />
                 {!isLast && <View style={styles.connector} />}

@@ -3,12 +3,13 @@ import { createPage, ESTIMATE, INVOICE } from '../../../../dev/testing/billingFi
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { EstimateDetailScreen } from './EstimateDetailScreen';
 
-function renderDetail(fields, invoices = []) {
+function renderDetail(fields, invoices = [], changeRequests = []) {
   return renderScreen(EstimateDetailScreen, {
     params: { estimateId: ESTIMATE.id },
     routes: {
       'GET /estimates/:id': { ...ESTIMATE, ...fields },
       'GET /invoices': createPage(invoices),
+      'GET /messages': createPage(changeRequests),
     },
   });
 }
@@ -37,4 +38,22 @@ it.each([
   await renderDetail({ status: 'approved' }, [{ ...INVOICE, status }]);
 
   expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+});
+
+describe('a change request', () => {
+  const REQUEST = { id: 'message-1', body: 'Add the garage', sentAt: '2026-10-02T15:00:00Z' };
+  const NOTICE_TITLE = 'The client asked for a change';
+
+  it('shows as a notice while it is newer than the proposal', async () => {
+    await renderDetail({ status: 'viewed', sentAt: '2026-10-01T15:00:00Z' }, [], [REQUEST]);
+
+    expect(await screen.findByText(NOTICE_TITLE)).toBeOnTheScreen();
+  });
+
+  it('shows only in the history after a declined proposal is reopened', async () => {
+    await renderDetail({ status: 'sent', sentAt: '2026-10-03T15:00:00Z' }, [], [REQUEST]);
+
+    expect(await screen.findByText('“Add the garage”')).toBeOnTheScreen();
+    expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
+  });
 });
