@@ -7,6 +7,7 @@ export { DarkThemeScope, useTheme } from './theme/ThemeContext';
 export { darkTheme, lightTheme } from './theme/themes';
 
 export { useBottomInset } from './hooks/useBottomInset';
+export { useEdgeScroll } from './hooks/useEdgeScroll';
 export { useHaptics } from './hooks/useHaptics';
 
 export { LitHouse } from './brand/LitHouse';
@@ -22,12 +23,14 @@ export { Chip, ChipGroup } from './components/Chip';
 export { CountBadge } from './components/CountBadge';
 export { DetailRow } from './components/DetailRow';
 export { Divider } from './components/Divider';
+export { FigureRow } from './components/FigureRow';
 export { FloatingAddButton } from './components/FloatingAddButton';
 export { IconButton } from './components/IconButton';
 export { IconTile } from './components/IconTile';
 export { MenuGroup, MenuRow } from './components/MenuRow';
 export { MetricTile } from './components/MetricTile';
 export { Notice } from './components/Notice';
+export { PeriodStepper } from './components/PeriodStepper';
 export { Photo } from './components/Photo';
 export { ProgressMeter } from './components/ProgressMeter';
 export { QuickAction } from './components/QuickAction';
@@ -59,10 +62,12 @@ export { useConfirm } from './sheets/ConfirmProvider';
 export { OptionSheet } from './sheets/OptionSheet';
 export { OverlayProvider } from './sheets/OverlayProvider';
 export { Sheet } from './sheets/Sheet';
+export { useSheetState } from './sheets/useSheetState';
 
 export { EmptyView } from './states/EmptyView';
 export { ErrorView } from './states/ErrorView';
 export { OfflineNotice } from './states/OfflineNotice';
+export { ScrollListSkeleton } from './states/ScrollListSkeleton';
 export {
   CoverSkeleton,
   DetailSkeleton,

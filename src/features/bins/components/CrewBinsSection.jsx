@@ -3,9 +3,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
 import { View } from 'react-native';
 import { showErrorToast } from '../../../api/showErrorToast';
-import { Button, createThemedStyles, MenuGroup, MenuRow, Section } from '../../../design-system';
+import {
+  Button,
+  createThemedStyles,
+  MenuGroup,
+  MenuRow,
+  Section,
+  useSheetState,
+} from '../../../design-system';
 import { useQueue } from '../../../offline/QueueProvider';
-import { useSheetState } from '../../documents/hooks/useSheetState';
 import { useCrewInstallations } from '../../installations/hooks/useCrewInstallations';
 import { formatBinTitle } from '../describeBin';
 import { BinRow } from './BinRow';

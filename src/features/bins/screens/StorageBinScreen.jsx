@@ -20,10 +20,10 @@ import {
   ScrollContent,
   StickyFooter,
   Text,
+  useSheetState,
 } from '../../../design-system';
 import { formatDate } from '../../../lib/dates';
 import { ROUTES } from '../../../navigation/routeNames';
-import { useSheetState } from '../../documents/hooks/useSheetState';
 import { BinBadges } from '../components/BinBadges';
 import { BinHistory } from '../components/BinHistory';
 import { BinIcon } from '../components/BinRow';

@@ -12,9 +12,9 @@ import {
   Screen,
   ScreenHeader,
   SearchField,
+  useSheetState,
 } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
-import { useSheetState } from '../../documents/hooks/useSheetState';
 import { BinCard } from '../components/BinRow';
 import { PrintLabelsSheet } from '../components/PrintLabelsSheet';
 import { BIN_STATUSES, listOptions } from '../describeBin';

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { useHaptics } from '../../../design-system';
-import { useEdgeScroll } from '../hooks/useEdgeScroll';
+import { useEdgeScroll, useHaptics } from '../../../design-system';
 import { findBlockAt, isSameSlot, moveJob } from './layout';
 
 const LONG_PRESS_MS = 300;

@@ -1,6 +1,5 @@
-import { Notice } from '../../../design-system';
+import { Notice, useSheetState } from '../../../design-system';
 import { formatCurrency } from '../../../lib/money';
-import { useSheetState } from '../../documents/hooks/useSheetState';
 import { useIsAdmin } from '../../settings/hooks/useIsAdmin';
 import { RefundSheet } from './RefundSheet';
 

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useMediaUrl } from '../../../api/useMediaUrl';
-import { useTheme } from '../../../design-system';
-import { useSheetState } from '../../documents/hooks/useSheetState';
+import { useSheetState, useTheme } from '../../../design-system';
 import { ReferenceSheet } from '../../measurements/components/ReferenceSheet';
 import { ScalePanel } from '../../measurements/components/ScalePanel';
 import { NEW_EDGE } from '../../measurements/measurementShapes';

@@ -1,11 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { api, useGetDesignQuery, useGetPropertyQuery } from '../../../api/api';
+import { combineQueries } from '../../../api/combineQueries';
 import { useFullList } from '../../../api/useFullList';
 import { QueryView } from '../../../api/QueryView';
 import { DarkThemeScope, Screen, ScreenHeader } from '../../../design-system';
 import { formatStreet } from '../../../lib/addresses';
-import { combineQueries } from '../../documents/combineQueries';
 import { CanvasSkeleton } from '../../tracing/components/CanvasSkeleton';
 import { PhotoChooser } from '../../tracing/components/PhotoChooser';
 import { PropertyChooser } from '../../tracing/components/PropertyChooser';

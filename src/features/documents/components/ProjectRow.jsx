@@ -4,13 +4,13 @@ import Folder from 'lucide-react-native/icons/folder';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { useState } from 'react';
 import { api } from '../../../api/api';
+import { combineQueries } from '../../../api/combineQueries';
 import { useFullList } from '../../../api/useFullList';
 import { QueryView } from '../../../api/QueryView';
 import { useTimeZone } from '../../../app/useProfile';
 import { Badge, ListSkeleton, MenuGroup, MenuRow, Sheet } from '../../../design-system';
 import { formatCurrency } from '../../../lib/money';
 import { ROUTES } from '../../../navigation/routeNames';
-import { combineQueries } from '../combineQueries';
 import { getEstimateStatus, getInvoiceStatus } from '../statuses';
 
 function ProjectDocuments({ project, onOpen }) {

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { showErrorToast } from '../../../api/showErrorToast';
-import { showToast, useConfirm } from '../../../design-system';
+import { showToast, useConfirm, useSheetState } from '../../../design-system';
 import { useRequest } from './useRequest';
 import { useShareLink } from './useShareLink';
-import { useSheetState } from './useSheetState';
 
 /** The link actions of a detail screen, and `runAction` for the screen's own. */
 export function useDocumentActions(kind, document) {

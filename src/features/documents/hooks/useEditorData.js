@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { api, useGetClientQuery, useGetCompanyQuery, useGetPropertyQuery } from '../../../api/api';
+import { combineQueries } from '../../../api/combineQueries';
 import { useFullList } from '../../../api/useFullList';
-import { combineQueries } from '../combineQueries';
 
 /**
  * Loads everything that the editor's initial values depend on, as one query for `QueryView`.

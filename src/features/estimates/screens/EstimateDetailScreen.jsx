@@ -1,7 +1,7 @@
 import { useGetEstimateQuery, useListInvoicesQuery } from '../../../api/api';
+import { combineQueries } from '../../../api/combineQueries';
 import { QueryView } from '../../../api/QueryView';
 import { HeroSkeleton, Screen, ScreenHeader } from '../../../design-system';
-import { combineQueries } from '../../documents/combineQueries';
 import { EstimateDetail } from '../components/EstimateDetail';
 
 export function EstimateDetailScreen({ navigation, route }) {

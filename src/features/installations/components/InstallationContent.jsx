@@ -1,11 +1,10 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTimeZone } from '../../../app/useProfile';
-import { MenuRow, Photo, ScrollContent, Section } from '../../../design-system';
+import { MenuRow, Photo, ScrollContent, Section, useSheetState } from '../../../design-system';
 import { formatDate } from '../../../lib/dates';
 import { usePictureUri } from '../../../offline/pictures';
 import { SyncBadge } from '../../../offline/SyncBadge';
 import { getSyncStatus } from '../../../offline/syncStatus';
-import { useSheetState } from '../../documents/hooks/useSheetState';
 import { PhotoGrid } from '../../field/components/PhotoGrid';
 import { CutList } from './CutList';
 import { SiteDetailsCard } from './SiteDetailsCard';

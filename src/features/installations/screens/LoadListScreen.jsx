@@ -15,12 +15,12 @@ import {
   Screen,
   ScreenHeader,
   ScrollContent,
+  ScrollListSkeleton,
 } from '../../../design-system';
 import { addCalendarDays, getToday } from '../../../lib/dates';
 import { formatQuantity } from '../../../lib/numbers';
 import { ROUTES } from '../../../navigation/routeNames';
 import { BinRow } from '../../bins/components/BinRow';
-import { ScrollListSkeleton } from '../../field/components/ScrollListSkeleton';
 import { useCrewSchedule } from '../../field/hooks/useCrewSchedule';
 import { QuantityRow } from '../components/QuantityRow';
 import { SiteDetailRow } from '../components/SiteDetailRow';

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useGetInventoryDemandQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
-import { EmptyView, ScrollContent, Text } from '../../../design-system';
+import { EmptyView, ScrollContent, ScrollListSkeleton, Text } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
-import { ScrollListSkeleton } from '../../field/components/ScrollListSkeleton';
 import { DemandCard } from './DemandCard';
 
 export function DemandTab() {

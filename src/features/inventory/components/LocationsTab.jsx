@@ -7,9 +7,9 @@ import {
   MenuGroup,
   MenuRow,
   ScrollContent,
+  ScrollListSkeleton,
+  useSheetState,
 } from '../../../design-system';
-import { useSheetState } from '../../documents/hooks/useSheetState';
-import { ScrollListSkeleton } from '../../field/components/ScrollListSkeleton';
 import { useLocationsQuery } from '../hooks/useLocationsQuery';
 import { LOCATION_KINDS } from '../stock';
 import { LocationSheet } from './LocationSheet';

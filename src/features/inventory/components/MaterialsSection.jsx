@@ -1,10 +1,9 @@
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import { api } from '../../../api/api';
-import { MenuGroup, MenuRow, Section } from '../../../design-system';
+import { MenuGroup, MenuRow, Section, useSheetState } from '../../../design-system';
 import { SyncBadge } from '../../../offline/SyncBadge';
 import { useSavedQuery } from '../../../offline/useSavedQuery';
-import { useSheetState } from '../../documents/hooks/useSheetState';
 import { getDefaultLocationId, listJobUsages } from '../jobUsages';
 import { formatStock } from '../stock';
 import { UsageSheet } from './UsageSheet';

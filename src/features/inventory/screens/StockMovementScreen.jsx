@@ -1,8 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { QueryView } from '../../../api/QueryView';
-import { EmptyView, FormSkeleton, Screen, ScreenHeader } from '../../../design-system';
-import { useSheetState } from '../../documents/hooks/useSheetState';
+import {
+  EmptyView,
+  FormSkeleton,
+  Screen,
+  ScreenHeader,
+  useSheetState,
+} from '../../../design-system';
 import { LocationSheet } from '../components/LocationSheet';
 import { MovementForm } from '../components/MovementForm';
 import { useIsOffice } from '../hooks/useIsOffice';

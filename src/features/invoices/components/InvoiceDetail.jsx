@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import FileText from 'lucide-react-native/icons/file-text';
-import { Button, MenuRow, ScrollContent, StickyFooter } from '../../../design-system';
+import {
+  Button,
+  MenuRow,
+  ScrollContent,
+  StickyFooter,
+  useSheetState,
+} from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
 import { CardAttempts } from '../../card-payments/components/CardAttempts';
 import { OverpaymentNotice } from '../../card-payments/components/OverpaymentNotice';
@@ -10,7 +16,6 @@ import { DocumentActions } from '../../documents/components/DocumentActions';
 import { DocumentPricing } from '../../documents/components/DocumentPricing';
 import { LinkSheet } from '../../documents/components/LinkSheet';
 import { RelatedRecords } from '../../documents/components/RelatedRecords';
-import { useSheetState } from '../../documents/hooks/useSheetState';
 import { PdfLink } from '../../pdf/components/PdfLink';
 import { getInvoicePdf } from '../../pdf/pdfSources';
 import { useInvoiceActions } from '../hooks/useInvoiceActions';

@@ -1,10 +1,16 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useTimeZone } from '../../../app/useProfile';
-import { ActionSheet, MenuGroup, MenuRow, Section, Text } from '../../../design-system';
+import {
+  ActionSheet,
+  MenuGroup,
+  MenuRow,
+  Section,
+  Text,
+  useSheetState,
+} from '../../../design-system';
 import { formatCurrency } from '../../../lib/money';
 import { RefundSheet } from '../../card-payments/components/RefundSheet';
 import { formatPaymentTitle, PaymentEntry } from '../../documents/components/PaymentEntry';
-import { useSheetState } from '../../documents/hooks/useSheetState';
 import { usePaymentActions } from '../hooks/usePaymentActions';
 import { ReversePaymentSheet } from './ReversePaymentSheet';
 

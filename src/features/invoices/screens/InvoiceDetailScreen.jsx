@@ -1,8 +1,8 @@
 import { api, useGetInvoiceQuery } from '../../../api/api';
+import { combineQueries } from '../../../api/combineQueries';
 import { useFullList } from '../../../api/useFullList';
 import { QueryView } from '../../../api/QueryView';
 import { HeroSkeleton, Screen, ScreenHeader } from '../../../design-system';
-import { combineQueries } from '../../documents/combineQueries';
 import { InvoiceDetail } from '../components/InvoiceDetail';
 
 export function InvoiceDetailScreen({ navigation, route }) {

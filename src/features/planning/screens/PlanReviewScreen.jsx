@@ -8,15 +8,15 @@ import {
   Card,
   createThemedStyles,
   EmptyView,
+  FigureRow,
   PagedList,
   Screen,
   ScreenHeader,
+  ScrollListSkeleton,
   Sheet,
   TabStrip,
 } from '../../../design-system';
 import { formatDate } from '../../../lib/dates';
-import { ScrollListSkeleton } from '../../field/components/ScrollListSkeleton';
-import { FigureRow } from '../../routes/components/FigureRow';
 import { RouteOverview } from '../../routes/components/RouteOverview';
 import { SkippedJobCard } from '../../routes/components/SkippedJobCard';
 import { StopList } from '../../routes/components/StopList';

@@ -1,12 +1,11 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import { Card, DetailRow, MenuGroup, Section } from '../../../design-system';
+import { Card, DetailRow, MenuGroup, Section, useSheetState } from '../../../design-system';
 import { formatCurrency } from '../../../lib/money';
 import { CheckoutNotice } from '../../card-payments/components/CheckoutNotice';
 import { PayByCardSheet } from '../../card-payments/components/PayByCardSheet';
 import { useCardPayment } from '../../card-payments/hooks/useCardPayment';
 import { PaymentEntry } from '../../documents/components/PaymentEntry';
 import { TotalsSummary } from '../../documents/components/TotalsSummary';
-import { useSheetState } from '../../documents/hooks/useSheetState';
 import { isInvoiceUnpaid } from '../../documents/statuses';
 import { PdfLink } from '../../pdf/components/PdfLink';
 import { useOpenPdf } from '../../pdf/hooks/useOpenPdf';

@@ -10,8 +10,8 @@ import {
   ScreenHeader,
   SearchField,
   Text,
+  useSheetState,
 } from '../../../design-system';
-import { useSheetState } from '../../documents/hooks/useSheetState';
 import { OfferRow } from '../components/OfferRow';
 import { OfferSheet } from '../components/OfferSheet';
 import { SendRenewalsFooter } from '../components/SendRenewalsFooter';

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTimeZone } from '../../../app/useProfile';
-import { Text, Touchable } from '../../../design-system';
+import { PeriodStepper, Text, Touchable } from '../../../design-system';
 import { DateSheet } from '../../../forms/DateField';
 import { addCalendarDays } from '../../../lib/dates';
-import { PeriodStepper } from '../../calendar/components/PeriodStepper';
 import { formatDayTitle } from '../../jobs/jobTimes';
 
 export function DayStepper({ date, onChange }) {

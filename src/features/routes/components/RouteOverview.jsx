@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { useTimeZone } from '../../../app/useProfile';
-import { Card } from '../../../design-system';
+import { Card, FigureRow } from '../../../design-system';
 import { formatTime } from '../../../lib/dates';
 import { formatDriveTime } from '../routeText';
-import { FigureRow } from './FigureRow';
 import { RouteMap } from './RouteMap';
 
 /** The map and totals of a route that has stops. */

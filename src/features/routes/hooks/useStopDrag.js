@@ -1,5 +1,5 @@
 import { useSharedValue } from 'react-native-reanimated';
-import { useEdgeScroll } from '../../calendar/hooks/useEdgeScroll';
+import { useEdgeScroll } from '../../../design-system';
 
 /**
  * The state that a list's sortable rows share. `motion` is a shared value that holds

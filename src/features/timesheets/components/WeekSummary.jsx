@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { Card, ChipGroup, EmptyView, MenuGroup, MenuRow } from '../../../design-system';
+import { Card, ChipGroup, EmptyView, FigureRow, MenuGroup, MenuRow } from '../../../design-system';
 import { formatDuration } from '../../../lib/timeOfDay';
 import { ROUTES } from '../../../navigation/routeNames';
 import { JOB_TYPES } from '../../jobs/jobTypes';
-import { FigureRow } from '../../routes/components/FigureRow';
 import { PersonCard } from './PersonCard';
 
 const GROUPINGS = [

@@ -16,6 +16,7 @@ import {
   Screen,
   ScreenHeader,
   ScrollContent,
+  ScrollListSkeleton,
   showToast,
   StickyFooter,
   Text,
@@ -23,7 +24,6 @@ import {
 import { formatDuration } from '../../../lib/timeOfDay';
 import { formatDistance } from '../../../lib/numbers';
 import { ROUTES } from '../../../navigation/routeNames';
-import { ScrollListSkeleton } from '../../field/components/ScrollListSkeleton';
 import { formatJobTitle } from '../../jobs/jobText';
 import { JOB_TYPES } from '../../jobs/jobTypes';
 import { useIsAdmin } from '../../settings/hooks/useIsAdmin';

@@ -11,16 +11,16 @@ import {
   IconButton,
   MenuGroup,
   MenuRow,
+  PeriodStepper,
   Screen,
   ScreenHeader,
   ScrollContent,
+  ScrollListSkeleton,
   Text,
 } from '../../../design-system';
 import { addCalendarDays, getToday } from '../../../lib/dates';
 import { ROUTES } from '../../../navigation/routeNames';
-import { PeriodStepper } from '../../calendar/components/PeriodStepper';
 import { DAYS_PER_WEEK, getWeekDates } from '../../calendar/weeks';
-import { ScrollListSkeleton } from '../../field/components/ScrollListSkeleton';
 import { useIsAdmin } from '../../settings/hooks/useIsAdmin';
 import { WeekSummary } from '../components/WeekSummary';
 import { formatWeek } from '../describeEntry';

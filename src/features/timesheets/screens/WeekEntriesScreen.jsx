@@ -1,8 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useGetTimesheetQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
-import { PagedList, Screen, ScreenHeader } from '../../../design-system';
-import { ScrollListSkeleton } from '../../field/components/ScrollListSkeleton';
+import { PagedList, Screen, ScreenHeader, ScrollListSkeleton } from '../../../design-system';
 import { EntryCard } from '../components/EntryCard';
 import { formatWeek } from '../describeEntry';
 

@@ -1,9 +1,14 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { QueryView } from '../../../api/QueryView';
 import { useTimeZone } from '../../../app/useProfile';
-import { EmptyView, Screen, ScreenHeader, ScrollContent } from '../../../design-system';
+import {
+  EmptyView,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  ScrollListSkeleton,
+} from '../../../design-system';
 import { toCalendarDate } from '../../../lib/dates';
-import { ScrollListSkeleton } from '../../field/components/ScrollListSkeleton';
 import { SyncStatusButton } from '../../field/components/SyncStatusButton';
 import { useCrewSchedule } from '../../field/hooks/useCrewSchedule';
 import { useNow } from '../../field/hooks/useNow';

@@ -5,12 +5,11 @@ import Send from 'lucide-react-native/icons/send';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { api } from '../../../api/api';
-import { ActionSheet, IconButton } from '../../../design-system';
+import { ActionSheet, IconButton, useSheetState } from '../../../design-system';
 import { usePendingAction } from '../../../forms/usePendingAction';
 import { ROUTES } from '../../../navigation/routeNames';
 import { LinkSheet } from '../../documents/components/LinkSheet';
 import { useRequest } from '../../documents/hooks/useRequest';
-import { useSheetState } from '../../documents/hooks/useSheetState';
 
 const DESIGN_KIND = { clientNoun: 'Design' };
 

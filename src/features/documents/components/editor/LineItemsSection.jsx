@@ -1,9 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
-import { Field, MenuGroup, MenuRow, Section } from '../../../../design-system';
+import { Field, MenuGroup, MenuRow, Section, useSheetState } from '../../../../design-system';
 import { useIncomingItems } from '../../hooks/useIncomingItems';
-import { useSheetState } from '../../hooks/useSheetState';
 import { mergeLineItems } from '../../lineItems';
 import { AddItemSheet } from './AddItemSheet';
 import { LineItemRow } from './LineItemRow';

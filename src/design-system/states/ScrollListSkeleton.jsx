@@ -1,4 +1,5 @@
-import { ListSkeleton, ScrollContent } from '../../../design-system';
+import { ScrollContent } from '../layout/ScrollContent';
+import { ListSkeleton } from './Skeleton';
 
 /** Replaces a ScrollContent that holds a list. Takes ListSkeleton props. */
 export function ScrollListSkeleton(props) {

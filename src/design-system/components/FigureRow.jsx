@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { createThemedStyles, Text } from '../../../design-system';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { Text } from './Text';
 
 /** `figures` is a list of `{ label, value }`. */
 export function FigureRow({ figures }) {

@@ -1,7 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
-import { createThemedStyles, IconButton } from '../../../design-system';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { IconButton } from './IconButton';
 
 /** Arrows around `children`. `unit` is "day" or "week"; `onStep` takes -1 or 1. */
 export function PeriodStepper({ unit, hasNext = true, onStep, children }) {
