@@ -35,7 +35,8 @@ test('books a job over a conflict that names the other job', async ({
   const crew = await createCrew(api);
   await createJob(api, 'Dana Whitfield', {
     crewId: crew.id,
-    ...createWindow(company, '09:00', '11:00'),
+    // With no free time that day, the form proposes 9:00.
+    ...createWindow(company, '09:00', '19:00'),
   });
   await api.post('/clients', { name: 'Omar Reyes' });
   await openCalendar(openApp, api);

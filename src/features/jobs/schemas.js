@@ -2,6 +2,7 @@ import * as yup from 'yup';
 import { getMinuteOfDay, toCalendarDate, toWallClockTime } from '../../lib/dates';
 
 const DEFAULT_START_MINUTE = 9 * 60;
+const LATEST_PROPOSED_START_MINUTE = 18 * 60;
 const DEFAULT_DURATION_MINUTES = 120;
 
 /** A booking is `{ date, startMinute, endMinute, durationMinutes, crewId }`. */
@@ -79,4 +80,20 @@ export function resizeWindow({ startMinute, endMinute, durationMinutes }, nextDu
   const workEndMinute = startMinute + nextDurationMinutes;
   const hasSpareTime = endMinute - startMinute > durationMinutes;
   return hasSpareTime ? Math.max(endMinute, workEndMinute) : workEndMinute;
+}
+
+/**
+ * Returns the first start from DEFAULT_START_MINUTE at which `durationMinutes` overlaps none of
+ * `bookings`. For a full day it returns DEFAULT_START_MINUTE, and saving reports the conflict.
+ */
+export function findFreeStartMinute(bookings, durationMinutes) {
+  const isFree = (minute) =>
+    bookings.every(
+      ({ startMinute, endMinute }) =>
+        minute >= endMinute || minute + durationMinutes <= startMinute,
+    );
+  const freeMinutes = [DEFAULT_START_MINUTE, ...bookings.map(({ endMinute }) => endMinute)]
+    .filter((minute) => minute >= DEFAULT_START_MINUTE && minute <= LATEST_PROPOSED_START_MINUTE)
+    .filter(isFree);
+  return freeMinutes.length > 0 ? Math.min(...freeMinutes) : DEFAULT_START_MINUTE;
 }

@@ -7,6 +7,7 @@ import { FormTimeField } from '../../../forms/TimeField';
 import { formatDuration } from '../../../lib/timeOfDay';
 import { CrewSelectField } from '../../crews/components/CrewSelectField';
 import { useCrews } from '../../crews/useCrews';
+import { useFreeStartMinute } from '../hooks/useFreeStartMinute';
 import { resizeWindow } from '../schemas';
 import { DurationField } from './DurationField';
 
@@ -28,6 +29,10 @@ export function BookingFields({ form, job, type, dateProps }) {
   );
   const { currentData: suggestion } = useSuggestJobDurationQuery({ type, crewId, jobId: job?.id });
 
+  // The start follows the crew's first free time until it is booked or set by hand.
+  const [followsFreeStart, setFollowsFreeStart] = useState(!job?.start);
+  const freeStartMinute = useFreeStartMinute({ jobId: job?.id, date, crewId, durationMinutes });
+
   function setDuration(minutes, options) {
     form.setValue('endMinute', resizeWindow(form.getValues(), minutes), options);
     form.setValue('durationMinutes', minutes, options);
@@ -38,16 +43,26 @@ export function BookingFields({ form, job, type, dateProps }) {
     setDuration(minutes, { shouldDirty: true });
   }
 
-  function moveWindow(nextStartMinute) {
+  function moveWindow(nextStartMinute, options) {
     const { startMinute, endMinute } = form.getValues();
-    form.setValue('startMinute', nextStartMinute, { shouldDirty: true });
-    form.setValue('endMinute', endMinute + nextStartMinute - startMinute, { shouldDirty: true });
+    form.setValue('startMinute', nextStartMinute, options);
+    form.setValue('endMinute', endMinute + nextStartMinute - startMinute, options);
+  }
+
+  function changeStart(minute) {
+    setFollowsFreeStart(false);
+    moveWindow(minute, { shouldDirty: true });
   }
 
   const applySuggestion = useEffectEvent((minutes) => followsSuggestion && setDuration(minutes));
   useEffect(() => {
     if (suggestion) applySuggestion(suggestion.durationMinutes);
   }, [suggestion]);
+
+  const applyFreeStart = useEffectEvent((minute) => followsFreeStart && moveWindow(minute));
+  useEffect(() => {
+    if (freeStartMinute) applyFreeStart(freeStartMinute);
+  }, [freeStartMinute]);
 
   // A company with one crew need not choose it for a job's first booking.
   const { crews } = useCrews();
@@ -62,7 +77,7 @@ export function BookingFields({ form, job, type, dateProps }) {
       <FormDateField control={control} name="date" label="Day" {...dateProps} />
       {Boolean(date) && (
         <FieldRow>
-          <FormTimeField control={control} name="startMinute" label="From" onChange={moveWindow} />
+          <FormTimeField control={control} name="startMinute" label="From" onChange={changeStart} />
           <FormTimeField control={control} name="endMinute" label="Until" />
         </FieldRow>
       )}
