@@ -1,4 +1,4 @@
-import { yupResolver } from '@hookform/resolvers/yup';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -13,7 +13,10 @@ export function ChangeRequestButton({ proposal }) {
   const companyName = proposal.company.name;
   const [isOpen, setIsOpen] = useState(false);
   const [requestChange, { isSuccess }] = useRequestPortalChangeMutation();
-  const form = useForm({ defaultValues: { body: '' }, resolver: yupResolver(changeRequestSchema) });
+  const form = useForm({
+    defaultValues: { body: '' },
+    resolver: standardSchemaResolver(changeRequestSchema),
+  });
   const { submit, isSubmitting, submitError } = useSubmit(form, async (body) => {
     await requestChange({ id: proposal.id, body }).unwrap();
     form.reset();

@@ -1,4 +1,4 @@
-import { yupResolver } from '@hookform/resolvers/yup';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useDeclinePortalEstimateMutation } from '../../../api/api';
 import { Button, FormTextField, Sheet } from '../../../design-system';
@@ -9,7 +9,10 @@ import { declineSchema } from '../schemas';
 /** The typed reason is kept when the sheet closes, so closing needs no confirmation. */
 export function DeclineSheet({ proposal, isOpen, onClose }) {
   const [declineProposal] = useDeclinePortalEstimateMutation();
-  const form = useForm({ defaultValues: { reason: '' }, resolver: yupResolver(declineSchema) });
+  const form = useForm({
+    defaultValues: { reason: '' },
+    resolver: standardSchemaResolver(declineSchema),
+  });
   const { submit, isSubmitting, submitError } = useSubmit(form, async (body) => {
     await declineProposal({ id: proposal.id, body }).unwrap();
     onClose();

@@ -1,4 +1,4 @@
-import { yupResolver } from '@hookform/resolvers/yup';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useApprovePortalEstimateMutation } from '../../../api/api';
@@ -13,7 +13,7 @@ export function useApprovalForm({ id, revision }, selectedItemIndexes) {
   const [initialRevision] = useState(revision);
   const form = useForm({
     defaultValues: EMPTY_APPROVAL,
-    resolver: yupResolver(approvalSchema),
+    resolver: standardSchemaResolver(approvalSchema),
     // The keyboard would cover the signature pad.
     shouldFocusError: false,
   });
