@@ -81,6 +81,10 @@ export function countDaysUntil(value, timeZone) {
   );
 }
 
+export function isInCurrentYear(value, timeZone) {
+  return getToday(timeZone).startsWith(formatDate(value, timeZone, 'yyyy'));
+}
+
 /** Formats an instant or a calendar date as "Nov 2, 2026", or with a date-fns date `pattern`. */
 export function formatDate(value, timeZone, pattern = 'MMM d, yyyy') {
   return format(parseISO(toCalendarDate(value, timeZone)), pattern);
@@ -106,6 +110,5 @@ export function formatRecentTime(instant, timeZone) {
   const daysAgo = -countDaysUntil(instant, timeZone);
   if (daysAgo <= 0) return formatTime(instant, timeZone);
   if (daysAgo === 1) return 'Yesterday';
-  const isThisYear = getToday(timeZone).startsWith(formatDate(instant, timeZone, 'yyyy'));
-  return formatDate(instant, timeZone, isThisYear ? 'MMM d' : undefined);
+  return formatDate(instant, timeZone, isInCurrentYear(instant, timeZone) ? 'MMM d' : undefined);
 }

@@ -1,4 +1,10 @@
-import { addCalendarDays, formatDate, formatTime, toCalendarDate } from '../../lib/dates';
+import {
+  addCalendarDays,
+  formatDate,
+  formatTime,
+  isInCurrentYear,
+  toCalendarDate,
+} from '../../lib/dates';
 import { formatDistance } from '../../lib/numbers';
 
 const FLAG_DESCRIPTIONS = {
@@ -12,15 +18,17 @@ const FLAG_DESCRIPTIONS = {
   overlap: () => 'These hours overlap another entry.',
 };
 
-/** "Nov 2 – Nov 8" */
-export function formatWeek(weekStart) {
-  const days = [weekStart, addCalendarDays(weekStart, 6)];
-  return days.map((day) => formatDate(day, undefined, 'MMM d')).join(' – ');
+/** "Nov 2 – Nov 8", or "Nov 2 – Nov 8, 2025" in another year. */
+export function formatWeek(weekStart, timeZone) {
+  const weekEnd = addCalendarDays(weekStart, 6);
+  const endPattern = isInCurrentYear(weekEnd, timeZone) ? 'MMM d' : 'MMM d, yyyy';
+  return `${formatDate(weekStart, timeZone, 'MMM d')} – ${formatDate(weekEnd, timeZone, endPattern)}`;
 }
 
-/** "Tue, Nov 4, 9:02 AM" */
+/** "Tue, Nov 4, 9:02 AM", or "Tue, Nov 4, 2025, 9:02 AM" in another year. */
 export function formatClockTime(instant, timeZone) {
-  return `${formatDate(instant, timeZone, 'EEE, MMM d')}, ${formatTime(instant, timeZone)}`;
+  const pattern = isInCurrentYear(instant, timeZone) ? 'EEE, MMM d' : 'EEE, MMM d, yyyy';
+  return `${formatDate(instant, timeZone, pattern)}, ${formatTime(instant, timeZone)}`;
 }
 
 /** "Tue, Nov 4, 9:02 AM – 11:40 AM". A clock-out on another day has its own date. */

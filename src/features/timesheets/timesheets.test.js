@@ -1,8 +1,25 @@
 import { buildCorrection, getCorrectionValues } from './correctionForm';
-import { describeCorrection, describeFlags, formatClockPeriod } from './describeEntry';
+import { describeCorrection, describeFlags, formatClockPeriod, formatWeek } from './describeEntry';
 
 const TIME_ZONE = 'America/Chicago';
 const ENTRY = { clockIn: '2026-11-03T15:02:41Z', clockOut: null, version: 2, flags: [] };
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2026-11-10T15:00:00Z') });
+});
+
+it('shows the year of an entry in another year', () => {
+  expect(formatClockPeriod({ clockIn: '2025-11-04T15:02:00Z' }, TIME_ZONE)).toBe(
+    'Tue, Nov 4, 2025, 9:02 AM',
+  );
+});
+
+it.each([
+  ['2026-11-02', 'Nov 2 – Nov 8'],
+  ['2025-11-03', 'Nov 3 – Nov 9, 2025'],
+])('formats the week of %s as "%s"', (weekStart, expectedText) => {
+  expect(formatWeek(weekStart, TIME_ZONE)).toBe(expectedText);
+});
 
 it.each([
   [450, 'Clocked in 450 m from the job.'],

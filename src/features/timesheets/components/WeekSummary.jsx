@@ -59,6 +59,7 @@ export function WeekSummary({ timesheet: { weekStart, minutes: totalMinutes, peo
               title={job.client.name}
               subtitle={JOB_TYPES[job.type].label}
               value={formatDuration(minutes)}
+              emphasized
               onPress={() => openEntries({ title: job.client.name, jobId: job.id })}
             />
           ))}

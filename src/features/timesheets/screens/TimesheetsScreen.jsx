@@ -28,7 +28,8 @@ import { useTimesheetExport } from '../hooks/useTimesheetExport';
 
 export function TimesheetsScreen({ navigation }) {
   const isAdmin = useIsAdmin();
-  const today = getToday(useTimeZone());
+  const timeZone = useTimeZone();
+  const today = getToday(timeZone);
   const [currentWeekStart] = getWeekDates(today);
   const [weekStart, setWeekStart] = useState(currentWeekStart);
   const query = useGetTimesheetQuery({ date: weekStart });
@@ -64,7 +65,7 @@ export function TimesheetsScreen({ navigation }) {
           }
         >
           <Text variant="subheading" align="center">
-            {formatWeek(weekStart)}
+            {formatWeek(weekStart, timeZone)}
           </Text>
         </PeriodStepper>
       </ScreenHeader>

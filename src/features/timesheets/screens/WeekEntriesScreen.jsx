@@ -1,6 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useGetTimesheetQuery } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
+import { useTimeZone } from '../../../app/useProfile';
 import { PagedList, Screen, ScreenHeader, ScrollListSkeleton } from '../../../design-system';
 import { EntryCard } from '../components/EntryCard';
 import { formatWeek } from '../describeEntry';
@@ -14,11 +15,16 @@ const EMPTY = {
 /** One person's or one job's entries. */
 export function WeekEntriesScreen({ navigation, route }) {
   const { weekStart, title, userId, jobId } = route.params;
+  const timeZone = useTimeZone();
   const query = useGetTimesheetQuery({ date: weekStart });
 
   return (
     <Screen>
-      <ScreenHeader title={title} subtitle={formatWeek(weekStart)} onBack={navigation.goBack} />
+      <ScreenHeader
+        title={title}
+        subtitle={formatWeek(weekStart, timeZone)}
+        onBack={navigation.goBack}
+      />
       <QueryView query={query} skeleton={<ScrollListSkeleton />}>
         {({ entries }) => (
           <PagedList
