@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { BrowserDesignSystemProvider } from '../design-system';
+import { PortalSkeleton } from '../features/portal/components/PortalSkeleton';
 import { createLazyScreen } from '../navigation/createLazyScreen';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { AppProviders } from './AppProviders';
@@ -12,6 +13,7 @@ const LazyMainScreen = createLazyScreen(
 );
 const LinkScreen = createLazyScreen(
   async () => (await import('../features/portal/screens/PortalLinkScreen')).PortalLinkScreen,
+  <PortalSkeleton />,
 );
 
 /** A link opens above this screen, which does not load until the client goes to it. */

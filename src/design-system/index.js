@@ -4,7 +4,7 @@ export { usePlatformViews } from './providers/PlatformViewsContext';
 
 export { createThemedStyles } from './theme/createThemedStyles';
 export { DarkThemeScope, useTheme } from './theme/ThemeContext';
-export { darkTheme, lightTheme } from './theme/themes';
+export { lightTheme } from './theme/themes';
 
 export { useBottomInset } from './hooks/useBottomInset';
 export { useEdgeScroll } from './hooks/useEdgeScroll';
@@ -53,7 +53,6 @@ export { PagedList } from './layout/PagedList';
 export { Screen } from './layout/Screen';
 export { ScreenHeader } from './layout/ScreenHeader';
 export { FormContent, ScrollContent } from './layout/ScrollContent';
-export { StaggeredEntry } from './layout/StaggeredEntry';
 export { StickyFooter } from './layout/StickyFooter';
 export { TabBar } from './layout/TabBar';
 

@@ -1,19 +1,18 @@
 import { lazy, Suspense } from 'react';
-import { DetailSkeleton, Screen } from '../design-system';
+import { Screen } from '../design-system';
 
-const LOADING_SCREEN = (
-  <Screen>
-    <DetailSkeleton />
-  </Screen>
-);
+const BLANK_SCREEN = <Screen />;
 
-/** Returns a screen whose code the portal downloads when it first opens. */
-export function createLazyScreen(loadComponent) {
+/**
+ * Returns a screen whose code the portal downloads when it first opens. `fallback` shows until
+ * then: pass only the skeleton that the screen itself starts with, since another one would flash.
+ */
+export function createLazyScreen(loadComponent, fallback = BLANK_SCREEN) {
   const LoadedScreen = lazy(async () => ({ default: await loadComponent() }));
 
   return function LazyScreen(props) {
     return (
-      <Suspense fallback={LOADING_SCREEN}>
+      <Suspense fallback={fallback}>
         <LoadedScreen {...props} />
       </Suspense>
     );

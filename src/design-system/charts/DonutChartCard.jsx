@@ -86,6 +86,7 @@ export function DonutChartCard({ headline, caption, slices, onPressHeadline, onP
             leading={<View style={[styles.swatch, { backgroundColor: colors[slice.color] }]} />}
             title={slice.label}
             value={slice.valueLabel}
+            emphasized
             onPress={() => onPressSlice(slice)}
           />
         </View>

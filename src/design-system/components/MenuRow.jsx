@@ -8,12 +8,23 @@ import { Divider } from './Divider';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
-/** `leading` replaces the icon and `trailing` replaces the chevron. `note` is never truncated. */
+const SINGLE_WORD_PATTERN = /^\S+$/;
+
+/** A single word, such as an email address, is truncated, since it could only wrap mid-word. */
+function getLineCount(text) {
+  return SINGLE_WORD_PATTERN.test(text) ? 1 : 2;
+}
+
+/**
+ * `leading` replaces the icon and `trailing` replaces the chevron. `note` is never truncated.
+ * `emphasized` is for a `value` that is an amount.
+ */
 export function MenuRow({
   title,
   subtitle,
   note,
   value,
+  emphasized = false,
   icon,
   tone = 'primary',
   leading,
@@ -38,12 +49,12 @@ export function MenuRow({
         <Text
           variant="bodyStrong"
           color={disabled ? 'textTertiary' : activeTitleColor}
-          numberOfLines={2}
+          numberOfLines={getLineCount(title)}
         >
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="footnote" color="textSecondary" numberOfLines={2}>
+          <Text variant="footnote" color="textSecondary" numberOfLines={getLineCount(subtitle)}>
             {subtitle}
           </Text>
         )}
@@ -54,7 +65,13 @@ export function MenuRow({
         )}
       </View>
       {value !== undefined && (
-        <Text color="textSecondary" align="right" tabular style={styles.value}>
+        <Text
+          variant={emphasized ? 'bodyStrong' : 'body'}
+          color={emphasized ? 'text' : 'textSecondary'}
+          align="right"
+          tabular
+          style={styles.value}
+        >
           {value}
         </Text>
       )}

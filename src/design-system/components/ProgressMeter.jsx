@@ -23,7 +23,7 @@ export function ProgressMeter({ value, max = 1, label, tone = 'primary', style }
       aria-valuenow={percent}
       style={[styles.track, style]}
     >
-      <Animated.View style={[styles.fill, { backgroundColor: tones[tone].text }, widthStyle]} />
+      <Animated.View style={[styles.fill, { backgroundColor: tones[tone].fill }, widthStyle]} />
     </View>
   );
 }

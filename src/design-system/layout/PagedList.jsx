@@ -79,7 +79,7 @@ export function PagedList({
         )}
         ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
         ListEmptyComponent={
-          <View style={styles.row}>
+          <View style={[styles.row, styles.placeholder]}>
             <ListPlaceholder
               isLoading={isLoading}
               error={error}
@@ -103,6 +103,7 @@ export function PagedList({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
+          flexGrow: hasItems ? 0 : 1,
           paddingTop: spacing.xs,
           paddingBottom: FLOATING_BUTTON_CLEARANCE + bottomInset,
         }}
@@ -114,5 +115,6 @@ export function PagedList({
 
 const useStyles = createThemedStyles(({ contentColumn, spacing }) => ({
   container: { flex: 1 },
+  placeholder: { flexGrow: 1 },
   row: { ...contentColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));

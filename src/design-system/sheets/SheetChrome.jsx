@@ -33,7 +33,7 @@ export function SheetHandle() {
     <View style={styles.handle}>
       <View style={styles.indicator} />
       <View style={styles.header}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, Boolean(subtitle) && styles.titlesWithSubtitle]}>
           {Boolean(title) && (
             <Text role="heading" aria-level={2} variant="heading" numberOfLines={3}>
               {title}
@@ -74,4 +74,5 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     paddingRight: spacing.xs,
   },
   titles: { flex: 1, paddingVertical: spacing.sm },
+  titlesWithSubtitle: { paddingBottom: spacing.lg },
 }));

@@ -12,6 +12,8 @@ function createTheme({ isDark, colors, shadows }) {
       name,
       {
         text: colors[name],
+        // The light theme's warning text color looks brown as a bar.
+        fill: name === 'warning' ? colors.warningFill : colors[name],
         tint: colors[`${name}Tint`],
         border: colors[name] + TONE_BORDER_ALPHA_HEX,
       },

@@ -1,6 +1,7 @@
 import { darkColors, lightColors } from './colors';
 
 const MIN_CONTRAST_RATIO = 4.5;
+const MIN_GRAPHIC_CONTRAST_RATIO = 3;
 const SURFACE_NAMES = ['background', 'surface', 'surfaceRaised'];
 const TEXT_NAMES = ['text', 'textSecondary', 'textTertiary'];
 const TONE_NAMES = ['neutral', 'primary', 'success', 'warning', 'danger', 'info'];
@@ -50,6 +51,12 @@ describe.each([
         MIN_CONTRAST_RATIO,
       );
     });
+  });
+
+  it('warningFill meets the minimum contrast of a graphic on a card', () => {
+    expect(calculateContrast(colors.warningFill, [colors.surface])).toBeGreaterThanOrEqual(
+      MIN_GRAPHIC_CONTRAST_RATIO,
+    );
   });
 
   it.each([

@@ -24,6 +24,7 @@ export function CardAttempts({ invoiceId }) {
             title={failureReason ? 'Declined' : 'Waiting for the bank'}
             subtitle={[formatDate(createdAt, timeZone), failureReason].filter(Boolean).join(' · ')}
             value={formatCurrency(amount)}
+            emphasized
           />
         ))}
       </MenuGroup>

@@ -25,7 +25,9 @@ export function HoursSection({ work: { timeEntries } }) {
             text={entry.reason && `“${entry.reason}”`}
           />
         ))}
-        {timeEntries.length > 1 && <MenuRow title="Total" value={formatDuration(totalMinutes)} />}
+        {timeEntries.length > 1 && (
+          <MenuRow title="Total" value={formatDuration(totalMinutes)} emphasized />
+        )}
       </MenuGroup>
     </Section>
   );

@@ -53,6 +53,7 @@ export function DemandCard({ demand }) {
             title={job.client.name}
             subtitle={formatJobStart(job, timeZone)}
             value={formatStock(qty, demand)}
+            emphasized
             onPress={() => navigation.navigate(ROUTES.JobDetail, { jobId: job.id })}
           />
         ))}

@@ -86,6 +86,7 @@ function ItemContent({ item, navigation, onRefresh }) {
                 title={location.name}
                 icon={LOCATION_KINDS[location.kind].icon}
                 value={formatStock(qty, item)}
+                emphasized
               />
             ))}
           </MenuGroup>

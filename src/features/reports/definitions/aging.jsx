@@ -16,8 +16,8 @@ import { ALL_TIME_PRESET } from '../ranges';
 
 const BUCKETS = {
   current: { title: 'Not due yet', label: 'Not due', color: 'primary' },
-  days_1_to_30: { title: '1 to 30 days late', label: '1–30', color: 'warning' },
-  days_31_to_60: { title: '31 to 60 days late', label: '31–60', color: 'warning' },
+  days_1_to_30: { title: '1 to 30 days late', label: '1–30', color: 'warningFill' },
+  days_31_to_60: { title: '31 to 60 days late', label: '31–60', color: 'warningFill' },
   days_61_to_90: { title: '61 to 90 days late', label: '61–90', color: 'danger' },
   over_90_days: { title: 'Over 90 days late', label: '91+', color: 'danger' },
 };
@@ -59,6 +59,7 @@ function AgingFigures({ report: { rows, total, overdue }, openRecords }) {
             title="Overdue"
             subtitle={formatCount(overdue.invoiceCount, 'invoice')}
             value={formatCurrency(overdue.balance)}
+            emphasized
             onPress={() => openRecords('Overdue', { bucket: 'overdue' })}
           />
         </MenuGroup>
@@ -71,6 +72,7 @@ function AgingFigures({ report: { rows, total, overdue }, openRecords }) {
               title={BUCKETS[bucket].title}
               subtitle={formatCount(invoiceCount, 'invoice')}
               value={formatCurrency(balance)}
+              emphasized
               onPress={() => openBucket(bucket)}
             />
           ))}

@@ -14,7 +14,7 @@ import { DEFAULT_PRESET } from '../ranges';
 const METHODS = [
   { key: 'card', label: 'Card', color: 'primary' },
   { key: 'check', label: 'Check', color: 'info' },
-  { key: 'cash', label: 'Cash', color: 'warning' },
+  { key: 'cash', label: 'Cash', color: 'warningFill' },
 ];
 const RETURNED_TITLE = 'Refunds and reversals';
 const NET_CAPTION = 'Collected, after refunds and reversals';
@@ -79,6 +79,7 @@ function RevenueFigures({ report: { rows, total }, openRecords }) {
               title={RETURNED_TITLE}
               subtitle="Already taken off"
               value={formatCurrency(total.returned)}
+              emphasized
               onPress={() => openRecords(RETURNED_TITLE, { isReturned: true })}
             />
           </MenuGroup>

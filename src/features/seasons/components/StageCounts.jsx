@@ -84,6 +84,7 @@ export function StageCounts({ board: { season, homeCounts, unpaidBalance } }) {
               title={HOME_STAGES[stage].label}
               subtitle={stage === 'unpaid' && `${formatCurrency(unpaidBalance)} outstanding`}
               value={homeCounts[stage]}
+              emphasized
               {...getLinkProps(stage)}
             />
           ))}
