@@ -20,9 +20,11 @@ def build_route_time(first_day: date, day_count: int, time_zone: str) -> Label[d
     """
     days = [first_day + timedelta(days=offset) for offset in range(day_count + 1)]
     day_starts = array([get_day_bounds(day, time_zone)[0] for day in days])
+    range_end, _ = get_day_bounds(days[-1], time_zone)
     previous = aliased(Job)
     latest_start = select(func.max(previous.start)).where(
-        # The range lets the index on `start` narrow the rows before their days are compared.
+        # Ends the index scan. Under row-level security, a bound computed in SQL cannot.
+        previous.start < range_end,
         previous.start.between(Job.start, Job.start + LONGEST_DAY),
         func.width_bucket(previous.start, day_starts) == func.width_bucket(Job.start, day_starts),
         previous.crew_id == Job.crew_id,

@@ -72,6 +72,7 @@ def build_crew_hours_report(session: Session, date_range: DateRange) -> CrewHour
 
 def list_crew_hours_records(session: Session, query: CrewHoursRecordQuery) -> RecordPage[Any]:
     """Return rows with the fields of JobLabourOut."""
+    time_zone = get_company(session).time_zone
     labour = select(WORKED_MINUTES, IS_TIMED).where(TimeEntry.job_id == Job.id).lateral()
     record: Bundle[Any] = Bundle(
         "record",
@@ -87,7 +88,9 @@ def list_crew_hours_records(session: Session, query: CrewHoursRecordQuery) -> Re
         select(record)
         .join_from(Job, Job.client)
         .join(labour, true())
-        .where(match_jobs(query, get_company(session).time_zone))
+        .where(match_jobs(query, time_zone))
+        # Repeats the range on the sort key, so that the index scan starts at `to_date`.
+        .where(match_range(Job.sort_time, query, time_zone))
         .where(labour.c.is_timed == query.is_timed)
     )
     if query.crew_id:

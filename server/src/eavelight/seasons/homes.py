@@ -123,21 +123,23 @@ def select_homes(season: int) -> Subquery:
 
 
 def list_homes(session: Session, query: SeasonHomeQuery) -> Page[SeasonHomeOut]:
+    """Page by stage alone, then compute the costlier columns for that page's clients only."""
     homes = select_homes(query.season)
     statement = (
-        select(Bundle[Any]("home", *homes.c, Client.sort_name))
+        select(Bundle[Any]("key", homes.c.id, homes.c.client_id, Client.sort_name))
         .join_from(homes, Client, Client.id == homes.c.client_id)
         .where(homes.c[query.stage], match_search(Client.search_text, query.search))
     )
     page = paginate(session, statement, query, [Client.sort_name, homes.c.id.label("id")])
-    client_ids = [home.client_id for home in page.items]
-    clients = session.scalars(select(Client).where(Client.id.in_(client_ids)))
-    clients_by_id = {client.id: client for client in clients}
-    properties = session.scalars(select(Property).where(Property.client_id.in_(client_ids)))
-    properties_by_id = {property_.id: property_ for property_ in properties}
-    items = [
-        home._asdict()
-        | {"client": clients_by_id[home.client_id], "property": properties_by_id.get(home.id)}
-        for home in page.items
-    ]
+    rows = session.execute(
+        select(homes, Client, Property)
+        .join_from(homes, Client, Client.id == homes.c.client_id)
+        .outerjoin(Property, Property.id == homes.c.property_id)
+        .where(
+            homes.c.client_id.in_([key.client_id for key in page.items]),
+            homes.c.id.in_([key.id for key in page.items]),
+        )
+        .order_by(Client.sort_name, homes.c.id)
+    )
+    items = [row._asdict() | {"client": row.Client, "property": row.Property} for row in rows]
     return Page[SeasonHomeOut].model_validate({"items": items, "next_cursor": page.next_cursor})
