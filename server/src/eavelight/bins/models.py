@@ -39,6 +39,7 @@ class StorageBin(Versioned, CompanyRecord):
         create_enum_check("condition", BinCondition),
         UniqueConstraint("property_id", "number"),
         Index(None, "company_id", "sort_number", "id"),
+        Index(None, "company_id", "created_at"),
     )
 
     property_id: Mapped[UUID]

@@ -2,7 +2,7 @@ from collections.abc import Iterable, Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -26,10 +26,16 @@ def lock_bin_numbers(session: Session) -> None:
     acquire_company_lock(session, "storage_bins")
 
 
+def match_number(number: str) -> ColumnElement[bool]:
+    return StorageBin.sort_number == derive_sort_number(number)
+
+
 def find_next_number(session: Session) -> str:
     """Return the first unused number after that of the newest bin."""
     newest_first = select(StorageBin.number).order_by(StorageBin.created_at.desc()).limit(1)
     number = increment_number(session.scalar(newest_first) or "")
+    if not session.scalar(select(exists().where(match_number(number)))):
+        return number
     used_sort_numbers = set(session.scalars(select(StorageBin.sort_number)))
     while derive_sort_number(number) in used_sort_numbers:
         number = increment_number(number)
@@ -37,8 +43,8 @@ def find_next_number(session: Session) -> str:
 
 
 def check_number_is_free(session: Session, number: str, bin_id: UUID | None = None) -> None:
-    has_number = StorageBin.sort_number == derive_sort_number(number)
-    if other := session.scalar(select(StorageBin).where(has_number, StorageBin.id != bin_id)):
+    statement = select(StorageBin).where(match_number(number), StorageBin.id != bin_id)
+    if other := session.scalar(statement):
         message = f"Bin {other.number} already belongs to {other.property.client.name}"
         raise InvalidFieldError("number", message, code="bin_number_taken")
 

@@ -62,7 +62,8 @@ def get_invoice(context: Office, id: UUID) -> InvoiceOut:
 
 @router.patch("/invoices/{id}")
 def update_invoice(context: Office, id: UUID, body: InvoiceUpdate) -> InvoiceOut:
-    return InvoiceOut.model_validate(service.update_invoice(context.session, id, body))
+    service.update_invoice(context.session, id, body)
+    return queries.INVOICE_PROJECTION.load(context.session, id)
 
 
 @router.post("/invoices/{id}/send")
@@ -82,7 +83,8 @@ def send_invoice(
 
 @router.post("/invoices/{id}/void")
 def void_invoice(context: Office, id: UUID) -> InvoiceOut:
-    return InvoiceOut.model_validate(service.void_invoice(context.session, id))
+    service.void_invoice(context.session, id)
+    return queries.INVOICE_PROJECTION.load(context.session, id)
 
 
 @router.delete("/invoices/{id}/links", status_code=204)
