@@ -7,9 +7,10 @@ from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import Session, joinedload
+from sqlalchemy.orm import Session, joinedload, load_only
 
 from eavelight.catalog.models import InventoryItem
+from eavelight.clients.models import Client
 from eavelight.documents.schemas import LineItem
 from eavelight.estimates.models import IS_SIGNED, Estimate
 from eavelight.inventory.items import ON_HAND
@@ -37,7 +38,11 @@ def list_open_installs(session: Session) -> list[tuple[Job, Estimate]]:
             Job.status.in_(OPEN_STATUSES),
             IS_SIGNED,
         )
-        .options(joinedload(Job.client))
+        .options(
+            load_only(Job.start),
+            load_only(Estimate.opportunity_id, Estimate.items),
+            joinedload(Job.client).load_only(Client.name),
+        )
         .order_by(Job.sort_time, Job.created_at)
     )
     installs_by_estimate_id: dict[UUID, tuple[Job, Estimate]] = {}
