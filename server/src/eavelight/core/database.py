@@ -1,5 +1,6 @@
 """Engine set-up and the company scope that PostgreSQL's row-level security enforces."""
 
+from collections.abc import Iterable
 from typing import Generic, TypeVar
 from uuid import UUID
 
@@ -18,6 +19,7 @@ from sqlalchemy import (
     func,
     make_url,
     select,
+    text,
     true,
 )
 from sqlalchemy.orm import Session, SessionTransaction, UOWTransaction
@@ -78,6 +80,13 @@ def get_company_id(session: Session) -> UUID:
 def match_company(session: Session, model: type[CompanyRecord]) -> ColumnElement[bool]:
     """Repeat the row policy, so that a scan evaluates it once and not for each row."""
     return model.company_id == get_company_id(session)
+
+
+def analyze_tables(session: Session, models: Iterable[type[Record]]) -> None:
+    """Update the planner's statistics with this transaction's rows. Only the owner may do so."""
+    session.execute(text("SET LOCAL ROLE NONE"))
+    session.execute(text(f"ANALYZE {', '.join(model.__tablename__ for model in models)}"))
+    session.execute(SET_SCOPE, {"company_id": get_company_id(session)})
 
 
 class OpeningQuery(Generic[RecordT]):

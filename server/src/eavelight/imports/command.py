@@ -22,7 +22,12 @@ from eavelight.imports.file_checks import check_file
 from eavelight.imports.identity import load_saved_clients
 from eavelight.imports.models import COMMIT_EVENT_TYPE
 from eavelight.imports.processing import count_entries, create_name_column_error
-from eavelight.imports.saving import BATCH_SIZE, insert_clients, lock_company_imports
+from eavelight.imports.saving import (
+    BATCH_SIZE,
+    analyze_imported_tables,
+    insert_clients,
+    lock_company_imports,
+)
 
 FIELD_CHOICES: dict[str, ImportField | None] = {field.value: field for field in ImportField}
 FIELD_CHOICES["none"] = None
@@ -104,5 +109,6 @@ def import_clients(
         drafts = [entry.draft for entry in analysis.entries if entry.draft]
         for start in range(0, len(drafts), BATCH_SIZE):
             insert_clients(session, drafts[start : start + BATCH_SIZE])
+        analyze_imported_tables(session)
     announce_import(settings, company_id)
     typer.echo(f"Clients added: {len(drafts)}")

@@ -20,7 +20,13 @@ from eavelight.imports.fields import NAME_FIELDS
 from eavelight.imports.identity import load_saved_clients
 from eavelight.imports.models import ClientImport, EntryOutcome, ImportEntry, ImportStep
 from eavelight.imports.progress import write_progress
-from eavelight.imports.saving import BATCH_SIZE, insert_clients, insert_rows, lock_company_imports
+from eavelight.imports.saving import (
+    BATCH_SIZE,
+    analyze_imported_tables,
+    insert_clients,
+    insert_rows,
+    lock_company_imports,
+)
 from eavelight.imports.schemas import ImportColumn, ImportCounts
 
 # The part of a preview's time that parsing takes. Storing its entries takes the rest.
@@ -100,6 +106,7 @@ def save_new_clients(
             else:
                 drafts.append(draft)
         insert_clients(session, drafts)
+    analyze_imported_tables(session)
     client_import.counts = counts.model_dump()
     client_import.content = b""
 

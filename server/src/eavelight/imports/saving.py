@@ -15,6 +15,7 @@ from eavelight.bins.numbers import parse_bin_text
 from eavelight.clients.models import Client, ClientStatus, Property
 from eavelight.clients.service import derive_search_columns
 from eavelight.core.clock import get_now
+from eavelight.core.database import analyze_tables
 from eavelight.core.locks import acquire_company_lock
 from eavelight.core.models import Record
 from eavelight.imports.drafts import ClientDraft
@@ -89,3 +90,12 @@ def insert_clients(session: Session, drafts: Sequence[ClientDraft]) -> None:
             rows[StorageBin].extend(build_bin_rows(property_id, property_.bin_numbers or []))
     for model, model_rows in rows.items():
         insert_rows(session, model, model_rows)
+
+
+def analyze_imported_tables(session: Session) -> None:
+    """Call this before the commit, since apps query the new clients as soon as they exist.
+
+    With the earlier statistics, PostgreSQL takes the company for empty and joins its clients and
+    properties in quadratic time.
+    """
+    analyze_tables(session, [Client, Property, User, Activity, StorageBin])
