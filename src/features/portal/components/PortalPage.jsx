@@ -12,7 +12,7 @@ const SCROLL_MARGIN = 16;
  * A full-bleed `hero` above `children` and `aside`, which are two columns in a wide window and
  * otherwise one. `ref` has `scrollToView(view)`.
  */
-export function PortalPage({ hero, aside, footer, onRefresh, children, ref }) {
+export function PortalPage({ hero, aside, footer, onRefresh, scrollEnabled = true, children, ref }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -36,6 +36,7 @@ export function PortalPage({ hero, aside, footer, onRefresh, children, ref }) {
         ref={scrollRef}
         padded={false}
         onRefresh={onRefresh}
+        scrollEnabled={scrollEnabled}
         contentStyle={styles.scrollContent}
       >
         <View ref={contentRef} collapsable={false}>

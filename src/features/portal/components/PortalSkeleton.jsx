@@ -7,6 +7,7 @@ import { PortalPage } from './PortalPage';
 export function PortalSkeleton({ title, hasPicture = true, onBack }) {
   return (
     <PortalPage
+      scrollEnabled={false}
       hero={<PortalHero picture={hasPicture && <View />} title={title} onBack={onBack} />}
     >
       <ListSkeleton rowCount={3} />
