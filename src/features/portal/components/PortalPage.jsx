@@ -12,7 +12,15 @@ const SCROLL_MARGIN = 16;
  * A full-bleed `hero` above `children` and `aside`, which are two columns in a wide window and
  * otherwise one. `ref` has `scrollToView(view)`.
  */
-export function PortalPage({ hero, aside, footer, onRefresh, scrollEnabled = true, children, ref }) {
+export function PortalPage({
+  hero,
+  aside,
+  footer,
+  onRefresh,
+  scrollEnabled = true,
+  children,
+  ref,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
