@@ -1,3 +1,4 @@
+import { installAppBundle } from '../support/offline';
 import { settings } from '../support/settings.cjs';
 
 const SERVER_ERROR = {
@@ -27,7 +28,10 @@ export const STATES = {
   loading: { beforeLoad: (page) => interceptApi(page, () => undefined) },
   error: { beforeLoad: (page) => interceptApi(page, (route) => route.fulfill(SERVER_ERROR)) },
   offline: {
-    beforeLoad: (page) => interceptApi(page, (route) => route.abort('internetdisconnected')),
+    beforeLoad: async (page) => {
+      await installAppBundle(page);
+      await interceptApi(page, (route) => route.abort('internetdisconnected'));
+    },
     afterLoad: disconnect,
   },
 };

@@ -6,6 +6,7 @@ import { QueryView } from '../../../api/QueryView';
 import {
   createThemedStyles,
   EmptyView,
+  ScrollListSkeleton,
   MenuGroup,
   MenuRow,
   Notice,
@@ -20,7 +21,7 @@ export function Welcome({ query }) {
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fill}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ScrollListSkeleton rowCount={5} />}>
         {({ suggestions, isModelConnected }) => (
           <View style={styles.content}>
             <EmptyView

@@ -10,6 +10,7 @@ import {
   Button,
   FormContent,
   FormSelectField,
+  FormSkeleton,
   FormTextField,
   ProgressMeter,
   Screen,
@@ -112,7 +113,7 @@ export function ReportProblemScreen({ navigation }) {
   return (
     <Screen role="main">
       <ScreenHeader title="Report a problem" onBack={navigation.goBack} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {(properties) => <ProblemForm properties={properties} navigation={navigation} />}
       </QueryView>
     </Screen>

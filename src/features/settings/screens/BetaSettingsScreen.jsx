@@ -2,7 +2,14 @@ import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import { useGetCompanyQuery, useUpdateCompanyMutation } from '../../../api/api';
 import { QueryView } from '../../../api/QueryView';
 import { showErrorToast } from '../../../api/showErrorToast';
-import { MenuGroup, MenuRow, ScrollContent, Switch, Text } from '../../../design-system';
+import {
+  MenuGroup,
+  MenuRow,
+  ScrollContent,
+  ScrollListSkeleton,
+  Switch,
+  Text,
+} from '../../../design-system';
 import { ROUTES } from '../../../navigation/routeNames';
 import { ReadOnlyNotice } from '../components/ReadOnlyNotice';
 import { SettingsPage } from '../components/SettingsPage';
@@ -19,7 +26,7 @@ export function BetaSettingsScreen({ navigation }) {
 
   return (
     <SettingsPage title="Beta features">
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ScrollListSkeleton rowCount={1} />}>
         {({ projectNumbersBeta }) => (
           <ScrollContent>
             <ReadOnlyNotice />
