@@ -4,7 +4,7 @@ export { usePlatformViews } from './providers/PlatformViewsContext';
 
 export { createThemedStyles } from './theme/createThemedStyles';
 export { DarkThemeScope, useTheme } from './theme/ThemeContext';
-export { lightTheme } from './theme/themes';
+export { darkTheme, lightTheme } from './theme/themes';
 
 export { useBottomInset } from './hooks/useBottomInset';
 export { useEdgeScroll } from './hooks/useEdgeScroll';
